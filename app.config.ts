@@ -1,0 +1,58 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const GREEN = '#006C4C';
+const APP_ID = 'app.householdbills.tracker';
+
+const config: ExpoConfig = {
+  name: 'Household Bills',
+  slug: 'household-bill-tracker',
+  version,
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  updates: { enabled: false },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-foreground.png',
+      backgroundColor: GREEN,
+    },
+    allowBackup: false,
+    // Without it, Android may deliver a reminder an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Added by the template and by libraries, for features that the app does not have.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.WAKE_LOCK',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    // Plugins listed first run last, and this one must run after expo-notifications.
+    './plugins/withoutPush',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: GREEN }],
+    // Its backup rules take in shared preferences only, which keeps records out of device transfers too.
+    ['expo-secure-store', { configureAndroidBackup: true, faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'The camera takes photos of receipts, which stay on this device.',
+        microphonePermission: false,
+        photosPermission: false,
+      },
+    ],
+    ['expo-splash-screen', { image: './assets/icon-foreground.png', imageWidth: 200, backgroundColor: GREEN }],
+    'expo-font',
+    'expo-localization',
+    'expo-sqlite',
+    '@react-native-community/datetimepicker',
+  ],
+};
+
+export default config;
