@@ -1,0 +1,100 @@
+// zod's v3 build is a tenth of the size of its default one, and Metro does not shake trees.
+import { z } from 'zod/v3';
+import { t } from '../i18n/t';
+import { isCurrency } from './currencies';
+import { addDays, isDay } from './days';
+import { LIMITS } from './limits';
+import type { Day, Method, Recurrence } from './records';
+import { accepted, declined, type Reading } from './refusal';
+import { cleanText, excerpt, letters, longerThan } from './text';
+
+export type Reader<T> = (text: string) => Reading<T>;
+
+function requiredText(limit: number, missing: () => string): Reader<string> {
+  return (typed) => {
+    const text = cleanText(typed);
+    if (!text) return declined(missing());
+    return longerThan(text, limit) ? declined(t('input.tooLong', { limit })) : accepted(text);
+  };
+}
+
+function optionalText(limit: number): Reader<string | null> {
+  return (typed) => {
+    const text = cleanText(typed);
+    return longerThan(text, limit) ? declined(t('input.tooLong', { limit })) : accepted(text || null);
+  };
+}
+
+// Each field's rule, shared by forms, CSV, backups and AI drafts.
+export const readId = requiredText(LIMITS.id, () => t('input.idMissing'));
+export const readTitle = requiredText(LIMITS.title, () => t('input.titleMissing'));
+export const readCategoryName = requiredText(LIMITS.categoryName, () => t('input.categoryMissing'));
+export const readCompany = optionalText(LIMITS.company);
+export const readReference = optionalText(LIMITS.reference);
+export const readNotes = optionalText(LIMITS.notes);
+
+export function readCurrency(typed: string): Reading<string> {
+  const code = typed.trim().toUpperCase();
+  return isCurrency(code) ? accepted(code) : declined(t('input.currencyUnknown'));
+}
+
+export function readStoredDay(text: string): Reading<Day> {
+  return isDay(text) ? accepted(text) : declined(t('input.dateInvalid'));
+}
+
+export function readEnteredDay(text: string): Reading<Day> {
+  return text > LIMITS.latestEntryDay ? declined(t('input.dateInvalid')) : readStoredDay(text);
+}
+
+/** The limit on future dates applies only to a date that differs from the one stored. */
+export function readPaymentDay(text: string, today: Day, stored?: Day): Reading<Day> {
+  const day = readStoredDay(text);
+  const tooLate = day.ok && text !== stored && text > today && text > addDays(today, 1);
+  return tooLate ? declined(t('input.dateInFuture')) : day;
+}
+
+function spellings<T extends string>(words: Record<T, string>): Map<string, T> {
+  const entries = Object.entries(words) as [T, string][];
+  return new Map(entries.flatMap(([value, list]) => list.split(' ').map((word) => [word, value] as const)));
+}
+
+const RECURRENCE_WORDS = spellings<Recurrence>({
+  none: 'none no never once onetime oneoff single na',
+  monthly: 'monthly month everymonth permonth 1month',
+  yearly: 'yearly year annual annually everyyear peryear 1year 12months',
+});
+
+export function readRecurrence(text: string): Reading<Recurrence> {
+  const recurrence = RECURRENCE_WORDS.get(letters(text) || 'none');
+  return recurrence ? accepted(recurrence) : declined(t('input.recurrenceUnknown', { typed: excerpt(text) }));
+}
+
+const METHOD_WORDS = spellings<Exclude<Method, 'other'>>({
+  cash: 'cash',
+  card: 'card creditcard debitcard',
+  bank_transfer: 'banktransfer transfer bank wire wiretransfer',
+  direct_debit: 'directdebit autopay',
+});
+
+/** A cheque, or anything else that is not listed, is "other". */
+export function methodOf(text: string): Method {
+  return METHOD_WORDS.get(letters(text)) ?? 'other';
+}
+
+/** A reader as a zod schema, with its problem as the issue's message. */
+export function field<T>(read: Reader<T>): z.ZodType<T, z.ZodTypeDef, string> {
+  return readWith(z.string(), read);
+}
+
+export function readWith<In, T>(raw: z.ZodType<In>, read: (value: In) => Reading<T>): z.ZodType<T, z.ZodTypeDef, In> {
+  return raw.transform((value, context) => {
+    const reading = read(value);
+    if (reading.ok) return reading.value;
+    context.addIssue({ code: 'custom', message: reading.problem });
+    return z.NEVER;
+  });
+}
+
+export const offsetsField = z
+  .array(z.number().int().min(0).max(LIMITS.reminderOffsetDays))
+  .transform((days) => [...new Set(days)].sort((a, b) => a - b));

@@ -1,0 +1,41 @@
+const ASCII = /^[\t\n\r -~]*$/;
+const UNMARKED: Record<string, string> = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', ı: 'i', æ: 'ae', œ: 'oe', ς: 'σ' };
+
+/** Text without case or accents, for searching and matching. */
+export function fold(text: string): string {
+  if (ASCII.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßøłđıæœς]/g, (letter) => UNMARKED[letter] ?? letter)
+    .replace(/[‘’]/g, "'");
+}
+
+/** Equal for names that differ only in case, spacing or Unicode form. Accents still count. */
+export function nameKey(name: string): string {
+  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toUpperCase().toLowerCase();
+}
+
+/** Trims, and drops what SQLite cannot store as text: NUL and unpaired surrogates. */
+export function cleanText(text: string): string {
+  return text
+    .replace(/[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g, (hit) => (hit.length === 2 ? hit : ''))
+    .trim();
+}
+
+/** Counts code points, as SQLite does, so an emoji is one character. */
+export function longerThan(text: string, limit: number): boolean {
+  return text.length > limit && (text.length > 2 * limit || [...text].length > limit);
+}
+
+/** Folded, without spaces or punctuation: "Due Date" and "due_date" are the same word. */
+export function letters(text: string): string {
+  return fold(text).replace(/[^a-z0-9\u00c0-\u1fff\u3040-\ufdff]/g, '');
+}
+
+/** Short enough to quote in a message. */
+export function excerpt(text: string): string {
+  const line = text.slice(0, 200).trim().replace(/\s+/g, ' ');
+  return line.length > 40 ? `${cleanText(line.slice(0, 39))}…` : line;
+}

@@ -1,0 +1,114 @@
+import { dayNumber, dayOf, daysBetween } from '../domain/days';
+import { majorUnits, type Money } from '../domain/money';
+import type { Bill, Cents, Day, Instant, Month } from '../domain/records';
+import type { Uncreated } from '../domain/uncreated';
+import { t } from './t';
+
+let locale = 'en-US';
+// Building a formatter is slow on Hermes, so each is built once.
+const moneyFormats = new Map<string, { whole: Intl.NumberFormat; fraction: Intl.NumberFormat }>();
+const dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
+
+export function setFormatLocale(tag: string): void {
+  try {
+    locale = new Intl.NumberFormat(tag).resolvedOptions().locale;
+  } catch {
+    // Some systems report a tag that Intl refuses, such as "en-US@posix".
+    locale = 'en-US';
+  }
+  moneyFormats.clear();
+  dateFormats.clear();
+}
+
+/** In the currency's own style, except that a fraction is never hidden. */
+export function formatMoney(cents: Cents, currency: string): string {
+  let formats = moneyFormats.get(currency);
+  if (!formats) {
+    const whole = new Intl.NumberFormat(locale, { style: 'currency', currency });
+    const showsCents = (whole.resolvedOptions().minimumFractionDigits ?? 0) >= 2;
+    const twoPlaces = { style: 'currency', currency, minimumFractionDigits: 2, maximumFractionDigits: 2 } as const;
+    formats = { whole, fraction: showsCents ? whole : new Intl.NumberFormat(locale, twoPlaces) };
+    moneyFormats.set(currency, formats);
+  }
+  return (cents % 100 === 0 ? formats.whole : formats.fraction).format(majorUnits(cents));
+}
+
+/** Side by side, never added. With no totals, zero in `currency`. */
+export function formatTotals(totals: readonly Money[], currency: string): string[] {
+  return (totals.length > 0 ? totals : [{ amount: 0, currency }]).map((total) =>
+    formatMoney(total.amount, total.currency),
+  );
+}
+
+const DATE_STYLES = {
+  day: { year: 'numeric', month: 'short', day: 'numeric' },
+  shortDay: { month: 'short', day: 'numeric' },
+  month: { year: 'numeric', month: 'long' },
+  monthName: { month: 'long' },
+  time: { hour: 'numeric', minute: '2-digit' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+type DateStyle = keyof typeof DATE_STYLES;
+
+/** Built and shown in one fixed zone, so the device's own zone cannot move the day. */
+function formatAs(style: DateStyle, day: Day, minutes = 0): string {
+  let format = dateFormats.get(style);
+  if (!format) {
+    format = new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], calendar: 'gregory', timeZone: 'UTC' });
+    dateFormats.set(style, format);
+  }
+  return format.format((dayNumber(day) * 1440 + minutes) * 60_000);
+}
+
+/** Leaves out the year when it is that of `today`. */
+export function formatDay(day: Day, today?: Day): string {
+  return formatAs(day.slice(0, 4) === today?.slice(0, 4) ? 'shortDay' : 'day', day);
+}
+
+export function formatInstantDay(instant: Instant): string {
+  return formatDay(dayOf(new Date(instant)));
+}
+
+export function formatMonth(month: Month): string {
+  return formatAs('month', `${month}-01`);
+}
+
+export function formatMonthName(month: Month): string {
+  return formatAs('monthName', `${month}-01`);
+}
+
+export function formatTime(time: string): string {
+  return formatAs('time', '2000-01-01', Number(time.slice(0, 2)) * 60 + Number(time.slice(3)));
+}
+
+export function formatDue(daysLeft: number): string {
+  if (daysLeft < 0) return t('due.overdue', { count: -daysLeft });
+  return daysLeft === 0 ? t('due.today') : t('due.in', { count: daysLeft });
+}
+
+const RELATIVE_DAYS = 30;
+
+/** "due in 3 days", "5 days overdue", or the date when that says more. */
+export function formatBillTiming({ status, dueDate }: Pick<Bill, 'status' | 'dueDate'>, today: Day): string {
+  const daysLeft = daysBetween(today, dueDate);
+  if (status === 'paid' || daysLeft > RELATIVE_DAYS) return t('due.on', { day: formatDay(dueDate, today) });
+  return daysLeft < -RELATIVE_DAYS ? t('due.overdueSince', { day: formatDay(dueDate, today) }) : formatDue(daysLeft);
+}
+
+export function formatUncreated({ count, totals }: Uncreated): string {
+  return t('bill.uncreated', {
+    count,
+    amount: totals.map((total) => formatMoney(total.amount, total.currency)).join(t('and')),
+  });
+}
+
+export function formatOffset(days: number): string {
+  return days === 0 ? t('reminders.onTheDay') : t('reminders.daysBefore', { count: days });
+}
+
+export function sentence(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function formatCounts(bills: number, payments: number): { bills: string; payments: string } {
+  return { bills: t('counts.bills', { count: bills }), payments: t('counts.payments', { count: payments }) };
+}
