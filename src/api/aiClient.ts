@@ -1,0 +1,18 @@
+import type { ChatBody } from '../domain/ai/request';
+import type { HttpReply } from '../domain/ai/response';
+
+export interface AiRequest {
+  baseUrl: string;
+  apiKey: string;
+  body: ChatBody;
+}
+
+export interface AiClient {
+  /** Resolves with any HTTP reply. Rejects with an AiFailure when there is none, or as soon as `signal` aborts. */
+  complete(request: AiRequest, signal: AbortSignal): Promise<HttpReply>;
+}
+
+/** Loads axios at the first request, so that an app with AI Entry off never runs it. */
+export const aiClient: AiClient = {
+  complete: async (request, signal) => (await import('./postChat')).postChat(request, signal),
+};

@@ -1,0 +1,51 @@
+import type { Household } from '../domain/records';
+import { allBills, putBills } from './bills';
+import { listCategories, putCategories } from './categories';
+import type { Sql } from './database';
+import { allPayments, putPayments } from './payments';
+import { readSettings } from './settings';
+import type { OnRows } from './table';
+
+export interface RecordCounts {
+  bills: number;
+  payments: number;
+  receipts: number;
+}
+
+export async function countRecords(sql: Sql): Promise<RecordCounts> {
+  const [counts = { bills: 0, payments: 0, receipts: 0 }] = await sql.all<RecordCounts>(
+    `SELECT (SELECT count(*) FROM bills) AS bills, (SELECT count(*) FROM payments) AS payments,
+       (SELECT count(*) FROM attachments) AS receipts`,
+  );
+  return counts;
+}
+
+export async function hasBills(sql: Sql): Promise<boolean> {
+  return (await sql.all('SELECT 1 FROM bills LIMIT 1')).length > 0;
+}
+
+/** Children first, so that no cascade has to look for them row by row. */
+export async function removeAllRecords(sql: Sql): Promise<void> {
+  for (const table of ['attachments', 'scheduled_reminders', 'payments', 'bills', 'categories']) {
+    await sql.run(`DELETE FROM ${table}`);
+  }
+}
+
+export async function readHousehold(sql: Sql): Promise<Household> {
+  return {
+    bills: await allBills(sql),
+    payments: await allPayments(sql),
+    categories: await listCategories(sql),
+    settings: await readSettings(sql),
+  };
+}
+
+export async function putRecords(
+  sql: Sql,
+  { categories, bills, payments }: Omit<Household, 'settings'>,
+  onRows?: OnRows,
+): Promise<void> {
+  await putCategories(sql, categories);
+  await putBills(sql, bills, onRows);
+  await putPayments(sql, payments, onRows);
+}

@@ -1,0 +1,38 @@
+import { BUILT_IN_CATEGORIES, defaultSettings } from '../domain/defaults';
+import { putCategories } from './categories';
+import { queuedDatabase, type Database, type Sql, type SqlDriver } from './database';
+import { MIGRATIONS } from './migrations';
+import { putSettings } from './settings';
+
+/** The file was written by a later release. It is left exactly as it is. */
+export class NewerDatabaseError extends Error {}
+
+/** What an empty app starts with. */
+export async function seed(sql: Sql, currency: string): Promise<void> {
+  await putCategories(sql, BUILT_IN_CATEGORIES);
+  await putSettings(sql, defaultSettings(currency));
+}
+
+/** Brings the file up to date in one transaction. On any failure it closes the file and changes nothing. */
+export async function openDatabase(driver: SqlDriver, currency: string): Promise<Database> {
+  try {
+    const [found] = await driver.all<{ user_version: number }>('PRAGMA user_version');
+    const version = found?.user_version ?? 0;
+    if (version > MIGRATIONS.length) throw new NewerDatabaseError(`Database version ${version}`);
+    await driver.exec(`
+      PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;
+      PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32000;`);
+
+    const db = queuedDatabase(driver);
+    if (version < MIGRATIONS.length) {
+      await db.write(async (sql) => {
+        await sql.exec(`${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`);
+        if (version === 0) await seed(sql, currency);
+      });
+    }
+    return db;
+  } catch (error) {
+    await driver.close().catch(() => undefined);
+    throw error;
+  }
+}

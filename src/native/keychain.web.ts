@@ -1,0 +1,11 @@
+import type { BoundKey } from '../domain/ai/endpoint';
+import type { Keychain } from './contracts';
+
+// A browser has no keychain, so the key lasts only as long as the page.
+let held: BoundKey | null = null;
+
+export const keychain: Keychain = {
+  read: async () => held,
+  write: async (key) => void (held = key),
+  clear: async () => void (held = null),
+};

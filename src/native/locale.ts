@@ -1,0 +1,13 @@
+import { getLocales } from 'expo-localization';
+import { currencyOfRegion, isCurrency } from '../domain/currencies';
+import type { DeviceLocale } from './contracts';
+
+export function readLocale(): DeviceLocale {
+  const [{ languageTag, currencyCode, regionCode, decimalSeparator, digitGroupingSeparator: grouping }] = getLocales();
+  return {
+    tag: languageTag,
+    currency: currencyCode && isCurrency(currencyCode) ? currencyCode : currencyOfRegion(regionCode),
+    decimalMark: decimalSeparator === ',' ? ',' : '.',
+    grouping: grouping === ',' || grouping === '.' ? grouping : null,
+  };
+}

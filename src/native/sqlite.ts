@@ -1,0 +1,58 @@
+import { openDatabaseAsync, type SQLiteExecuteAsyncResult, type SQLiteStatement } from 'expo-sqlite';
+import type { SqlDriver, SqlValue } from './contracts';
+
+export const DATABASE_NAME = 'bills.db';
+
+const MOST_STATEMENTS = 100;
+
+interface Prepared {
+  statement: SQLiteStatement;
+  columns: string[];
+}
+
+/** Every call crosses to another thread, so statements are prepared once and their column names kept. */
+export async function openSqlite(): Promise<SqlDriver> {
+  const db = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
+  const prepared = new Map<string, Prepared>();
+
+  async function forget(source: string): Promise<void> {
+    const known = prepared.get(source);
+    prepared.delete(source);
+    // Finalising repeats the statement's last error, which its caller has already seen.
+    await known?.statement.finalizeAsync().catch(() => undefined);
+  }
+
+  async function prepare(source: string): Promise<Prepared> {
+    if (prepared.size >= MOST_STATEMENTS) await forget(prepared.keys().next().value ?? '');
+    const statement = await db.prepareAsync(source);
+    const fresh = { statement, columns: await statement.getColumnNamesAsync() };
+    prepared.set(source, fresh);
+    return fresh;
+  }
+
+  async function all<Row>(source: string, params: readonly SqlValue[] = []): Promise<Row[]> {
+    const { statement, columns } = prepared.get(source) ?? (await prepare(source));
+    try {
+      const result: SQLiteExecuteAsyncResult<unknown[]> = await statement.executeForRawResultAsync([...params]);
+      if (columns.length === 0) return [];
+      return (await result.getAllAsync()).map((values) => {
+        const row: Record<string, unknown> = {};
+        columns.forEach((column, index) => (row[column] = values[index]));
+        return row as Row;
+      });
+    } catch (error) {
+      await forget(source);
+      throw error;
+    }
+  }
+
+  return {
+    all,
+    run: async (source, params) => void (await all(source, params)),
+    exec: (script) => db.execAsync(script),
+    async close() {
+      for (const source of [...prepared.keys()]) await forget(source);
+      await db.closeAsync();
+    },
+  };
+}

@@ -1,0 +1,119 @@
+import { openBillsDueBefore, openBillsDueFrom, billsDueBetween } from '../data/bills';
+import { putSettings, readSettings } from '../data/settings';
+import { likelyDuplicate } from '../domain/ai/cautions';
+import { draftOf, type Draft } from '../domain/ai/draft';
+import { CHAT_PATH, readEndpoint } from '../domain/ai/endpoint';
+import { contextBills, draftRequest, MOST_CONTEXT_BILLS, testRequest, type ChatBody } from '../domain/ai/request';
+import { answerOf } from '../domain/ai/response';
+import type { AiSettingsInput } from '../domain/ai/settingsForm';
+import { addDays } from '../domain/days';
+import { LIMITS } from '../domain/limits';
+import type { Bill, Day, Settings } from '../domain/records';
+import { SAME_PERIOD_DAYS } from '../domain/recurrence';
+import { Refusal } from '../domain/refusal';
+import { cleanText, longerThan } from '../domain/text';
+import { t } from '../i18n/t';
+import { readApiKey, storeApiKey } from './apiKey';
+import { change, todayOf, type Ports } from './ports';
+
+export interface AiSetup {
+  settings: Settings;
+  /** Where the stored key may be sent. The key itself never reaches a screen. */
+  keyOrigin: string | null;
+}
+
+export function loadAiSetup(ports: Ports): Promise<AiSetup> {
+  return ports.db.read(async (sql) => ({
+    settings: await readSettings(sql),
+    keyOrigin: (await readApiKey(ports, sql))?.origin ?? null,
+  }));
+}
+
+/** An empty key leaves the stored one as it is, still bound to its own origin. */
+export function saveAiSetup(ports: Ports, { provider, endpoint, model, apiKey }: AiSettingsInput): Promise<void> {
+  return change(ports, async (sql) => {
+    await putSettings(sql, {
+      ...(await readSettings(sql)),
+      aiProvider: provider,
+      aiBaseUrl: endpoint.baseUrl,
+      aiModel: model,
+    });
+    if (apiKey) await storeApiKey(ports, sql, { origin: endpoint.origin, key: apiKey });
+  });
+}
+
+/** Why nothing can be sent yet, or null when all is set. */
+export function setupProblem({ settings, keyOrigin }: AiSetup): string | null {
+  const endpoint = readEndpoint(settings.aiBaseUrl);
+  if (!settings.aiEnabled) return t('ai.off');
+  if (!endpoint.ok || !settings.aiModel) return t('ai.notSetUp');
+  if (keyOrigin === null) return t('ai.noKey');
+  return keyOrigin === endpoint.value.origin ? null : t('ai.keyElsewhere', { origin: keyOrigin });
+}
+
+/** Every request passes this one gate. */
+async function send(ports: Ports, body: (model: string) => ChatBody, signal: AbortSignal): Promise<string | null> {
+  const { settings, key } = await ports.db.read(async (sql) => ({
+    settings: await readSettings(sql),
+    key: await readApiKey(ports, sql),
+  }));
+  const problem = setupProblem({ settings, keyOrigin: key?.origin ?? null });
+  const endpoint = readEndpoint(settings.aiBaseUrl);
+  if (problem || !key || !endpoint.ok) throw new Refusal(problem ?? t('ai.notSetUp'));
+
+  const reply = await ports.ai.complete(
+    { baseUrl: endpoint.value.baseUrl, apiKey: key.key, body: body(settings.aiModel) },
+    signal,
+  );
+  if (signal.aborted || !(await ports.db.read(readSettings)).aiEnabled) throw new Refusal(t('ai.dropped'));
+  return answerOf(reply);
+}
+
+function loadContext(ports: Ports, today: Day): Promise<Bill[]> {
+  return ports.db.read(async (sql) =>
+    contextBills(
+      [
+        ...(await openBillsDueBefore(sql, today, MOST_CONTEXT_BILLS)),
+        ...(await openBillsDueFrom(sql, today, MOST_CONTEXT_BILLS)),
+      ],
+      today,
+    ),
+  );
+}
+
+/** The address and body that Send would use, built by the same code. */
+export async function previewRequest(ports: Ports, text: string): Promise<{ url: string; body: ChatBody }> {
+  const today = todayOf(ports);
+  const { aiBaseUrl, aiModel } = await ports.db.read(readSettings);
+  return {
+    url: aiBaseUrl + CHAT_PATH,
+    body: draftRequest(aiModel, cleanText(text), today, await loadContext(ports, today)),
+  };
+}
+
+/** Reads records and writes none: a draft is only a value until the user confirms it. */
+export async function requestDraft(ports: Ports, typed: string, signal: AbortSignal): Promise<Draft> {
+  const text = cleanText(typed);
+  if (!text) throw new Refusal(t('ai.textMissing'));
+  if (longerThan(text, LIMITS.aiText)) throw new Refusal(t('input.tooLong', { limit: LIMITS.aiText }));
+  const today = todayOf(ports);
+  const bills = await loadContext(ports, today);
+  const answer = await send(ports, (model) => draftRequest(model, text, today, bills), signal);
+  return draftOf(answer, { today, grouping: ports.locale.grouping, billIds: bills.map(({ id }) => id) });
+}
+
+/** The same call with a trivial prompt and no bills. */
+export async function testConnection(ports: Ports, signal: AbortSignal): Promise<void> {
+  await send(ports, testRequest, signal);
+}
+
+export function loadOpenBills(ports: Ports): Promise<Bill[]> {
+  return ports.db.read((sql) => openBillsDueFrom(sql, ''));
+}
+
+export function findLikelyDuplicate(ports: Ports, title: string, dueDate: Day): Promise<Bill | null> {
+  return ports.db.read(async (sql) => {
+    const near = await billsDueBetween(sql, addDays(dueDate, -SAME_PERIOD_DAYS), addDays(dueDate, SAME_PERIOD_DAYS));
+    return likelyDuplicate(near, title, dueDate) ?? null;
+  });
+}

@@ -1,0 +1,37 @@
+import { attachmentsOfBill } from '../data/attachments';
+import { findBill } from '../data/bills';
+import { listCategories } from '../data/categories';
+import { paymentsOf } from '../data/payments';
+import { seriesNeighbours, seriesTails } from '../data/series';
+import type { Attachment, Bill, Category, Day, Payment } from '../domain/records';
+import { uncreatedBetween, type Uncreated } from '../domain/uncreated';
+import type { Ports } from './ports';
+
+export interface BillDossier {
+  bill: Bill;
+  category: Category | undefined;
+  /** Oldest first. */
+  payments: Payment[];
+  attachments: Attachment[];
+  earlier: Bill | null;
+  later: Bill | null;
+  canCreateNext: boolean;
+  uncreated: Uncreated;
+}
+
+export function loadBill(ports: Ports, id: string, today: Day): Promise<BillDossier | null> {
+  return ports.db.read(async (sql) => {
+    const bill = await findBill(sql, id);
+    if (!bill) return null;
+    const recurs = bill.recurrence !== 'none';
+    return {
+      bill,
+      category: (await listCategories(sql)).find((category) => category.id === bill.categoryId),
+      payments: await paymentsOf(sql, id),
+      attachments: await attachmentsOfBill(sql, id),
+      ...(await seriesNeighbours(sql, bill)),
+      canCreateNext: recurs && bill.status === 'paid' && !(await findBill(sql, bill.nextBillId ?? '')),
+      uncreated: uncreatedBetween(recurs ? await seriesTails(sql, today, id) : [], { to: today }),
+    };
+  });
+}

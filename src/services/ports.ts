@@ -1,0 +1,90 @@
+import type { AiClient } from '../api/aiClient';
+import type { Database, Sql } from '../data/database';
+import { noteChange } from '../data/deviceState';
+import { dayOf } from '../domain/days';
+import type { Day, Moment } from '../domain/records';
+import type { DeviceLocale, Documents, Keychain, ReceiptStore, ReminderScheduler } from '../native/contracts';
+
+/** The operating system and the provider, as services see them. */
+export interface Device {
+  now(): Date;
+  newId(): string;
+  locale: DeviceLocale;
+  receipts: ReceiptStore;
+  documents: Documents;
+  keychain: Keychain;
+  reminders: ReminderScheduler;
+  ai: AiClient;
+  /** Deletes database files that were set aside because they would not open. */
+  removeSetAside(): Promise<void>;
+}
+
+/** Announces each committed change. */
+export class ChangeFeed {
+  /** Rises with every change, so that anything worked out earlier can tell that it is out of date. */
+  version = 0;
+  private readonly listeners = new Set<() => void>();
+
+  subscribe(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  announce(): void {
+    this.version += 1;
+    for (const listener of this.listeners) listener();
+  }
+}
+
+export interface Ports extends Device {
+  db: Database;
+  changes: ChangeFeed;
+}
+
+export function todayOf(ports: Device): Day {
+  return dayOf(ports.now());
+}
+
+export function momentOf(ports: Device): Moment {
+  const now = ports.now();
+  return { today: dayOf(now), at: now.toISOString(), newId: ports.newId };
+}
+
+/** One transaction, announced after its commit. */
+export async function transact<T>(ports: Ports, work: (sql: Sql, moment: Moment) => Promise<T>): Promise<T> {
+  const result = await ports.db.write((sql) => work(sql, momentOf(ports)));
+  ports.changes.announce();
+  return result;
+}
+
+/** A transaction that changes what a backup would hold. */
+export function change<T>(ports: Ports, work: (sql: Sql, moment: Moment) => Promise<T>): Promise<T> {
+  return transact(ports, async (sql, moment) => {
+    const result = await work(sql, moment);
+    await noteChange(sql, moment.at);
+    return result;
+  });
+}
+
+/** For tidying up after a commit: if it fails, the next launch does it, and the action has still succeeded. */
+export async function bestEffort(work: () => Promise<unknown>): Promise<void> {
+  try {
+    await work();
+  } catch {
+    // Nothing is lost, so there is nothing to tell the user.
+  }
+}
+
+/** Reports how much of a long action is done, from 0 to 1. */
+export type OnProgress = (fraction: number) => void;
+
+/** Turns rows stored into progress from `start` to 1. */
+export function rowProgress(onProgress: OnProgress | undefined, totalRows: number, start = 0): (rows: number) => void {
+  let done = 0;
+  return (rows) => onProgress?.(start + ((1 - start) * (done += rows)) / totalRows);
+}
+
+/** Lets the screen paint and take input in the middle of long work. */
+export function breathe(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}

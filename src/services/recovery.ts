@@ -1,0 +1,24 @@
+import type { Backup } from '../domain/backup/schema';
+import { databaseFile } from '../native/databaseFile';
+import { documents } from '../native/documents';
+import { readBackupFile, restoreBackup } from './backup';
+import { launch, type Launch } from './launch';
+
+/** Hands over the database as it lies on disk, with its journal if it has one. */
+export async function saveDatabaseFiles(): Promise<void> {
+  for (const { name, bytes } of await databaseFile.contents())
+    await documents.share(name, 'application/octet-stream', bytes);
+}
+
+export async function pickBackup(): Promise<Backup | null> {
+  const [file] = await documents.pick({ multiple: false });
+  return file ? readBackupFile(file) : null;
+}
+
+/** Keeps the file that would not open under another name, and fills a new one from the backup. */
+export async function restartFromBackup(backup: Backup): Promise<Launch> {
+  await databaseFile.setAside();
+  const launched = await launch();
+  if (launched.ports) await restoreBackup(launched.ports, backup);
+  return launched;
+}

@@ -1,0 +1,49 @@
+import { findBill, putBills } from '../data/bills';
+import type { Sql } from '../data/database';
+import { paymentsOf } from '../data/payments';
+import { chainFrom, unclaimedTwinsNear } from '../data/series';
+import type { Bill, BillFacts, Moment } from '../domain/records';
+import { earnsSuccessor, joinSeries, matchPeriod, nextDueDate, successorOf } from '../domain/recurrence';
+import { Refusal } from '../domain/refusal';
+import { tallyPayments, withStanding } from '../domain/standing';
+import { t } from '../i18n/t';
+
+export interface Succession {
+  bill: Bill;
+  /** The existing bills that joined the series, as they were before. Empty when the successor is new. */
+  joined: Bill[];
+}
+
+export interface Revision {
+  before: Bill;
+  after: Bill;
+  successor: Succession | null;
+}
+
+export async function requireBill(sql: Sql, id: string): Promise<Bill> {
+  const bill = await findBill(sql, id);
+  if (!bill) throw new Refusal(t('bill.gone'));
+  return bill;
+}
+
+/** Links the next period if it exists already, and creates it otherwise. */
+export async function continueSeries(sql: Sql, bill: Bill, moment: Moment): Promise<Revision> {
+  const expected = nextDueDate(bill);
+  const match = matchPeriod(expected, await unclaimedTwinsNear(sql, bill, expected));
+  const next = match ? joinSeries(bill, match) : successorOf(bill, moment);
+  const joined = match ? await chainFrom(sql, match.id) : [];
+  const after = { ...bill, seriesId: next.seriesId, nextBillId: next.id };
+  const followers = joined
+    .filter(({ id }) => id !== next.id && id !== bill.id)
+    .map((later) => ({ ...later, seriesId: next.seriesId }));
+  await putBills(sql, [after, next, ...followers]);
+  return { before: bill, after, successor: { bill: next, joined } };
+}
+
+/** Stores a bill after any change to it or its payments. Every route to "paid" comes through here. */
+export async function reviseBill(sql: Sql, before: Bill, facts: BillFacts, moment: Moment): Promise<Revision> {
+  const after = withStanding(facts, tallyPayments(await paymentsOf(sql, before.id)), moment.today);
+  if (earnsSuccessor(before, after)) return { ...(await continueSeries(sql, after, moment)), before };
+  await putBills(sql, [after]);
+  return { before, after, successor: null };
+}

@@ -1,0 +1,56 @@
+import { selection, sumBills, sumByCategory } from '../data/billQueries';
+import { findBills } from '../data/bills';
+import { listCategories } from '../data/categories';
+import { hasBills } from '../data/household';
+import { latestPayments } from '../data/payments';
+import { seriesTails } from '../data/series';
+import { readSettings } from '../data/settings';
+import { addDays, monthSpan } from '../domain/days';
+import { UPCOMING_DAYS } from '../domain/filters';
+import type { Bill, Category, Day, Month, Payment } from '../domain/records';
+import { statisticsByCurrency, type CurrencyStatistics } from '../domain/statistics';
+import { uncreatedBetween, type Uncreated } from '../domain/uncreated';
+import type { Ports } from './ports';
+
+const RECENT_PAYMENTS = 10;
+
+export interface Statistics {
+  month: Month;
+  isEmpty: boolean;
+  currencies: CurrencyStatistics[];
+  categories: Category[];
+  uncreated: Record<'overdue' | 'upcoming' | 'month', Uncreated>;
+  recent: { payment: Payment; bill: Bill }[];
+}
+
+export function loadStatistics(ports: Ports, month: Month, today: Day): Promise<Statistics> {
+  return ports.db.read(async (sql) => {
+    const sums = {
+      overdue: await sumBills(sql, selection({ dueWindow: 'overdue' }, today), 'remaining'),
+      upcoming: await sumBills(sql, selection({ dueWindow: UPCOMING_DAYS }, today), 'remaining'),
+      month: await sumByCategory(sql, selection({ month }, today)),
+    };
+    const upcoming = { from: today, to: addDays(today, UPCOMING_DAYS) };
+    const selected = monthSpan(month);
+    const tails = await seriesTails(sql, selected.to > upcoming.to ? selected.to : upcoming.to);
+    const payments = await latestPayments(sql, RECENT_PAYMENTS);
+    const bills = await findBills(
+      sql,
+      payments.map(({ billId }) => billId),
+    );
+    return {
+      month,
+      isEmpty: !(await hasBills(sql)),
+      currencies: statisticsByCurrency(sums, (await readSettings(sql)).currency),
+      categories: await listCategories(sql),
+      uncreated: {
+        overdue: uncreatedBetween(tails, { to: addDays(today, -1) }),
+        upcoming: uncreatedBetween(tails, upcoming),
+        month: uncreatedBetween(tails, selected),
+      },
+      recent: payments.flatMap((payment) =>
+        bills.filter(({ id }) => id === payment.billId).map((bill) => ({ payment, bill })),
+      ),
+    };
+  });
+}
