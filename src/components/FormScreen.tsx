@@ -1,0 +1,84 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../i18n/t';
+import { Button } from './Button';
+import { useConfirm } from './Confirm';
+import { layout } from './layout';
+import { Notice } from './Notice';
+import { Frame, Pinned, Scroll } from './Screen';
+import { Heading } from './Txt';
+import { useTask, type Task } from './useTask';
+
+export interface FormFlow extends Task {
+  /** Leaves the form by `navigate`, without the question about unsaved changes. */
+  finish(navigate: () => void): void;
+}
+
+/** Runs one save at a time and none after the last, and asks before unsaved changes are left behind. */
+export function useFormFlow(isDirty: boolean): FormFlow {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const task = useTask();
+  const finished = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const question = {
+      title: t('leave.title'),
+      message: t('leave.message'),
+      confirm: t('leave.discard'),
+      cancel: t('leave.stay'),
+      destructive: true,
+    };
+    if (finished.current || (await confirm(question))) navigation.dispatch(data.action);
+  });
+
+  return {
+    ...task,
+    run: (work) => (finished.current ? undefined : task.run(work)),
+    finish(navigate) {
+      finished.current = true;
+      navigate();
+    },
+  };
+}
+
+export interface FormLabels {
+  title: string;
+  save?: string;
+  cancel?: string;
+}
+
+interface FormScreenProps {
+  labels: FormLabels;
+  flow: FormFlow;
+  onSave: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+export function FormScreen({ labels, flow, onSave, children }: FormScreenProps): ReactElement {
+  const navigation = useNavigation();
+  const bar = (
+    <View style={styles.bar}>
+      <Button kind="band" label={labels.cancel ?? t('actions.cancel')} onPress={navigation.goBack} />
+      <Heading level={1} variant="strong" color="onBand" numberOfLines={1} style={[layout.grow, layout.centered]}>
+        {labels.title}
+      </Heading>
+      <Button kind="band" label={labels.save ?? t('actions.save')} onPress={() => flow.run(onSave)} />
+    </View>
+  );
+  return (
+    <Frame bar={bar}>
+      {flow.problem && (
+        <Pinned>
+          <Notice tone="overdue" isAlert text={flow.problem} />
+        </Pinned>
+      )}
+      <Scroll>{children}</Scroll>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flex: 1, flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap' },
+});

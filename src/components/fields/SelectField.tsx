@@ -1,0 +1,74 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { usePalette } from '../../design/theme';
+import { CURRENCIES } from '../../domain/currencies';
+import { Disclosure } from './Disclosure';
+import { Field, useFieldStyles, type FieldProps, type ValueProps } from './Field';
+
+export interface Option<T> {
+  value: T;
+  label: string;
+}
+
+export function optionsOf<T>(values: readonly T[], label: (value: T) => string): Option<T>[] {
+  return values.map((value) => ({ value, label: label(value) }));
+}
+
+export const CURRENCY_OPTIONS = optionsOf(CURRENCIES, (code) => code);
+
+type SelectFieldProps<T> = FieldProps & ValueProps<T> & { options: readonly Option<T>[] };
+
+export function SelectField<T extends string>({
+  value,
+  onChange,
+  options,
+  focusRef: _,
+  ...field
+}: SelectFieldProps<T>): ReactElement {
+  const box = useFieldStyles();
+  const palette = usePalette();
+  const [expanded, setExpanded] = useState(false);
+  const invalid = Boolean(field.error) && box.invalid;
+
+  const picker = (
+    <Picker
+      aria-label={field.label}
+      accessibilityLabel={field.label}
+      selectedValue={value}
+      onValueChange={(picked) => onChange(picked)}
+      dropdownIconColor={palette.muted}
+      itemStyle={{ color: palette.text }}
+      style={Platform.select({ web: [box.box, box.text, invalid], android: { color: palette.text } })}
+    >
+      {options.map((option) => (
+        <Picker.Item key={option.value} {...option} />
+      ))}
+    </Picker>
+  );
+
+  // The iOS picker is a tall wheel, so it stays folded away until asked for.
+  if (Platform.OS === 'ios') {
+    const shown = options.find((option) => option.value === value)?.label ?? '';
+    return (
+      <Field {...field}>
+        <Disclosure
+          label={field.label}
+          shown={shown}
+          icon={expanded ? 'chevron-up' : 'chevron-down'}
+          invalid={Boolean(invalid)}
+          expanded={expanded}
+          onPress={() => setExpanded(!expanded)}
+        />
+        {expanded && picker}
+      </Field>
+    );
+  }
+  return (
+    <Field {...field}>
+      {Platform.OS === 'android' ? <View style={[box.box, styles.flush, invalid]}>{picker}</View> : picker}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ flush: { paddingHorizontal: 0, paddingVertical: 0 } });

@@ -1,0 +1,33 @@
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { LoadFailed, Pending } from './states';
+
+export interface OnDemand<Module> {
+  /** Loads it ahead of use, so that it is there at once, and offline. */
+  preload(): void;
+  component<Props extends object>(pick: (module: Module) => ComponentType<Props>): ComponentType<Props>;
+}
+
+/** Keeps code out of the launch. Unlike React.lazy it never suspends, which would hold a screen back for 300 ms. */
+export function onDemand<Module>(importModule: () => Promise<Module>): OnDemand<Module> {
+  let loaded: Module | undefined;
+  const load = async (): Promise<Module> => (loaded ??= await importModule());
+
+  return {
+    preload: () => void load().catch(() => undefined),
+    component: (pick) =>
+      function OnDemandComponent(props): ReactElement {
+        const [state, setState] = useState(() => ({ Inner: loaded && pick(loaded), failed: false }));
+        const { Inner, failed } = state;
+        useEffect(() => {
+          if (Inner || failed) return;
+          load().then(
+            (module) => setState({ Inner: pick(module), failed: false }),
+            () => setState({ Inner: undefined, failed: true }),
+          );
+        }, [Inner, failed]);
+
+        if (Inner) return <Inner {...props} />;
+        return failed ? <LoadFailed onRetry={() => setState({ Inner, failed: false })} /> : <Pending />;
+      },
+  };
+}

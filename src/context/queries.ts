@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useId } from 'react';
+import type { Category, Day, Settings } from '../domain/records';
+import { loadBill, type BillDossier } from '../services/billDetail';
+import type { Ports } from '../services/ports';
+import { loadCategories, loadSettings } from '../services/settings';
+import { useHousehold } from './Household';
+
+type Load<T> = (ports: Ports, today: Day, signal: AbortSignal) => Promise<T>;
+
+/** Loaded again after every change. A screen that is out of sight waits until it is shown. */
+export function useRecords<T>(key: readonly unknown[], load: Load<T>, enabled = true): UseQueryResult<T> {
+  const { ports, today } = useHousehold();
+  return useQuery({
+    queryKey: [...key, today],
+    queryFn: ({ signal }) => load(ports, today, signal),
+    placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
+    enabled,
+  });
+}
+
+/** Loaded once and never from the cache: what a form starts from must be fresh, and must then hold still. */
+export function useSnapshot<T>(load: Load<T>): UseQueryResult<T> {
+  const { ports, today } = useHousehold();
+  return useQuery({
+    queryKey: ['snapshot', useId()],
+    queryFn: ({ signal }) => load(ports, today, signal),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}
+
+export function useSettings(): UseQueryResult<Settings> {
+  return useRecords(['settings'], loadSettings);
+}
+
+export function useCategories(): UseQueryResult<Category[]> {
+  return useRecords(['categories'], loadCategories);
+}
+
+export function useBill(id: string): UseQueryResult<BillDossier | null> {
+  return useRecords(['bill', id], (ports, today) => loadBill(ports, id, today));
+}

@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { TextField } from '../../components/fields/TextField';
+import { Card, Stack } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/sheet/Sheet';
+import { Txt } from '../../components/Txt';
+import { useHousehold } from '../../context/Household';
+import { useRecords } from '../../context/queries';
+import { t } from '../../i18n/t';
+import { loadAiSetup, previewRequest, requestDraft, setupProblem } from '../../services/aiEntry';
+import { useRequest } from './useRequest';
+import { Waiting } from './Waiting';
+
+interface AiSheetProps {
+  /** Kept by Home, so that closing the sheet or visiting Settings loses nothing. */
+  text: string;
+  onText: (text: string) => void;
+  onClose: () => void;
+}
+
+export function AiSheet({ text, onText, onClose }: AiSheetProps): ReactElement {
+  const { ports } = useHousehold();
+  const navigation = useNavigation();
+  const request = useRequest();
+  const [showRequest, setShowRequest] = useState(false);
+  const setup = useRecords(['ai'], loadAiSetup).data;
+  const notReady = setup && setupProblem(setup);
+
+  async function send(signal: AbortSignal): Promise<void> {
+    const draft = await requestDraft(ports, text, signal);
+    if (signal.aborted) return;
+    onClose();
+    onText('');
+    navigation.navigate('Draft', { text, draft });
+  }
+
+  function openSetup(): void {
+    onClose();
+    navigation.navigate('AiSettings');
+  }
+
+  const sendButton = (
+    <Button
+      icon="send"
+      label={t('ai.send')}
+      disabled={request.busy || notReady !== null}
+      onPress={() => request.send(send)}
+    />
+  );
+  return (
+    <Sheet title={t('ai.title')} action={sendButton} onClose={onClose}>
+      {notReady && <Notice tone="soon" text={notReady} action={{ label: t('ai.setUp'), onPress: openSetup }} />}
+      <TextField
+        multiline
+        label={t('ai.text')}
+        hint={t('ai.textHint')}
+        value={text}
+        onChange={onText}
+        readOnly={request.busy}
+        error={request.problem ?? undefined}
+      />
+      {request.busy && <Waiting onCancel={request.cancel} />}
+      {text === '' && (
+        <Stack gap={8}>
+          <Txt variant="label">{t('ai.examplesTitle')}</Txt>
+          {t('ai.examples', { returnObjects: true }).map((example) => (
+            <Button
+              key={example}
+              kind="outlined"
+              label={example}
+              onPress={() => onText(example)}
+              style={styles.start}
+            />
+          ))}
+        </Stack>
+      )}
+      <Button
+        kind="text"
+        icon={showRequest ? 'eye-off' : 'eye'}
+        label={t(showRequest ? 'ai.hideRequest' : 'ai.showRequest')}
+        onPress={() => setShowRequest(!showRequest)}
+        style={styles.start}
+      />
+      {showRequest && <RequestPreview text={text} />}
+    </Sheet>
+  );
+}
+
+function RequestPreview({ text }: { text: string }): ReactElement | undefined {
+  const preview = useRecords(['request', text], (ports) => previewRequest(ports, text)).data;
+  return (
+    preview && (
+      <Card gap={8} role="region" aria-label={t('ai.request')}>
+        <Txt variant="label" selectable>{`POST ${preview.url}`}</Txt>
+        <Txt variant="caption" selectable>
+          {t('ai.requestHead', { model: preview.body.model })}
+        </Txt>
+        {[...preview.body.messages].reverse().map(({ role, content }) => (
+          <Stack key={role} gap={2}>
+            <Txt variant="label">{t(`ai.roles.${role}`)}</Txt>
+            <Txt variant="caption" color="muted" selectable>
+              {content}
+            </Txt>
+          </Stack>
+        ))}
+      </Card>
+    )
+  );
+}
+
+const styles = StyleSheet.create({ start: { alignSelf: 'flex-start' } });

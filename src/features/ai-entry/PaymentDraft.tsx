@@ -1,0 +1,107 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { SelectField } from '../../components/fields/SelectField';
+import { Card } from '../../components/layout';
+import { Loaded } from '../../components/states';
+import { Txt } from '../../components/Txt';
+import { useHousehold } from '../../context/Household';
+import { useBill, useSnapshot } from '../../context/queries';
+import { likePayment, namesakes } from '../../domain/ai/cautions';
+import type { DraftedPayment } from '../../domain/ai/draft';
+import { isDay } from '../../domain/days';
+import type { Bill } from '../../domain/records';
+import { formatDay, formatMoney, sentence } from '../../i18n/format';
+import { t } from '../../i18n/t';
+import { loadOpenBills } from '../../services/aiEntry';
+import { loadBill, type BillDossier } from '../../services/billDetail';
+import { PaymentForm } from '../payments/PaymentForm';
+import { paymentFormValues, type LiveResult } from '../payments/paymentFormValues';
+import { amountCaution, Cautions, type DraftProps } from './Cautions';
+
+export function PaymentDraft(props: DraftProps<DraftedPayment>): ReactElement {
+  const start = useSnapshot(async (ports, today) => ({
+    openBills: await loadOpenBills(ports),
+    first: props.drafted ? await loadBill(ports, props.drafted.billId, today) : null,
+  }));
+  return <Loaded query={start}>{(loaded) => <DraftForm {...props} {...loaded} />}</Loaded>;
+}
+
+interface DraftFormProps extends DraftProps<DraftedPayment> {
+  openBills: Bill[];
+  first: BillDossier | null;
+}
+
+function DraftForm({ labels, intro, text, drafted, openBills, first }: DraftFormProps): ReactElement {
+  const { ports, today } = useHousehold();
+  const [billId, setBillId] = useState(first?.bill.id ?? '');
+  // Only ever the bill that the picker shows, even while another is loading.
+  const dossier = [useBill(billId).data, first].find((loaded) => loaded?.bill.id === billId);
+  const bill = dossier?.bill ?? null;
+
+  const picker = useMemo(() => {
+    const options = openBills.map(({ id, title, dueDate, remaining, currency }) => ({
+      value: id,
+      label: `${title} · ${formatDay(dueDate, today)} · ${formatMoney(remaining, currency)}`,
+    }));
+    return (
+      <SelectField
+        label={t('ai.draft.forBill')}
+        options={[{ value: '', label: t('ai.draft.chooseBill') }, ...options]}
+        value={billId}
+        onChange={setBillId}
+      />
+    );
+  }, [openBills, billId, today]);
+
+  function review({ bill: chosen, payments }: BillDossier, result: LiveResult | null, paidOn: string): ReactElement {
+    const money = (cents: number): string => formatMoney(cents, chosen.currency);
+    const like = result && isDay(paidOn) ? likePayment(payments, result.amount, paidOn) : undefined;
+    const others = namesakes(chosen, openBills);
+    return (
+      <>
+        <Card gap={2}>
+          <Txt variant="strong">{chosen.title}</Txt>
+          <Txt variant="caption" color="muted">
+            {[sentence(t('due.on', { day: formatDay(chosen.dueDate) })), chosen.company, chosen.currency]
+              .filter(Boolean)
+              .join(' · ')}
+          </Txt>
+          {result && (
+            <Txt>
+              {t('ai.draft.balance', { before: money(chosen.remaining), after: money(result.after.remaining) })}
+            </Txt>
+          )}
+        </Card>
+        <Cautions
+          lines={[
+            result && result.after.overpaid > 0 && t('ai.draft.overpays', { amount: money(result.after.overpaid) }),
+            like && t('ai.draft.likePayment', { amount: money(like.amount), day: formatDay(like.paidOn, today) }),
+            others.length > 0 &&
+              t('ai.draft.namesakes', {
+                count: others.length,
+                days: others
+                  .slice(0, 3)
+                  .map(({ dueDate }) => formatDay(dueDate, today))
+                  .join('; '),
+              }),
+            amountCaution(text, drafted?.amount, result?.amount, ports.locale.grouping),
+          ]}
+        />
+      </>
+    );
+  }
+
+  return (
+    <PaymentForm
+      labels={labels}
+      bill={bill}
+      initial={paymentFormValues(drafted ?? {}, first, today, ports.locale.decimalMark)}
+      header={(result, paidOn) => (
+        <>
+          {intro}
+          {picker}
+          {dossier && review(dossier, result, paidOn)}
+        </>
+      )}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { useEffect, useRef } from 'react';
+import { useTask, type Task } from '../../components/useTask';
+
+export interface Request extends Omit<Task, 'run'> {
+  send(work: (signal: AbortSignal) => Promise<void>): void;
+  cancel(): void;
+}
+
+/** A task that can be cancelled, and is when its component goes. Cancelling is not an error. */
+export function useRequest(): Request {
+  const { run, ...state } = useTask();
+  const controller = useRef<AbortController | null>(null);
+  useEffect(() => () => controller.current?.abort(), []);
+
+  return {
+    ...state,
+    cancel: () => controller.current?.abort(),
+    send: (work) =>
+      run(async () => {
+        const { signal } = (controller.current = new AbortController());
+        await work(signal).catch((error: unknown) => {
+          if (!signal.aborted) throw error;
+        });
+      }),
+  };
+}

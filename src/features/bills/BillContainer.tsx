@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/Screen';
+import { Loaded } from '../../components/states';
+import { showToast } from '../../components/Toasts';
+import { toastProblem, useTask } from '../../components/useTask';
+import { useHousehold } from '../../context/Household';
+import { useBill } from '../../context/queries';
+import { formatDay } from '../../i18n/format';
+import { t } from '../../i18n/t';
+import type { RouteProps } from '../../navigation/routes';
+import { createNextBill } from '../../services/bills';
+import { BillGone } from './BillGone';
+import { BillScreen } from './BillScreen';
+import { useDeleteBill } from './useDeleteBill';
+
+export function BillContainer({
+  route: {
+    params: { id },
+  },
+  navigation,
+}: RouteProps<'Bill'>): ReactElement {
+  const { ports, today } = useHousehold();
+  const query = useBill(id);
+  const task = useTask(toastProblem);
+  const deleteBill = useDeleteBill();
+
+  async function createNext(): Promise<void> {
+    const next = await createNextBill(ports, id);
+    showToast({ text: t('bill.nextDue', { day: formatDay(next.dueDate, today) }) });
+  }
+
+  if (query.data === null) return <BillGone />;
+  return (
+    <Screen title={t('bill.detail')}>
+      <Loaded query={query}>
+        {(dossier) =>
+          dossier?.bill.id === id && (
+            <BillScreen
+              dossier={dossier}
+              today={today}
+              onEdit={() => navigation.navigate('BillForm', { id })}
+              onDelete={() => task.run(async () => (await deleteBill(dossier)) && navigation.goBack())}
+              onCreateNext={() => task.run(createNext)}
+              onOpenBill={(other) => navigation.replace('Bill', { id: other })}
+              onEditPayment={(paymentId) => navigation.navigate('PaymentForm', { billId: id, paymentId })}
+              onOpenReceipt={(attachment) => navigation.navigate('Receipt', { attachment })}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { useConfirm } from '../../components/Confirm';
+import type { FormFlow } from '../../components/FormScreen';
+import { Loaded } from '../../components/states';
+import { showToast } from '../../components/Toasts';
+import { useHousehold } from '../../context/Household';
+import { useSnapshot } from '../../context/queries';
+import type { BillInput } from '../../domain/billForm';
+import type { Bill } from '../../domain/records';
+import { formatMoney } from '../../i18n/format';
+import { t } from '../../i18n/t';
+import type { RouteProps } from '../../navigation/routes';
+import { loadBill } from '../../services/billDetail';
+import { addBill, editBill } from '../../services/bills';
+import { askToRemind } from '../../services/reminders';
+import { nextBillNote } from '../payments/announcePayment';
+import { BillForm } from './BillForm';
+import { billFormValues, loadBillFormContext } from './billFormValues';
+import { BillGone } from './BillGone';
+import { useDeleteBill } from './useDeleteBill';
+
+export function BillFormContainer({ route, navigation }: RouteProps<'BillForm'>): ReactElement {
+  const { ports } = useHousehold();
+  const confirm = useConfirm();
+  const deleteBill = useDeleteBill();
+  const [id] = useState(() => route.params?.id ?? ports.newId());
+  const start = useSnapshot(async (_, today) => ({
+    context: await loadBillFormContext(ports, today),
+    dossier: route.params ? await loadBill(ports, id, today) : undefined,
+  }));
+
+  async function add(input: BillInput, flow: FormFlow): Promise<void> {
+    await addBill(ports, id, input);
+    flow.finish(() => navigation.replace('Bill', { id }));
+    void askToRemind(ports);
+  }
+
+  async function edit({ currency, paidAmount }: Bill, input: BillInput, flow: FormFlow): Promise<void> {
+    if (input.currency !== currency && paidAmount > 0) {
+      const message = t('bill.currencyMessage', {
+        before: formatMoney(paidAmount, currency),
+        after: formatMoney(paidAmount, input.currency),
+      });
+      if (
+        !(await confirm({
+          title: t('bill.currencyTitle', { currency: input.currency }),
+          message,
+          confirm: t('bill.currencyConfirm'),
+        }))
+      )
+        return;
+    }
+    const note = nextBillNote(ports, await editBill(ports, id, input));
+    flow.finish(navigation.goBack);
+    if (note) showToast({ text: note });
+  }
+
+  return (
+    <Loaded query={start}>
+      {({ context, dossier }) => {
+        if (dossier === null) return <BillGone />;
+        const common = { initial: billFormValues(dossier?.bill ?? {}, context), categories: context.categories };
+        if (!dossier) return <BillForm {...common} labels={{ title: t('bill.add') }} autoFocus onSubmit={add} />;
+        return (
+          <BillForm
+            {...common}
+            labels={{ title: t('bill.edit') }}
+            onSubmit={(input, flow) => edit(dossier.bill, input, flow)}
+            footer={(flow) => (
+              <Button
+                kind="danger"
+                icon="trash-2"
+                label={t('bill.delete')}
+                onPress={() => flow.run(async () => (await deleteBill(dossier)) && flow.finish(navigation.popToTop))}
+              />
+            )}
+          />
+        );
+      }}
+    </Loaded>
+  );
+}

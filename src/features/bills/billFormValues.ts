@@ -1,0 +1,45 @@
+import type { DraftedBill } from '../../domain/ai/draft';
+import type { BillFormValues } from '../../domain/billForm';
+import { categoryNamed, fallbackCategoryName } from '../../domain/categories';
+import { decimalText } from '../../domain/money';
+import type { BillFields, Category, Day, Settings } from '../../domain/records';
+import type { Ports } from '../../services/ports';
+import { loadCategories, loadSettings } from '../../services/settings';
+
+export interface BillFormContext {
+  settings: Settings;
+  categories: Category[];
+  today: Day;
+  decimalMark: string;
+}
+
+export async function loadBillFormContext(ports: Ports, today: Day): Promise<BillFormContext> {
+  return {
+    settings: await loadSettings(ports),
+    categories: await loadCategories(ports),
+    today,
+    decimalMark: ports.locale.decimalMark,
+  };
+}
+
+/** What the form starts with: a stored bill, a draft or nothing, with defaults for the rest. */
+export function billFormValues(
+  bill: Partial<BillFields & DraftedBill>,
+  { settings, categories, today, decimalMark }: BillFormContext,
+): BillFormValues {
+  const stored = bill.category
+    ? categoryNamed(categories, bill.category)
+    : categories.find(({ id }) => id === bill.categoryId);
+  return {
+    title: bill.title ?? '',
+    amount: bill.amount === undefined ? '' : decimalText(bill.amount, decimalMark),
+    currency: bill.currency ?? settings.currency,
+    dueDate: bill.dueDate ?? today,
+    category: stored?.name ?? bill.category ?? fallbackCategoryName(categories),
+    company: bill.company ?? '',
+    notes: bill.notes ?? '',
+    recurrence: bill.recurrence ?? 'none',
+    reminderMode: bill.reminderMode ?? 'global',
+    reminderOffsets: bill.reminderMode === 'custom' ? (bill.reminderOffsets ?? []) : settings.reminderOffsets,
+  };
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Stack } from '../../components/layout';
+import { toastProblem, useTask } from '../../components/useTask';
+import { useHousehold } from '../../context/Household';
+import type { Bill } from '../../domain/records';
+import { t } from '../../i18n/t';
+import { markPaidInFull } from '../../services/payments';
+import { announcePayment } from './announcePayment';
+
+interface PayButtonsProps {
+  bill: Bill;
+  onPaid?: (paid: Bill) => void;
+}
+
+/** Both stay in place once the bill is paid, so that nothing else moves under a finger. */
+export function PayButtons({ bill, onPaid }: PayButtonsProps): ReactElement {
+  const { ports } = useHousehold();
+  const navigation = useNavigation();
+  const task = useTask(toastProblem);
+
+  async function markPaid(): Promise<void> {
+    const saved = await markPaidInFull(ports, bill.id);
+    if (!saved) return;
+    onPaid?.(saved.after);
+    announcePayment(ports, saved);
+  }
+
+  return (
+    <Stack gap={8}>
+      <Button
+        icon="check"
+        label={t('payment.markPaid')}
+        disabled={bill.status === 'paid'}
+        onPress={() => task.run(markPaid)}
+      />
+      <Button
+        kind="tonal"
+        icon="plus"
+        label={t('payment.record')}
+        onPress={() => navigation.navigate('PaymentForm', { billId: bill.id })}
+      />
+    </Stack>
+  );
+}

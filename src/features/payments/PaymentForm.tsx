@@ -1,0 +1,166 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { Bar } from '../../components/Bar';
+import { useConfirm } from '../../components/Confirm';
+import { CalendarField } from '../../components/fields/CalendarField';
+import { bound } from '../../components/fields/Field';
+import { optionsOf, SelectField } from '../../components/fields/SelectField';
+import { TextField } from '../../components/fields/TextField';
+import { Toggle } from '../../components/fields/Toggle';
+import { FormScreen, useFormFlow, type FormFlow, type FormLabels } from '../../components/FormScreen';
+import { Card } from '../../components/layout';
+import { showToast } from '../../components/Toasts';
+import { Txt } from '../../components/Txt';
+import { useHousehold } from '../../context/Household';
+import { paymentFormSchema, type PaymentFormValues, type PaymentInput } from '../../domain/paymentForm';
+import { METHODS, type Attachment, type Bill, type Payment } from '../../domain/records';
+import { Refusal } from '../../domain/refusal';
+import type { Standing } from '../../domain/standing';
+import { formatMoney } from '../../i18n/format';
+import { t } from '../../i18n/t';
+import { editPayment, recordPayment } from '../../services/payments';
+import type { ReceiptChanges } from '../../services/receipts';
+import { announcePayment, nextBillNote } from './announcePayment';
+import { liveResult, type LiveResult } from './paymentFormValues';
+import { ReceiptsField } from './ReceiptsField';
+
+interface PaymentFormProps {
+  labels: FormLabels;
+  /** Null in a draft that has no bill yet. */
+  bill: Bill | null;
+  initial: PaymentFormValues;
+  editing?: { payment: Payment; attachments: Attachment[] };
+  autoFocus?: boolean;
+  header: (result: LiveResult | null, paidOn: string) => ReactNode;
+  footer?: (flow: FormFlow) => ReactNode;
+}
+
+function resultText({ remaining, overpaid, progress }: Standing, currency: string): string {
+  const amount = formatMoney(remaining, currency);
+  return overpaid > 0
+    ? t('payment.overpays', { amount, over: formatMoney(overpaid, currency) })
+    : t('payment.leaves', { amount, percent: progress });
+}
+
+/** The one payment form, for recording, editing and AI drafts. */
+export function PaymentForm({
+  labels,
+  bill,
+  initial,
+  editing,
+  autoFocus,
+  header,
+  footer,
+}: PaymentFormProps): ReactElement {
+  const { ports, today } = useHousehold();
+  const { grouping } = ports.locale;
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const [id] = useState(() => editing?.payment.id ?? ports.newId());
+  const [receipts, setReceipts] = useState<ReceiptChanges>({ added: [], removedIds: [] });
+  const storedDay = editing?.payment.paidOn;
+  const resolver = useMemo(
+    () => zodResolver(paymentFormSchema(grouping, today, storedDay)),
+    [grouping, today, storedDay],
+  );
+  const { control, handleSubmit, formState } = useForm({ defaultValues: initial, resolver });
+  const flow = useFormFlow(formState.isDirty || receipts.added.length + receipts.removedIds.length > 0);
+  const [amount, isFinal, paidOn] = useWatch({ control, name: ['amount', 'isFinal', 'paidOn'] });
+  const result = bill && liveResult(bill, editing?.payment, { amount, isFinal }, grouping, today);
+
+  async function save(input: PaymentInput, overpaymentConfirmed = false): Promise<void> {
+    if (!bill) throw new Refusal(t('ai.draft.billMissing'));
+    const saved = await (editing ? editPayment : recordPayment)(ports, {
+      id,
+      billId: bill.id,
+      input,
+      receipts,
+      overpaymentConfirmed,
+    });
+    if (saved.outcome === 'overpays') {
+      const message = t('payment.overpayMessage', { amount: formatMoney(saved.by, bill.currency) });
+      if (await confirm({ title: t('payment.overpayTitle'), message, confirm: t('payment.overpayConfirm') }))
+        await save(input, true);
+      return;
+    }
+    flow.finish(navigation.goBack);
+    if (saved.outcome !== 'saved') return;
+    if (editing) showToast({ text: `${t('payment.updated')} ${nextBillNote(ports, saved)}`.trim() });
+    else announcePayment(ports, saved);
+  }
+
+  return (
+    <FormScreen labels={labels} flow={flow} onSave={handleSubmit((input) => save(input))}>
+      {header(result, paidOn)}
+      <Controller
+        control={control}
+        name="amount"
+        render={(c) => (
+          <TextField
+            {...bound(c)}
+            label={t('payment.amount')}
+            inputMode="decimal"
+            autoFocus={autoFocus}
+            selectTextOnFocus
+          />
+        )}
+      />
+      {bill && result && (
+        <Card gap={8}>
+          <Txt variant="strong" aria-live="polite" color={result.after.overpaid > 0 ? 'soon' : 'text'}>
+            {resultText(result.after, bill.currency)}
+          </Txt>
+          <Bar height={6} percent={result.after.progress} />
+          {result.canBeFinal && (
+            <Controller
+              control={control}
+              name="isFinal"
+              render={(c) => (
+                <Toggle
+                  {...bound(c)}
+                  label={t('payment.final')}
+                  hint={t('payment.finalHint', {
+                    before: formatMoney(bill.amount, bill.currency),
+                    after: formatMoney(result.after.paidAmount, bill.currency),
+                  })}
+                />
+              )}
+            />
+          )}
+        </Card>
+      )}
+      <Controller
+        control={control}
+        name="paidOn"
+        render={(c) => <CalendarField {...bound(c)} mode="date" label={t('payment.date')} />}
+      />
+      <Controller
+        control={control}
+        name="method"
+        render={(c) => (
+          <SelectField
+            {...bound(c)}
+            label={t('payment.method')}
+            options={optionsOf(METHODS, (method) => t(`method.${method}`))}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="reference"
+        render={(c) => (
+          <TextField {...bound(c)} optional label={t('payment.reference')} autoCapitalize="none" autoCorrect={false} />
+        )}
+      />
+      <Controller
+        control={control}
+        name="notes"
+        render={(c) => <TextField {...bound(c)} optional multiline label={t('payment.notes')} />}
+      />
+      <ReceiptsField stored={editing?.attachments ?? []} value={receipts} onChange={setReceipts} />
+      {footer?.(flow)}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+import { Image, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { useConfirm } from '../../components/Confirm';
+import { Inline, layout } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { EmptyState, Pending } from '../../components/states';
+import { toastProblem, useTask } from '../../components/useTask';
+import { useHousehold } from '../../context/Household';
+import { GUTTER } from '../../design/tokens';
+import { PDF } from '../../domain/receipts';
+import { t } from '../../i18n/t';
+import type { RouteProps } from '../../navigation/routes';
+import { deleteReceipt } from '../../services/receipts';
+import { useReceiptUri } from './Thumbnail';
+
+export function ReceiptViewer({
+  route: {
+    params: { attachment },
+  },
+  navigation,
+}: RouteProps<'Receipt'>): ReactElement {
+  const { ports } = useHousehold();
+  const { bottom } = useSafeAreaInsets();
+  const confirm = useConfirm();
+  const task = useTask(toastProblem);
+  const uri = useReceiptUri(attachment);
+  const [unreadable, setUnreadable] = useState(false);
+
+  async function remove(): Promise<void> {
+    if (
+      !(await confirm({
+        title: t('receipts.removeTitle'),
+        message: t('receipts.removeMessage'),
+        confirm: t('actions.remove'),
+        destructive: true,
+      }))
+    )
+      return;
+    await deleteReceipt(ports, attachment);
+    navigation.goBack();
+  }
+
+  function content(): ReactElement {
+    if (uri === undefined) return <Pending />;
+    if (uri === null || unreadable) return <EmptyState icon="image" title={t('receipts.missing')} />;
+    if (attachment.mimeType === PDF) {
+      return (
+        <EmptyState icon="file-text" title={t('receipts.pdf')}>
+          <Button label={t('receipts.openPdf')} onPress={() => task.run(() => ports.receipts.openPdf(attachment))} />
+        </EmptyState>
+      );
+    }
+    return (
+      <ScrollView maximumZoomScale={5} contentContainerStyle={layout.fill}>
+        <Image
+          accessible
+          alt={t('receipts.image')}
+          aria-label={t('receipts.image')}
+          source={{ uri }}
+          resizeMode="contain"
+          onError={() => setUnreadable(true)}
+          style={layout.fill}
+        />
+      </ScrollView>
+    );
+  }
+
+  return (
+    <Screen title={t('receipts.title')}>
+      {content()}
+      <Inline wrap gap={8} style={[layout.capped, styles.actions, { marginBottom: bottom }]}>
+        <Button
+          kind="tonal"
+          icon="share"
+          label={t('receipts.share')}
+          disabled={!uri}
+          onPress={() => task.run(() => ports.receipts.share(attachment))}
+          style={layout.share}
+        />
+        <Button
+          kind="danger"
+          icon="trash-2"
+          label={t('actions.remove')}
+          onPress={() => task.run(remove)}
+          style={layout.share}
+        />
+      </Inline>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { padding: GUTTER } });

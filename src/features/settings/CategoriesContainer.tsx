@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/layout';
+import { CategoryTile, LinkRow } from '../../components/Row';
+import { Screen, Scroll } from '../../components/Screen';
+import { Loaded } from '../../components/states';
+import { useCategories } from '../../context/queries';
+import { t } from '../../i18n/t';
+import type { RouteProps } from '../../navigation/routes';
+
+export function CategoriesContainer({ navigation }: RouteProps<'Categories'>): ReactElement {
+  return (
+    <Screen title={t('categories.title')}>
+      <Loaded query={useCategories()}>
+        {(categories) => (
+          <Scroll>
+            <Button
+              kind="tonal"
+              icon="plus"
+              label={t('categories.add')}
+              onPress={() => navigation.navigate('CategoryForm')}
+            />
+            <RowGroup>
+              {categories.map((category) => (
+                <LinkRow
+                  key={category.id}
+                  icon={<CategoryTile category={category} />}
+                  title={category.name}
+                  caption={category.builtIn ? t('categories.builtInTag') : undefined}
+                  onPress={() => navigation.navigate('CategoryForm', { id: category.id })}
+                />
+              ))}
+            </RowGroup>
+          </Scroll>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

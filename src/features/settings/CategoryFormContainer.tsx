@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { useConfirm } from '../../components/Confirm';
+import { OneOf } from '../../components/fields/choices';
+import { SelectField } from '../../components/fields/SelectField';
+import { TextField } from '../../components/fields/TextField';
+import { FormScreen, useFormFlow } from '../../components/FormScreen';
+import { Card } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { Loaded } from '../../components/states';
+import { useHousehold } from '../../context/Household';
+import { useSnapshot } from '../../context/queries';
+import { CATEGORY_COLORS, colorForCategory, OTHER_CATEGORY_ID } from '../../domain/defaults';
+import { readCategoryName } from '../../domain/fields';
+import type { Category } from '../../domain/records';
+import { Refusal } from '../../domain/refusal';
+import { t } from '../../i18n/t';
+import type { RouteProps } from '../../navigation/routes';
+import { countCategoryBills, deleteCategory, loadCategories, saveCategory } from '../../services/settings';
+
+export function CategoryFormContainer({ route }: RouteProps<'CategoryForm'>): ReactElement {
+  const start = useSnapshot(async (ports) => {
+    const id = route.params?.id ?? ports.newId();
+    return { id, categories: await loadCategories(ports), billCount: await countCategoryBills(ports, id) };
+  });
+  return <Loaded query={start}>{(props) => <CategoryForm {...props} />}</Loaded>;
+}
+
+function CategoryForm({
+  id,
+  categories,
+  billCount,
+}: {
+  id: string;
+  categories: Category[];
+  billCount: number;
+}): ReactElement {
+  const { ports } = useHousehold();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const stored = categories.find((category) => category.id === id);
+  const others = categories.filter((category) => category !== stored);
+  const initial = stored ?? { name: '', color: colorForCategory(categories.length) };
+  const [name, setName] = useState(initial.name);
+  const [color, setColor] = useState(initial.color);
+  const [error, setError] = useState<string>();
+  const [heirId, setHeirId] = useState(OTHER_CATEGORY_ID);
+  const heir = others.find((category) => category.id === heirId) ?? others[0];
+  const flow = useFormFlow(name !== initial.name || color !== initial.color);
+
+  async function save(): Promise<void> {
+    const reading = readCategoryName(name);
+    if (!reading.ok) return setError(reading.problem);
+    try {
+      await saveCategory(ports, { id, name: reading.value, color });
+      flow.finish(navigation.goBack);
+    } catch (thrown) {
+      if (!(thrown instanceof Refusal)) throw thrown;
+      setError(thrown.message);
+    }
+  }
+
+  async function remove(to: Category): Promise<void> {
+    const message =
+      billCount > 0
+        ? t('categories.deleteMoves', { bills: t('counts.bills', { count: billCount }), name: to.name })
+        : t('categories.deleteEmpty');
+    if (
+      !(await confirm({
+        title: t('categories.deleteTitle', { name: initial.name }),
+        message,
+        confirm: t('actions.delete'),
+        destructive: true,
+      }))
+    )
+      return;
+    await deleteCategory(ports, id, to.id);
+    flow.finish(navigation.goBack);
+  }
+
+  const colors = (Object.keys(CATEGORY_COLORS) as (keyof typeof CATEGORY_COLORS)[]).map((key) => ({
+    value: CATEGORY_COLORS[key],
+    swatch: CATEGORY_COLORS[key],
+    label: t(`categories.colors.${key}`),
+  }));
+  return (
+    <FormScreen labels={{ title: t(stored ? 'categories.edit' : 'categories.add') }} flow={flow} onSave={save}>
+      <TextField
+        label={t('categories.name')}
+        value={name}
+        onChange={setName}
+        error={error}
+        autoFocus={!stored}
+        autoCapitalize="words"
+      />
+      <OneOf label={t('categories.color')} options={colors} value={color} onChange={setColor} />
+      {stored?.builtIn && <Notice tone="muted" text={t('categories.builtIn')} />}
+      {stored && !stored.builtIn && heir && (
+        <Card>
+          {billCount > 0 && (
+            <SelectField
+              label={t('categories.moveTo')}
+              options={others.map((other) => ({ value: other.id, label: other.name }))}
+              value={heir.id}
+              onChange={setHeirId}
+            />
+          )}
+          <Button
+            kind="danger"
+            icon="trash-2"
+            label={t('categories.delete')}
+            onPress={() => flow.run(() => remove(heir))}
+          />
+        </Card>
+      )}
+    </FormScreen>
+  );
+}

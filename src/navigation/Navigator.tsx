@@ -1,0 +1,118 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { sheetCode } from '../components/sheet/Sheet';
+import { useHousehold } from '../context/Household';
+import { usePalette } from '../design/theme';
+import { HomeContainer } from '../features/home/HomeContainer';
+import { t } from '../i18n/t';
+import { later } from './later';
+import type { Routes, TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator<Routes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const Later = {
+  AiSettings: later.component((screens) => screens.AiSettingsContainer),
+  AiSheet: later.component((screens) => screens.AiSheet),
+  Bill: later.component((screens) => screens.BillContainer),
+  BillForm: later.component((screens) => screens.BillFormContainer),
+  Bills: later.component((screens) => screens.BillListContainer),
+  Categories: later.component((screens) => screens.CategoriesContainer),
+  CategoryForm: later.component((screens) => screens.CategoryFormContainer),
+  Data: later.component((screens) => screens.DataContainer),
+  Draft: later.component((screens) => screens.DraftContainer),
+  PaymentForm: later.component((screens) => screens.PaymentFormContainer),
+  Privacy: later.component((screens) => screens.PrivacyScreen),
+  Receipt: later.component((screens) => screens.ReceiptViewer),
+  Settings: later.component((screens) => screens.SettingsContainer),
+  Statistics: later.component((screens) => screens.StatisticsContainer),
+};
+
+// The browser's Back button works, but the address never changes: nothing about a bill enters
+// the history or a server's log, and any static server can serve a reload.
+const BROWSER_HISTORY: LinkingOptions<Routes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getStateFromPath: () => undefined,
+  getPathFromState: () => window.location.pathname,
+};
+
+const FORM = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+const PRELOAD_DELAY_MS = 250;
+
+function Home(): ReactElement {
+  const [aiOpen, setAiOpen] = useState(false);
+  const [aiText, setAiText] = useState('');
+  return (
+    <>
+      <HomeContainer onAiEntry={() => setAiOpen(true)} />
+      {aiOpen && <Later.AiSheet text={aiText} onText={setAiText} onClose={() => setAiOpen(false)} />}
+    </>
+  );
+}
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={Home} />
+      <Tab.Screen name="Bills" component={Later.Bills} />
+      <Tab.Screen name="Statistics" component={Later.Statistics} />
+      <Tab.Screen name="Settings" component={Later.Settings} />
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator(): ReactElement {
+  const { ports } = useHousehold();
+  const palette = usePalette();
+  const navigation = useNavigationContainerRef<Routes>();
+  const [ready, setReady] = useState(false);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } }),
+    [palette],
+  );
+
+  useEffect(() => {
+    if (ready) return ports.reminders.onTap((id) => navigation.navigate('Bill', { id }));
+  }, [ready, ports, navigation]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => [later, sheetCode].forEach((code) => code.preload()), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={BROWSER_HISTORY}
+      documentTitle={{ formatter: () => t('appName') }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Bill" component={Later.Bill} />
+        <Stack.Screen name="Receipt" component={Later.Receipt} />
+        <Stack.Screen name="Categories" component={Later.Categories} />
+        <Stack.Screen name="Data" component={Later.Data} />
+        <Stack.Screen name="Privacy" component={Later.Privacy} />
+        <Stack.Group screenOptions={FORM}>
+          <Stack.Screen name="BillForm" component={Later.BillForm} />
+          <Stack.Screen name="PaymentForm" component={Later.PaymentForm} />
+          <Stack.Screen name="Draft" component={Later.Draft} />
+          <Stack.Screen name="AiSettings" component={Later.AiSettings} />
+          <Stack.Screen name="CategoryForm" component={Later.CategoryForm} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,58 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { ICON_FONT } from '../components/Icon';
+import { HouseholdProvider } from '../context/Household';
+import { FONT_FILES } from '../design/typography';
+import { CrashBoundary } from '../features/recovery/CrashBoundary';
+import { RecoveryScreen } from '../features/recovery/RecoveryScreen';
+import { restart } from '../native/restart';
+import { launch, type Launch } from '../services/launch';
+import { later } from './later';
+import { Navigator } from './Navigator';
+
+const FONTS = { ...FONT_FILES, ...ICON_FONT };
+const RescueActions = later.component((screens) => screens.RescueActions);
+
+/** Opens the records, then shows the app or says why it cannot. */
+export function Root(): ReactElement | null {
+  const [launched, setLaunched] = useState<Launch | null>(null);
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  // A browser swaps fonts in as they arrive; a phone must have them first.
+  const ready = launched !== null && (fontsLoaded || fontError !== null || Platform.OS === 'web');
+
+  useEffect(() => {
+    void launch().then(setLaunched);
+  }, []);
+
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  if (launched.ports) {
+    return (
+      <CrashBoundary rescue={<RescueActions />}>
+        <HouseholdProvider ports={launched.ports}>
+          <Navigator />
+        </HouseholdProvider>
+      </CrashBoundary>
+    );
+  }
+
+  function retry(): void {
+    setLaunched(null);
+    void launch().then(setLaunched);
+  }
+  const { problem, detail } = launched;
+  return (
+    <RecoveryScreen
+      problem={problem}
+      detail={problem === 'unreadable' ? detail : undefined}
+      onRetry={() => restart(retry)}
+    >
+      {(problem === 'newer' || problem === 'unreadable') && <RescueActions onRestored={setLaunched} />}
+    </RecoveryScreen>
+  );
+}

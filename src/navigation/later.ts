@@ -1,0 +1,3 @@
+import { onDemand } from '../components/onDemand';
+
+export const later = onDemand(() => import('./laterScreens'));
