@@ -13,8 +13,8 @@ import { SAME_PERIOD_DAYS } from '../domain/recurrence';
 import { Refusal } from '../domain/refusal';
 import { cleanText, longerThan } from '../domain/text';
 import { t } from '../i18n/t';
-import { readApiKey, storeApiKey } from './apiKey';
-import { change, todayOf, type Ports } from './ports';
+import { changeWithApiKey, readApiKey } from './apiKey';
+import { todayOf, type Ports } from './ports';
 
 export interface AiSetup {
   settings: Settings;
@@ -31,15 +31,14 @@ export function loadAiSetup(ports: Ports): Promise<AiSetup> {
 
 /** An empty key leaves the stored one as it is, still bound to its own origin. */
 export function saveAiSetup(ports: Ports, { provider, endpoint, model, apiKey }: AiSettingsInput): Promise<void> {
-  return change(ports, async (sql) => {
-    await putSettings(sql, {
+  return changeWithApiKey(ports, apiKey ? { origin: endpoint.origin, key: apiKey } : null, async (sql) =>
+    putSettings(sql, {
       ...(await readSettings(sql)),
       aiProvider: provider,
       aiBaseUrl: endpoint.baseUrl,
       aiModel: model,
-    });
-    if (apiKey) await storeApiKey(ports, sql, { origin: endpoint.origin, key: apiKey });
-  });
+    }),
+  );
 }
 
 /** Why nothing can be sent yet, or null when all is set. */

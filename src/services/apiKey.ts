@@ -1,7 +1,7 @@
 import type { Sql } from '../data/database';
 import { noteApiKey, readDeviceState } from '../data/deviceState';
 import type { BoundKey } from '../domain/ai/endpoint';
-import { bestEffort, transact, type Ports } from './ports';
+import { bestEffort, change, transact, type Ports } from './ports';
 
 // The keychain outlives a reinstall and has no transactions, so the database says whether its entry counts.
 
@@ -9,9 +9,24 @@ export async function readApiKey(ports: Ports, sql: Sql): Promise<BoundKey | nul
   return (await readDeviceState(sql)).hasApiKey ? ports.keychain.read() : null;
 }
 
-export async function storeApiKey(ports: Ports, sql: Sql, key: BoundKey): Promise<void> {
-  await noteApiKey(sql, true);
-  await ports.keychain.write(key);
+/** A change that also stores `key`, if given. When it fails, the earlier key is put back. */
+export async function changeWithApiKey(
+  ports: Ports,
+  key: BoundKey | null,
+  work: (sql: Sql) => Promise<void>,
+): Promise<void> {
+  if (!key) return change(ports, work);
+  const earlier = await ports.db.read((sql) => readApiKey(ports, sql));
+  try {
+    await change(ports, async (sql) => {
+      await work(sql);
+      await noteApiKey(sql, true);
+      await ports.keychain.write(key);
+    });
+  } catch (error) {
+    await bestEffort(() => (earlier ? ports.keychain.write(earlier) : ports.keychain.clear()));
+    throw error;
+  }
 }
 
 /** Empties the keychain of a key that no longer counts. */

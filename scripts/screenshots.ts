@@ -1,0 +1,41 @@
+// Usage: screenshots.ts [FOLDER [WIDTH [TEXT_PERCENT]]]. Without a folder it writes the README's pictures.
+import { chromium } from '@playwright/test';
+import { Driver } from '../e2e/driver';
+import { tour } from '../e2e/tour';
+import { backupOf, SAMPLE_BILLS, withExtremes } from '../test/support/backups';
+import { startProvider } from '../test/support/provider';
+import { launchOptions } from './chromium';
+import { serve } from './serve';
+
+const [folder, width = '390', textPercent = '100'] = process.argv.slice(2);
+const IN_README = ['light-home', 'light-bill', 'dark-ai-draft', 'dark-statistics'];
+
+async function main() {
+  const [site, provider, browser] = await Promise.all([serve(0), startProvider(), chromium.launch(launchOptions())]);
+  const bills = width === '390' && textPercent === '100' ? SAMPLE_BILLS : withExtremes(SAMPLE_BILLS);
+  try {
+    await Promise.all(
+      (['light', 'dark'] as const).map(async (colorScheme) => {
+        const page = await browser.newPage({
+          colorScheme,
+          viewport: { width: Number(width), height: 844 },
+          deviceScaleFactor: folder ? 1 : 1.5,
+          locale: 'en-US',
+        });
+        await page.clock.install({ time: new Date(2027, 2, 12, 10) });
+        await page.goto(site.url);
+        await page.addStyleTag({ content: `html { font-size: ${textPercent}% }` });
+        await tour(new Driver(page), provider, backupOf(bills), async (screen) => {
+          const name = `${colorScheme}-${screen}`;
+          await page.waitForTimeout(300);
+          if (folder || IN_README.includes(name))
+            await page.screenshot({ path: `${folder ?? 'docs/screenshots'}/${name}.png` });
+        });
+      }),
+    );
+  } finally {
+    await Promise.all([browser.close(), provider.close(), site.close()]);
+  }
+}
+
+void main();

@@ -1,0 +1,83 @@
+import { afterAll, afterEach, beforeAll, expect, it, vi } from 'vitest';
+import { openHome } from '../../test/support/home';
+import { GOOD_KEY, startProvider } from '../../test/support/provider';
+import { REPLIES } from '../../test/support/replies';
+import { readEndpoint } from '../domain/ai/endpoint';
+import { requestDraft, saveAiSetup, testConnection } from '../services/aiEntry';
+import { updateSettings } from '../services/settings';
+import { aiClient } from './aiClient';
+
+let provider;
+let home;
+const useProvider = (url, apiKey) =>
+  saveAiSetup(home.ports, { provider: 'custom', endpoint: readEndpoint(url).value, model: 'test-model', apiKey });
+const ask = (signal = new AbortController().signal) => requestDraft(home.ports, 'paid electricity 45 today', signal);
+
+beforeAll(async () => {
+  // Straight to the stand-in, whatever proxy the machine uses.
+  vi.stubEnv('no_proxy', '127.0.0.1');
+  provider = await startProvider();
+  home = await openHome();
+  home.ports.ai = aiClient;
+  await home.add({ id: 'power', title: 'Electricity' });
+  await home.pay(await home.add({ id: 'settled' }), 12000);
+  await updateSettings(home.ports, { aiEnabled: true });
+  await useProvider(provider.url, GOOD_KEY);
+});
+afterEach(async () => {
+  vi.useRealTimers();
+  await useProvider(provider.url, GOOD_KEY);
+});
+afterAll(() => provider.close());
+
+it.each(REPLIES)('%s', async (_, reply, expected) => {
+  const before = home.dump();
+  provider.reply = () => reply;
+  expect(await ask().catch((error) => error.problem)).toEqual(expected);
+  expect(home.dump()).toEqual(before);
+});
+
+it('tests with the same call and no bills', async () => {
+  provider.reply = () => 'OK';
+  await testConnection(home.ports, new AbortController().signal);
+  expect(provider.requests.at(-1).body).toEqual({
+    model: 'test-model',
+    messages: [{ role: 'user', content: 'Reply with the single word OK.' }],
+  });
+});
+
+it('says "key rejected" without the key, although the provider quotes it', async () => {
+  await useProvider(provider.url, 'sk-wrong-5521');
+  const error = await ask().catch((thrown) => thrown);
+  expect(error.message).toMatch(/key rejected/);
+  expect(JSON.stringify(error, Object.getOwnPropertyNames(error))).not.toContain('sk-wrong');
+});
+
+it('says "needs connection" when nothing answers', async () => {
+  const gone = await startProvider();
+  await gone.close();
+  await useProvider(gone.url, GOOD_KEY);
+  await expect(ask()).rejects.toThrow(/needs connection/);
+});
+
+/** Resolves once the provider has the request, which it never answers. */
+const stalls = () => new Promise((arrived) => (provider.reply = () => (arrived(), new Promise(() => undefined))));
+
+it('says "try again" after 20 seconds, and not before', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  const arrived = stalls();
+  const failed = vi.fn();
+  const asked = ask().catch(failed);
+  await arrived;
+  await vi.advanceTimersByTimeAsync(19_999);
+  expect(failed).not.toHaveBeenCalled();
+  await vi.advanceTimersByTimeAsync(1);
+  await asked;
+  expect(failed.mock.calls[0][0].message).toMatch(/try again/);
+});
+
+it('stops waiting as soon as it is cancelled', async () => {
+  const controller = new AbortController();
+  void stalls().then(() => controller.abort());
+  await expect(ask(controller.signal)).rejects.toThrow();
+});

@@ -1,0 +1,216 @@
+import fc from 'fast-check';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { anyText } from '../../test/support/arbitraries';
+import { backupOf } from '../../test/support/backups';
+import { openHome } from '../../test/support/home';
+import { figuresIn, likePayment } from '../domain/ai/cautions';
+import { readApiKey, readEndpoint } from '../domain/ai/endpoint';
+import { addDays } from '../domain/days';
+import { Refusal } from '../domain/refusal';
+import { findLikelyDuplicate, previewRequest, requestDraft, saveAiSetup, testConnection } from './aiEntry';
+import { removeApiKey } from './apiKey';
+import { updateSettings } from './settings';
+
+const ON = { aiEnabled: true, aiBaseUrl: 'https://one.example/v1', aiModel: 'm' };
+const live = new AbortController().signal;
+let home;
+let ai;
+const point = (url, apiKey) =>
+  saveAiSetup(home.ports, { provider: 'custom', endpoint: readEndpoint(url).value, model: 'm', apiKey });
+
+beforeEach(async () => {
+  home = await openHome();
+  ai = home.ports.ai;
+  await updateSettings(home.ports, ON);
+  await point(ON.aiBaseUrl, 'key-1');
+});
+
+describe('no request is made, Test included,', () => {
+  it.each([
+    ['while it is off', () => updateSettings(home.ports, { aiEnabled: false }), /turned off/],
+    ['without a key', () => removeApiKey(home.ports), /needs your API key/],
+    ['after a change of provider', () => point('https://two.example/v1', ''), /entered for https:\/\/one.example/],
+    ['after a change of port', () => point('https://one.example:8443/v1', ''), /Enter the key again/],
+    [
+      'after a restore that points elsewhere',
+      () => home.restore(backupOf([], { ...ON, aiBaseUrl: 'https://two.example' })),
+      /Enter the key again/,
+    ],
+    [
+      'after a restore that drops HTTPS',
+      () => home.restore(backupOf([], { ...ON, aiBaseUrl: 'http://one.example/v1' })),
+      /needs a provider/,
+    ],
+  ])('%s', async (_, arrange, cause) => {
+    await arrange();
+    await expect(requestDraft(home.ports, 'paid rent', live)).rejects.toThrow(cause);
+    await expect(testConnection(home.ports, live)).rejects.toThrow(cause);
+    expect(ai.requests).toEqual([]);
+  });
+});
+
+it('keeps the key while the address points elsewhere, and uses it again at its own origin', async () => {
+  await point('https://two.example', '');
+  await point('https://one.example/other', '');
+  await testConnection(home.ports, live);
+  expect(ai.requests).toMatchObject([{ baseUrl: 'https://one.example/other', apiKey: 'key-1' }]);
+});
+
+it('refuses empty text and text over 1,000 characters', async () => {
+  await expect(requestDraft(home.ports, ' ', live)).rejects.toThrow(/Type a sentence/);
+  await expect(requestDraft(home.ports, 'x'.repeat(1001), live)).rejects.toThrow(/1,000 characters/);
+  expect(ai.requests).toEqual([]);
+});
+
+it.each([
+  ['cancelling', (controller) => controller.abort()],
+  ['switching off', () => updateSettings(home.ports, { aiEnabled: false })],
+])('drops a reply that arrives after %s', async (_, interrupt) => {
+  const controller = new AbortController();
+  ai.reply = async () => (await interrupt(controller), '{"action":"create_bill","bill":{"title":"Water","amount":5}}');
+  await expect(requestDraft(home.ports, 'water 5', controller.signal)).rejects.toThrow(/cancelled/);
+});
+
+it('sends six fields of the 50 nearest open bills, and nothing else about the user', async () => {
+  const bill = fc.record({
+    days: fc.integer({ min: -75, max: 90 }),
+    paid: fc.constantFrom(0, 0, 4, 10),
+    title: anyText.map((text) => `T${text}t`),
+  });
+  const instructions = new Set();
+  const counts = new Set();
+  await fc.assert(
+    fc.asyncProperty(fc.array(bill, { maxLength: 130, size: 'max' }), async (generated) => {
+      const bills = generated.map(({ days, paid, title }, index) => ({
+        id: `b${index}`,
+        title,
+        amount: 10,
+        currency: 'RON',
+        dueDate: addDays('2027-01-06', days),
+        notes: 'SECRET',
+        paid: paid ? [[paid, '2027-01-01', { reference: 'SECRET', notes: 'SECRET' }]] : [],
+      }));
+      await home.restore(backupOf(bills, ON));
+      await requestDraft(home.ports, 'paid "it"', live);
+      const { body } = ai.requests.at(-1);
+      const data = JSON.parse(body.messages[1].content);
+      instructions.add(body.messages[0].content);
+      counts.add(data.bills.length);
+
+      expect(JSON.stringify(body)).not.toMatch(/SECRET|"RON/);
+      expect(data).toEqual({ text: 'paid "it"', today: '2027-01-06', bills: expect.any(Array) });
+      const eligible = generated.filter(({ days, paid }) => days >= -60 && paid < 10);
+      const sent = data.bills.map(({ id }) => generated[id.slice(1)]);
+      expect(eligible).toEqual(expect.arrayContaining(sent));
+      expect(sent.map(({ days }) => Math.abs(days))).toEqual(
+        eligible
+          .map(({ days }) => Math.abs(days))
+          .sort((a, b) => a - b)
+          .slice(0, 50),
+      );
+      for (const each of data.bills)
+        expect(Object.keys(each)).toEqual(['id', 'title', 'company', 'amount', 'remaining', 'dueDate']);
+      expect(await previewRequest(home.ports, 'paid "it"')).toEqual({
+        url: 'https://one.example/v1/chat/completions',
+        body,
+      });
+    }),
+    { numRuns: 40 },
+  );
+  expect(instructions.size).toBe(1);
+  expect(counts).toContain(50);
+});
+
+it('survives any reply, and writes nothing', async () => {
+  await home.add({ id: 'b' });
+  const before = home.dump();
+  const odd = (...likely) =>
+    fc.oneof({ arbitrary: fc.constantFrom(...likely), weight: 4 }, fc.jsonValue({ maxDepth: 1 }));
+  const nearly = fc.record({
+    action: odd('create_bill', 'record_payment'),
+    billId: odd('b'),
+    amount: odd(45, '4,5'),
+    paidOn: odd('2027-01-06'),
+    bill: fc.record({ title: odd('Vet'), amount: odd(5), category: odd('Brand new') }),
+  });
+  const raw = fc.record({
+    status: fc.constantFrom(200, 200, 302, 400, 500),
+    body: fc.oneof(
+      fc.json(),
+      fc.string(),
+      fc.jsonValue().map((choice) => JSON.stringify({ choices: [choice] })),
+    ),
+  });
+  const outcomes = new Set();
+  await fc.assert(
+    fc.asyncProperty(
+      fc.oneof(
+        nearly.map((answer) => JSON.stringify(answer)),
+        fc.json(),
+        fc.string({ unit: 'binary' }),
+        raw,
+      ),
+      async (reply) => {
+        ai.reply = () => reply;
+        outcomes.add(
+          await requestDraft(home.ports, 'anything', live).then(
+            ({ action }) => action,
+            (error) => (error instanceof Refusal ? 'refused' : error),
+          ),
+        );
+        expect(home.dump()).toEqual(before);
+      },
+    ),
+    { numRuns: 500 },
+  );
+  expect(outcomes).toEqual(new Set(['create_bill', 'record_payment', 'invalid', 'refused']));
+});
+
+describe('the settings', () => {
+  it.each([
+    [' HTTPS://Api.Example/v1/ ', 'https://api.example/v1'],
+    ['api.example/v1/chat/completions', 'https://api.example/v1'],
+    ['http://localhost:11434/v1', 'http://localhost:11434/v1'],
+    ['http://[::1]:1234', 'http://[::1]:1234'],
+  ])('take the address %s', (typed, baseUrl) => {
+    expect(readEndpoint(typed).value.baseUrl).toBe(baseUrl);
+  });
+
+  it.each([
+    '',
+    'http://api.example',
+    'http://192.168.1.5:11434',
+    'http://localhost.example',
+    'http://127.0.0.1.example',
+    'http://localhost@api.example',
+    'https://u:p@api.example',
+    'https://api.example?key=1',
+    'file:///x',
+    'https://',
+  ])('refuse the address "%s"', (typed) => {
+    expect(readEndpoint(typed).ok).toBe(false);
+  });
+
+  it('take a pasted key, and refuse one that could not be a header', () => {
+    expect(readApiKey(' Bearer sk-1\n').value).toBe('sk-1');
+    for (const key of ['sk 1', 'sk\r\nX: 1', 'sk-…', 'k'.repeat(1501)]) expect(readApiKey(key).ok).toBe(false);
+  });
+});
+
+describe('cautions', () => {
+  it('find the figures in a sentence, leaving out dates', () => {
+    expect(figuresIn('paid $1,250.50 and 45, on the 15th or 3/4 or 2027-01-02.', ',')).toEqual([125050, 4500]);
+  });
+
+  it('find a like payment and a likely duplicate', async () => {
+    const payments = [{ amount: 4500, paidOn: '2027-01-03' }];
+    expect([
+      likePayment(payments, 4500, '2027-01-06'),
+      likePayment(payments, 4500, '2027-01-07'),
+      likePayment(payments, 4501, '2027-01-03'),
+    ]).toEqual([payments[0], undefined, undefined]);
+    const id = await home.add({ title: 'Water', dueDate: '2027-01-15' });
+    expect((await findLikelyDuplicate(home.ports, 'water ', '2027-01-20')).id).toBe(id);
+    expect(await findLikelyDuplicate(home.ports, 'Water', '2027-02-15')).toBeNull();
+  });
+});
