@@ -1,3 +1,4 @@
+import { AiFailure } from '../domain/ai/failure';
 import type { ChatBody } from '../domain/ai/request';
 import type { HttpReply } from '../domain/ai/response';
 
@@ -14,5 +15,9 @@ export interface AiClient {
 
 /** Loads axios at the first request, so that an app with AI Entry off never runs it. */
 export const aiClient: AiClient = {
-  complete: async (request, signal) => (await import('./postChat')).postChat(request, signal),
+  async complete(request, signal) {
+    // In a browser that is itself a download.
+    const { postChat } = await import('./postChat').catch(() => Promise.reject(new AiFailure('offline')));
+    return postChat(request, signal);
+  },
 };

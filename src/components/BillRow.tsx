@@ -9,7 +9,7 @@ import { formatBillTiming, formatMoney, sentence } from '../i18n/format';
 import { t } from '../i18n/t';
 import { Bar } from './Bar';
 import { Icon } from './Icon';
-import { Inline } from './layout';
+import { Inline, layout } from './layout';
 import { CategoryTile, PressRow } from './Row';
 import { STATUS_LOOKS } from './StatusChip';
 import { Txt } from './Txt';
@@ -58,7 +58,7 @@ export const BillRow = memo(function BillRow({
         <Txt variant="strong" numberOfLines={2}>
           {title}
         </Txt>
-        <Txt variant="money" color={tone === 'muted' ? 'text' : tone}>
+        <Txt variant="money" color={tone === 'muted' ? 'text' : tone} style={layout.trailing}>
           {amount}
         </Txt>
       </Inline>
@@ -70,7 +70,7 @@ export const BillRow = memo(function BillRow({
           </Txt>
         </Inline>
         {note ? (
-          <Txt variant="caption" color={isPaid ? 'primary' : 'muted'}>
+          <Txt variant="caption" color={isPaid ? 'primary' : 'muted'} style={layout.trailing}>
             {note}
           </Txt>
         ) : null}

@@ -12,6 +12,8 @@ export const layout = StyleSheet.create({
   share: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
   capped: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
   pressed: { opacity: 0.6 },
+  /** Keeps to the far side of a row, on a line of its own too. */
+  trailing: { marginLeft: 'auto' },
   centered: { textAlign: 'center' },
 });
 

@@ -1,17 +1,9 @@
 import { z } from 'zod/v3';
 import { t } from '../i18n/t';
-import {
-  field,
-  offsetsField,
-  readCategoryName,
-  readCompany,
-  readCurrency,
-  readEnteredDay,
-  readNotes,
-  readTitle,
-} from './fields';
+import { readCategoryName, readCompany, readCurrency, readEnteredDay, readNotes, readTitle } from './fields';
 import { readAmount, type GroupingMark } from './money';
 import { RECURRENCES, REMINDER_MODES, type BillFields, type Recurrence, type ReminderMode } from './records';
+import { field, offsetsField } from './schemas';
 
 /** A bill as typed. */
 export interface BillFormValues {

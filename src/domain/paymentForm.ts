@@ -1,7 +1,8 @@
 import { z } from 'zod/v3';
-import { field, readNotes, readPaymentDay, readReference } from './fields';
+import { readNotes, readPaymentDay, readReference } from './fields';
 import { readAmount, type GroupingMark } from './money';
 import { METHODS, type Day, type Method, type PaymentFields } from './records';
+import { field } from './schemas';
 
 /** A payment as typed. */
 export interface PaymentFormValues {

@@ -128,3 +128,12 @@ export function withExtremes(bills) {
     bill.id === 'rent-mar' ? { ...bill, title, amount: 9999999.99, dueDate: '2027-03-01' } : bill,
   );
 }
+
+/** Of these, only "Late gas" and "Water" are part-paid utilities on 6 January 2027. */
+export const FILTER_BILLS = [
+  { title: 'Late gas', categoryId: 'utilities', amount: 60, dueDate: '2027-01-02', paid: [[10, '2027-01-01']] },
+  { title: 'Water', categoryId: 'utilities', amount: 40, dueDate: '2027-01-10', paid: [[10, '2027-01-01']] },
+  { title: 'Electricity', categoryId: 'utilities', amount: 80, dueDate: '2027-01-11' },
+  { title: 'Sewage', categoryId: 'utilities', amount: 10, dueDate: '2027-01-12', paid: [[10, '2027-01-01']] },
+  { title: 'Dentist', categoryId: 'medical', amount: 200, dueDate: '2027-02-13', paid: [[10, '2027-01-01']] },
+];

@@ -1,8 +1,9 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
 import { usePalette } from '../../design/theme';
 import { CURRENCIES } from '../../domain/currencies';
+import { Icon } from '../Icon';
 import { Disclosure } from './Disclosure';
 import { Field, useFieldStyles, type FieldProps, type ValueProps } from './Field';
 
@@ -39,7 +40,7 @@ export function SelectField<T extends string>({
       onValueChange={(picked) => onChange(picked)}
       dropdownIconColor={palette.muted}
       itemStyle={{ color: palette.text }}
-      style={Platform.select({ web: [box.box, box.text, invalid], android: { color: palette.text } })}
+      style={Platform.select({ web: [box.box, box.text, WEB_SELECT, invalid], android: { color: palette.text } })}
     >
       {options.map((option) => (
         <Picker.Item key={option.value} {...option} />
@@ -66,9 +67,23 @@ export function SelectField<T extends string>({
   }
   return (
     <Field {...field}>
-      {Platform.OS === 'android' ? <View style={[box.box, styles.flush, invalid]}>{picker}</View> : picker}
+      <View style={Platform.OS === 'android' ? [box.box, styles.flush, invalid] : styles.centred}>
+        {picker}
+        {Platform.OS === 'web' && (
+          <View style={styles.arrow}>
+            <Icon name="chevron-down" color={palette.muted} />
+          </View>
+        )}
+      </View>
     </Field>
   );
 }
 
-const styles = StyleSheet.create({ flush: { paddingHorizontal: 0, paddingVertical: 0 } });
+// The browser's own arrow touches the rounded edge.
+const WEB_SELECT = { appearance: 'none', paddingRight: 36, textOverflow: 'ellipsis' } as TextStyle;
+
+const styles = StyleSheet.create({
+  flush: { paddingHorizontal: 0, paddingVertical: 0 },
+  centred: { justifyContent: 'center' },
+  arrow: { position: 'absolute', right: 12, pointerEvents: 'none' },
+});

@@ -2,6 +2,7 @@ import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorho
 import type { ReactElement } from 'react';
 import { Platform, Pressable, TextInput, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../design/theme';
 import { CONTENT_WIDTH, GUTTER } from '../../design/tokens';
@@ -15,7 +16,7 @@ import type { SheetProps } from './Sheet';
 // The sheet's own input throws in a browser.
 const INPUT = { Input: (Platform.OS === 'web' ? TextInput : BottomSheetTextInput) as InputComponent };
 const SNAP_POINTS = ['88%'];
-const ANIMATION = { duration: 220 };
+const ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
 
 export function SheetPanel({ title, action, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
@@ -71,6 +72,8 @@ const useStyles = themedStyles((palette) => ({
     pointerEvents: 'none',
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
+    borderTopWidth: 1,
+    borderColor: palette.border,
     backgroundColor: palette.page,
   },
   handle: {

@@ -1,6 +1,5 @@
 import { z } from 'zod/v3';
 import {
-  field,
   methodOf,
   readCategoryName,
   readCompany,
@@ -10,10 +9,10 @@ import {
   readPaymentDay,
   readRecurrence,
   readTitle,
-  readWith,
 } from '../fields';
 import { readAmount, readMajorUnits, type GroupingMark } from '../money';
 import type { Cents, Day, Method, Recurrence } from '../records';
+import { field, readWith } from '../schemas';
 import { parseJsonOrNull } from './response';
 
 /** Whatever the model left out is undefined, and gets the form's default. */

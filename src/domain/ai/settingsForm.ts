@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { field } from '../fields';
+import { field } from '../schemas';
 import { readApiKey, readEndpoint, readModelName } from './endpoint';
 
 export const aiSettingsSchema = z.object({

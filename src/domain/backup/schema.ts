@@ -2,9 +2,7 @@ import { z } from 'zod/v3';
 import { t } from '../../i18n/t';
 import { defaultSettings } from '../defaults';
 import {
-  field,
   methodOf,
-  offsetsField,
   readCategoryName,
   readCompany,
   readCurrency,
@@ -13,12 +11,12 @@ import {
   readReference,
   readStoredDay,
   readTitle,
-  readWith,
 } from '../fields';
 import { LIMITS } from '../limits';
 import { readMajorUnits } from '../money';
 import { RECURRENCES, REMINDER_MODES, type Instant } from '../records';
 import { accepted, declined, type Reading } from '../refusal';
+import { field, offsetsField, readWith } from '../schemas';
 import { cleanText } from '../text';
 
 function readInstant(text: string): Reading<Instant> {

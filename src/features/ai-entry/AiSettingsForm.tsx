@@ -14,6 +14,7 @@ import { Card, Inline, layout, Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/Toasts';
 import { Txt } from '../../components/Txt';
+import { toastProblem, useTask } from '../../components/useTask';
 import { useHousehold } from '../../context/Household';
 import { PROVIDERS, readEndpoint } from '../../domain/ai/endpoint';
 import { aiSettingsSchema, type AiSettingsInput, type AiSettingsValues } from '../../domain/ai/settingsForm';
@@ -35,6 +36,7 @@ export function AiSettingsForm({ initial, setup }: { initial: Settings; setup: A
   const navigation = useNavigation();
   const confirm = useConfirm();
   const request = useRequest();
+  const atOnce = useTask(toastProblem);
   const [works, setWorks] = useState(false);
   const defaultValues: AiSettingsValues = {
     provider: initial.aiProvider,
@@ -98,7 +100,7 @@ export function AiSettingsForm({ initial, setup }: { initial: Settings; setup: A
           label={t('ai.title')}
           hint={t('ai.toggleHint')}
           value={aiEnabled}
-          onChange={(on) => flow.run(() => switchTo(on))}
+          onChange={(on) => atOnce.run(() => switchTo(on))}
         />
       </Card>
       <Controller
@@ -166,7 +168,7 @@ export function AiSettingsForm({ initial, setup }: { initial: Settings; setup: A
             <Button
               kind="danger"
               label={t('ai.removeKey')}
-              onPress={() => flow.run(() => removeApiKey(ports))}
+              onPress={() => atOnce.run(() => removeApiKey(ports))}
               style={layout.share}
             />
           )}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { BillRow } from '../../components/BillRow';
 import { Button } from '../../components/Button';
 import { layout, useCardStyles } from '../../components/layout';
+import { LIST_ROW, restoreReadingOrder } from '../../components/readingOrder';
 import { Scroll } from '../../components/Screen';
 import { EmptyState } from '../../components/states';
 import { themedStyles } from '../../design/theme';
@@ -36,6 +37,7 @@ export function BillList({
   const styles = useStyles();
   const { divider } = useCardStyles();
   const list = useRef<FlashListRef<Bill>>(null);
+  const frame = useRef<View>(null);
   const { bills, openAt } = page;
 
   // A new search starts at its first result. The list is kept, since its rows are cheaper to reuse than to build.
@@ -60,7 +62,7 @@ export function BillList({
   }
 
   return (
-    <View style={[layout.fill, layout.capped]}>
+    <View ref={frame} style={[layout.fill, layout.capped]}>
       <FlashList
         ref={list}
         data={bills}
@@ -73,9 +75,13 @@ export function BillList({
           page.hasEarlier ? <Button kind="text" icon="arrow-up" label={t('list.earlier')} onPress={onEarlier} /> : null
         }
         onEndReached={page.hasLater ? onLater : undefined}
+        onCommitLayoutEffect={() => restoreReadingOrder(frame.current)}
         onEndReachedThreshold={1}
         renderItem={({ item, index }) => (
-          <View style={[styles.row, index === 0 && styles.first, index === bills.length - 1 && styles.last]}>
+          <View
+            testID={LIST_ROW}
+            style={[styles.row, index === 0 && styles.first, index === bills.length - 1 && styles.last]}
+          >
             {index > 0 && <View style={divider} />}
             <BillRow
               bill={item}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { Card, Inline, RowGroup, Section } from '../../components/layout';
+import { Card, Inline, layout, RowGroup, Section } from '../../components/layout';
 import { PressRow, Tile } from '../../components/Row';
 import { Txt } from '../../components/Txt';
 import { usePalette } from '../../design/theme';
@@ -69,7 +69,7 @@ export function Timeline({
               <Txt variant="caption" color="muted">
                 {how}
               </Txt>
-              <Txt variant="caption" color="muted">
+              <Txt variant="caption" color="muted" style={layout.trailing}>
                 {balance}
               </Txt>
             </Inline>

@@ -2,7 +2,7 @@ import type { IconName } from '../../components/Icon';
 import type { Method } from '../../domain/records';
 
 export const METHOD_ICONS: Record<Method, IconName> = {
-  cash: 'dollar-sign',
+  cash: 'pocket',
   card: 'credit-card',
   bank_transfer: 'send',
   direct_debit: 'refresh-cw',

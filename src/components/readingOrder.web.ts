@@ -1,0 +1,20 @@
+import type { View } from 'react-native';
+
+export const LIST_ROW = 'list-row';
+
+/** FlashList reuses rows in any order, but a browser's Tab key and screen reader follow the document's. */
+export function restoreReadingOrder(list: View | null): void {
+  const rows = (list as unknown as HTMLElement | null)?.querySelectorAll(`[data-testid="${LIST_ROW}"]`) ?? [];
+  const cells = [...rows].flatMap((row) => row.parentElement ?? []);
+  const top = (cell: HTMLElement): number => parseInt(cell.style.top, 10);
+  const sorted = [...cells].sort((a, b) => top(a) - top(b));
+  if (sorted.every((cell, index) => cell === cells[index])) return;
+
+  // The focused row stays where it is, since moving it would drop the focus.
+  const anchor = Math.max(
+    0,
+    sorted.findIndex((cell) => cell.contains(document.activeElement)),
+  );
+  sorted[anchor]?.before(...sorted.slice(0, anchor));
+  sorted[anchor]?.after(...sorted.slice(anchor + 1));
+}

@@ -1,0 +1,23 @@
+// zod's v3 build is a fraction of the size of its default one, and Metro does not shake trees.
+import { z } from 'zod/v3';
+import type { Reader } from './fields';
+import { LIMITS } from './limits';
+import type { Reading } from './refusal';
+
+/** A reader as a zod schema, with its problem as the issue's message. */
+export function field<T>(read: Reader<T>): z.ZodType<T, z.ZodTypeDef, string> {
+  return readWith(z.string(), read);
+}
+
+export function readWith<In, T>(raw: z.ZodType<In>, read: (value: In) => Reading<T>): z.ZodType<T, z.ZodTypeDef, In> {
+  return raw.transform((value, context) => {
+    const reading = read(value);
+    if (reading.ok) return reading.value;
+    context.addIssue({ code: 'custom', message: reading.problem });
+    return z.NEVER;
+  });
+}
+
+export const offsetsField = z
+  .array(z.number().int().min(0).max(LIMITS.reminderOffsetDays))
+  .transform((days) => [...new Set(days)].sort((a, b) => a - b));
