@@ -165,7 +165,9 @@ test('a long list opens at the first open bill, and scrolls to both ends', async
     await expect(row(0)).toBeInViewport({ timeout: 300 });
   }).toPass();
 
-  await app.fill({ 'Search bills': 'bill 1' });
+  await app.field('Search bills').click();
+  await page.keyboard.type('bill 1', { delay: 150 });
+  await expect(app.field('Search bills')).toHaveValue('bill 1');
   await expect(row(1)).toBeInViewport();
   await app.tap('Clear search');
   await expect(row(70)).toBeInViewport({ ratio: 0.9 });

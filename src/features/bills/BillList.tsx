@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { BillRow } from '../../components/BillRow';
 import { Button } from '../../components/Button';
 import { layout, useCardStyles } from '../../components/layout';
@@ -69,7 +69,8 @@ export function BillList({
         keyExtractor={({ id }) => id}
         initialScrollIndex={firstOpenAt > 0 && firstOpenAt < bills.length ? firstOpenAt : undefined}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        // A browser takes every scroll for a drag, even the one that a new search causes.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           page.hasEarlier ? <Button kind="text" icon="arrow-up" label={t('list.earlier')} onPress={onEarlier} /> : null
