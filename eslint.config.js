@@ -25,7 +25,17 @@ const LAYERS = {
     'native/feedback',
     'native/systemSettings',
   ],
-  navigation: ['features', 'context', 'components', 'design', 'services', 'domain', 'i18n', 'native/restart'],
+  navigation: [
+    'features',
+    'context',
+    'components',
+    'design',
+    'services',
+    'domain',
+    'i18n',
+    'native/contracts',
+    'native/restart',
+  ],
 };
 
 const NETWORK = 'Only src/api may touch a network.';

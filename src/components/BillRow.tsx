@@ -7,7 +7,6 @@ import type { Bill, Category, Day } from '../domain/records';
 import { standingOf } from '../domain/standing';
 import { formatBillTiming, formatMoney, sentence } from '../i18n/format';
 import { t } from '../i18n/t';
-import { Bar } from './Bar';
 import { Icon } from './Icon';
 import { Inline, layout } from './layout';
 import { CategoryTile, PressRow } from './Row';
@@ -63,12 +62,10 @@ export const BillRow = memo(function BillRow({
         </Txt>
       </Inline>
       <Inline spread gap={8}>
-        <Inline gap={4} style={styles.caption}>
-          {status === 'overdue' && <Icon name="alert-circle" color={palette.overdue} size={13} />}
-          <Txt variant="caption" color={status === 'overdue' ? 'overdue' : 'muted'}>
-            {caption}
-          </Txt>
-        </Inline>
+        <Txt variant="caption" color={status === 'overdue' ? 'overdue' : 'muted'}>
+          {status === 'overdue' && <Icon name="alert-circle" color={palette.overdue} size={12} />}
+          {status === 'overdue' ? ` ${caption}` : caption}
+        </Txt>
         {note ? (
           <Txt variant="caption" color={isPaid ? 'primary' : 'muted'} style={layout.trailing}>
             {note}
@@ -76,12 +73,19 @@ export const BillRow = memo(function BillRow({
         ) : null}
       </Inline>
       {isPartPaid && (
-        <View style={styles.bar}>
-          <Bar height={4} percent={standingOf(bill, bill.paidAmount, today).progress} />
+        // Plain views: an SVG in every row slows the list.
+        <View style={[styles.track, { backgroundColor: palette.border }]}>
+          <View
+            style={{
+              height: '100%',
+              width: `${standingOf(bill, bill.paidAmount, today).progress}%`,
+              backgroundColor: palette.primary,
+            }}
+          />
         </View>
       )}
     </PressRow>
   );
 });
 
-const styles = StyleSheet.create({ caption: { flexShrink: 1, maxWidth: '100%' }, bar: { marginTop: 5 } });
+const styles = StyleSheet.create({ track: { height: 4, marginTop: 5, borderRadius: 2, overflow: 'hidden' } });

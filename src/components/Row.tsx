@@ -7,11 +7,10 @@ import { Icon, type IconName } from './Icon';
 import { Inline, layout, Stack } from './layout';
 import { Txt } from './Txt';
 
-/** An icon on a tint of its own colour. */
+/** An icon on a tint of its own colour, which is given as #RRGGBB. */
 export function Tile({ icon, color }: { icon: IconName; color: string }): ReactElement {
   return (
-    <View style={styles.tile}>
-      <View style={[styles.tint, { backgroundColor: color }]} />
+    <View style={[styles.tile, { backgroundColor: `${color}29` }]}>
       <Icon name={icon} color={color} />
     </View>
   );
@@ -113,6 +112,5 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   fact: { paddingHorizontal: GUTTER, paddingVertical: 12 },
-  tile: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center' },
-  tint: { position: 'absolute', width: 40, height: 40, borderRadius: RADIUS.control, opacity: 0.16 },
+  tile: { width: 40, height: 40, borderRadius: RADIUS.control, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { keepPreviousData, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useId } from 'react';
 import type { Category, Day, Settings } from '../domain/records';
 import { loadBill, type BillDossier } from '../services/billDetail';
 import type { Ports } from '../services/ports';
@@ -12,13 +12,23 @@ type Load<T> = (ports: Ports, today: Day, signal: AbortSignal) => Promise<T>;
 /** Loaded again after every change. A screen that is out of sight waits until it is shown. */
 export function useRecords<T>(key: readonly unknown[], load: Load<T>, enabled = true): UseQueryResult<T> {
   const { ports, today } = useHousehold();
-  return useQuery({
-    queryKey: [...key, today],
+  const navigation = useNavigation();
+  const client = useQueryClient();
+  const queryKey = [...key, today];
+  const query = useQuery({
+    queryKey,
     queryFn: ({ signal }) => load(ports, today, signal),
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
-    enabled,
+    // Asked when needed, so that a change of screen does not render the one being left.
+    enabled: () => enabled && navigation.isFocused(),
   });
+
+  const catchUp = useEffectEvent(() => {
+    const state = client.getQueryState(queryKey);
+    if (enabled && (state?.status !== 'success' || state.isInvalidated)) void query.refetch({ cancelRefetch: false });
+  });
+  useEffect(() => navigation.addListener('focus', () => catchUp()), [navigation]);
+  return query;
 }
 
 /** Loaded once and never from the cache: what a form starts from must be fresh, and must then hold still. */

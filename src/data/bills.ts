@@ -1,8 +1,8 @@
 import { searchableText } from '../domain/filters';
 import type { Bill, Day } from '../domain/records';
 import { twinKey } from '../domain/recurrence';
-import type { Sql, SqlValue } from './database';
-import { LISTED, selectList, upserter } from './table';
+import type { Sql } from './database';
+import { LISTED, selector, upserter } from './table';
 
 const FIELDS = [
   'id',
@@ -27,8 +27,6 @@ const FIELDS = [
   'updatedAt',
 ] as const;
 
-const SELECT = `SELECT ${selectList(FIELDS)} FROM bills`;
-
 /** Written exactly so, SQLite uses the small index of open bills instead of reading paid history. */
 export const IS_OPEN = `status <> 'paid'`;
 export const IN_DUE_ORDER = 'ORDER BY due_date, title, id';
@@ -36,14 +34,7 @@ export const IN_DUE_ORDER = 'ORDER BY due_date, title, id';
 /** The one writer of bills, and so of paid amount, remaining balance and status. */
 export const putBills = upserter<Bill>('bills', FIELDS, { twinKey, searchText: searchableText });
 
-/** `clauses` is the SQL after `FROM bills`. */
-export async function selectBills(sql: Sql, clauses: string, params: readonly SqlValue[] = []): Promise<Bill[]> {
-  const rows = await sql.all<Omit<Bill, 'reminderOffsets'> & { reminderOffsets: string }>(
-    `${SELECT} ${clauses}`,
-    params,
-  );
-  return rows.map((row) => Object.assign(row, { reminderOffsets: JSON.parse(row.reminderOffsets) as number[] }));
-}
+export const selectBills = selector<Bill>('bills', FIELDS, ['reminderOffsets']);
 
 export async function findBill(sql: Sql, id: string): Promise<Bill | null> {
   return (await selectBills(sql, 'WHERE id = ?', [id]))[0] ?? null;

@@ -20,7 +20,7 @@ export async function openDatabase(driver: SqlDriver, currency: string): Promise
     const version = found?.user_version ?? 0;
     if (version > MIGRATIONS.length) throw new NewerDatabaseError(`Database version ${version}`);
     await driver.exec(`
-      PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;
+      PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;
       PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32000;`);
 
     const db = queuedDatabase(driver);

@@ -15,6 +15,25 @@ export function selectList(fields: readonly string[]): string {
   return fields.map((field) => `${columnOf(field)} AS ${field}`).join(', ');
 }
 
+/**
+ * Makes a function that reads rows, given the SQL after `FROM table`. They come back as one JSON text,
+ * which is several times faster than stepping through them. `jsonFields` hold JSON themselves.
+ */
+export function selector<Row>(
+  table: string,
+  fields: readonly (keyof Row & string)[],
+  jsonFields: readonly (keyof Row)[] = [],
+): (sql: Sql, clauses: string, params?: readonly SqlValue[]) => Promise<Row[]> {
+  const members = fields.map(
+    (field) => `'${field}', ${jsonFields.includes(field) ? `json(${columnOf(field)})` : columnOf(field)}`,
+  );
+  const start = `SELECT json_group_array(json_object(${members.join(', ')})) AS list FROM (SELECT ${fields.map(columnOf).join(', ')} FROM ${table}`;
+  return async (sql, clauses, params) => {
+    const [row] = await sql.all<{ list: string }>(`${start} ${clauses})`, params);
+    return JSON.parse(row?.list ?? '[]') as Row[];
+  };
+}
+
 /** For `IN (${LISTED})`, with the list bound as one JSON array. */
 export const LISTED = 'SELECT value FROM json_each(?)';
 

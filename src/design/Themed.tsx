@@ -1,32 +1,23 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider, type MD3Theme } from 'react-native-paper';
+// Paper's named themes would pull the whole library into the bundle; its default theme comes through the hook.
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { PaletteContext } from './theme';
-import { DARK, LIGHT, type Palette } from './tokens';
-
-function paperTheme(base: MD3Theme, palette: Palette): MD3Theme {
-  return {
-    ...base,
-    colors: {
-      ...base.colors,
-      primary: palette.primary,
-      onPrimary: palette.onPrimary,
-      surface: palette.card,
-      onSurface: palette.text,
-      backdrop: palette.scrim,
-    },
-  };
-}
-
-const PAPER_LIGHT = paperTheme(MD3LightTheme, LIGHT);
-const PAPER_DARK = paperTheme(MD3DarkTheme, DARK);
+import { DARK, LIGHT } from './tokens';
 
 /** Light and dark follow the system. */
 export function Themed({ children }: { children: ReactNode }): ReactElement {
   const dark = useColorScheme() === 'dark';
+  const palette = dark ? DARK : LIGHT;
+  const base = useTheme();
+  const paper = useMemo(() => {
+    const { primary, onPrimary, card: surface, text: onSurface, scrim: backdrop } = palette;
+    return { ...base, dark, colors: { ...base.colors, primary, onPrimary, surface, onSurface, backdrop } };
+  }, [base, dark, palette]);
+
   return (
-    <PaletteContext value={dark ? DARK : LIGHT}>
-      <ThemeProvider theme={dark ? PAPER_DARK : PAPER_LIGHT}>{children}</ThemeProvider>
+    <PaletteContext value={palette}>
+      <ThemeProvider theme={paper}>{children}</ThemeProvider>
     </PaletteContext>
   );
 }

@@ -16,7 +16,8 @@ export function dayNumber(day: Day): number {
 /** True for a real day from 1900 on, written as YYYY-MM-DD. */
 export function isDay(text: string): boolean {
   if (!/^(19|[2-9]\d)\d\d-(0[1-9]|1[0-2])-\d\d$/.test(text)) return false;
-  return new Date(dayNumber(text) * DAY_MS).getUTCDate() === dayOfMonth(text);
+  const date = dayOfMonth(text);
+  return date >= 1 && (date <= 28 || new Date(dayNumber(text) * DAY_MS).getUTCDate() === date);
 }
 
 /** The day on the device's own calendar. */

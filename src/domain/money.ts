@@ -37,6 +37,10 @@ const WHOLE = /^(?:\d*|[1-9]\d{0,2}([.,' ])(?:\d{3}\1)*\d{3}|[1-9]\d?(?:,\d{2})+
 
 /** The one reader of typed amounts. It never rounds, and never guesses between thousands and decimals. */
 export function readAmount(text: string, grouping: GroupingMark, { allowZero = false } = {}): Reading<Cents> {
+  // Most amounts in a file need none of the care below.
+  const [, units, hundredths = ''] = /^([1-9]\d{0,6})(?:\.(\d\d?))?$/.exec(text) ?? [];
+  if (units) return accepted(Number(units + hundredths.padEnd(2, '0')));
+
   if (!text.trim()) return declined(t('input.amountMissing'));
   if (/^\D*[-−(]\D*\d|\d-$/.test(text.trim())) return declined(t('input.amountNotPositive'));
   const figures = splitAmount(text)?.figures;

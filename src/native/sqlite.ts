@@ -14,6 +14,7 @@ interface Prepared {
 export async function openSqlite(): Promise<SqlDriver> {
   const db = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
   const prepared = new Map<string, Prepared>();
+  const running = new Map<string, Promise<unknown>>();
 
   async function forget(source: string): Promise<void> {
     const known = prepared.get(source);
@@ -23,14 +24,14 @@ export async function openSqlite(): Promise<SqlDriver> {
   }
 
   async function prepare(source: string): Promise<Prepared> {
-    if (prepared.size >= MOST_STATEMENTS) await forget(prepared.keys().next().value ?? '');
+    if (prepared.size >= MOST_STATEMENTS) await forget([...prepared.keys()].find((old) => !running.has(old)) ?? '');
     const statement = await db.prepareAsync(source);
     const fresh = { statement, columns: await statement.getColumnNamesAsync() };
     prepared.set(source, fresh);
     return fresh;
   }
 
-  async function all<Row>(source: string, params: readonly SqlValue[] = []): Promise<Row[]> {
+  async function execute<Row>(source: string, params: readonly SqlValue[]): Promise<Row[]> {
     const { statement, columns } = prepared.get(source) ?? (await prepare(source));
     try {
       const result: SQLiteExecuteAsyncResult<unknown[]> = await statement.executeForRawResultAsync([...params]);
@@ -44,6 +45,16 @@ export async function openSqlite(): Promise<SqlDriver> {
       await forget(source);
       throw error;
     }
+  }
+
+  /** Different statements overlap. One statement has one cursor, so its runs take turns. */
+  function all<Row>(source: string, params: readonly SqlValue[] = []): Promise<Row[]> {
+    const run = (): Promise<Row[]> => execute(source, params);
+    const result = running.get(source)?.then(run, run) ?? run();
+    const release = (): void => void (running.get(source) === result && running.delete(source));
+    running.set(source, result);
+    result.then(release, release);
+    return result;
   }
 
   return {

@@ -9,10 +9,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { sheetCode } from '../components/sheet/Sheet';
-import { useHousehold } from '../context/Household';
+import { WhenOpen } from '../context/Household';
 import { usePalette } from '../design/theme';
 import { HomeContainer } from '../features/home/HomeContainer';
 import { t } from '../i18n/t';
+import type { ReminderScheduler } from '../native/contracts';
 import { later } from './later';
 import type { Routes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -49,6 +50,10 @@ const BROWSER_HISTORY: LinkingOptions<Routes> = {
 const FORM = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 const PRELOAD_DELAY_MS = 250;
 
+function whenOpen({ children }: { children: ReactElement }): ReactElement {
+  return <WhenOpen>{children}</WhenOpen>;
+}
+
 function Home(): ReactElement {
   const [aiOpen, setAiOpen] = useState(false);
   const [aiText, setAiText] = useState('');
@@ -62,7 +67,11 @@ function Home(): ReactElement {
 
 function Tabs(): ReactElement {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      screenLayout={whenOpen}
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Home" component={Home} />
       <Tab.Screen name="Bills" component={Later.Bills} />
       <Tab.Screen name="Statistics" component={Later.Statistics} />
@@ -71,8 +80,8 @@ function Tabs(): ReactElement {
   );
 }
 
-export function Navigator(): ReactElement {
-  const { ports } = useHousehold();
+/** `reminders` is undefined until the database is open. */
+export function Navigator({ reminders }: { reminders: ReminderScheduler | undefined }): ReactElement {
   const palette = usePalette();
   const navigation = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
@@ -82,13 +91,14 @@ export function Navigator(): ReactElement {
   );
 
   useEffect(() => {
-    if (ready) return ports.reminders.onTap((id) => navigation.navigate('Bill', { id }));
-  }, [ready, ports, navigation]);
+    if (ready) return reminders?.onTap((id) => navigation.navigate('Bill', { id }));
+  }, [ready, reminders, navigation]);
 
   useEffect(() => {
+    if (!reminders) return;
     const timer = setTimeout(() => [later, sheetCode].forEach((code) => code.preload()), PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [reminders]);
 
   return (
     <NavigationContainer
@@ -98,8 +108,8 @@ export function Navigator(): ReactElement {
       documentTitle={{ formatter: () => t('appName') }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Navigator screenLayout={whenOpen} screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} layout={({ children }) => children} />
         <Stack.Screen name="Bill" component={Later.Bill} />
         <Stack.Screen name="Receipt" component={Later.Receipt} />
         <Stack.Screen name="Categories" component={Later.Categories} />

@@ -8,7 +8,7 @@ import { FONT_FILES } from '../design/typography';
 import { CrashBoundary } from '../features/recovery/CrashBoundary';
 import { RecoveryScreen } from '../features/recovery/RecoveryScreen';
 import { restart } from '../native/restart';
-import { launch, type Launch } from '../services/launch';
+import { launch, takeLaunch, type Launch } from '../services/launch';
 import { later } from './later';
 import { Navigator } from './Navigator';
 
@@ -17,25 +17,26 @@ const RescueActions = later.component((screens) => screens.RescueActions);
 
 /** Opens the records, then shows the app or says why it cannot. */
 export function Root(): ReactElement | null {
+  const [launching, setLaunching] = useState(takeLaunch);
   const [launched, setLaunched] = useState<Launch | null>(null);
   const [fontsLoaded, fontError] = useFonts(FONTS);
   // A browser swaps fonts in as they arrive; a phone must have them first.
-  const ready = launched !== null && (fontsLoaded || fontError !== null || Platform.OS === 'web');
+  const canDraw = fontsLoaded || fontError !== null || Platform.OS === 'web';
 
   useEffect(() => {
-    void launch().then(setLaunched);
-  }, []);
+    void launching.then(setLaunched);
+  }, [launching]);
 
   useEffect(() => {
-    if (ready) SplashScreen.hide();
-  }, [ready]);
+    if (canDraw && launched) SplashScreen.hide();
+  }, [canDraw, launched]);
 
-  if (!ready) return null;
-  if (launched.ports) {
+  if (!canDraw) return null;
+  if (!launched || launched.ports) {
     return (
       <CrashBoundary rescue={<RescueActions />}>
-        <HouseholdProvider ports={launched.ports}>
-          <Navigator />
+        <HouseholdProvider ports={launched?.ports}>
+          <Navigator reminders={launched?.ports?.reminders} />
         </HouseholdProvider>
       </CrashBoundary>
     );
@@ -43,7 +44,7 @@ export function Root(): ReactElement | null {
 
   function retry(): void {
     setLaunched(null);
-    void launch().then(setLaunched);
+    setLaunching(launch());
   }
   const { problem, detail } = launched;
   return (

@@ -24,14 +24,22 @@ export function loadBill(ports: Ports, id: string, today: Day): Promise<BillDoss
     const bill = await findBill(sql, id);
     if (!bill) return null;
     const recurs = bill.recurrence !== 'none';
+    const [categories, payments, attachments, neighbours, next, tails] = await Promise.all([
+      listCategories(sql),
+      paymentsOf(sql, id),
+      attachmentsOfBill(sql, id),
+      seriesNeighbours(sql, bill),
+      bill.nextBillId === null ? null : findBill(sql, bill.nextBillId),
+      recurs ? seriesTails(sql, today, id) : [],
+    ]);
     return {
       bill,
-      category: (await listCategories(sql)).find((category) => category.id === bill.categoryId),
-      payments: await paymentsOf(sql, id),
-      attachments: await attachmentsOfBill(sql, id),
-      ...(await seriesNeighbours(sql, bill)),
-      canCreateNext: recurs && bill.status === 'paid' && !(await findBill(sql, bill.nextBillId ?? '')),
-      uncreated: uncreatedBetween(recurs ? await seriesTails(sql, today, id) : [], { to: today }),
+      payments,
+      attachments,
+      ...neighbours,
+      category: categories.find((category) => category.id === bill.categoryId),
+      canCreateNext: recurs && bill.status === 'paid' && !next,
+      uncreated: uncreatedBetween(tails, { to: today }),
     };
   });
 }

@@ -30,15 +30,18 @@ export function loadBillPage(
 ): Promise<BillPage> {
   return ports.db.read(async (sql) => {
     const chosen = selection(filter, today, words);
-    const total = await countBills(sql, chosen);
-    if (total === 0 || words.length > 0 || activeFilterCount(filter) > 0) {
-      const bills = total > 0 ? await firstBills(sql, chosen, limit) : [];
-      return { bills, total, openAt: 0, hasEarlier: false, hasLater: total > limit };
-    }
+    const isWhole = words.length + activeFilterCount(filter) === 0;
+    const [total, first] = await Promise.all([
+      countBills(sql, chosen),
+      isWhole ? firstBills(sql, selection({ statuses: OPEN_STATUSES }, today), 1) : firstBills(sql, chosen, limit),
+    ]);
+    if (!isWhole) return { bills: first, total, openAt: 0, hasEarlier: false, hasLater: total > limit };
 
-    const [firstOpen] = await firstBills(sql, selection({ statuses: OPEN_STATUSES }, today), 1);
-    const before = await billsBefore(sql, firstOpen, earlier + 1);
-    const after = firstOpen ? await billsFrom(sql, firstOpen, limit + 1) : [];
+    const [firstOpen] = first;
+    const [before, after] = await Promise.all([
+      billsBefore(sql, firstOpen, earlier + 1),
+      firstOpen ? billsFrom(sql, firstOpen, limit + 1) : [],
+    ]);
     const hasEarlier = before.length > earlier;
     const shownBefore = hasEarlier ? before.slice(1) : before;
     return {

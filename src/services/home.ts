@@ -41,34 +41,38 @@ export function loadHome(ports: Ports, today: Day): Promise<HomeOverview> {
   return ports.db.read(async (sql) => {
     async function section(name: SectionName, filter: BillFilter): Promise<HomeSection> {
       const chosen = selection(filter, today);
-      const totals = await sumBills(sql, chosen, filter.recentlyPaid ? 'paid_amount' : 'remaining');
-      const count = totals.reduce((sum, total) => sum + total.count, 0);
-      const bills =
-        count > 0 ? await (filter.recentlyPaid ? latestPaidBills : firstBills)(sql, chosen, ROWS_PER_SECTION) : [];
-      return { name, filter, count, totals, bills };
+      const [totals, bills] = await Promise.all([
+        sumBills(sql, chosen, filter.recentlyPaid ? 'paid_amount' : 'remaining'),
+        (filter.recentlyPaid ? latestPaidBills : firstBills)(sql, chosen, ROWS_PER_SECTION),
+      ]);
+      return { name, filter, totals, bills, count: totals.reduce((sum, total) => sum + total.count, 0) };
     }
 
-    const settings = await readSettings(sql);
-    const { changedSince } = await readDeviceState(sql);
-    const [nextUp = null] = await firstBills(sql, selection({ statuses: OPEN_STATUSES }, today), 1);
+    // Asked all at once, since each answer is a trip to another thread.
+    const reading = readSettings(sql);
+    const [settings, { changedSince }, categories, any, [nextUp = null], leftThisMonth, tails, ...sections] =
+      await Promise.all([
+        reading,
+        readDeviceState(sql),
+        listCategories(sql),
+        hasBills(sql),
+        firstBills(sql, selection({ statuses: OPEN_STATUSES }, today), 1),
+        sumBills(sql, selection({ month: monthOf(today), statuses: OPEN_STATUSES }, today), 'remaining'),
+        seriesTails(sql, today),
+        section('overdue', { dueWindow: 'overdue' }),
+        reading.then(({ dueSoonDays }) => section('dueSoon', { dueWindow: dueSoonDays })),
+        section('partial', { partialOnly: true }),
+        section('recentlyPaid', { recentlyPaid: true }),
+      ]);
     return {
       today,
       settings,
+      categories,
       nextUp,
-      categories: await listCategories(sql),
-      isEmpty: !nextUp && !(await hasBills(sql)),
-      leftThisMonth: await sumBills(
-        sql,
-        selection({ month: monthOf(today), statuses: OPEN_STATUSES }, today),
-        'remaining',
-      ),
-      sections: [
-        await section('overdue', { dueWindow: 'overdue' }),
-        await section('dueSoon', { dueWindow: settings.dueSoonDays }),
-        await section('partial', { partialOnly: true }),
-        await section('recentlyPaid', { recentlyPaid: true }),
-      ],
-      uncreated: uncreatedBetween(await seriesTails(sql, today), { to: today }),
+      leftThisMonth,
+      sections,
+      isEmpty: !any,
+      uncreated: uncreatedBetween(tails, { to: today }),
       needsBackup: changedSince !== null && daysBetween(dayOf(new Date(changedSince)), today) >= BACKUP_PROMPT_DAYS,
     };
   });

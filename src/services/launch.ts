@@ -18,10 +18,11 @@ export type Launch = { ports: Ports } | { ports?: undefined; problem: LaunchProb
 /** Opens the records and wires the services to this device. It never resets a database that will not open. */
 export async function launch(): Promise<Launch> {
   try {
+    const driver = await databaseFile.open();
     const locale = readLocale();
     setFormatLocale(locale.tag);
     const ports: Ports = {
-      db: await openDatabase(await databaseFile.open(), locale.currency),
+      db: await openDatabase(driver, locale.currency),
       changes: new ChangeFeed(),
       now: () => new Date(),
       newId,
@@ -40,4 +41,18 @@ export async function launch(): Promise<Launch> {
     const problem = error instanceof NewerDatabaseError ? 'newer' : (databaseFile.obstacle(error) ?? 'unreadable');
     return { problem, detail: error instanceof Error ? error.message : String(error) };
   }
+}
+
+let early: Promise<Launch> | undefined;
+
+/** Lets SQLite start on its own thread while the screens' code is still loading. */
+export function launchEarly(): void {
+  early = launch();
+}
+
+/** The launch that is under way, or a new one. */
+export function takeLaunch(): Promise<Launch> {
+  const launching = early ?? launch();
+  early = undefined;
+  return launching;
 }

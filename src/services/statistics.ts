@@ -25,24 +25,30 @@ export interface Statistics {
 
 export function loadStatistics(ports: Ports, month: Month, today: Day): Promise<Statistics> {
   return ports.db.read(async (sql) => {
-    const sums = {
-      overdue: await sumBills(sql, selection({ dueWindow: 'overdue' }, today), 'remaining'),
-      upcoming: await sumBills(sql, selection({ dueWindow: UPCOMING_DAYS }, today), 'remaining'),
-      month: await sumByCategory(sql, selection({ month }, today)),
-    };
     const upcoming = { from: today, to: addDays(today, UPCOMING_DAYS) };
     const selected = monthSpan(month);
-    const tails = await seriesTails(sql, selected.to > upcoming.to ? selected.to : upcoming.to);
-    const payments = await latestPayments(sql, RECENT_PAYMENTS);
+    const [overdueSums, upcomingSums, monthSums, tails, payments, any, settings, categories] = await Promise.all([
+      sumBills(sql, selection({ dueWindow: 'overdue' }, today), 'remaining'),
+      sumBills(sql, selection({ dueWindow: UPCOMING_DAYS }, today), 'remaining'),
+      sumByCategory(sql, selection({ month }, today)),
+      seriesTails(sql, selected.to > upcoming.to ? selected.to : upcoming.to),
+      latestPayments(sql, RECENT_PAYMENTS),
+      hasBills(sql),
+      readSettings(sql),
+      listCategories(sql),
+    ]);
     const bills = await findBills(
       sql,
       payments.map(({ billId }) => billId),
     );
     return {
       month,
-      isEmpty: !(await hasBills(sql)),
-      currencies: statisticsByCurrency(sums, (await readSettings(sql)).currency),
-      categories: await listCategories(sql),
+      isEmpty: !any,
+      currencies: statisticsByCurrency(
+        { overdue: overdueSums, upcoming: upcomingSums, month: monthSums },
+        settings.currency,
+      ),
+      categories,
       uncreated: {
         overdue: uncreatedBetween(tails, { to: addDays(today, -1) }),
         upcoming: uncreatedBetween(tails, upcoming),

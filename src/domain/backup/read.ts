@@ -2,17 +2,22 @@ import { z } from 'zod/v3';
 import { t } from '../../i18n/t';
 import { categoryNamed } from '../categories';
 import { groupBy } from '../collections';
-import { dayOfMonth } from '../days';
 import { BUILT_IN_CATEGORIES } from '../defaults';
 import { checkRowCount } from '../files';
 import type { Day, Household } from '../records';
 import { Refusal } from '../refusal';
 import { tallyPayments, withStanding } from '../standing';
 import { excerpt, nameKey } from '../text';
+import { badValue, readBills, readPayments } from './records';
 import { backupSchema, type Backup } from './schema';
 import { BACKUP_VERSION } from './write';
 
-const envelope = z.object({ version: z.union([z.number(), z.string()]), bills: z.unknown(), payments: z.unknown() });
+const envelope = z.object({
+  version: z.union([z.number(), z.string()]),
+  bills: z.unknown(),
+  payments: z.unknown(),
+  categories: z.unknown(),
+});
 
 function parseJson(text: string, name: string): unknown {
   const start = text.trimStart().slice(0, 1000);
@@ -65,18 +70,17 @@ export function readBackup(text: string, name: string): Backup {
   const json = parseJson(text, name);
   const outer = envelope.safeParse(json);
   if (!outer.success) throw new Refusal(t('backup.notBackup', { name }));
-  const { version, bills, payments } = outer.data;
+  const { version, ...lists } = outer.data;
   if (version !== BACKUP_VERSION)
     throw new Refusal(t('backup.unknownVersion', { version: excerpt(JSON.stringify(version)) }));
-  for (const list of [bills, payments]) if (Array.isArray(list)) checkRowCount(name, list.length);
+  for (const list of Object.values(lists)) if (Array.isArray(list)) checkRowCount(name, list.length);
 
   const parsed = backupSchema.safeParse(json);
   if (!parsed.success) {
     const { path = [], message = '' } = parsed.error.issues[0] ?? {};
-    const where = path.map((step) => (typeof step === 'number' ? `#${step + 1}` : step)).join(' › ');
-    throw new Refusal(t('backup.badField', { where, problem: message.slice(0, 200) }));
+    throw badValue(path, message);
   }
-  const backup = parsed.data;
+  const backup = { ...parsed.data, bills: readBills(parsed.data.bills), payments: readPayments(parsed.data.payments) };
   const missing = BUILT_IN_CATEGORIES.filter(
     ({ id, name: builtIn }) =>
       !backup.categories.some((category) => category.id === id) && !categoryNamed(backup.categories, builtIn),
@@ -90,13 +94,7 @@ export function readBackup(text: string, name: string): Backup {
 export function householdOf({ bills, payments, categories, settings }: Backup, today: Day): Household {
   const byBill = groupBy(payments, ({ billId }) => billId);
   return {
-    bills: bills.map((bill) =>
-      withStanding(
-        { ...bill, seriesDay: bill.seriesDay ?? dayOfMonth(bill.dueDate) },
-        tallyPayments(byBill.get(bill.id) ?? []),
-        today,
-      ),
-    ),
+    bills: bills.map((bill) => withStanding(bill, tallyPayments(byBill.get(bill.id) ?? []), today)),
     payments,
     categories,
     settings,

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { SelectField } from '../../components/fields/SelectField';
 import { Card } from '../../components/layout';
 import { Loaded } from '../../components/states';
@@ -37,8 +37,10 @@ function DraftForm({ labels, intro, text, drafted, openBills, first }: DraftForm
   const dossier = [useBill(billId).data, first].find((loaded) => loaded?.bill.id === billId);
   const bill = dossier?.bill ?? null;
 
+  // The draft shows first; what may be a long list of other bills follows.
+  const listed = useDeferredValue(openBills, first ? [first.bill] : []);
   const picker = useMemo(() => {
-    const options = openBills.map(({ id, title, dueDate, remaining, currency }) => ({
+    const options = listed.map(({ id, title, dueDate, remaining, currency }) => ({
       value: id,
       label: `${title} · ${formatDay(dueDate, today)} · ${formatMoney(remaining, currency)}`,
     }));
@@ -50,7 +52,7 @@ function DraftForm({ labels, intro, text, drafted, openBills, first }: DraftForm
         onChange={setBillId}
       />
     );
-  }, [openBills, billId, today]);
+  }, [listed, billId, today]);
 
   function review({ bill: chosen, payments }: BillDossier, result: LiveResult | null, paidOn: string): ReactElement {
     const money = (cents: number): string => formatMoney(cents, chosen.currency);

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { BillRow } from '../../components/BillRow';
 import { Button } from '../../components/Button';
@@ -11,7 +11,12 @@ import { themedStyles } from '../../design/theme';
 import { GUTTER, RADIUS } from '../../design/tokens';
 import type { Bill, Category, Day } from '../../domain/records';
 import { t } from '../../i18n/t';
+import type { ListRequest } from '../../services/billList';
 import { searchKey, type ListResult } from './useBillSearch';
+
+const DRAW_DISTANCE = 100;
+/** About a screenful at once, instead of two rows and a layout pass at a time. */
+const FIRST_PASS = { initialDrawBatchSize: 9 };
 
 interface BillListProps {
   page: ListResult;
@@ -19,29 +24,30 @@ interface BillListProps {
   today: Day;
   dueSoonDays: number;
   onOpenBill: (id: string) => void;
-  onEarlier: () => void;
-  onLater: () => void;
+  /** Asks for a larger window of the same search. */
+  onGrow: (request: ListRequest) => void;
   onClear: () => void;
 }
 
-export function BillList({
+export const BillList = memo(function BillList({
   page,
   categories,
   today,
   dueSoonDays,
   onOpenBill,
-  onEarlier,
-  onLater,
+  onGrow,
   onClear,
 }: BillListProps): ReactElement {
   const styles = useStyles();
   const { divider } = useCardStyles();
   const list = useRef<FlashListRef<Bill>>(null);
   const frame = useRef<View>(null);
-  const { bills, openAt } = page;
+  const { bills, openAt, request } = page;
+  const onEarlier = (): void => onGrow({ ...request, earlier: request.earlier * 2 + 30 });
+  const onLater = (): void => onGrow({ ...request, limit: request.limit * 2 });
 
   // A new search starts at its first result. The list is kept, since its rows are cheaper to reuse than to build.
-  const key = searchKey(page.request);
+  const key = searchKey(request);
   const shownKey = useRef(key);
   const [firstOpenAt] = useState(openAt);
   useEffect(() => {
@@ -68,6 +74,8 @@ export function BillList({
         data={bills}
         keyExtractor={({ id }) => id}
         initialScrollIndex={firstOpenAt > 0 && firstOpenAt < bills.length ? firstOpenAt : undefined}
+        drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_PASS}
         keyboardShouldPersistTaps="handled"
         // A browser takes every scroll for a drag, even the one that a new search causes.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
@@ -96,7 +104,7 @@ export function BillList({
       />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },

@@ -8,6 +8,7 @@ import { useCategories, useSettings } from '../../context/queries';
 import { activeFilterCount, searchWords, type BillFilter } from '../../domain/filters';
 import { t } from '../../i18n/t';
 import type { TabRoutes } from '../../navigation/routes';
+import type { ListRequest } from '../../services/billList';
 import { BillList } from './BillList';
 import { FilterSheet } from './FilterSheet';
 import { ListControls } from './ListControls';
@@ -34,16 +35,15 @@ export function BillListContainer({ route }: BottomTabScreenProps<TabRoutes, 'Bi
   }
 
   const selected = { filter, words: searchWords(text) };
-  const key = searchKey(selected);
-  const [grown, setGrown] = useState({ key, ...FIRST_WINDOW });
-  const { limit, earlier } = grown.key === key ? grown : FIRST_WINDOW;
+  const [grown, setGrown] = useState<ListRequest>();
+  const { limit, earlier } = grown && searchKey(grown) === searchKey(selected) ? grown : FIRST_WINDOW;
   const { query, searching } = useBillSearch({ ...selected, limit, earlier });
   const openBill = useCallback((id: string) => navigation.navigate('Bill', { id }), [navigation]);
 
-  function clear(): void {
+  const clear = useCallback(() => {
     setText('');
     setFilter({});
-  }
+  }, []);
 
   const page = query.data;
   const hasNoBills = page?.total === 0 && page.request.words.length + activeFilterCount(page.request.filter) === 0;
@@ -73,8 +73,7 @@ export function BillListContainer({ route }: BottomTabScreenProps<TabRoutes, 'Bi
                   today={today}
                   dueSoonDays={settings.dueSoonDays}
                   onOpenBill={openBill}
-                  onEarlier={() => setGrown({ key, limit, earlier: shown.request.earlier * 2 + 30 })}
-                  onLater={() => setGrown({ key, earlier, limit: shown.request.limit * 2 })}
+                  onGrow={setGrown}
                   onClear={clear}
                 />
               )

@@ -47,6 +47,7 @@ export const storage = {
     unknownVersion:
       'This backup has the unknown version {{version}}. This app reads version 1; a newer app may read it.',
     badField: 'The backup has a bad value at {{where}}: {{problem}}',
+    expected: 'Expected {{what}}.',
     duplicateId: 'The backup has two {{list}} with the duplicate id “{{id}}”.',
     duplicateCategory: 'The backup has two categories named “{{name}}”.',
     sharedSuccessor: 'In the backup, two bills have the same next bill, “{{id}}”.',
