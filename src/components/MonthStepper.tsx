@@ -5,7 +5,7 @@ import { formatMonth } from '../i18n/format';
 import { t } from '../i18n/t';
 import { IconButton } from './Button';
 import { Inline, layout } from './layout';
-import { Txt } from './Txt';
+import { InBar, Txt } from './Txt';
 
 export function MonthStepper({ month, onChange }: { month: Month; onChange: (month: Month) => void }): ReactElement {
   const step = (count: number) => (): void => onChange(addMonths(month, count));
@@ -13,9 +13,12 @@ export function MonthStepper({ month, onChange }: { month: Month; onChange: (mon
     <Inline gap={0} role="group" aria-label={t('list.month')}>
       <IconButton icon="chevrons-left" name={t('list.previousYear')} color="muted" onPress={step(-12)} />
       <IconButton icon="chevron-left" name={t('list.previousMonth')} onPress={step(-1)} />
-      <Txt variant="strong" aria-live="polite" style={[layout.grow, layout.centered]}>
-        {formatMonth(month)}
-      </Txt>
+      <InBar>
+        {' '}
+        <Txt variant="strong" aria-live="polite" style={[layout.grow, layout.centered]}>
+          {formatMonth(month)}
+        </Txt>
+      </InBar>
       <IconButton icon="chevron-right" name={t('list.nextMonth')} onPress={step(1)} />
       <IconButton icon="chevrons-right" name={t('list.nextYear')} color="muted" onPress={step(12)} />
     </Inline>

@@ -7,7 +7,7 @@ import { GUTTER } from '../design/tokens';
 import { t } from '../i18n/t';
 import { IconButton } from './Button';
 import { Inline, layout } from './layout';
-import { Heading } from './Txt';
+import { Heading, InBar } from './Txt';
 
 /** The page, under the green band that holds `bar`. */
 export function Frame({ bar, children }: { bar: ReactNode; children: ReactNode }): ReactElement {
@@ -18,7 +18,7 @@ export function Frame({ bar, children }: { bar: ReactNode; children: ReactNode }
     <View style={styles.page}>
       <View role="banner" style={[styles.band, sides, { paddingTop: top }]}>
         <Inline gap={4} style={[layout.capped, styles.bar]}>
-          {bar}
+          <InBar>{bar}</InBar>
         </Inline>
       </View>
       {/* Android draws edge to edge, so its window no longer shrinks for the keyboard. */}

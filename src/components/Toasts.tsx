@@ -8,7 +8,7 @@ import { describeError } from '../i18n/errors';
 import { t } from '../i18n/t';
 import { Button, IconButton } from './Button';
 import { Inline, layout } from './layout';
-import { Txt } from './Txt';
+import { InBar, Txt } from './Txt';
 
 interface Message {
   text: string;
@@ -49,7 +49,7 @@ function Bubble({ text, isProblem, undo }: Message): ReactElement {
       <Txt variant="label" numberOfLines={5} color={isProblem ? 'overdue' : 'text'} style={[layout.grow, styles.text]}>
         {text}
       </Txt>
-      {undo && <Button kind="text" label={t('actions.undo')} disabled={!awake} onPress={onUndo} />}
+      <InBar>{undo && <Button kind="text" label={t('actions.undo')} disabled={!awake} onPress={onUndo} />}</InBar>
       <IconButton icon="x" name={t('actions.dismiss')} color="text" onPress={hideToast} />
     </Inline>
   );

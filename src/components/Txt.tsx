@@ -1,21 +1,35 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { usePalette } from '../design/theme';
 import type { Palette } from '../design/tokens';
-import { TYPE } from '../design/typography';
+import { BAR_TYPE, PAGE_TYPE, type Variant } from '../design/typography';
 
 interface TxtProps extends TextProps {
-  variant?: keyof typeof TYPE;
+  variant?: Variant;
   color?: keyof Palette;
 }
 
-const variants = StyleSheet.create(TYPE);
-const styles = StyleSheet.create({ shrink: { flexShrink: 1, maxWidth: '100%' } satisfies TextStyle });
+const ScaleContext = createContext(PAGE_TYPE);
+
+/** Text inside grows only a little with the user's text size, as in the system's own bars. */
+export function InBar({ children }: { children: ReactNode }): ReactElement {
+  return <ScaleContext value={BAR_TYPE}>{children}</ScaleContext>;
+}
 
 export function Txt({ variant = 'body', color = 'text', style, ...rest }: TxtProps): ReactElement {
-  return <Text style={[styles.shrink, variants[variant], { color: usePalette()[color] }, style]} {...rest} />;
+  const scale = useContext(ScaleContext);
+  const palette = usePalette();
+  return (
+    <Text
+      maxFontSizeMultiplier={scale.growth[variant]}
+      style={[styles.shrink, scale.styles[variant], { color: palette[color] }, style]}
+      {...rest}
+    />
+  );
 }
 
 export function Heading({ level = 2, ...rest }: TxtProps & { level?: 1 | 2 | 3 }): ReactElement {
   return <Txt role="heading" aria-level={level} variant="section" {...rest} />;
 }
+
+const styles = StyleSheet.create({ shrink: { flexShrink: 1, maxWidth: '100%' } satisfies TextStyle });

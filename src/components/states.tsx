@@ -49,7 +49,7 @@ export function LoadFailed({ onRetry }: { onRetry: () => void }): ReactElement {
   );
 }
 
-/** Shows a query's data. After a failed reload it shows the failure, never figures that may be out of date. */
+/** Shows a query's data. Records that cannot be read lead to the recovery screen, never to figures out of date. */
 export function Loaded<T>({
   query,
   children,
@@ -57,7 +57,7 @@ export function Loaded<T>({
   query: UseQueryResult<T>;
   children: (data: T) => ReactNode;
 }): ReactNode {
-  if (query.isError) return <LoadFailed onRetry={() => void query.refetch()} />;
+  if (query.isError) throw query.error;
   return query.data === undefined ? <Pending /> : children(query.data);
 }
 

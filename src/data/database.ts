@@ -9,6 +9,7 @@ export interface Database {
   write<T>(work: (sql: SqlDriver) => Promise<T>): Promise<T>;
   /** Rewrites the file, so that deleted records are gone from the disk as well. */
   compact(): Promise<void>;
+  close(): Promise<void>;
 }
 
 export function queuedDatabase(driver: SqlDriver): Database {
@@ -45,6 +46,7 @@ export function queuedDatabase(driver: SqlDriver): Database {
           throw error;
         }
       }),
+    close: () => tail.then(driver.close),
     compact: () => enqueue(() => driver.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
   };
 }

@@ -1,9 +1,19 @@
 import { addDays } from '../domain/days';
 import type { Bill, Day } from '../domain/records';
-import { SAME_PERIOD_DAYS, twinKey, type SeriesTail } from '../domain/recurrence';
+import { SAME_PERIOD_DAYS, twinKey } from '../domain/recurrence';
+import type { SeriesTail } from '../domain/uncreated';
 import { IN_DUE_ORDER, IS_OPEN, selectBills } from './bills';
 import type { Sql } from './database';
-import { selectList } from './table';
+import { selector } from './table';
+
+const selectTails = selector<Omit<SeriesTail, 'twinDays'> & { twinKey: string }>('bills', [
+  'amount',
+  'currency',
+  'dueDate',
+  'recurrence',
+  'seriesDay',
+  'twinKey',
+]);
 
 function isUnclaimed(alias: string): string {
   return `${alias}.recurrence <> 'none' AND NOT EXISTS (SELECT 1 FROM bills earlier WHERE earlier.next_bill_id = ${alias}.id)`;
@@ -50,13 +60,18 @@ export async function seriesNeighbours(sql: Sql, bill: Bill): Promise<{ earlier:
 /** Open recurring bills without a successor, early enough for a later period to be due by `until`. */
 export async function seriesTails(sql: Sql, until: Day, onlyId?: string): Promise<SeriesTail[]> {
   const shortestPeriodDays = 28;
-  const rows = await sql.all<Omit<SeriesTail, 'twins'> & { twins: string }>(
-    `SELECT ${selectList(['amount', 'currency', 'dueDate', 'recurrence', 'seriesDay'])},
-       (SELECT json_group_array(twin.due_date) FROM bills twin
-        WHERE twin.twin_key = bills.twin_key AND twin.due_date > bills.due_date AND ${isUnclaimed('twin')}) AS twins
-     FROM bills WHERE ${IS_OPEN} AND due_date <= ? AND recurrence <> 'none' AND next_bill_id IS NULL
-     ${onlyId === undefined ? '' : 'AND id = ?'}`,
-    [addDays(until, -shortestPeriodDays), ...(onlyId === undefined ? [] : [onlyId])],
-  );
-  return rows.map((row) => ({ ...row, twins: (JSON.parse(row.twins) as Day[]).map((dueDate) => ({ dueDate })) }));
+  const clauses = `WHERE ${IS_OPEN} AND due_date <= ? AND recurrence <> 'none' AND next_bill_id IS NULL ${onlyId === undefined ? '' : 'AND id = ?'}`;
+  const params = [addDays(until, -shortestPeriodDays), ...(onlyId === undefined ? [] : [onlyId])];
+  const [tails, twins] = await Promise.all([
+    selectTails(sql, clauses, params),
+    // Once for each kind of bill: an import can bring thousands of unlinked periods of one.
+    sql.all<{ key: string; days: string }>(
+      `SELECT twin_key AS key, json_group_array(DISTINCT due_date) AS days FROM bills twin
+       WHERE twin_key IN (SELECT twin_key FROM bills ${clauses}) AND ${isUnclaimed('twin')}
+       GROUP BY twin_key HAVING max(due_date) > (SELECT min(due_date) FROM bills WHERE twin_key = twin.twin_key AND recurrence <> 'none')`,
+      params,
+    ),
+  ]);
+  const daysByKey = new Map(twins.map(({ key, days }) => [key, (JSON.parse(days) as Day[]).sort()]));
+  return tails.map((tail) => Object.assign(tail, { twinDays: daysByKey.get(tail.twinKey) ?? [] }));
 }

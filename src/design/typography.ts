@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
 export const FONT_FILES = {
   'Inter-Regular': require('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf') as number,
@@ -6,32 +6,59 @@ export const FONT_FILES = {
   'Inter-Bold': require('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf') as number,
 };
 
+interface Face {
+  font: keyof typeof FONT_FILES;
+  size: number;
+  line: number;
+  /** How far it grows with the user's text size. Type that is already large grows less, as on the phones. */
+  growth?: number;
+  /** Only for figures: Inter's tabular set also widens hyphens and colons. */
+  tabular?: boolean;
+}
+
+const FACES = {
+  amount: { font: 'Inter-Bold', size: 32, line: 40, growth: 1.25, tabular: true },
+  title: { font: 'Inter-Bold', size: 28, line: 34, growth: 1.4 },
+  section: { font: 'Inter-Bold', size: 20, line: 26, growth: 1.7 },
+  figure: { font: 'Inter-Bold', size: 20, line: 26, growth: 1.5, tabular: true },
+  money: { font: 'Inter-SemiBold', size: 16, line: 22, growth: 1.75, tabular: true },
+  strong: { font: 'Inter-SemiBold', size: 16, line: 22 },
+  body: { font: 'Inter-Regular', size: 16, line: 22 },
+  label: { font: 'Inter-SemiBold', size: 13, line: 18 },
+  caption: { font: 'Inter-Regular', size: 13, line: 18 },
+} satisfies Record<string, Face>;
+
+export type Variant = keyof typeof FACES;
+
 const isWeb = Platform.OS === 'web';
 
 /** A length that grows with the user's text size. Phones scale text by themselves; a browser needs rem. */
-export function scaled(points: number): number {
-  return isWeb ? (`${points / 16}rem` as unknown as number) : points;
+export function scaled(points: number, growth?: number): number {
+  const rem = `${points / 16}rem`;
+  return isWeb ? ((growth ? `min(${rem}, ${points * growth}px)` : rem) as unknown as number) : points;
 }
 
-function face(font: keyof typeof FONT_FILES, size: number, lineHeight: number): TextStyle {
-  return {
-    fontFamily: isWeb ? `${font}, system-ui, sans-serif` : font,
-    fontSize: scaled(size),
-    lineHeight: scaled(lineHeight),
-  };
+export interface TypeScale {
+  styles: Record<Variant, TextStyle>;
+  growth: Record<Variant, number | undefined>;
 }
 
-// Only for figures: Inter's tabular set also widens hyphens and colons.
-const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
+function typeScale(limit?: number): TypeScale {
+  const scale = { styles: {}, growth: {} } as TypeScale;
+  for (const [variant, face] of Object.entries(FACES) as [Variant, Face][]) {
+    const growth = limit ?? face.growth;
+    scale.growth[variant] = growth;
+    scale.styles[variant] = {
+      fontFamily: isWeb ? `${face.font}, system-ui, sans-serif` : face.font,
+      fontSize: scaled(face.size, growth),
+      lineHeight: scaled(face.line, growth),
+      ...(face.tabular && { fontVariant: ['tabular-nums'] }),
+    };
+  }
+  return { ...scale, styles: StyleSheet.create(scale.styles) };
+}
 
-export const TYPE = {
-  amount: { ...face('Inter-Bold', 32, 40), ...TABULAR },
-  title: face('Inter-Bold', 28, 34),
-  section: face('Inter-Bold', 20, 26),
-  figure: { ...face('Inter-Bold', 20, 26), ...TABULAR },
-  money: { ...face('Inter-SemiBold', 16, 22), ...TABULAR },
-  strong: face('Inter-SemiBold', 16, 22),
-  body: face('Inter-Regular', 16, 22),
-  label: face('Inter-SemiBold', 13, 18),
-  caption: face('Inter-Regular', 13, 18),
-} satisfies Record<string, TextStyle>;
+export const PAGE_TYPE = typeScale();
+/** For bars, whose controls must stay side by side. */
+export const BAR_TYPE = typeScale(1.25);
+export const TYPE = PAGE_TYPE.styles;

@@ -93,7 +93,8 @@ const SIGNS = new Map(
 );
 
 /** The currencies that a sign or code can stand for, the most widely used first. */
-export function currenciesOfSign(sign: string): string[] {
+export function currenciesOfSign(typed: string): string[] {
+  const sign = typed.normalize('NFKC').replace(/\.$/, '');
   if (isCurrency(sign.toUpperCase())) return [sign.toUpperCase()];
-  return SIGNS.get(sign.toLowerCase().replace(/\.$/, ''))?.split(' ') ?? [];
+  return SIGNS.get(sign.toLowerCase())?.split(' ') ?? [];
 }

@@ -46,10 +46,19 @@ export function monthOf(day: Day): Month {
   return day.slice(0, 7);
 }
 
-export function addMonths(month: Month, count: number): Month {
+function monthNumber(month: Month): number {
   const [year, monthIndex] = parts(month);
-  const total = year * 12 + monthIndex + count;
+  return year * 12 + monthIndex;
+}
+
+export function addMonths(month: Month, count: number): Month {
+  const total = monthNumber(month) + count;
   return `${Math.floor(total / 12)}-${String((total % 12) + 1).padStart(2, '0')}`;
+}
+
+/** Counts calendar months, whatever the days. */
+export function monthsBetween(from: Day, to: Day): number {
+  return monthNumber(to) - monthNumber(from);
 }
 
 /** That day of the month, or the month's last day when it is shorter. */

@@ -1,4 +1,4 @@
-import { addMonths, dayInMonth, dayOfMonth, daysBetween, monthOf } from './days';
+import { addMonths, dayInMonth, dayOfMonth, daysBetween, monthOf, monthsBetween } from './days';
 import type { Bill, BillFacts, BillFields, Day, Moment } from './records';
 import { NOTHING_PAID, withStanding } from './standing';
 import { fold } from './text';
@@ -6,10 +6,24 @@ import { fold } from './text';
 /** How far from the expected day an existing bill may be due and still count as that period. */
 export const SAME_PERIOD_DAYS = 10;
 
-type Schedule = Pick<BillFacts, 'dueDate' | 'recurrence' | 'seriesDay'>;
+export type Schedule = Pick<BillFacts, 'dueDate' | 'recurrence' | 'seriesDay'>;
 
-export function nextDueDate({ dueDate, recurrence, seriesDay }: Schedule): Day {
-  return dayInMonth(addMonths(monthOf(dueDate), recurrence === 'yearly' ? 12 : 1), seriesDay);
+function monthsPerPeriod({ recurrence }: Schedule): number {
+  return recurrence === 'yearly' ? 12 : 1;
+}
+
+export function dueDateAfter(schedule: Schedule, periods: number): Day {
+  return dayInMonth(addMonths(monthOf(schedule.dueDate), periods * monthsPerPeriod(schedule)), schedule.seriesDay);
+}
+
+export function nextDueDate(schedule: Schedule): Day {
+  return dueDateAfter(schedule, 1);
+}
+
+/** How many later periods are due on or before that day. */
+export function periodsThrough(schedule: Schedule, day: Day): number {
+  const periods = Math.floor(monthsBetween(schedule.dueDate, day) / monthsPerPeriod(schedule));
+  return periods <= 0 ? 0 : periods - Number(dueDateAfter(schedule, periods) > day);
 }
 
 /** Equal for bills that could be periods of one series. */
@@ -67,23 +81,4 @@ export function joinSeries(bill: BillFacts, later: Bill): Bill {
   const onSeriesDay = later.dueDate === dayInMonth(monthOf(later.dueDate), bill.seriesDay);
   const seriesDay = onSeriesDay ? Math.max(bill.seriesDay, later.seriesDay) : later.seriesDay;
   return { ...later, seriesId: bill.seriesId ?? bill.id, seriesDay };
-}
-
-/** An open recurring bill without a successor, and the later twins that are nobody's successor. */
-export interface SeriesTail extends Schedule, Pick<BillFields, 'amount' | 'currency'> {
-  twins: { dueDate: Day }[];
-}
-
-/** The days up to `until` on which the series falls due without a bill to show for it. */
-export function uncreatedDueDates(tail: SeriesTail, until: Day): Day[] {
-  const days: Day[] = [];
-  // A twin carries the series on by itself, so counting stops there.
-  for (
-    let dueDate = nextDueDate(tail);
-    dueDate <= until && !matchPeriod(dueDate, tail.twins);
-    dueDate = nextDueDate({ dueDate, recurrence: tail.recurrence, seriesDay: tail.seriesDay })
-  ) {
-    days.push(dueDate);
-  }
-  return days;
 }

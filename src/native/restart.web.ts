@@ -1,4 +1,4 @@
-/** SQLite's worker stays broken after a failed start, and a part of the app that failed to load stays failed. */
+/** SQLite's worker stays broken after a failed start, so the page is loaded again. */
 export function restart(): void {
   window.location.replace(window.location.pathname);
 }

@@ -19,6 +19,7 @@ const RescueActions = later.component((screens) => screens.RescueActions);
 export function Root(): ReactElement | null {
   const [launching, setLaunching] = useState(takeLaunch);
   const [launched, setLaunched] = useState<Launch | null>(null);
+  const [restarts, setRestarts] = useState(0);
   const [fontsLoaded, fontError] = useFonts(FONTS);
   // A browser swaps fonts in as they arrive; a phone must have them first.
   const canDraw = fontsLoaded || fontError !== null || Platform.OS === 'web';
@@ -31,10 +32,15 @@ export function Root(): ReactElement | null {
     if (canDraw && launched) SplashScreen.hide();
   }, [canDraw, launched]);
 
+  function startOver(restored: Launch): void {
+    setLaunched(restored);
+    setRestarts(restarts + 1);
+  }
+
   if (!canDraw) return null;
   if (!launched || launched.ports) {
     return (
-      <CrashBoundary rescue={<RescueActions />}>
+      <CrashBoundary key={restarts} rescue={<RescueActions ports={launched?.ports} onRestored={startOver} />}>
         <HouseholdProvider ports={launched?.ports}>
           <Navigator reminders={launched?.ports?.reminders} />
         </HouseholdProvider>
@@ -53,7 +59,7 @@ export function Root(): ReactElement | null {
       detail={problem === 'unreadable' ? detail : undefined}
       onRetry={() => restart(retry)}
     >
-      {(problem === 'newer' || problem === 'unreadable') && <RescueActions onRestored={setLaunched} />}
+      {(problem === 'newer' || problem === 'unreadable') && <RescueActions onRestored={startOver} />}
     </RecoveryScreen>
   );
 }

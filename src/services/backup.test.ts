@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { billWithPayments, enter } from '../../test/support/arbitraries';
 import { backupOf, SAMPLE_BILLS } from '../../test/support/backups';
@@ -83,6 +83,7 @@ it('keeps a safety copy that undoes a restore', async () => {
   const before = await home.household();
   await home.restore(backupOf([]));
   expect(await home.bills()).toEqual([]);
+  await home.restore(backupOf(SAMPLE_BILLS));
   await restoreBackup(home.ports, await readSafetyBackup(home.ports));
   expect(await home.household()).toEqual(before);
 });

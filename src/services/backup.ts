@@ -78,7 +78,11 @@ export function previewRestore(ports: Ports, backup: Backup): Promise<RecordCoun
 export async function restoreBackup(ports: Ports, backup: Backup, onProgress?: OnProgress): Promise<void> {
   const lostReceipts = await change(ports, async (sql, { at, today }) => {
     onProgress?.(0.05);
-    await putSafetyCopy(sql, at, writeBackup(await readHousehold(sql), at));
+    const replaced = await readHousehold(sql);
+    // A second restore after an empty one must not push out the only copy that has any bills.
+    if (replaced.bills.length > 0 || (await readDeviceState(sql)).safetyCopyAt === null) {
+      await putSafetyCopy(sql, at, writeBackup(replaced, at));
+    }
     const { kept, lost } = splitReceipts(await allAttachments(sql), backup);
     await removeAllRecords(sql);
     const household = householdOf(backup, today);

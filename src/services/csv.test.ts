@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeEach, expect, it } from 'vitest';
 import { billWithPayments, enter } from '../../test/support/arbitraries';
 import { openHome, RECEIPT } from '../../test/support/home';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { openHome } from '../../test/support/home';
 import { Refusal } from '../domain/refusal';
@@ -46,7 +46,7 @@ describe('the same two bills, as people save them', () => {
     ],
     [
       'other scripts',
-      'title,amount,currency,dueDate,recurrence\nRent,１２５０．５０,EUR,2027年1月31日,monthly\nStrom Müller,٨٤٫٢,EUR,20271202,',
+      'title,amount,currency,dueDate,recurrence\nRent,１２５０．５０,ＥＵＲ,2027年1月31日,monthly\nStrom Müller,٨٤٫٢,EUR,20271202,',
     ],
   ])('%s', async (_, content) => {
     expect(await read(content)).toMatchObject({

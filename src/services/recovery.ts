@@ -3,6 +3,8 @@ import { databaseFile } from '../native/databaseFile';
 import { documents } from '../native/documents';
 import { readBackupFile, restoreBackup } from './backup';
 import { launch, type Launch } from './launch';
+import { bestEffort, type Ports } from './ports';
+import { askToRemind } from './reminders';
 
 /** Hands over the database as it lies on disk, with its journal if it has one. */
 export async function saveDatabaseFiles(): Promise<void> {
@@ -15,10 +17,13 @@ export async function pickBackup(): Promise<Backup | null> {
   return file ? readBackupFile(file) : null;
 }
 
-/** Keeps the file that would not open under another name, and fills a new one from the backup. */
-export async function restartFromBackup(backup: Backup): Promise<Launch> {
+/** Keeps the troubled file under another name, and fills a new one from the backup. */
+export async function restartFromBackup(backup: Backup, open?: Ports): Promise<Launch> {
+  await bestEffort(async () => open?.db.close());
   await databaseFile.setAside();
   const launched = await launch();
-  if (launched.ports) await restoreBackup(launched.ports, backup);
+  if (!launched.ports) return launched;
+  await restoreBackup(launched.ports, backup);
+  void askToRemind(launched.ports);
   return launched;
 }

@@ -18,6 +18,7 @@ import {
   settingsPage,
   setUpAi,
   stored,
+  system,
   tab,
   tap,
   type,
@@ -131,6 +132,28 @@ test('a crash in a screen lands on the recovery screen, and the records are stil
   for (const spy of spies) spy.mockRestore();
   await tap('Try again');
   sees('Next up');
+});
+
+test('records that open but cannot be read can still be replaced by a backup', async () => {
+  await launch();
+  await addBill(WATER);
+  engine.db.exec('ALTER TABLE payments RENAME TO damaged');
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  await launch();
+  await tap(/^Water, /);
+  sees('Something went wrong');
+  quiet.mockRestore();
+  user.picks = { 'backup.json': backupOf(SAMPLE_BILLS) };
+  await tap('Restore JSON Backup');
+  await answer('Restore');
+  sees('Next up');
+  expect(Buffer.from(disk.get(filesIn('documents/set-aside')[0])).includes('Water')).toBe(true);
+});
+
+test('a restore on a new phone asks to show reminders, and schedules them', async () => {
+  await launch();
+  await restore(backupOf([{ title: 'Rent', amount: 5, dueDate: '2027-02-01' }]));
+  expect([system.prompts, system.pending.length]).toEqual([1, 6]);
 });
 
 test('a backup counts only once the user says it was saved, and its temporary file goes at launch', async () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays } from '../../src/domain/days';
 import { METHODS, RECURRENCES } from '../../src/domain/records';
 import { cleanText } from '../../src/domain/text';

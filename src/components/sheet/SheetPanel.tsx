@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { Platform, Pressable, TextInput, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, TextInput, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,11 +10,13 @@ import { t } from '../../i18n/t';
 import { IconButton } from '../Button';
 import { InputContext, type InputComponent } from '../fields/TextField';
 import { Inline, layout } from '../layout';
-import { Heading } from '../Txt';
+import { Heading, InBar } from '../Txt';
 import type { SheetProps } from './Sheet';
 
 // The sheet's own input throws in a browser.
 const INPUT = { Input: (Platform.OS === 'web' ? TextInput : BottomSheetTextInput) as InputComponent };
+// A browser scrolls even hidden overflow to reach the focus, which would leave the rising sheet too high.
+const UNSCROLLABLE = (Platform.OS === 'web' ? { overflow: 'clip' } : {}) as ViewStyle;
 const SNAP_POINTS = ['88%'];
 const ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
 
@@ -36,15 +38,21 @@ export function SheetPanel({ title, action, onClose, children }: SheetProps): Re
         animationConfigs={ANIMATION}
         topInset={top}
         onClose={onClose}
+        containerStyle={UNSCROLLABLE}
         style={{ marginHorizontal }}
         backgroundComponent={Background}
         handleComponent={Handle}
       >
-        <Inline gap={4} style={styles.header}>
-          <IconButton icon="x" name={t('actions.close')} color="text" onPress={onClose} />
-          <Heading style={layout.grow}>{title}</Heading>
-          {action}
-        </Inline>
+        <InBar>
+          {' '}
+          <Inline gap={4} style={styles.header}>
+            <IconButton icon="x" name={t('actions.close')} color="text" onPress={onClose} />
+            <Heading numberOfLines={1} style={layout.grow}>
+              {title}
+            </Heading>
+            {action}
+          </Inline>
+        </InBar>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={[styles.content, { paddingBottom: bottom + GUTTER }]}>
             <InputContext value={INPUT}>{children}</InputContext>

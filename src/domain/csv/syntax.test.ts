@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { anyText } from '../../../test/support/arbitraries';
 import { parseCsv, writeCsv } from './syntax';

@@ -25,7 +25,7 @@ interface Candidate {
 function textOf(name: string, bytes: Uint8Array): string {
   if (WORKBOOK_STARTS.includes(bytes.subarray(0, 4).join())) throw new Refusal(t('csv.workbook', { name }));
   const text = decodeUtf8(bytes);
-  if (text === null || text.slice(0, 200).includes('\0')) throw new Refusal(t('csv.notUtf8', { name }));
+  if (text === null || text.slice(0, 2).includes('\0')) throw new Refusal(t('csv.notUtf8', { name }));
   if (!/\S/.test(text)) throw new Refusal(t('files.empty', { name }));
   if (/^\s*\{\s*"/.test(text)) throw new Refusal(t('csv.isJson', { name }));
   return text;

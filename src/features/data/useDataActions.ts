@@ -16,6 +16,7 @@ import {
   restoreBackup,
 } from '../../services/backup';
 import { exportCsv } from '../../services/csv';
+import { askToRemind } from '../../services/reminders';
 
 /** Resolves to what to tell the user, or to null if they backed out. */
 type Action = () => Promise<string | null>;
@@ -41,6 +42,7 @@ export function useDataActions({ during }: Stepper): Record<DataAction, Action> 
     // An Undo still on show belongs to the records being replaced.
     hideToast();
     await during(t('backup.restoring'), (onProgress) => restoreBackup(ports, backup, onProgress));
+    if (backup.bills.length > 0) void askToRemind(ports);
     return t('backup.restored', counts);
   }
 

@@ -6,10 +6,16 @@ import { useTask } from '../../components/useTask';
 import { formatCounts } from '../../i18n/format';
 import { t } from '../../i18n/t';
 import type { Launch } from '../../services/launch';
+import type { Ports } from '../../services/ports';
 import { pickBackup, restartFromBackup, saveDatabaseFiles } from '../../services/recovery';
 
-/** Restoring is offered only with `onRestored`, which is for a database that is not open. */
-export function RescueActions({ onRestored }: { onRestored?: (launched: Launch) => void }): ReactElement {
+interface RescueActionsProps {
+  /** Given when the database did open. */
+  ports?: Ports;
+  onRestored: (launched: Launch) => void;
+}
+
+export function RescueActions({ ports, onRestored }: RescueActionsProps): ReactElement {
   const confirm = useConfirm();
   const task = useTask();
 
@@ -18,7 +24,7 @@ export function RescueActions({ onRestored }: { onRestored?: (launched: Launch) 
     if (!backup) return;
     const message = t('recovery.restoreMessage', formatCounts(backup.bills.length, backup.payments.length));
     if (await confirm({ title: t('recovery.restoreTitle'), message, confirm: t('backup.replaceConfirm') })) {
-      onRestored?.(await restartFromBackup(backup));
+      onRestored(await restartFromBackup(backup, ports));
     }
   }
 
@@ -30,9 +36,7 @@ export function RescueActions({ onRestored }: { onRestored?: (launched: Launch) 
         disabled={task.busy}
         onPress={() => task.run(saveDatabaseFiles)}
       />
-      {onRestored && (
-        <Button kind="outlined" label={t('backup.restore')} disabled={task.busy} onPress={() => task.run(restore)} />
-      )}
+      <Button kind="outlined" label={t('backup.restore')} disabled={task.busy} onPress={() => task.run(restore)} />
       {task.problem && <Notice tone="overdue" isAlert text={task.problem} />}
     </>
   );

@@ -35,7 +35,7 @@ export const common = {
   errors: {
     failed: 'That did not work, and nothing was changed. Check that the device has free space, then try again.',
     storageFull: 'The device is out of storage, so nothing was changed. Free some space and try again.',
-    loadFailed: 'This could not be loaded. Your records have not been changed.',
+    loadFailed: 'This part of the app could not be loaded.',
   },
   input: {
     amountMissing: 'Enter an amount.',

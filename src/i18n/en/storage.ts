@@ -70,12 +70,12 @@ export const storage = {
         'The app needs private storage, which browsers offer on HTTPS or localhost and may refuse in private windows.',
       unreadable:
         'Nothing has been deleted or reset. Check that the device has free space and try again, or save the file for repair.',
-      crash: 'A screen stopped working. Everything you saved is still there.',
+      crash: 'A screen stopped working. Nothing has been deleted or reset, and trying again usually helps.',
     },
     saveFile: 'Save the database file',
     restoreTitle: 'Start again from this backup?',
     restoreMessage:
-      'It has {{bills}} and {{payments}}. The file that would not open is set aside on this device, not deleted. Receipts will be lost.',
+      'It has {{bills}} and {{payments}}. The present database file is set aside on this device, not deleted. Receipts will be lost.',
   },
   privacy: {
     title: 'Privacy',
