@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { backupOf, SAMPLE_BILLS, withExtremes } from '../test/support/backups';
 import { expect, test } from './fixtures';
 import { tour } from './tour';

@@ -66,10 +66,10 @@ test('the whole job without AI Entry makes no request to another origin', async 
 });
 
 test('it keeps working offline once loaded', async ({ app, page, context }) => {
-  await page.waitForFunction(
-    () =>
-      performance.getEntriesByType('resource').filter(({ name }) => /laterScreens|SheetPanel/.test(name)).length === 2,
-  );
+  const fetched = new Set();
+  page.on('requestfinished', (request) => fetched.add(/laterScreens|SheetPanel/.exec(request.url())?.[0]));
+  await page.reload();
+  await expect.poll(() => [...fetched]).toEqual(expect.arrayContaining(['laterScreens', 'SheetPanel']));
   await context.setOffline(true);
   await app.addBill({ title: 'Water', amount: '120' });
   await app.back();

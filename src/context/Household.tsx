@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { addDays, atLocalTime } from '../domain/days';
@@ -66,6 +66,9 @@ function followChanges(ports: Ports, client: QueryClient): () => void {
     client.clear();
   };
 }
+
+// A result reaches the screen in the task that brought it, and not a timer later.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 const QUERY_DEFAULTS = { networkMode: 'always', staleTime: Infinity, gcTime: 60_000, retry: false } as const;
 

@@ -2,7 +2,7 @@ import { addDays, atLocalTime, dayNumber, dayOf } from './days';
 import type { Bill, Settings } from './records';
 
 /** iOS keeps 64 pending notifications. */
-export const MOST_REMINDERS = 60;
+const MOST_REMINDERS = 60;
 /** Days after the due date: the next day, then weekly. */
 export const NUDGE_DAYS = [1, 8, 15, 22] as const;
 

@@ -2,7 +2,6 @@ import dayjs from 'dayjs';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { backupOf } from '../../test/support/backups';
 import { enterZone, openHome, ZONES } from '../../test/support/home';
-import { listReminders } from '../data/reminders';
 import { addDays } from '../domain/days';
 import { deleteBill } from './bills';
 import { markPaidInFull } from './payments';
@@ -26,12 +25,12 @@ describe.each(ZONES)('reminders in %s', (zone) => {
   it('come 3 and 1 days before, then four times overdue, at 09:00 across daylight saving', async () => {
     await home.add({ dueDate: '2027-03-15' });
     expect(await times()).toEqual(['03-12', '03-14', '03-16', '03-23', '03-30', '04-06'].map((day) => `${day} 09:00`));
-    expect(await home.ports.db.read(listReminders)).toEqual(
+    expect(home.dump().scheduled_reminders).toEqual(
       scheduler.held.map(({ osNotificationId, billId, fireAt }) => ({
         id: osNotificationId,
-        osNotificationId,
-        billId,
-        fireAt,
+        os_notification_id: osNotificationId,
+        bill_id: billId,
+        fire_at: fireAt,
       })),
     );
   });
@@ -68,7 +67,7 @@ describe.each(ZONES)('reminders in %s', (zone) => {
     expect(await times()).toHaveLength(6);
     await act(id);
     expect(await times()).toEqual([]);
-    expect(await home.ports.db.read(listReminders)).toEqual([]);
+    expect(home.dump().scheduled_reminders).toEqual([]);
   });
 
   it('continue for a custom bill when the global switch is off', async () => {

@@ -4,7 +4,7 @@ import { majorUnits } from '../money';
 import { METHODS, type Bill, type Day } from '../records';
 
 export const MOST_CONTEXT_BILLS = 50;
-export const CONTEXT_DAYS_BACK = 60;
+const CONTEXT_DAYS_BACK = 60;
 
 /** Only `model` and `messages`: every other option is refused by some provider. */
 export interface ChatBody {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
 import { showToast } from '../../components/Toasts';
@@ -8,6 +8,7 @@ import { useBill } from '../../context/queries';
 import { formatDay } from '../../i18n/format';
 import { t } from '../../i18n/t';
 import type { RouteProps } from '../../navigation/routes';
+import type { BillDossier } from '../../services/billDetail';
 import { createNextBill } from '../../services/bills';
 import { BillGone } from './BillGone';
 import { BillScreen } from './BillScreen';
@@ -23,13 +24,21 @@ export function BillContainer({
   const query = useBill(id);
   const task = useTask(toastProblem);
   const deleteBill = useDeleteBill();
+  const [deleted, setDeleted] = useState(false);
 
   async function createNext(): Promise<void> {
     const next = await createNextBill(ports, id);
     showToast({ text: t('bill.nextDue', { day: formatDay(next.dueDate, today) }) });
   }
 
-  if (query.data === null) return <BillGone />;
+  async function remove(dossier: BillDossier): Promise<void> {
+    if (!(await deleteBill(dossier))) return;
+    setDeleted(true);
+    navigation.goBack();
+  }
+
+  // Someone who has just deleted it needs no telling while the page slides away.
+  if (query.data === null && !deleted) return <BillGone />;
   return (
     <Screen title={t('bill.detail')}>
       <Loaded query={query}>
@@ -39,7 +48,7 @@ export function BillContainer({
               dossier={dossier}
               today={today}
               onEdit={() => navigation.navigate('BillForm', { id })}
-              onDelete={() => task.run(async () => (await deleteBill(dossier)) && navigation.goBack())}
+              onDelete={() => task.run(() => remove(dossier))}
               onCreateNext={() => task.run(createNext)}
               onOpenBill={(other) => navigation.replace('Bill', { id: other })}
               onEditPayment={(paymentId) => navigation.navigate('PaymentForm', { billId: id, paymentId })}

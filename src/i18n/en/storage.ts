@@ -82,7 +82,8 @@ export const storage = {
     storedTitle: 'What is stored, and where',
     stored:
       'Your bills, payments, receipts and settings are stored on this device only. There is no account and no server, and the app collects nothing about you.',
-    browser: 'In a browser they are kept in this site’s storage, so clearing site data erases them.',
+    browser:
+      'In a browser they are kept in this site’s storage, so clearing site data erases them. An API key is kept only until the page is closed or reloaded.',
     aiTitle: 'What AI Entry sends',
     ai: 'Nothing, unless you turn it on. When you tap Send, your sentence, today’s date and up to 50 open bills (id, title, company, amount, remaining balance and due date) go straight to the provider you chose. Your API key stays in the device keychain and goes only to that provider.',
     moveTitle: 'A new phone needs a backup',
