@@ -131,6 +131,7 @@ test('search, near spellings, no match, "See all" and the filter sheet', async (
 
   await app.tap('Filters');
   await app.fill({ 'Minimum amount': '70', 'Maximum amount': '50' });
+  await expect.poll(async () => (await app.heading('Filters').boundingBox()).y).toBeGreaterThan(100);
   await app.tap('Apply');
   await expect(app.text('The minimum is above the maximum.')).toBeVisible();
   await app.fill({ 'Maximum amount': '200' });

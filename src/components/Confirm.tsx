@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Modal, ScrollView } from 'react-native';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { themedStyles } from '../design/theme';
 import { t } from '../i18n/t';
@@ -24,6 +24,31 @@ export function useConfirm(): Ask {
   return useContext(Context);
 }
 
+/** Keeps the focus inside, and closes on Back or Escape. */
+function Layer({
+  name,
+  onRequestClose,
+  children,
+}: {
+  name: string;
+  onRequestClose: () => void;
+  children: ReactNode;
+}): ReactElement {
+  // iOS can drop a Modal that opens while a file picker or share sheet is still closing.
+  if (Platform.OS === 'ios') {
+    return (
+      <View aria-modal onAccessibilityEscape={onRequestClose} style={StyleSheet.absoluteFill}>
+        {children}
+      </View>
+    );
+  }
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={name} onRequestClose={onRequestClose}>
+      {children}
+    </Modal>
+  );
+}
+
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const [open, setOpen] = useState<(Question & { resolve: (yes: boolean) => void }) | null>(null);
@@ -46,15 +71,8 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
     <Context value={ask}>
       {children}
       {open && (
-        // The Modal keeps focus inside, and closes on Back or Escape.
-        <Modal
-          transparent
-          statusBarTranslucent
-          navigationBarTranslucent
-          aria-label={open.title}
-          onRequestClose={() => answer(false)}
-        >
-          <Dialog visible dismissable={false} style={styles.dialog}>
+        <Layer name={open.title} onRequestClose={() => answer(false)}>
+          <Dialog visible testID="question" dismissable={false} style={styles.dialog}>
             <ScrollView style={styles.body} contentContainerStyle={styles.content}>
               <Heading>{open.title}</Heading>
               <Txt>{open.message}</Txt>
@@ -68,7 +86,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
               </Inline>
             </ScrollView>
           </Dialog>
-        </Modal>
+        </Layer>
       )}
     </Context>
   );

@@ -1,6 +1,6 @@
 import { act, cleanupAsync, fireEvent, renderAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
-import { AppState, Modal, Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import App from '../../App';
 import { aiClient } from '../../src/api/aiClient';
 import { atLocalTime } from '../../src/domain/days';
@@ -72,8 +72,7 @@ export const flip = (name, on = true) =>
     'valueChange',
     on,
   );
-export const answer = (name) =>
-  fire(within(screen.UNSAFE_getAllByType(Modal).at(-1)).getByRole('button', { name }), 'press');
+export const answer = (name) => fire(within(screen.getByTestId('question')).getByRole('button', { name }), 'press');
 
 /** Through each platform's own native picker view. */
 export async function select(name, label) {

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { Platform, Pressable, TextInput, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { Platform, Pressable, TextInput, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,8 +15,6 @@ import type { SheetProps } from './Sheet';
 
 // The sheet's own input throws in a browser.
 const INPUT = { Input: (Platform.OS === 'web' ? TextInput : BottomSheetTextInput) as InputComponent };
-// A browser scrolls even hidden overflow to reach the focus, which would leave the rising sheet too high.
-const UNSCROLLABLE = (Platform.OS === 'web' ? { overflow: 'clip' } : {}) as ViewStyle;
 const SNAP_POINTS = ['88%'];
 const ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
 
@@ -38,7 +36,9 @@ export function SheetPanel({ title, action, onClose, children }: SheetProps): Re
         animationConfigs={ANIMATION}
         topInset={top}
         onClose={onClose}
-        containerStyle={UNSCROLLABLE}
+        // Over-dragging needs hidden room below, which a browser scrolls into on its way to the focus.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         style={{ marginHorizontal }}
         backgroundComponent={Background}
         handleComponent={Handle}
