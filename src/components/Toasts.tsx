@@ -28,7 +28,7 @@ export function hideToast(): void {
   Toast.hide();
 }
 
-/** Undo sleeps this long, in case it slid in under a finger that is still tapping. */
+/** Undo sleeps this long, in case it appeared under a finger that is still tapping. */
 const UNDO_DELAY_MS = 400;
 
 function Bubble({ text, isProblem, undo }: Message): ReactElement {
@@ -61,9 +61,18 @@ const CONFIG: ToastConfig = {
 };
 
 const ABOVE_TAB_BAR = 80;
+// Sliding in would cross the tab bar and swallow a tap on it.
+const IN_PLACE = { type: 'timing', duration: 0 } as const;
 
 export function Toasts(): ReactElement {
-  return <Toast config={CONFIG} position="bottom" bottomOffset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR} />;
+  return (
+    <Toast
+      config={CONFIG}
+      position="bottom"
+      animationConfig={IN_PLACE}
+      bottomOffset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR}
+    />
+  );
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -36,7 +36,8 @@ export function AiSettingsForm({ initial, setup }: { initial: Settings; setup: A
   const navigation = useNavigation();
   const confirm = useConfirm();
   const request = useRequest();
-  const atOnce = useTask(toastProblem);
+  const switching = useTask(toastProblem);
+  const removing = useTask(toastProblem);
   const [works, setWorks] = useState(false);
   const defaultValues: AiSettingsValues = {
     provider: initial.aiProvider,
@@ -100,7 +101,7 @@ export function AiSettingsForm({ initial, setup }: { initial: Settings; setup: A
           label={t('ai.title')}
           hint={t('ai.toggleHint')}
           value={aiEnabled}
-          onChange={(on) => atOnce.run(() => switchTo(on))}
+          onChange={(on) => switching.run(() => switchTo(on))}
         />
       </Card>
       <Controller
@@ -168,7 +169,7 @@ export function AiSettingsForm({ initial, setup }: { initial: Settings; setup: A
             <Button
               kind="danger"
               label={t('ai.removeKey')}
-              onPress={() => atOnce.run(() => removeApiKey(ports))}
+              onPress={() => removing.run(() => removeApiKey(ports))}
               style={layout.share}
             />
           )}

@@ -54,9 +54,7 @@ export function DataContainer(): ReactElement {
         </Pinned>
       )}
       <Loaded query={status}>
-        {(data) => (
-          <DataScreen status={data} busy={stepper.step !== null} onAction={run} onImport={() => task.run(pickImport)} />
-        )}
+        {(data) => <DataScreen status={data} busy={task.busy} onAction={run} onImport={() => task.run(pickImport)} />}
       </Loaded>
     </Screen>
   );
