@@ -31,6 +31,10 @@ export function activeFilterCount(filter: BillFilter): number {
   ).length;
 }
 
+export function selectsEveryBill({ filter, words }: { filter: BillFilter; words: SearchWords }): boolean {
+  return words.length + activeFilterCount(filter) === 0;
+}
+
 const MOST_WORDS = 12;
 
 export function searchWords(typed: string): SearchWords {

@@ -94,10 +94,15 @@ export function formatBillTiming({ status, dueDate }: Pick<Bill, 'status' | 'due
   return daysLeft < -RELATIVE_DAYS ? t('due.overdueSince', { day: formatDay(dueDate, today) }) : formatDue(daysLeft);
 }
 
+/** What periods not yet created would come to, in a sentence. */
+export function formatEstimate(totals: readonly Money[]): string {
+  return totals.map((total) => formatMoney(total.amount, total.currency)).join(t('and'));
+}
+
 export function formatUncreated({ count, totals }: Uncreated): string {
   return t('bill.uncreated', {
     count,
-    amount: totals.map((total) => formatMoney(total.amount, total.currency)).join(t('and')),
+    amount: formatEstimate(totals),
   });
 }
 

@@ -1,5 +1,5 @@
 import { billsBefore, billsFrom, countBills, firstBills, selection } from '../data/billQueries';
-import { activeFilterCount, OPEN_STATUSES, type BillFilter, type SearchWords } from '../domain/filters';
+import { OPEN_STATUSES, selectsEveryBill, type BillFilter, type SearchWords } from '../domain/filters';
 import type { Bill, Day } from '../domain/records';
 import type { Ports } from './ports';
 
@@ -30,7 +30,7 @@ export function loadBillPage(
 ): Promise<BillPage> {
   return ports.db.read(async (sql) => {
     const chosen = selection(filter, today, words);
-    const isWhole = words.length + activeFilterCount(filter) === 0;
+    const isWhole = selectsEveryBill({ filter, words });
     const [total, first] = await Promise.all([
       countBills(sql, chosen),
       isWhole ? firstBills(sql, selection({ statuses: OPEN_STATUSES }, today), 1) : firstBills(sql, chosen, limit),

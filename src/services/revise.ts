@@ -40,7 +40,7 @@ export async function continueSeries(sql: Sql, bill: Bill, moment: Moment): Prom
   return { before: bill, after, successor: { bill: next, joined } };
 }
 
-/** Stores a bill after any change to it or its payments. Every route to "paid" comes through here. */
+/** Stores a bill after a change to it or its payments, with any successor. An import does this in bulk instead. */
 export async function reviseBill(sql: Sql, before: Bill, facts: BillFacts, moment: Moment): Promise<Revision> {
   const after = withStanding(facts, tallyPayments(await paymentsOf(sql, before.id)), moment.today);
   if (earnsSuccessor(before, after)) return { ...(await continueSeries(sql, after, moment)), before };

@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
 import { useHousehold } from '../../context/Household';
 import { useCategories, useSettings } from '../../context/queries';
-import { activeFilterCount, searchWords, type BillFilter } from '../../domain/filters';
+import { activeFilterCount, searchWords, selectsEveryBill, type BillFilter } from '../../domain/filters';
 import { t } from '../../i18n/t';
 import type { TabRoutes } from '../../navigation/routes';
 import type { ListRequest } from '../../services/billList';
@@ -46,7 +46,7 @@ export function BillListContainer({ route }: BottomTabScreenProps<TabRoutes, 'Bi
   }, []);
 
   const page = query.data;
-  const hasNoBills = page?.total === 0 && page.request.words.length + activeFilterCount(page.request.filter) === 0;
+  const hasNoBills = page?.total === 0 && selectsEveryBill(page.request);
   return (
     <Screen isTab title={t('tabs.Bills')}>
       {hasNoBills ? (

@@ -7,7 +7,7 @@ import { Scroll } from '../../components/Screen';
 import { Txt } from '../../components/Txt';
 import { usePalette } from '../../design/theme';
 import type { Day, Month } from '../../domain/records';
-import { formatDay, formatMoney, formatMonthName, formatTotals } from '../../i18n/format';
+import { formatDay, formatEstimate, formatMoney, formatMonthName } from '../../i18n/format';
 import { t } from '../../i18n/t';
 import type { Statistics } from '../../services/statistics';
 import { METHOD_ICONS } from '../payments/methodIcons';
@@ -28,7 +28,7 @@ function uncreatedLines({ uncreated, month }: Statistics): string {
       t('statistics.uncreatedLine', {
         when: span === 'month' ? formatMonthName(month) : t(`statistics.uncreated.${span}`),
         count: uncreated[span].count,
-        amount: formatTotals(uncreated[span].totals, '').join(t('and')),
+        amount: formatEstimate(uncreated[span].totals),
       }),
     )
     .join('\n');
