@@ -14,7 +14,6 @@ export function MonthStepper({ month, onChange }: { month: Month; onChange: (mon
       <IconButton icon="chevrons-left" name={t('list.previousYear')} color="muted" onPress={step(-12)} />
       <IconButton icon="chevron-left" name={t('list.previousMonth')} onPress={step(-1)} />
       <InBar>
-        {' '}
         <Txt variant="strong" aria-live="polite" style={[layout.grow, layout.centered]}>
           {formatMonth(month)}
         </Txt>

@@ -34,8 +34,18 @@ afterEach(async () => {
   jest.useRealTimers();
 });
 
+/** Text outside a Text view, which a browser shows and a phone refuses. */
+function strayText(node, parent = 'the root') {
+  if (typeof node === 'string') return [`"${node}" in ${parent}`];
+  if (Array.isArray(node)) return node.flatMap((child) => strayText(child, parent));
+  return !node || node.type === 'Text' ? [] : strayText(node.children, node.type);
+}
+
 /** Lets queries, reminders and animations run for that long on the phone's clock. */
-export const wait = (ms = 300) => act(() => jest.advanceTimersByTimeAsync(ms));
+export async function wait(ms = 300) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  expect(strayText(screen.toJSON())).toEqual([]);
+}
 
 export async function launch() {
   await cleanupAsync();

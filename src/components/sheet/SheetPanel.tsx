@@ -44,7 +44,6 @@ export function SheetPanel({ title, action, onClose, children }: SheetProps): Re
         handleComponent={Handle}
       >
         <InBar>
-          {' '}
           <Inline gap={4} style={styles.header}>
             <IconButton icon="x" name={t('actions.close')} color="text" onPress={onClose} />
             <Heading numberOfLines={1} style={layout.grow}>
