@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { usePalette } from '../design/theme';
+import { Pressable, StyleSheet } from 'react-native';
+import { stylesByKey, usePalette } from '../design/theme';
 import { GUTTER, RADIUS } from '../design/tokens';
 import type { Category } from '../domain/records';
 import { Icon, type IconName } from './Icon';
@@ -9,11 +9,7 @@ import { Txt } from './Txt';
 
 /** An icon on a tint of its own colour, which is given as #RRGGBB. */
 export function Tile({ icon, color }: { icon: IconName; color: string }): ReactElement {
-  return (
-    <View style={[styles.tile, { backgroundColor: `${color}29` }]}>
-      <Icon name={icon} color={color} />
-    </View>
-  );
+  return <Icon name={icon} color={color} style={tileOf(color)} />;
 }
 
 const CATEGORY_ICONS = new Map<string, IconName>([
@@ -112,5 +108,11 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   fact: { paddingHorizontal: GUTTER, paddingVertical: 12 },
-  tile: { width: 40, height: 40, borderRadius: RADIUS.control, alignItems: 'center', justifyContent: 'center' },
 });
+
+const tileOf = stylesByKey((color: string) => ({
+  width: 40,
+  padding: 10,
+  borderRadius: RADIUS.control,
+  backgroundColor: `${color}29`,
+}));

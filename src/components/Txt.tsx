@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
-import { usePalette } from '../design/theme';
+import { inkOf, usePalette } from '../design/theme';
 import type { Palette } from '../design/tokens';
 import { BAR_TYPE, PAGE_TYPE, type Variant } from '../design/typography';
 
@@ -22,7 +22,7 @@ export function Txt({ variant = 'body', color = 'text', style, ...rest }: TxtPro
   return (
     <Text
       maxFontSizeMultiplier={scale.growth[variant]}
-      style={[styles.shrink, scale.styles[variant], { color: palette[color] }, style]}
+      style={[styles.shrink, scale.styles[variant], inkOf(palette[color]), style]}
       {...rest}
     />
   );

@@ -1,6 +1,6 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { themedStyles } from '../design/theme';
+import { stylesByKey, themedStyles } from '../design/theme';
 import { CONTENT_WIDTH, GUTTER, RADIUS } from '../design/tokens';
 import { Heading } from './Txt';
 
@@ -17,12 +17,14 @@ export const layout = StyleSheet.create({
   centered: { textAlign: 'center' },
 });
 
+const gapOf = stylesByKey((gap: number) => ({ rowGap: gap, columnGap: gap }));
+
 interface StackProps extends ViewProps {
   gap?: number;
 }
 
 export function Stack({ gap = 12, style, ...rest }: StackProps): ReactElement {
-  return <View style={[{ gap }, style]} {...rest} />;
+  return <View style={[gapOf(gap), style]} {...rest} />;
 }
 
 /** A row. With `wrap` or `spread`, what does not fit moves to the next line, as large text needs. */
@@ -33,14 +35,13 @@ export function Inline({
   style,
   ...rest
 }: StackProps & { wrap?: boolean; spread?: boolean }): ReactElement {
-  const gaps = { columnGap: gap, rowGap: spread ? 2 : gap };
-  return <View style={[rows.row, gaps, (wrap || spread) && rows.wrap, spread && rows.spread, style]} {...rest} />;
+  return <View style={[rows.row, gapOf(gap), (wrap || spread) && rows.wrap, spread && rows.spread, style]} {...rest} />;
 }
 
 const rows = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
-  spread: { justifyContent: 'space-between' },
+  spread: { justifyContent: 'space-between', rowGap: 2 },
 });
 
 export function Card({ style, ...rest }: StackProps): ReactElement {

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { LIGHT, type Palette } from './tokens';
 
 export const PaletteContext = createContext<Palette>(LIGHT);
@@ -18,3 +18,15 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (palett
     return styles;
   };
 }
+
+/** Registers the style for each key at its first use. That costs less to apply than one written inline. */
+export function stylesByKey<Key, Style extends TextStyle>(build: (key: Key) => Style): (key: Key) => Style {
+  const built = new Map<Key, Style>();
+  return (key) => {
+    const style = built.get(key) ?? StyleSheet.create({ style: build(key) }).style;
+    built.set(key, style);
+    return style;
+  };
+}
+
+export const inkOf = stylesByKey((color: string) => ({ color }));

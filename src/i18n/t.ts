@@ -29,4 +29,13 @@ void i18n
     interpolation: { escape: (value) => String(value).replaceAll('{{', BRACES) },
   });
 
-export const t = i18n.t;
+const plain = new Map<string, string>();
+const translate = i18n.t as (key: string, values?: object) => string;
+
+/** A message with nothing to fill in is looked up once. */
+export const t = ((key: string, values?: object): string => {
+  if (values) return translate(key, values);
+  const message = plain.get(key) ?? translate(key);
+  plain.set(key, message);
+  return message;
+}) as typeof i18n.t;
