@@ -1,5 +1,4 @@
-import { addDays } from '../src/domain/days';
-import { backupOf, FILTER_BILLS } from '../test/support/backups';
+import { backupOf } from '../test/support/backups';
 import { expect, test } from './fixtures';
 
 const TWO = backupOf([
@@ -117,61 +116,6 @@ test('a bill turns overdue at midnight while the app is open', async ({ app, pag
   await expect(app.region('Overdue')).toContainText('0 bills');
   await page.clock.fastForward('31:00');
   await expect(app.region('Overdue')).toContainText('1 bill · $900.00');
-});
-
-test('search, near spellings, no match, "See all" and the filter sheet', async ({ app }) => {
-  await app.restore(backupOf(FILTER_BILLS));
-  await app.tap('See all: Partially paid');
-  await expect(app.rows()).toHaveText([/Late gas/, /Water/, /Dentist/]);
-  await app.tap('Clear');
-  await app.fill({ 'Search bills': 'electrcity' });
-  await expect(app.rows()).toHaveText([/Electricity/]);
-  await app.fill({ 'Search bills': 'rent' });
-  await app.tap('Clear search and filters');
-
-  await app.tap('Filters');
-  await app.fill({ 'Minimum amount': '70', 'Maximum amount': '50' });
-  await expect.poll(async () => (await app.heading('Filters').boundingBox()).y).toBeGreaterThan(100);
-  await app.tap('Apply');
-  await expect(app.text('The minimum is above the maximum.')).toBeVisible();
-  await app.fill({ 'Maximum amount': '200' });
-  await app.toggle('Only a chosen month').click();
-  await app.tap('Next month');
-  await app.tap('Apply');
-  await expect(app.rows()).toHaveText([/Dentist/]);
-});
-
-test('a long list opens at the first open bill, and scrolls to both ends', async ({ app, page }) => {
-  const bills = Array.from({ length: 200 }, (_, index) => ({
-    title: `Bill ${index}`,
-    amount: 1,
-    dueDate: addDays('2027-01-06', index - 70),
-    paid: index < 70 ? [[1, '2026-01-01']] : [],
-  }));
-  await app.restore(backupOf(bills));
-  await app.tab('Bills');
-  const row = (index) => app.button(new RegExp(`^Bill ${index}, `));
-  await expect(row(70)).toBeInViewport({ ratio: 0.9 });
-  await expect(row(68)).not.toBeInViewport();
-
-  await page.mouse.move(200, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(row(199)).toBeInViewport({ timeout: 300 });
-  }).toPass();
-  await expect(async () => {
-    await page.mouse.wheel(0, -20_000);
-    if (await app.button('Show earlier bills').isVisible())
-      await app.button('Show earlier bills').click({ timeout: 500 });
-    await expect(row(0)).toBeInViewport({ timeout: 300 });
-  }).toPass();
-
-  await app.field('Search bills').click();
-  await page.keyboard.type('bill 1', { delay: 150 });
-  await expect(app.field('Search bills')).toHaveValue('bill 1');
-  await expect(row(1)).toBeInViewport();
-  await app.tap('Clear search');
-  await expect(row(70)).toBeInViewport({ ratio: 0.9 });
 });
 
 test('categories are added, renamed and deleted with their bills moved', async ({ app }) => {

@@ -9,7 +9,7 @@ import { useHousehold } from './Household';
 
 type Load<T> = (ports: Ports, today: Day, signal: AbortSignal) => Promise<T>;
 
-/** Loaded again after every change. A screen that is out of sight waits until it is shown. */
+/** Loaded again after every change. A screen that is out of sight keeps what it has until it is shown. */
 export function useRecords<T>(key: readonly unknown[], load: Load<T>, enabled = true): UseQueryResult<T> {
   const { ports, today } = useHousehold();
   const navigation = useNavigation();
@@ -20,7 +20,7 @@ export function useRecords<T>(key: readonly unknown[], load: Load<T>, enabled = 
     queryFn: ({ signal }) => load(ports, today, signal),
     placeholderData: keepPreviousData,
     // Asked when needed, so that a change of screen does not render the one being left.
-    enabled: () => enabled && navigation.isFocused(),
+    enabled: ({ state }) => enabled && (state.data === undefined || navigation.isFocused()),
   });
 
   const catchUp = useEffectEvent(() => {

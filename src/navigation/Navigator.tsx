@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
+  CommonActions,
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
@@ -96,9 +97,14 @@ export function Navigator({ reminders }: { reminders: ReminderScheduler | undefi
 
   useEffect(() => {
     if (!reminders) return;
-    const timer = setTimeout(() => [later, sheetCode].forEach((code) => code.preload()), PRELOAD_DELAY_MS);
+    const timer = setTimeout(() => {
+      later.preload();
+      sheetCode.preload();
+      // The list is the slowest screen to build, so that is done while Home is being read.
+      if (navigation.getCurrentRoute()?.name === 'Home') navigation.dispatch(CommonActions.preload('Bills'));
+    }, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [reminders]);
+  }, [reminders, navigation]);
 
   return (
     <NavigationContainer

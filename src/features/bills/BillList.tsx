@@ -1,42 +1,42 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { BillRow } from '../../components/BillRow';
 import { Button } from '../../components/Button';
 import { layout, useCardStyles } from '../../components/layout';
 import { LIST_ROW, restoreReadingOrder } from '../../components/readingOrder';
-import { Scroll } from '../../components/Screen';
-import { EmptyState } from '../../components/states';
 import { themedStyles } from '../../design/theme';
 import { GUTTER, RADIUS } from '../../design/tokens';
 import type { Bill, Category, Day } from '../../domain/records';
 import { t } from '../../i18n/t';
 import type { ListRequest } from '../../services/billList';
-import { searchKey, type ListResult } from './useBillSearch';
+import type { ListResult } from './useBillSearch';
+import { useListVisit } from './useListVisit';
 
-const DRAW_DISTANCE = 100;
+const DRAW_DISTANCE = 200;
 /** About a screenful at once, instead of two rows and a layout pass at a time. */
 const FIRST_PASS = { initialDrawBatchSize: 9 };
 
 interface BillListProps {
   page: ListResult;
+  /** False while the list is only being built ahead of its first showing. */
+  seen: boolean;
   categories: Category[];
   today: Day;
   dueSoonDays: number;
   onOpenBill: (id: string) => void;
   /** Asks for a larger window of the same search. */
   onGrow: (request: ListRequest) => void;
-  onClear: () => void;
 }
 
 export const BillList = memo(function BillList({
   page,
+  seen,
   categories,
   today,
   dueSoonDays,
   onOpenBill,
   onGrow,
-  onClear,
 }: BillListProps): ReactElement {
   const styles = useStyles();
   const { divider } = useCardStyles();
@@ -46,35 +46,27 @@ export const BillList = memo(function BillList({
   const onEarlier = (): void => onGrow({ ...request, earlier: request.earlier * 2 + 30 });
   const onLater = (): void => onGrow({ ...request, limit: request.limit * 2 });
 
-  // A new search starts at its first result. The list is kept, since its rows are cheaper to reuse than to build.
-  const key = searchKey(request);
-  const shownKey = useRef(key);
-  const [firstOpenAt] = useState(openAt);
-  useEffect(() => {
-    if (shownKey.current === key) return;
-    shownKey.current = key;
-    if (openAt > 0) void list.current?.scrollToIndex({ index: openAt, animated: false });
-    else list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [key, openAt]);
+  const { browse, ...visit } = useListVisit(page);
 
-  if (bills.length === 0) {
-    return (
-      <Scroll>
-        <EmptyState icon="search" title={t('list.noMatchTitle')} text={t('list.noMatch')}>
-          <Button kind="tonal" label={t('list.clearAll')} onPress={onClear} />
-        </EmptyState>
-      </Scroll>
-    );
-  }
+  // Records may have changed since it was built, and a view that is out of sight may not have scrolled.
+  const wasSeen = useRef(seen);
+  useLayoutEffect(() => {
+    if (seen && !wasSeen.current) void list.current?.scrollToIndex({ index: openAt, animated: false });
+    wasSeen.current = seen;
+  }, [seen, openAt]);
 
   return (
-    <View ref={frame} style={[layout.fill, layout.capped]}>
+    <View ref={frame} onFocus={browse} style={[layout.fill, layout.capped, !seen && styles.unseen]}>
       <FlashList
+        key={visit.listKey}
         ref={list}
         data={bills}
-        keyExtractor={({ id }) => id}
-        initialScrollIndex={firstOpenAt > 0 && firstOpenAt < bills.length ? firstOpenAt : undefined}
-        drawDistance={DRAW_DISTANCE}
+        // FlashList holds a known key in place, which must not carry over into another search.
+        keyExtractor={({ id }) => visit.search + id}
+        initialScrollIndex={visit.openAt > 0 && visit.openAt < bills.length ? visit.openAt : undefined}
+        // A keystroke draws only the rows in sight.
+        drawDistance={visit.isBrowsed ? DRAW_DISTANCE : 0}
+        maxItemsInRecyclePool={1}
         overrideProps={FIRST_PASS}
         keyboardShouldPersistTaps="handled"
         // A browser takes every scroll for a drag, even the one that a new search causes.
@@ -83,6 +75,7 @@ export const BillList = memo(function BillList({
         ListHeaderComponent={
           page.hasEarlier ? <Button kind="text" icon="arrow-up" label={t('list.earlier')} onPress={onEarlier} /> : null
         }
+        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && browse()}
         onEndReached={page.hasLater ? onLater : undefined}
         onCommitLayoutEffect={() => restoreReadingOrder(frame.current)}
         onEndReachedThreshold={1}
@@ -107,6 +100,7 @@ export const BillList = memo(function BillList({
 });
 
 const useStyles = themedStyles((palette) => ({
+  unseen: { opacity: 0 },
   content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   row: {
     backgroundColor: palette.card,

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
@@ -8,18 +8,26 @@ import { useCategories, useSettings } from '../../context/queries';
 import { activeFilterCount, searchWords, selectsEveryBill, type BillFilter } from '../../domain/filters';
 import { t } from '../../i18n/t';
 import type { TabRoutes } from '../../navigation/routes';
-import type { ListRequest } from '../../services/billList';
+import { readySearch, type ListRequest } from '../../services/billList';
 import { BillList } from './BillList';
 import { FilterSheet } from './FilterSheet';
 import { ListControls } from './ListControls';
-import { NoBills } from './NoBills';
-import { searchKey, useBillSearch } from './useBillSearch';
+import { NoBills, NoMatch } from './NoBills';
+import { searchKey, useBillSearch, type ListResult } from './useBillSearch';
 
 const FIRST_WINDOW = { limit: 30, earlier: 10 };
 
 export function BillListContainer({ route }: BottomTabScreenProps<TabRoutes, 'Bills'>): ReactElement {
+  return (
+    <Screen isTab title={t('tabs.Bills')}>
+      <SearchableBills given={route.params?.filter} />
+    </Screen>
+  );
+}
+
+function SearchableBills({ given }: { given: BillFilter | undefined }): ReactElement {
   const navigation = useNavigation();
-  const { today } = useHousehold();
+  const { ports, today } = useHousehold();
   const categories = useCategories().data;
   const settings = useSettings().data;
   const [text, setText] = useState('');
@@ -28,62 +36,65 @@ export function BillListContainer({ route }: BottomTabScreenProps<TabRoutes, 'Bi
 
   // "See all" on Home hands over a new filter object each time.
   const [handedOver, setHandedOver] = useState<BillFilter>();
-  if (route.params && route.params.filter !== handedOver) {
-    setHandedOver(route.params.filter);
-    setFilter(route.params.filter);
+  if (given && given !== handedOver) {
+    setHandedOver(given);
+    setFilter(given);
     setText('');
   }
 
   const selected = { filter, words: searchWords(text) };
   const [grown, setGrown] = useState<ListRequest>();
   const { limit, earlier } = grown && searchKey(grown) === searchKey(selected) ? grown : FIRST_WINDOW;
-  const { query, searching } = useBillSearch({ ...selected, limit, earlier });
-  const openBill = useCallback((id: string) => navigation.navigate('Bill', { id }), [navigation]);
+  const request = { ...selected, limit, earlier };
+  const { query, searching } = useBillSearch(request);
 
+  // The tab is built before it is opened. It shows nothing until it has caught up with any change since.
+  const [seen, setSeen] = useState(false);
+  if (useIsFocused() && !seen && (query.isError || !query.isStale)) setSeen(true);
+
+  const openBill = useCallback((id: string) => navigation.navigate('Bill', { id }), [navigation]);
+  const openSheet = useCallback(() => setSheetOpen(true), []);
   const clear = useCallback(() => {
     setText('');
     setFilter({});
   }, []);
 
-  const page = query.data;
-  const hasNoBills = page?.total === 0 && selectsEveryBill(page.request);
+  function results(shown: ListResult): ReactElement | null {
+    if (!categories || !settings || searching) return null;
+    if (shown.bills.length === 0) return seen ? <NoMatch onClear={clear} /> : null;
+    return (
+      <BillList
+        page={shown}
+        seen={seen}
+        categories={categories}
+        today={today}
+        dueSoonDays={settings.dueSoonDays}
+        onOpenBill={openBill}
+        onGrow={setGrown}
+      />
+    );
+  }
+
+  const page = seen ? query.data : undefined;
+  if (page?.total === 0 && selectsEveryBill(page.request)) {
+    return <NoBills onAddBill={() => navigation.navigate('BillForm')} />;
+  }
   return (
-    <Screen isTab title={t('tabs.Bills')}>
-      {hasNoBills ? (
-        <NoBills onAddBill={() => navigation.navigate('BillForm')} />
-      ) : (
-        <>
-          <ListControls
-            text={text}
-            onText={setText}
-            filterCount={activeFilterCount(filter)}
-            page={page}
-            searching={searching}
-            onFilters={() => setSheetOpen(true)}
-            onClear={clear}
-          />
-          <Loaded query={query}>
-            {(shown) =>
-              categories &&
-              settings &&
-              !searching && (
-                <BillList
-                  page={shown}
-                  categories={categories}
-                  today={today}
-                  dueSoonDays={settings.dueSoonDays}
-                  onOpenBill={openBill}
-                  onGrow={setGrown}
-                  onClear={clear}
-                />
-              )
-            }
-          </Loaded>
-        </>
-      )}
+    <>
+      <ListControls
+        text={text}
+        onText={setText}
+        onFocus={() => void readySearch(ports, request, today)}
+        filterCount={activeFilterCount(filter)}
+        page={page}
+        searching={searching}
+        onFilters={openSheet}
+        onClear={clear}
+      />
+      {(seen || query.isSuccess) && <Loaded query={query}>{results}</Loaded>}
       {sheetOpen && categories && (
         <FilterSheet initial={filter} categories={categories} onApply={setFilter} onClose={() => setSheetOpen(false)} />
       )}
-    </Screen>
+    </>
   );
 }

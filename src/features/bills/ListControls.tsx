@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { useFieldStyles } from '../../components/fields/Field';
@@ -13,6 +13,7 @@ import type { ListResult } from './useBillSearch';
 interface ListControlsProps {
   text: string;
   onText: (text: string) => void;
+  onFocus: () => void;
   filterCount: number;
   page: ListResult | undefined;
   searching: boolean;
@@ -25,9 +26,28 @@ function summaryOf(page: ListResult): string {
   return page.isNear && page.total > 0 ? t('list.nearMatches', { bills }) : bills;
 }
 
+const FilterButtons = memo(function FilterButtons({
+  filterCount,
+  onFilters,
+  onClear,
+}: Pick<ListControlsProps, 'filterCount' | 'onFilters' | 'onClear'>): ReactElement {
+  return (
+    <Inline wrap gap={4} style={styles.buttons}>
+      {filterCount > 0 && <Button kind="text" label={t('list.clear')} onPress={onClear} />}
+      <Button
+        kind="text"
+        icon="filter"
+        label={filterCount > 0 ? t('list.filtersActive', { count: filterCount }) : t('list.filters')}
+        onPress={onFilters}
+      />
+    </Inline>
+  );
+});
+
 export function ListControls({
   text,
   onText,
+  onFocus,
   filterCount,
   page,
   searching,
@@ -49,6 +69,7 @@ export function ListControls({
           enterKeyHint="search"
           value={text}
           onChangeText={onText}
+          onFocus={onFocus}
           style={[field.box, field.text, styles.input]}
         />
         <View style={styles.lens}>
@@ -64,15 +85,7 @@ export function ListControls({
         <Txt color="muted" aria-live="polite">
           {searching ? t('list.searching') : page && summaryOf(page)}
         </Txt>
-        <Inline wrap gap={4} style={styles.buttons}>
-          {filterCount > 0 && <Button kind="text" label={t('list.clear')} onPress={onClear} />}
-          <Button
-            kind="text"
-            icon="filter"
-            label={filterCount > 0 ? t('list.filtersActive', { count: filterCount }) : t('list.filters')}
-            onPress={onFilters}
-          />
-        </Inline>
+        <FilterButtons filterCount={filterCount} onFilters={onFilters} onClear={onClear} />
       </Inline>
     </Stack>
   );

@@ -1,0 +1,115 @@
+import { addDays } from '../src/domain/days';
+import { backupOf, FILTER_BILLS } from '../test/support/backups';
+import { expect, test } from './fixtures';
+
+/** Bills 0 to 69 are paid, and bill 70 is due today. */
+const LONG = backupOf(
+  Array.from({ length: 200 }, (_, index) => ({
+    title: `Bill ${index}`,
+    amount: 1,
+    dueDate: addDays('2027-01-06', index - 70),
+    paid: index < 70 ? [[1, '2026-01-01']] : [],
+  })),
+);
+
+const row = (app, index) => app.button(new RegExp(`^Bill ${index}, `));
+
+test('search, near spellings, no match, "See all" and the filter sheet', async ({ app }) => {
+  await app.restore(backupOf(FILTER_BILLS));
+  await app.tap('See all: Partially paid');
+  await expect(app.rows()).toHaveText([/Late gas/, /Water/, /Dentist/]);
+  await app.tap('Clear');
+  await app.fill({ 'Search bills': 'electrcity' });
+  await expect(app.rows()).toHaveText([/Electricity/]);
+  await app.fill({ 'Search bills': 'rent' });
+  await app.tap('Clear search and filters');
+
+  await app.tap('Filters');
+  await app.fill({ 'Minimum amount': '70', 'Maximum amount': '50' });
+  await expect.poll(async () => (await app.heading('Filters').boundingBox()).y).toBeGreaterThan(100);
+  await app.tap('Apply');
+  await expect(app.text('The minimum is above the maximum.')).toBeVisible();
+  await app.fill({ 'Maximum amount': '200' });
+  await app.toggle('Only a chosen month').click();
+  await app.tap('Next month');
+  await app.tap('Apply');
+  await expect(app.rows()).toHaveText([/Dentist/]);
+});
+
+test('a long list opens at the first open bill, and scrolls to both ends', async ({ app, page }) => {
+  await app.restore(LONG);
+  await app.tab('Bills');
+  await expect(row(app, 70)).toBeInViewport({ ratio: 0.9 });
+  await expect(row(app, 68)).not.toBeInViewport();
+
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(row(app, 199)).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await expect(async () => {
+    await page.mouse.wheel(0, -20_000);
+    if (await app.button('Show earlier bills').isVisible())
+      await app.button('Show earlier bills').click({ timeout: 500 });
+    await expect(row(app, 0)).toBeInViewport({ timeout: 300 });
+  }).toPass();
+
+  await app.field('Search bills').click();
+  await page.keyboard.type('bill 1', { delay: 150 });
+  await expect(app.field('Search bills')).toHaveValue('bill 1');
+  await expect(row(app, 1)).toBeInViewport();
+  await app.tap('Clear search');
+  await expect(row(app, 70)).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a widened search starts at its first result', async ({ app, page }) => {
+  await app.restore(LONG);
+  await app.tab('Bills');
+  await app.fill({ 'Search bills': '115' });
+  await expect(app.rows()).toHaveText([/Bill 115/]);
+  await page.waitForTimeout(300);
+  await app.fill({ 'Search bills': '5' });
+  // The list corrects its position for a moment after its rows change.
+  await page.waitForTimeout(500);
+  await expect(row(app, 5)).toBeInViewport({ ratio: 0.9 });
+  await expect(row(app, 45)).toBeInViewport();
+});
+
+test('the list goes back to the first open bill when other records replace it', async ({ app }) => {
+  await app.restore(backupOf([{ id: 'only', title: 'Only', amount: 1, dueDate: '2027-01-06' }]));
+  await app.tab('Bills');
+  await expect(app.rows()).toHaveText([/Only/]);
+  await app.restore(LONG);
+  await app.tab('Bills');
+  await expect(row(app, 70)).toBeInViewport({ ratio: 0.9 });
+  await expect(row(app, 68)).not.toBeInViewport();
+});
+
+test('earlier bills appear above without moving the list', async ({ app, page }) => {
+  await app.restore(LONG);
+  await app.tab('Bills');
+  await expect(row(app, 70)).toBeInViewport({ ratio: 0.9 });
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, -2000);
+    await expect(app.button('Show earlier bills')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await page.waitForTimeout(300);
+  await app.tap('Show earlier bills');
+  await expect(app.button('Show earlier bills')).not.toBeInViewport();
+  await expect(row(app, 60)).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a filter after one with no match starts at its first result', async ({ app, page }) => {
+  await app.restore(LONG);
+  await app.tab('Bills');
+  await expect(row(app, 70)).toBeInViewport({ ratio: 0.9 });
+  for (const minimum of ['5', '1']) {
+    await app.tap(/^Filters/);
+    await app.fill({ 'Minimum amount': minimum });
+    await app.tap('Apply');
+    await expect(app.text(minimum === '5' ? /^0 bills$/ : '200 bills')).toBeVisible();
+  }
+  await page.waitForTimeout(500);
+  await expect(row(app, 0)).toBeInViewport({ ratio: 0.9 });
+});
