@@ -49,8 +49,10 @@ export function upserter<Row>(
   const columns = [...fields, ...Object.keys(computed)].map(columnOf);
   const extras = Object.values(computed);
   const updates = columns.filter((column) => column !== 'id').map((column) => `${column} = excluded.${column}`);
-  const statement = `INSERT INTO ${table} (${columns.join(', ')})
-    SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?) WHERE true
+  // Materialised, or SQLite would write out and parse each row again for every column.
+  const statement = `WITH given AS MATERIALIZED (SELECT jsonb(value) AS item FROM json_each(?))
+    INSERT INTO ${table} (${columns.join(', ')})
+    SELECT ${columns.map((_, index) => `item ->> ${index}`).join(', ')} FROM given WHERE true
     ON CONFLICT (id) DO UPDATE SET ${updates.join(', ')}`;
 
   function valuesOf(row: Row): unknown[] {
