@@ -48,3 +48,15 @@ for (const [width, textSize] of [
     });
   });
 }
+
+test('the Tab key never reaches a covered screen', async ({ app, page }) => {
+  await app.restore(backupOf(SAMPLE_BILLS));
+  await app.tab('Bills');
+  for (const open of [() => app.tab('Home'), () => app.openBill('Rent')]) {
+    await open();
+    for (let presses = 0; presses < 30; presses += 1) {
+      await page.keyboard.press('Tab');
+      await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0, { timeout: 500 });
+    }
+  }
+});

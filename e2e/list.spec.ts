@@ -113,3 +113,22 @@ test('a filter after one with no match starts at its first result', async ({ app
   await page.waitForTimeout(500);
   await expect(row(app, 0)).toBeInViewport({ ratio: 0.9 });
 });
+
+test('the list keeps its place, and loads nothing more, while a bill covers it', async ({ app, page }) => {
+  await app.restore(LONG);
+  await app.tab('Bills');
+  await expect(row(app, 70)).toBeInViewport({ ratio: 0.9 });
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 800);
+  await expect(row(app, 85)).toBeInViewport({ ratio: 1 });
+  await page.waitForTimeout(300);
+  const { y } = await row(app, 85).boundingBox();
+  await row(app, 85).click();
+  await app.tap('Mark Paid in Full');
+  await page.waitForTimeout(1000);
+  expect(await page.getByTestId('list-row').count()).toBeLessThan(20);
+  await app.back();
+  await expect(row(app, 85)).toContainText('Paid');
+  await page.waitForTimeout(500);
+  expect((await row(app, 85).boundingBox()).y).toBeCloseTo(y, -1);
+});

@@ -17,6 +17,7 @@ import { t } from '../i18n/t';
 import type { ReminderScheduler } from '../native/contracts';
 import { later } from './later';
 import type { Routes, TabRoutes } from './routes';
+import { Scene, STACK_OPTIONS } from './Scene';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -52,7 +53,11 @@ const FORM = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 const PRELOAD_DELAY_MS = 250;
 
 function whenOpen({ children }: { children: ReactElement }): ReactElement {
-  return <WhenOpen>{children}</WhenOpen>;
+  return (
+    <WhenOpen>
+      <Scene>{children}</Scene>
+    </WhenOpen>
+  );
 }
 
 function Home(): ReactElement {
@@ -114,8 +119,8 @@ export function Navigator({ reminders }: { reminders: ReminderScheduler | undefi
       documentTitle={{ formatter: () => t('appName') }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenLayout={whenOpen} screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} layout={({ children }) => children} />
+      <Stack.Navigator screenLayout={whenOpen} screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Tabs" component={Tabs} layout={({ children }) => <Scene>{children}</Scene>} />
         <Stack.Screen name="Bill" component={Later.Bill} />
         <Stack.Screen name="Receipt" component={Later.Receipt} />
         <Stack.Screen name="Categories" component={Later.Categories} />
