@@ -32,7 +32,11 @@ for (const [width, textSize] of [
   [320, '200%'],
   [1024, '100%'],
 ]) {
-  test(`nothing runs off the screen at ${width} wide with text at ${textSize}`, async ({ app, page, provider }) => {
+  test(`nothing runs off the screen, and no amount breaks, at ${width} wide with text at ${textSize}`, async ({
+    app,
+    page,
+    provider,
+  }) => {
     await page.setViewportSize({ width, height: 720 });
     await page.addStyleTag({ content: `html { font-size: ${textSize} }` });
     await tour(app, provider, backupOf(withExtremes(SAMPLE_BILLS)), async (screen) => {
@@ -45,6 +49,16 @@ for (const [width, textSize] of [
           .map((element) => element.textContent || element.outerHTML.slice(0, 80)),
       );
       expect.soft(outside, screen).toEqual([]);
+      const brokenAmounts = await page.evaluate(() =>
+        [...document.querySelectorAll('[dir="auto"]')]
+          .filter((element) => {
+            const range = document.createRange();
+            range.selectNodeContents(element);
+            return /^\$[\d,.]+$/.test(element.textContent) && range.getClientRects().length > 1;
+          })
+          .map((element) => element.textContent),
+      );
+      expect.soft(brokenAmounts, screen).toEqual([]);
     });
   });
 }

@@ -2,7 +2,7 @@ import { createContext, useContext, type ReactElement, type ReactNode } from 're
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { inkOf, usePalette } from '../design/theme';
 import type { Palette } from '../design/tokens';
-import { BAR_TYPE, PAGE_TYPE, type Variant } from '../design/typography';
+import { BAR_TYPE, isLongFigure, LONG_FIGURE_TYPE, PAGE_TYPE, type Variant } from '../design/typography';
 
 interface TxtProps extends TextProps {
   variant?: Variant;
@@ -17,7 +17,8 @@ export function InBar({ children }: { children: ReactNode }): ReactElement {
 }
 
 export function Txt({ variant = 'body', color = 'text', style, ...rest }: TxtProps): ReactElement {
-  const scale = useContext(ScaleContext);
+  const around = useContext(ScaleContext);
+  const scale = isLongFigure(variant, rest.children) ? LONG_FIGURE_TYPE : around;
   const palette = usePalette();
   return (
     <Text

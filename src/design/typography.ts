@@ -43,10 +43,10 @@ export interface TypeScale {
   growth: Record<Variant, number | undefined>;
 }
 
-function typeScale(limit?: number): TypeScale {
+function typeScale(growthOf: (face: Face) => number | undefined): TypeScale {
   const scale = { styles: {}, growth: {} } as TypeScale;
   for (const [variant, face] of Object.entries(FACES) as [Variant, Face][]) {
-    const growth = limit ?? face.growth;
+    const growth = growthOf(face);
     scale.growth[variant] = growth;
     scale.styles[variant] = {
       fontFamily: isWeb ? `${face.font}, system-ui, sans-serif` : face.font,
@@ -58,7 +58,13 @@ function typeScale(limit?: number): TypeScale {
   return { ...scale, styles: StyleSheet.create(scale.styles) };
 }
 
-export const PAGE_TYPE = typeScale();
+export const PAGE_TYPE = typeScale((face) => face.growth);
 /** For bars, whose controls must stay side by side. */
-export const BAR_TYPE = typeScale(1.25);
+export const BAR_TYPE = typeScale(() => 1.25);
+/** For amounts that would break in two on a narrow screen if they grew in full. */
+export const LONG_FIGURE_TYPE = typeScale((face) => Math.max(1, 25 / face.size));
 export const TYPE = PAGE_TYPE.styles;
+
+export function isLongFigure(variant: Variant, text: unknown): boolean {
+  return 'tabular' in FACES[variant] && typeof text === 'string' && /[^ ]{11}/.test(text);
+}
