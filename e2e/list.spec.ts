@@ -132,3 +132,41 @@ test('the list keeps its place, and loads nothing more, while a bill covers it',
   await page.waitForTimeout(500);
   expect((await row(app, 85).boundingBox()).y).toBeCloseTo(y, -1);
 });
+
+test('a list too short to scroll shows its paid bills as well', async ({ app, page }) => {
+  const bills = [0, 1, 2, 3, 4, 5].map((index) => ({
+    title: `Bill ${index}`,
+    amount: 1,
+    dueDate: addDays('2027-01-01', index),
+    paid: index < 5 ? [[1, '2026-01-01']] : [],
+  }));
+  const showsAll = async () => {
+    await page.waitForTimeout(500);
+    for (const index of bills.keys()) await expect(row(app, index)).toBeInViewport({ ratio: 0.9 });
+  };
+  await app.restore(backupOf(bills));
+  await app.tab('Bills');
+  await showsAll();
+  await app.fill({ 'Search bills': '5' });
+  await expect(app.rows()).toHaveCount(1);
+  await app.tap('Clear search');
+  await showsAll();
+});
+
+test('the list, built at launch, never shows a balance from before a payment', async ({ app, page }) => {
+  await app.restore(backupOf(FILTER_BILLS));
+  await page.reload();
+  await expect(page.getByTestId('list-row').first()).toContainText('$50.00');
+  await app.tap('Mark Paid in Full');
+  await expect(app.button('Undo')).toBeVisible();
+  await page.evaluate(() => {
+    window.shown = new Set();
+    new MutationObserver(() => {
+      const first = document.querySelector('[data-testid="list-row"]');
+      if (first.checkVisibility({ opacityProperty: true, visibilityProperty: true }))
+        window.shown.add(first.textContent);
+    }).observe(document.body, { subtree: true, attributes: true, characterData: true });
+  });
+  await app.tab('Bills');
+  await expect.poll(() => page.evaluate(() => [...window.shown])).toEqual([expect.stringMatching(/Late gas\$60\.00/)]);
+});
