@@ -59,7 +59,25 @@ test('a long list opens at the first open bill, and scrolls to both ends', async
   await expect(app.field('Search bills')).toHaveValue('bill 1');
   await expect(row(app, 1)).toBeInViewport();
   await app.tap('Clear search');
+  await expect(row(app, 0)).toBeInViewport({ ratio: 0.9 });
+});
+
+test('clearing a search returns to the same place, with what was paid meanwhile', async ({ app, page }) => {
+  await app.restore(LONG);
+  await app.tab('Bills');
+  await app.field('Search bills').click();
   await expect(row(app, 70)).toBeInViewport({ ratio: 0.9 });
+  await expect(row(app, 0)).toHaveCount(0);
+  await page.keyboard.type('72');
+  await expect(app.rows()).toHaveText([/Bill 72/, /Bill 172/]);
+  await row(app, 72).click();
+  await app.tap('Mark Paid in Full');
+  await app.back();
+  await expect(row(app, 72)).toContainText('Paid');
+  await app.tap('Clear search');
+  await expect(row(app, 70)).toBeInViewport({ ratio: 0.9 });
+  await expect(row(app, 68)).not.toBeInViewport();
+  await expect(row(app, 72)).toContainText('Paid');
 });
 
 test('a widened search starts at its first result', async ({ app, page }) => {

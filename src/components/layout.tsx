@@ -1,5 +1,5 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { stylesByKey, themedStyles } from '../design/theme';
 import { CONTENT_WIDTH, GUTTER, RADIUS } from '../design/tokens';
 import { Heading } from './Txt';
@@ -11,6 +11,8 @@ export const layout = StyleSheet.create({
   /** Shares a wrapping row with a neighbour, or takes a line of its own when space is short. */
   share: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
   capped: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+  /** Keeps its layout, but cannot be seen, touched or reached by the Tab key. */
+  covered: Platform.OS === 'web' ? ({ visibility: 'hidden' } as ViewStyle) : { opacity: 0, pointerEvents: 'none' },
   pressed: { opacity: 0.6 },
   /** Keeps to the far side of a row, on a line of its own too. */
   trailing: { marginLeft: 'auto' },

@@ -3,16 +3,20 @@ import type { View } from 'react-native';
 export const LIST_ROW = 'list-row';
 
 const AT_REST_MS = 150;
-let timer: ReturnType<typeof setTimeout> | undefined;
+const timers = new WeakMap<View, ReturnType<typeof setTimeout>>();
 
 /** FlashList reuses rows in any order, but a browser's Tab key and screen reader follow the document's. */
 export function restoreReadingOrder(list: View | null): void {
-  clearTimeout(timer);
-  timer = setTimeout(() => sortRows(list as unknown as HTMLElement | null), AT_REST_MS);
+  if (!list) return;
+  clearTimeout(timers.get(list));
+  timers.set(
+    list,
+    setTimeout(() => sortRows(list as unknown as HTMLElement), AT_REST_MS),
+  );
 }
 
-function sortRows(list: HTMLElement | null): void {
-  const rows = list?.querySelectorAll(`[data-testid="${LIST_ROW}"]`) ?? [];
+function sortRows(list: HTMLElement): void {
+  const rows = list.querySelectorAll(`[data-testid="${LIST_ROW}"]`);
   const cells = [...rows].flatMap((row) => row.parentElement ?? []);
   const top = (cell: HTMLElement): number => parseInt(cell.style.top, 10);
   const sorted = [...cells].sort((a, b) => top(a) - top(b));

@@ -1,15 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { layout } from '../components/layout';
 
 /** Under an opaque screen the stack would take away the layout, and with it the list's place and row heights. */
 export const STACK_OPTIONS: NativeStackNavigationOptions = { headerShown: false, presentation: 'transparentModal' };
 
-/** A covered screen keeps its layout, but is neither painted nor reached by the Tab key. */
 export function Scene({ children }: { children: ReactElement }): ReactElement {
-  return <View style={[layout.fill, !useIsFocused() && styles.covered]}>{children}</View>;
+  return <View style={[layout.fill, !useIsFocused() && layout.covered]}>{children}</View>;
 }
-
-const styles = StyleSheet.create({ covered: { visibility: 'hidden' } as ViewStyle });

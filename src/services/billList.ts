@@ -1,7 +1,7 @@
 import { billsBefore, billsFrom, countBills, firstBills, selection } from '../data/billQueries';
 import { OPEN_STATUSES, selectsEveryBill, type BillFilter, type SearchWords } from '../domain/filters';
 import type { Bill, Day } from '../domain/records';
-import { bestEffort, type Ports } from './ports';
+import type { Ports } from './ports';
 
 export interface ListRequest {
   filter: BillFilter;
@@ -52,9 +52,4 @@ export function loadBillPage(
       hasLater: after.length > limit,
     };
   });
-}
-
-/** Runs a search that every bill matches, so that the first real one finds its statements and pages ready. */
-export function readySearch(ports: Ports, request: ListRequest, today: Day): Promise<void> {
-  return bestEffort(() => loadBillPage(ports, { ...request, words: [['']] }, today));
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { BillRow } from '../../components/BillRow';
 import { Button } from '../../components/Button';
 import { layout, useCardStyles } from '../../components/layout';
@@ -19,8 +19,8 @@ const FIRST_PASS = { initialDrawBatchSize: 9 };
 
 interface BillListProps {
   page: ListResult;
-  /** False while the list is only being built ahead of its first showing. */
-  seen: boolean;
+  /** False while it is being built ahead of use, or waits behind another list. */
+  shown: boolean;
   categories: Category[];
   today: Day;
   dueSoonDays: number;
@@ -31,7 +31,7 @@ interface BillListProps {
 
 export const BillList = memo(function BillList({
   page,
-  seen,
+  shown,
   categories,
   today,
   dueSoonDays,
@@ -49,58 +49,62 @@ export const BillList = memo(function BillList({
   const { browse, ...visit } = useListVisit(page);
 
   // Records may have changed since it was built, and a view that is out of sight may not have scrolled.
-  const wasSeen = useRef(seen);
+  const wasShown = useRef(shown);
   useLayoutEffect(() => {
-    if (seen && !wasSeen.current) void list.current?.scrollToIndex({ index: openAt, animated: false });
-    wasSeen.current = seen;
-  }, [seen, openAt]);
+    if (!shown || wasShown.current) return;
+    wasShown.current = true;
+    if (openAt > 0 || visit.isBrowsed) void list.current?.scrollToIndex({ index: openAt, animated: false });
+  }, [shown, openAt, visit.isBrowsed]);
 
   return (
-    <View ref={frame} onFocus={browse} style={[layout.fill, layout.capped, !seen && styles.unseen]}>
-      <FlashList
-        key={visit.listKey}
-        ref={list}
-        data={bills}
-        // FlashList holds a known key in place, which must not carry over into another search.
-        keyExtractor={({ id }) => visit.search + id}
-        initialScrollIndex={visit.openAt > 0 && visit.openAt < bills.length ? visit.openAt : undefined}
-        // A keystroke draws only the rows in sight.
-        drawDistance={visit.isBrowsed ? DRAW_DISTANCE : 0}
-        maxItemsInRecyclePool={1}
-        overrideProps={FIRST_PASS}
-        keyboardShouldPersistTaps="handled"
-        // A browser takes every scroll for a drag, even the one that a new search causes.
-        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          page.hasEarlier ? <Button kind="text" icon="arrow-up" label={t('list.earlier')} onPress={onEarlier} /> : null
-        }
-        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && browse()}
-        onEndReached={page.hasLater ? onLater : undefined}
-        onCommitLayoutEffect={() => restoreReadingOrder(frame.current)}
-        onEndReachedThreshold={1}
-        renderItem={({ item, index }) => (
-          <View
-            testID={LIST_ROW}
-            style={[styles.row, index === 0 && styles.first, index === bills.length - 1 && styles.last]}
-          >
-            {index > 0 && <View style={divider} />}
-            <BillRow
-              bill={item}
-              category={categories.find(({ id }) => id === item.categoryId)}
-              today={today}
-              dueSoonDays={dueSoonDays}
-              onOpen={onOpenBill}
-            />
-          </View>
-        )}
-      />
+    <View ref={frame} aria-hidden={!shown} onFocus={browse} style={[StyleSheet.absoluteFill, !shown && layout.covered]}>
+      <View style={[layout.fill, layout.capped]}>
+        <FlashList
+          key={visit.listKey}
+          ref={list}
+          data={bills}
+          // FlashList holds a known key in place, which must not carry over into another search.
+          keyExtractor={({ id }) => visit.search + id}
+          initialScrollIndex={visit.openAt > 0 && visit.openAt < bills.length ? visit.openAt : undefined}
+          // A keystroke draws only the rows in sight.
+          drawDistance={visit.isBrowsed ? DRAW_DISTANCE : 0}
+          maxItemsInRecyclePool={1}
+          overrideProps={FIRST_PASS}
+          keyboardShouldPersistTaps="handled"
+          // A browser takes every scroll for a drag, even the one that a new search causes.
+          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            page.hasEarlier ? (
+              <Button kind="text" icon="arrow-up" label={t('list.earlier')} onPress={onEarlier} />
+            ) : null
+          }
+          onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && browse()}
+          onEndReached={page.hasLater ? onLater : undefined}
+          onCommitLayoutEffect={() => restoreReadingOrder(frame.current)}
+          onEndReachedThreshold={1}
+          renderItem={({ item, index }) => (
+            <View
+              testID={LIST_ROW}
+              style={[styles.row, index === 0 && styles.first, index === bills.length - 1 && styles.last]}
+            >
+              {index > 0 && <View style={divider} />}
+              <BillRow
+                bill={item}
+                category={categories.find(({ id }) => id === item.categoryId)}
+                today={today}
+                dueSoonDays={dueSoonDays}
+                onOpen={onOpenBill}
+              />
+            </View>
+          )}
+        />
+      </View>
     </View>
   );
 });
 
 const useStyles = themedStyles((palette) => ({
-  unseen: { opacity: 0 },
   content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   row: {
     backgroundColor: palette.card,

@@ -1,6 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
 import { useHousehold } from '../../context/Household';
@@ -8,14 +10,12 @@ import { useCategories, useSettings } from '../../context/queries';
 import { activeFilterCount, searchWords, selectsEveryBill, type BillFilter } from '../../domain/filters';
 import { t } from '../../i18n/t';
 import type { TabRoutes } from '../../navigation/routes';
-import { readySearch, type ListRequest } from '../../services/billList';
 import { BillList } from './BillList';
 import { FilterSheet } from './FilterSheet';
 import { ListControls } from './ListControls';
 import { NoBills, NoMatch } from './NoBills';
-import { searchKey, useBillSearch, type ListResult } from './useBillSearch';
-
-const FIRST_WINDOW = { limit: 30, earlier: 10 };
+import { useBillLists } from './useBillLists';
+import type { BillSearch } from './useBillSearch';
 
 export function BillListContainer({ route }: BottomTabScreenProps<TabRoutes, 'Bills'>): ReactElement {
   return (
@@ -27,7 +27,7 @@ export function BillListContainer({ route }: BottomTabScreenProps<TabRoutes, 'Bi
 
 function SearchableBills({ given }: { given: BillFilter | undefined }): ReactElement {
   const navigation = useNavigation();
-  const { ports, today } = useHousehold();
+  const { today } = useHousehold();
   const categories = useCategories().data;
   const settings = useSettings().data;
   const [text, setText] = useState('');
@@ -42,16 +42,7 @@ function SearchableBills({ given }: { given: BillFilter | undefined }): ReactEle
     setText('');
   }
 
-  const selected = { filter, words: searchWords(text) };
-  const [grown, setGrown] = useState<ListRequest>();
-  const { limit, earlier } = grown && searchKey(grown) === searchKey(selected) ? grown : FIRST_WINDOW;
-  const request = { ...selected, limit, earlier };
-  const { query, searching } = useBillSearch(request);
-
-  // The tab is built before it is opened. It shows nothing until it has caught up with any change since.
-  const [seen, setSeen] = useState(false);
-  if (useIsFocused() && !seen && (query.isError || !query.isStale)) setSeen(true);
-
+  const { listed, found, front, onTyping } = useBillLists(filter, searchWords(text));
   const openBill = useCallback((id: string) => navigation.navigate('Bill', { id }), [navigation]);
   const openSheet = useCallback(() => setSheetOpen(true), []);
   const clear = useCallback(() => {
@@ -59,23 +50,32 @@ function SearchableBills({ given }: { given: BillFilter | undefined }): ReactEle
     setFilter({});
   }, []);
 
-  function results(shown: ListResult): ReactElement | null {
-    if (!categories || !settings || searching) return null;
-    if (shown.bills.length === 0) return seen ? <NoMatch onClear={clear} /> : null;
+  function results(search: BillSearch): ReactNode {
+    const { query, searching, grow } = search;
+    const shown = search === front;
+    if (!categories || !settings || searching || !(shown || query.isSuccess)) return null;
     return (
-      <BillList
-        page={shown}
-        seen={seen}
-        categories={categories}
-        today={today}
-        dueSoonDays={settings.dueSoonDays}
-        onOpenBill={openBill}
-        onGrow={setGrown}
-      />
+      <Loaded query={query}>
+        {(page) =>
+          page.bills.length === 0 ? (
+            shown && <NoMatch onClear={clear} />
+          ) : (
+            <BillList
+              page={page}
+              shown={shown}
+              categories={categories}
+              today={today}
+              dueSoonDays={settings.dueSoonDays}
+              onOpenBill={openBill}
+              onGrow={grow}
+            />
+          )
+        }
+      </Loaded>
     );
   }
 
-  const page = seen ? query.data : undefined;
+  const page = front?.query.data;
   if (page?.total === 0 && selectsEveryBill(page.request)) {
     return <NoBills onAddBill={() => navigation.navigate('BillForm')} />;
   }
@@ -84,14 +84,17 @@ function SearchableBills({ given }: { given: BillFilter | undefined }): ReactEle
       <ListControls
         text={text}
         onText={setText}
-        onFocus={() => void readySearch(ports, request, today)}
+        onTyping={onTyping}
         filterCount={activeFilterCount(filter)}
         page={page}
-        searching={searching}
+        searching={front?.searching ?? false}
         onFilters={openSheet}
         onClear={clear}
       />
-      {(seen || query.isSuccess) && <Loaded query={query}>{results}</Loaded>}
+      <View style={layout.fill}>
+        {results(listed)}
+        {found && results(found)}
+      </View>
       {sheetOpen && categories && (
         <FilterSheet initial={filter} categories={categories} onApply={setFilter} onClose={() => setSheetOpen(false)} />
       )}

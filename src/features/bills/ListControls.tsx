@@ -13,7 +13,8 @@ import type { ListResult } from './useBillSearch';
 interface ListControlsProps {
   text: string;
   onText: (text: string) => void;
-  onFocus: () => void;
+  /** The search box has gained or lost the focus. */
+  onTyping: (typing: boolean) => void;
   filterCount: number;
   page: ListResult | undefined;
   searching: boolean;
@@ -47,7 +48,7 @@ const FilterButtons = memo(function FilterButtons({
 export function ListControls({
   text,
   onText,
-  onFocus,
+  onTyping,
   filterCount,
   page,
   searching,
@@ -69,7 +70,8 @@ export function ListControls({
           enterKeyHint="search"
           value={text}
           onChangeText={onText}
-          onFocus={onFocus}
+          onFocus={() => onTyping(true)}
+          onBlur={() => onTyping(false)}
           style={[field.box, field.text, styles.input]}
         />
         <View style={styles.lens}>

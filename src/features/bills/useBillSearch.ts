@@ -6,19 +6,37 @@ import { respell } from '../../services/respell';
 
 /** Near spellings are looked for only once typing has paused. */
 const PAUSE_MS = 200;
+const FIRST_WINDOW = { limit: 30, earlier: 10 };
+
+type Selected = Pick<ListRequest, 'words' | 'filter'>;
 
 export interface ListResult extends BillPage {
   request: ListRequest;
   isNear: boolean;
 }
 
-/** Substring matches, or near spellings when there are none. `searching` is true while those are still to come. */
-export function useBillSearch(request: ListRequest): { query: UseQueryResult<ListResult>; searching: boolean } {
-  const exact = useRecords(['bills', request], async (ports, today) => ({
-    ...(await loadBillPage(ports, request, today)),
-    request,
-    isNear: false,
-  }));
+export interface BillSearch {
+  query: UseQueryResult<ListResult>;
+  /** Near spellings are still to come. */
+  searching: boolean;
+  /** Asks for a larger window of the same search. */
+  grow: (request: ListRequest) => void;
+}
+
+/** A window on the substring matches, or on near spellings when there are none. */
+export function useBillSearch(selected: Selected, enabled = true): BillSearch {
+  const [grown, grow] = useState<ListRequest>();
+  const { limit, earlier } = grown && searchKey(grown) === searchKey(selected) ? grown : FIRST_WINDOW;
+  const request = { ...selected, limit, earlier };
+  const exact = useRecords(
+    ['bills', request],
+    async (ports, today) => ({
+      ...(await loadBillPage(ports, request, today)),
+      request,
+      isNear: false,
+    }),
+    enabled,
+  );
   const typed = JSON.stringify(request.words);
   const [settled, setSettled] = useState(typed);
   useEffect(() => {
@@ -33,15 +51,15 @@ export function useBillSearch(request: ListRequest): { query: UseQueryResult<Lis
       const words = await respell(ports, request.words, signal);
       return { ...(await loadBillPage(ports, { ...request, words }, today)), request, isNear: true };
     },
-    foundNothing && !exact.isPlaceholderData && settled === typed,
+    enabled && foundNothing && !exact.isPlaceholderData && settled === typed,
   );
 
   const nearIsCurrent =
     near.isError || (near.data !== undefined && searchKey(near.data.request) === searchKey(request));
-  return { query: foundNothing && nearIsCurrent ? near : exact, searching: foundNothing && !nearIsCurrent };
+  return { query: foundNothing && nearIsCurrent ? near : exact, searching: foundNothing && !nearIsCurrent, grow };
 }
 
 /** Equal for requests that select the same bills, however many of them are loaded. */
-export function searchKey({ words, filter }: Pick<ListRequest, 'words' | 'filter'>): string {
+export function searchKey({ words, filter }: Selected): string {
   return JSON.stringify([words, filter]);
 }
