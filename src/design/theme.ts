@@ -8,25 +8,26 @@ export function usePalette(): Palette {
   return useContext(PaletteContext);
 }
 
+function oncePerKey<Key, Value>(build: (key: Key) => Value): (key: Key) => Value {
+  const built = new Map<Key, Value>();
+  return (key) => {
+    const value = built.get(key) ?? build(key);
+    built.set(key, value);
+    return value;
+  };
+}
+
 /** Makes a hook for styles that depend on the palette. Each palette's are built once. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (palette: Palette) => T): () => T {
-  const built = new Map<Palette, T>();
+  const stylesOf = oncePerKey((palette: Palette) => StyleSheet.create(build(palette)));
   return function useStyles() {
-    const palette = usePalette();
-    const styles = built.get(palette) ?? StyleSheet.create(build(palette));
-    built.set(palette, styles);
-    return styles;
+    return stylesOf(usePalette());
   };
 }
 
 /** Registers the style for each key at its first use. That costs less to apply than one written inline. */
 export function stylesByKey<Key, Style extends TextStyle>(build: (key: Key) => Style): (key: Key) => Style {
-  const built = new Map<Key, Style>();
-  return (key) => {
-    const style = built.get(key) ?? StyleSheet.create({ style: build(key) }).style;
-    built.set(key, style);
-    return style;
-  };
+  return oncePerKey((key: Key) => StyleSheet.create({ style: build(key) }).style);
 }
 
 export const inkOf = stylesByKey((color: string) => ({ color }));
