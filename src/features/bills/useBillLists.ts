@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import type { BillFilter, SearchWords } from '../../domain/filters';
-import { useBillSearch, type BillSearch } from './useBillSearch';
+import { isTyped, useBillSearch, type BillSearch } from './useBillSearch';
 
 /** Matches every bill, so that the results have rows to build before a word is typed. */
 const STAND_IN: SearchWords = [['']];
@@ -19,13 +19,14 @@ interface BillLists {
 export function useBillLists(filter: BillFilter, words: SearchWords): BillLists {
   const [typing, onTyping] = useState(false);
   const hasWords = words.length > 0;
+  const inUse = typing || hasWords;
   const listed = useBillSearch({ filter, words: [] });
-  const found = useBillSearch({ filter, words: hasWords ? words : STAND_IN }, typing || hasWords);
-  const isFound = hasWords && (found.query.isError || Boolean(found.query.data?.request.words.flat().join('')));
+  const found = useBillSearch({ filter, words: hasWords ? words : STAND_IN }, inUse);
+  const isFound = hasWords && (found.query.isError || isTyped(found.query.data));
 
   const [seen, setSeen] = useState(false);
   if (useIsFocused() && !seen && (listed.query.isError || !listed.query.isStale)) setSeen(true);
 
   const front = isFound ? found : listed;
-  return { listed, found: typing || hasWords ? found : undefined, front: seen ? front : undefined, onTyping };
+  return { listed, found: inUse ? found : undefined, front: seen ? front : undefined, onTyping };
 }

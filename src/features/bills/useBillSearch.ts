@@ -44,7 +44,7 @@ export function useBillSearch(selected: Selected, enabled = true): BillSearch {
     return () => clearTimeout(timer);
   }, [typed]);
 
-  const foundNothing = exact.data?.total === 0 && exact.data.request.words.length > 0;
+  const foundNothing = exact.data?.total === 0 && isTyped(exact.data);
   const near = useRecords(
     ['near', request],
     async (ports, today, signal) => {
@@ -57,6 +57,11 @@ export function useBillSearch(selected: Selected, enabled = true): BillSearch {
   const nearIsCurrent =
     near.isError || (near.data !== undefined && searchKey(near.data.request) === searchKey(request));
   return { query: foundNothing && nearIsCurrent ? near : exact, searching: foundNothing && !nearIsCurrent, grow };
+}
+
+/** Whether any letter was searched for. */
+export function isTyped(result: ListResult | undefined): boolean {
+  return result?.request.words.some(([word]) => word) ?? false;
 }
 
 /** Equal for requests that select the same bills, however many of them are loaded. */
