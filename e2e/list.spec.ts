@@ -14,6 +14,14 @@ const LONG = backupOf(
 
 const row = (app, index) => app.button(new RegExp(`^Bill ${index}, `));
 
+/** FlashList undoes any scroll in its first 100 ms. Running the page's clock gets past that on a machine of any speed. */
+async function openLongList(app) {
+  await app.restore(LONG);
+  await app.tab('Bills');
+  await expect(row(app, 70)).toBeInViewport({ ratio: 0.9 });
+  await app.page.clock.runFor(300);
+}
+
 test('search, near spellings, no match, "See all" and the filter sheet', async ({ app }) => {
   await app.restore(backupOf(FILTER_BILLS));
   await app.tap('See all: Partially paid');
@@ -37,9 +45,7 @@ test('search, near spellings, no match, "See all" and the filter sheet', async (
 });
 
 test('a long list opens at the first open bill, and scrolls to both ends', async ({ app, page }) => {
-  await app.restore(LONG);
-  await app.tab('Bills');
-  await expect(row(app, 70)).toBeInViewport({ ratio: 0.9 });
+  await openLongList(app);
   await expect(row(app, 68)).not.toBeInViewport();
 
   await page.mouse.move(200, 400);
@@ -97,16 +103,12 @@ test('the list goes back to the first open bill when other records replace it', 
   await app.restore(backupOf([{ id: 'only', title: 'Only', amount: 1, dueDate: '2027-01-06' }]));
   await app.tab('Bills');
   await expect(app.rows()).toHaveText([/Only/]);
-  await app.restore(LONG);
-  await app.tab('Bills');
-  await expect(row(app, 70)).toBeInViewport({ ratio: 0.9 });
+  await openLongList(app);
   await expect(row(app, 68)).not.toBeInViewport();
 });
 
 test('earlier bills appear above without moving the list', async ({ app, page }) => {
-  await app.restore(LONG);
-  await app.tab('Bills');
-  await expect(row(app, 70)).toBeInViewport({ ratio: 0.9 });
+  await openLongList(app);
   await page.mouse.move(200, 400);
   await expect(async () => {
     await page.mouse.wheel(0, -2000);
@@ -119,9 +121,7 @@ test('earlier bills appear above without moving the list', async ({ app, page })
 });
 
 test('a filter after one with no match starts at its first result', async ({ app, page }) => {
-  await app.restore(LONG);
-  await app.tab('Bills');
-  await expect(row(app, 70)).toBeInViewport({ ratio: 0.9 });
+  await openLongList(app);
   for (const minimum of ['5', '1']) {
     await app.tap(/^Filters/);
     await app.fill({ 'Minimum amount': minimum });
@@ -133,9 +133,7 @@ test('a filter after one with no match starts at its first result', async ({ app
 });
 
 test('the list keeps its place, and loads nothing more, while a bill covers it', async ({ app, page }) => {
-  await app.restore(LONG);
-  await app.tab('Bills');
-  await expect(row(app, 70)).toBeInViewport({ ratio: 0.9 });
+  await openLongList(app);
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, 800);
   await expect(row(app, 85)).toBeInViewport({ ratio: 1 });
