@@ -48,6 +48,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-splash-screen', { image: './assets/icon-foreground.png', imageWidth: 200, backgroundColor: GREEN }],
+    // Without scene support, an app built with Xcode 27 crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     'expo-localization',
     'expo-sqlite',

@@ -62,6 +62,12 @@ describe('the generated native configuration', () => {
     ]);
   });
 
+  it('declares the scene that iOS needs to launch the app', () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication).toEqual([
+      { UISceneConfigurationName: 'Default Configuration', UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+  });
+
   it('links the module that keeps records out of iCloud', () => {
     const { modules } = run('node_modules/expo/bin/autolinking', 'resolve', '--platform', 'apple', '--json');
     expect(JSON.stringify(modules.find(({ packageName }) => packageName === 'no-cloud-backup'))).toContain(
