@@ -1,4 +1,4 @@
-import { addDays } from '../src/domain/days';
+import { addDays } from '../src/domain/calendar/days';
 import { backupOf, FILTER_BILLS } from '../test/support/backups';
 import { expect, test } from './fixtures';
 

@@ -1,4 +1,4 @@
-import { addMonths } from '../src/domain/days';
+import { addMonths } from '../src/domain/calendar/days';
 import { Driver } from './driver';
 import { expect, test } from './fixtures';
 

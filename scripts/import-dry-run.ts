@@ -2,9 +2,9 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { dayOf, isDay } from '../src/domain/days';
-import { decimalText } from '../src/domain/money';
-import { standingOf } from '../src/domain/standing';
+import { dayOf, isDay } from '../src/domain/calendar/days';
+import { decimalText } from '../src/domain/money/amounts';
+import { balanceOf } from '../src/domain/bill/balance';
 import { openHome } from '../test/support/home';
 
 const USAGE = 'Usage: npm run -s import:dry-run -- [--today YYYY-MM-DD] FILE...';
@@ -36,7 +36,7 @@ async function main(): Promise<void> {
     recurrence: bill.recurrence,
     paid: decimalText(bill.paidAmount),
     remaining: decimalText(bill.remaining),
-    progress: standingOf(bill, bill.paidAmount, today).progress,
+    progress: balanceOf(bill, bill.paidAmount, today).progress,
     status: bill.status,
   }));
   console.log(JSON.stringify({ bills: described, skipped: skipped.map(({ row, reason }) => ({ row, reason })) }));

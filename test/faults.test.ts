@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { NewerDatabaseError, openDatabase } from '../src/data/open';
-import { readEndpoint } from '../src/domain/ai/endpoint';
-import { describeError } from '../src/i18n/errors';
+import { readEndpoint } from '../src/formats/ai/endpoint';
+import { describeError } from '../src/i18n/problems';
 import { loadAiSetup, saveAiSetup } from '../src/services/aiEntry';
 import { removeApiKey } from '../src/services/apiKey';
 import { confirmBackupSaved, createBackup, eraseAllData } from '../src/services/backup';

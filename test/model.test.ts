@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { standingOf } from '../src/domain/standing';
+import { balanceOf } from '../src/domain/bill/balance';
 import { deleteBill } from '../src/services/bills';
 import { deletePayment, editPayment, markPaidInFull } from '../src/services/payments';
 import { undoPayment } from '../src/services/undo';
@@ -177,7 +177,7 @@ it('stores what an independent model derives, after any sequence of actions', as
           amount: BigInt(each.amount),
           paid: BigInt(each.paidAmount),
           remaining: BigInt(each.remaining),
-          progress: BigInt(standingOf(each, each.paidAmount, home.today()).progress),
+          progress: BigInt(balanceOf(each, each.paidAmount, home.today()).progress),
         }));
         expect(stored.sort(byId)).toEqual([...model.bills.values()].map((each) => model.view(each)).sort(byId));
         expect(payments).toHaveLength([...model.bills.values()].reduce((count, each) => count + each.payments.size, 0));

@@ -1,6 +1,6 @@
-import { AiFailure } from '../domain/ai/failure';
-import type { ChatBody } from '../domain/ai/request';
-import type { HttpReply } from '../domain/ai/response';
+import { AiFailure } from '../formats/ai/failure';
+import type { ChatBody } from '../formats/ai/request';
+import type { HttpReply } from '../formats/ai/response';
 
 export interface AiRequest {
   baseUrl: string;

@@ -2,7 +2,7 @@ import { afterAll, afterEach, beforeAll, expect, it, vi } from 'vitest';
 import { openHome } from '../../test/support/home';
 import { GOOD_KEY, startProvider } from '../../test/support/provider';
 import { REPLIES } from '../../test/support/replies';
-import { readEndpoint } from '../domain/ai/endpoint';
+import { readEndpoint } from '../formats/ai/endpoint';
 import { requestDraft, saveAiSetup, testConnection } from '../services/aiEntry';
 import { updateSettings } from '../services/settings';
 import { aiClient } from './aiClient';

@@ -1,7 +1,7 @@
 import axios from 'axios';
-import { CHAT_PATH } from '../domain/ai/endpoint';
-import { AiFailure, type AiProblem } from '../domain/ai/failure';
-import type { HttpReply } from '../domain/ai/response';
+import { CHAT_PATH } from '../formats/ai/endpoint';
+import { AiFailure, type AiProblem } from '../formats/ai/failure';
+import type { HttpReply } from '../formats/ai/response';
 import { LIMITS } from '../domain/limits';
 import type { AiRequest } from './aiClient';
 

@@ -2,9 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../design/theme';
 import type { Tone } from '../design/tokens';
-import { daysBetween } from '../domain/days';
+import { daysBetween } from '../domain/calendar/days';
 import type { Bill, Category, Day } from '../domain/records';
-import { standingOf } from '../domain/standing';
+import { balanceOf } from '../domain/bill/balance';
 import { formatBillTiming, formatMoney, sentence } from '../i18n/format';
 import { t } from '../i18n/t';
 import { Icon } from './Icon';
@@ -78,7 +78,7 @@ export const BillRow = memo(function BillRow({
           <View
             style={{
               height: '100%',
-              width: `${standingOf(bill, bill.paidAmount, today).progress}%`,
+              width: `${balanceOf(bill, bill.paidAmount, today).progress}%`,
               backgroundColor: palette.primary,
             }}
           />

@@ -1,7 +1,7 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
 import type { ReactElement } from 'react';
 import { Text, type StyleProp, type TextStyle } from 'react-native';
-import { inkOf, stylesByKey } from '../design/theme';
+import { textColorOf, stylesByKey } from '../design/theme';
 
 export type IconName = keyof typeof glyphs;
 
@@ -19,7 +19,7 @@ interface IconProps {
 /** Decoration only: the control around it carries the name. */
 export function Icon({ name, color, size = 20, style }: IconProps): ReactElement {
   return (
-    <Text aria-hidden selectable={false} allowFontScaling={false} style={[sized(size), inkOf(color), style]}>
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={[sized(size), textColorOf(color), style]}>
       {String.fromCodePoint(glyphs[name])}
     </Text>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { addMonths } from '../domain/days';
+import { addMonths } from '../domain/calendar/days';
 import type { Month } from '../domain/records';
 import { formatMonth } from '../i18n/format';
 import { t } from '../i18n/t';

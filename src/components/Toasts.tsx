@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { themedStyles } from '../design/theme';
 import { CONTENT_WIDTH, GUTTER, RADIUS } from '../design/tokens';
-import { describeError } from '../i18n/errors';
+import { describeError } from '../i18n/problems';
 import { t } from '../i18n/t';
 import { Button, IconButton } from './Button';
 import { Inline, layout } from './layout';

@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
-import { inkOf, usePalette } from '../design/theme';
+import { textColorOf, usePalette } from '../design/theme';
 import type { Palette } from '../design/tokens';
 import { BAR_TYPE, isLongFigure, LONG_FIGURE_TYPE, PAGE_TYPE, type Variant } from '../design/typography';
 
@@ -23,7 +23,7 @@ export function Txt({ variant = 'body', color = 'text', style, ...rest }: TxtPro
   return (
     <Text
       maxFontSizeMultiplier={scale.growth[variant]}
-      style={[styles.shrink, scale.styles[variant], inkOf(palette[color]), style]}
+      style={[styles.shrink, scale.styles[variant], textColorOf(palette[color]), style]}
       {...rest}
     />
   );

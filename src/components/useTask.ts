@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { describeError } from '../i18n/errors';
+import { describeError } from '../i18n/problems';
 import { showToast } from './Toasts';
 
 export interface Task {

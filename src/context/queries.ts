@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useId } from 'react';
 import type { Category, Day, Settings } from '../domain/records';
-import { loadBill, type BillDossier } from '../services/billDetail';
+import { loadBill, type BillDetails } from '../services/billDetail';
 import type { Ports } from '../services/ports';
 import { loadCategories, loadSettings } from '../services/settings';
-import { useHousehold } from './Household';
+import { useServices } from './Services';
 
 type Load<T> = (ports: Ports, today: Day, signal: AbortSignal) => Promise<T>;
 
 /** Loaded again after every change. A screen that is out of sight keeps what it has until it is shown. */
 export function useRecords<T>(key: readonly unknown[], load: Load<T>, enabled = true): UseQueryResult<T> {
-  const { ports, today } = useHousehold();
+  const { ports, today } = useServices();
   const navigation = useNavigation();
   const client = useQueryClient();
   const queryKey = [...key, today];
@@ -33,7 +33,7 @@ export function useRecords<T>(key: readonly unknown[], load: Load<T>, enabled = 
 
 /** Loaded once and never from the cache: what a form starts from must be fresh, and must then hold still. */
 export function useSnapshot<T>(load: Load<T>): UseQueryResult<T> {
-  const { ports, today } = useHousehold();
+  const { ports, today } = useServices();
   return useQuery({
     queryKey: ['snapshot', useId()],
     queryFn: ({ signal }) => load(ports, today, signal),
@@ -50,6 +50,6 @@ export function useCategories(): UseQueryResult<Category[]> {
   return useRecords(['categories'], loadCategories);
 }
 
-export function useBill(id: string): UseQueryResult<BillDossier | null> {
+export function useBill(id: string): UseQueryResult<BillDetails | null> {
   return useRecords(['bill', id], (ports, today) => loadBill(ports, id, today));
 }

@@ -1,5 +1,5 @@
-import { addDays, monthSpan } from '../domain/days';
-import { RECENTLY_PAID_DAYS, type BillFilter, type SearchWords } from '../domain/filters';
+import { addDays, monthSpan } from '../domain/calendar/days';
+import { RECENTLY_PAID_DAYS, type BillFilter, type SearchWords } from '../domain/search/filters';
 import type { Bill, Day } from '../domain/records';
 import type { CategorySums, CurrencyTotal } from '../domain/statistics';
 import { IN_DUE_ORDER, IS_OPEN, selectBills } from './bills';

@@ -1,4 +1,4 @@
-import { searchableText } from '../domain/filters';
+import { searchableText } from '../domain/search/filters';
 import type { Bill, Day } from '../domain/records';
 import { twinKey } from '../domain/recurrence';
 import type { Sql } from './database';

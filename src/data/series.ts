@@ -1,4 +1,4 @@
-import { addDays } from '../domain/days';
+import { addDays } from '../domain/calendar/days';
 import type { Bill, Day } from '../domain/records';
 import { SAME_PERIOD_DAYS, twinKey } from '../domain/recurrence';
 import type { SeriesTail } from '../domain/uncreated';

@@ -30,4 +30,4 @@ export function stylesByKey<Key, Style extends TextStyle>(build: (key: Key) => S
   return oncePerKey((key: Key) => StyleSheet.create({ style: build(key) }).style);
 }
 
-export const inkOf = stylesByKey((color: string) => ({ color }));
+export const textColorOf = stylesByKey((color: string) => ({ color }));

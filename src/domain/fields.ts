@@ -1,9 +1,9 @@
 import { t } from '../i18n/t';
-import { isCurrency } from './currencies';
-import { addDays, isDay } from './days';
+import { isCurrency } from './money/currencies';
+import { addDays, isDay } from './calendar/days';
 import { LIMITS } from './limits';
 import type { Day, Method, Recurrence } from './records';
-import { accepted, declined, type Reading } from './refusal';
+import { accepted, declined, type Reading } from './problems';
 import { cleanText, excerpt, letters, longerThan } from './text';
 
 export type Reader<T> = (text: string) => Reading<T>;

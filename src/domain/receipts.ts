@@ -1,6 +1,6 @@
 import { t } from '../i18n/t';
 import { inMegabytes, LIMITS } from './limits';
-import { Refusal } from './refusal';
+import { Refusal } from './problems';
 
 /** A photo or file that was picked and is not yet in app storage. */
 export interface PickedReceipt {

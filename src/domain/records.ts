@@ -112,7 +112,7 @@ export interface ScheduledReminder {
 }
 
 /** The day and instant at which an action happens, and its source of new ids. */
-export interface Moment {
+export interface Stamp {
   today: Day;
   at: Instant;
   newId: () => string;

@@ -1,6 +1,6 @@
-import { addMonths, dayInMonth, dayOfMonth, daysBetween, monthOf, monthsBetween } from './days';
-import type { Bill, BillFacts, BillFields, Day, Moment } from './records';
-import { NOTHING_PAID, withStanding } from './standing';
+import { addMonths, dayInMonth, dayOfMonth, daysBetween, monthOf, monthsBetween } from './calendar/days';
+import type { Bill, BillFacts, BillFields, Day, Stamp } from './records';
+import { NOTHING_PAID, withBalance } from './bill/balance';
 import { fold } from './text';
 
 /** How far from the expected day an existing bill may be due and still count as that period. */
@@ -31,7 +31,7 @@ export function twinKey(bill: Pick<BillFields, 'title' | 'company' | 'currency' 
   return `${fold(bill.title)}\u001f${fold(bill.company ?? '')}\u001f${bill.currency}\u001f${bill.recurrence}`;
 }
 
-export function newBillFacts(id: string, fields: BillFields, { at }: Pick<Moment, 'at'>): BillFacts {
+export function newBillFacts(id: string, fields: BillFields, { at }: Pick<Stamp, 'at'>): BillFacts {
   return {
     ...fields,
     id,
@@ -44,7 +44,7 @@ export function newBillFacts(id: string, fields: BillFields, { at }: Pick<Moment
 }
 
 /** Applies an edit. A changed due date sets the series' day from there on. */
-export function editedBillFacts(bill: BillFacts, changes: Partial<BillFields>, { at }: Pick<Moment, 'at'>): BillFacts {
+export function editedBillFacts(bill: BillFacts, changes: Partial<BillFields>, { at }: Pick<Stamp, 'at'>): BillFacts {
   const edited = { ...bill, ...changes, updatedAt: at };
   if (edited.dueDate !== bill.dueDate) edited.seriesDay = dayOfMonth(edited.dueDate);
   if (edited.recurrence !== 'none') edited.seriesId ??= bill.id;
@@ -60,9 +60,9 @@ export function earnsSuccessor(before: Bill | null, after: Bill): boolean {
   return after.nextBillId === null && isPaidAndRecurring(after) && !isPaidAndRecurring(before);
 }
 
-export function successorOf(bill: Bill, { at, today, newId }: Moment): Bill {
+export function successorOf(bill: Bill, { at, today, newId }: Stamp): Bill {
   const facts = { ...bill, id: newId(), dueDate: nextDueDate(bill), nextBillId: null, createdAt: at, updatedAt: at };
-  return withStanding({ ...facts, seriesId: bill.seriesId ?? bill.id }, NOTHING_PAID, today);
+  return withBalance({ ...facts, seriesId: bill.seriesId ?? bill.id }, NOTHING_PAID, today);
 }
 
 /** Among twins that are nobody's successor, the one due nearest to the expected day, if near enough. */

@@ -2,7 +2,7 @@
 import { z } from 'zod/v3';
 import type { Reader } from './fields';
 import { LIMITS } from './limits';
-import type { Reading } from './refusal';
+import type { Reading } from './problems';
 
 /** A reader as a zod schema, with its problem as the message. */
 export function field<T>(read: Reader<T>): z.ZodType<T, z.ZodTypeDef, string> {

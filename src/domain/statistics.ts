@@ -1,5 +1,5 @@
 import { compareText, groupBy } from './collections';
-import { percentOf, type Money } from './money';
+import { percentOf, type Money } from './money/amounts';
 import type { Cents } from './records';
 
 export interface CurrencyTotal extends Money {

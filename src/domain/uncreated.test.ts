@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { addDays, dayOfMonth, daysBetween } from './days';
+import { addDays, dayOfMonth, daysBetween } from './calendar/days';
 import { nextDueDate } from './recurrence';
 import { uncreatedBetween } from './uncreated';
 

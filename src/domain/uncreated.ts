@@ -1,5 +1,5 @@
-import { addDays, dayNumber } from './days';
-import { totalsByCurrency, type Money } from './money';
+import { addDays, dayNumber } from './calendar/days';
+import { totalsByCurrency, type Money } from './money/amounts';
 import type { Day } from './records';
 import { dueDateAfter, periodsThrough, SAME_PERIOD_DAYS, type Schedule } from './recurrence';
 

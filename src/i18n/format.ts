@@ -1,5 +1,5 @@
-import { dayNumber, dayOf, daysBetween } from '../domain/days';
-import { majorUnits, type Money } from '../domain/money';
+import { dayNumber, dayOf, daysBetween } from '../domain/calendar/days';
+import { majorUnits, type Money } from '../domain/money/amounts';
 import type { Bill, Cents, Day, Instant, Month } from '../domain/records';
 import type { Uncreated } from '../domain/uncreated';
 import { t } from './t';

@@ -1,6 +1,6 @@
-import type { BoundKey } from '../domain/ai/endpoint';
-import type { PickedFile } from '../domain/files';
-import type { GroupingMark } from '../domain/money';
+import type { BoundKey } from '../formats/ai/endpoint';
+import type { PickedFile } from '../formats/files';
+import type { GroupingMark } from '../domain/money/amounts';
 import type { PickedReceipt } from '../domain/receipts';
 import type { Attachment, Instant } from '../domain/records';
 

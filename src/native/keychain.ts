@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import type { BoundKey } from '../domain/ai/endpoint';
+import type { BoundKey } from '../formats/ai/endpoint';
 import type { Keychain } from './contracts';
 
 const ENTRY = 'ai-entry-key';

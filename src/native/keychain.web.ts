@@ -1,4 +1,4 @@
-import type { BoundKey } from '../domain/ai/endpoint';
+import type { BoundKey } from '../formats/ai/endpoint';
 import type { Keychain } from './contracts';
 
 // A browser has no keychain, so the key lasts only as long as the page.

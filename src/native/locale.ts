@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { currencyOfRegion, isCurrency } from '../domain/currencies';
+import { currencyOfRegion, isCurrency } from '../domain/money/currencies';
 import type { DeviceLocale } from './contracts';
 
 export function readLocale(): DeviceLocale {

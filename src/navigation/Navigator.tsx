@@ -10,13 +10,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { sheetCode } from '../components/sheet/Sheet';
-import { WhenOpen } from '../context/Household';
+import { WhenOpen } from '../context/Services';
 import { usePalette } from '../design/theme';
 import { HomeContainer } from '../features/home/HomeContainer';
 import { t } from '../i18n/t';
 import type { ReminderScheduler } from '../native/contracts';
 import { later } from './later';
-import type { Routes, TabRoutes } from './routes';
+import type { Routes, TabRoutes } from '../features/routes';
 import { Scene, STACK_OPTIONS } from './Scene';
 import { TabBar } from './TabBar';
 

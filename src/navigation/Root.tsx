@@ -3,7 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { ICON_FONT } from '../components/Icon';
-import { HouseholdProvider } from '../context/Household';
+import { ServicesProvider } from '../context/Services';
 import { FONT_FILES } from '../design/typography';
 import { CrashBoundary } from '../features/recovery/CrashBoundary';
 import { RecoveryScreen } from '../features/recovery/RecoveryScreen';
@@ -41,9 +41,9 @@ export function Root(): ReactElement | null {
   if (!launched || launched.ports) {
     return (
       <CrashBoundary key={restarts} rescue={<RescueActions ports={launched?.ports} onRestored={startOver} />}>
-        <HouseholdProvider ports={launched?.ports}>
+        <ServicesProvider ports={launched?.ports}>
           <Navigator reminders={launched?.ports?.reminders} />
-        </HouseholdProvider>
+        </ServicesProvider>
       </CrashBoundary>
     );
   }

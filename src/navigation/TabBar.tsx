@@ -8,7 +8,7 @@ import { themedStyles, usePalette } from '../design/theme';
 import { RADIUS } from '../design/tokens';
 import { TYPE } from '../design/typography';
 import { t } from '../i18n/t';
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '../features/routes';
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
   Home: 'home',

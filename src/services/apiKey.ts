@@ -1,6 +1,6 @@
 import type { Sql } from '../data/database';
 import { noteApiKey, readDeviceState } from '../data/deviceState';
-import type { BoundKey } from '../domain/ai/endpoint';
+import type { BoundKey } from '../formats/ai/endpoint';
 import { bestEffort, change, transact, type Ports } from './ports';
 
 // The keychain outlives a reinstall and has no transactions, so the database says whether its entry counts.

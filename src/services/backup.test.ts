@@ -4,7 +4,7 @@ import { billWithPayments, enter } from '../../test/support/arbitraries';
 import { backupOf, SAMPLE_BILLS } from '../../test/support/backups';
 import { fileOf } from '../../test/support/device';
 import { openHome, RECEIPT } from '../../test/support/home';
-import { readEndpoint } from '../domain/ai/endpoint';
+import { readEndpoint } from '../formats/ai/endpoint';
 import { loadAiSetup, saveAiSetup } from './aiEntry';
 import { createBackup, eraseAllData, previewRestore, readBackupFile, readSafetyBackup, restoreBackup } from './backup';
 import { deleteBill } from './bills';

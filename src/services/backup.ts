@@ -10,16 +10,25 @@ import {
 import { countRecords, putRecords, readHousehold, removeAllRecords, type RecordCounts } from '../data/household';
 import { seed } from '../data/open';
 import { putSettings } from '../data/settings';
-import { householdOf, readBackup } from '../domain/backup/read';
-import type { Backup } from '../domain/backup/schema';
-import { writeBackup } from '../domain/backup/write';
-import { checkFileSize, checkRowCount, decodeUtf8, type PickedFile } from '../domain/files';
+import { householdOf, readBackup } from '../formats/backup/read';
+import type { Backup } from '../formats/backup/schema';
+import { writeBackup } from '../formats/backup/write';
+import { checkFileSize, checkRowCount, decodeUtf8, type PickedFile } from '../formats/files';
 import type { Attachment } from '../domain/records';
-import { Refusal } from '../domain/refusal';
+import { Refusal } from '../domain/problems';
 import { t } from '../i18n/t';
 import type { ShareResult } from '../native/contracts';
 import { tidyUp } from './housekeeping';
-import { bestEffort, breathe, change, momentOf, rowProgress, transact, type OnProgress, type Ports } from './ports';
+import {
+  bestEffort,
+  yieldToScreen,
+  change,
+  stampNow,
+  rowProgress,
+  transact,
+  type OnProgress,
+  type Ports,
+} from './ports';
 import { discardReceiptFiles } from './receipts';
 
 export type DataStatus = DeviceState & RecordCounts;
@@ -30,12 +39,12 @@ export function loadDataStatus(ports: Ports): Promise<DataStatus> {
 
 /** Hands the file to the user. It counts as a backup only once `confirmBackupSaved` is called. */
 export async function createBackup(ports: Ports, onProgress?: OnProgress): Promise<ShareResult> {
-  const { at, today } = momentOf(ports);
+  const { at, today } = stampNow(ports);
   const name = `bills-backup-${today}.json`;
   onProgress?.(0.1);
   const household = await ports.db.read(readHousehold);
   onProgress?.(0.7);
-  await breathe();
+  await yieldToScreen();
   const bytes = new TextEncoder().encode(writeBackup(household, at));
   // A backup that could not be restored would be worse than none.
   checkFileSize({ name, sizeBytes: bytes.length });

@@ -7,7 +7,7 @@ import type { Attachment, Bill, Category, Day, Payment } from '../domain/records
 import { uncreatedBetween, type Uncreated } from '../domain/uncreated';
 import type { Ports } from './ports';
 
-export interface BillDossier {
+export interface BillDetails {
   bill: Bill;
   category: Category | undefined;
   /** Oldest first. */
@@ -19,7 +19,7 @@ export interface BillDossier {
   uncreated: Uncreated;
 }
 
-export function loadBill(ports: Ports, id: string, today: Day): Promise<BillDossier | null> {
+export function loadBill(ports: Ports, id: string, today: Day): Promise<BillDetails | null> {
   return ports.db.read(async (sql) => {
     const bill = await findBill(sql, id);
     if (!bill) return null;

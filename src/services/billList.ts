@@ -1,5 +1,5 @@
 import { billsBefore, billsFrom, countBills, firstBills, selection } from '../data/billQueries';
-import { OPEN_STATUSES, selectsEveryBill, type BillFilter, type SearchWords } from '../domain/filters';
+import { OPEN_STATUSES, selectsEveryBill, type BillFilter, type SearchWords } from '../domain/search/filters';
 import type { Bill, Day } from '../domain/records';
 import type { Ports } from './ports';
 

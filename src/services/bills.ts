@@ -2,12 +2,12 @@ import { attachmentsOfBill } from '../data/attachments';
 import { billsPassedByClock, findBill, putBills, removeBill } from '../data/bills';
 import { listCategories, putCategories } from '../data/categories';
 import type { Sql } from '../data/database';
-import type { BillInput } from '../domain/billForm';
+import type { BillInput } from '../domain/bill/billForm';
 import { categoryResolver } from '../domain/categories';
-import type { Bill, BillFields, Moment } from '../domain/records';
+import type { Bill, BillFields, Stamp } from '../domain/records';
 import { editedBillFacts, newBillFacts } from '../domain/recurrence';
-import { Refusal } from '../domain/refusal';
-import { NOTHING_PAID, withStanding } from '../domain/standing';
+import { Refusal } from '../domain/problems';
+import { NOTHING_PAID, withBalance } from '../domain/bill/balance';
 import { t } from '../i18n/t';
 import { change, todayOf, type Ports } from './ports';
 import { discardReceiptFiles } from './receipts';
@@ -21,7 +21,7 @@ export interface AddedBill {
 async function storeCategoryOf(
   sql: Sql,
   { category, ...rest }: BillInput,
-  { newId }: Moment,
+  { newId }: Stamp,
 ): Promise<{ fields: BillFields; createdCategoryId: string | null }> {
   const categories = categoryResolver(await listCategories(sql), newId);
   const categoryId = categories.idOf(category);
@@ -31,21 +31,21 @@ async function storeCategoryOf(
 
 /** The form mints `id` when it opens, so saving twice stores one bill. */
 export function addBill(ports: Ports, id: string, input: BillInput): Promise<AddedBill> {
-  return change(ports, async (sql, moment) => {
+  return change(ports, async (sql, stamp) => {
     const existing = await findBill(sql, id);
     if (existing) return { bill: existing, createdCategoryId: null };
-    const { fields, createdCategoryId } = await storeCategoryOf(sql, input, moment);
-    const bill = withStanding(newBillFacts(id, fields, moment), NOTHING_PAID, moment.today);
+    const { fields, createdCategoryId } = await storeCategoryOf(sql, input, stamp);
+    const bill = withBalance(newBillFacts(id, fields, stamp), NOTHING_PAID, stamp.today);
     await putBills(sql, [bill]);
     return { bill, createdCategoryId };
   });
 }
 
 export function editBill(ports: Ports, id: string, input: BillInput): Promise<Revision> {
-  return change(ports, async (sql, moment) => {
+  return change(ports, async (sql, stamp) => {
     const bill = await requireBill(sql, id);
-    const { fields } = await storeCategoryOf(sql, input, moment);
-    return reviseBill(sql, bill, editedBillFacts(bill, fields, moment), moment);
+    const { fields } = await storeCategoryOf(sql, input, stamp);
+    return reviseBill(sql, bill, editedBillFacts(bill, fields, stamp), stamp);
   });
 }
 
@@ -60,12 +60,12 @@ export async function deleteBill(ports: Ports, id: string): Promise<void> {
 
 /** Starts again a series whose next bill was deleted or never made. */
 export function createNextBill(ports: Ports, id: string): Promise<Bill> {
-  return change(ports, async (sql, moment) => {
+  return change(ports, async (sql, stamp) => {
     const bill = await requireBill(sql, id);
     const living = bill.nextBillId === null ? null : await findBill(sql, bill.nextBillId);
     if (living) return living;
     if (bill.status !== 'paid' || bill.recurrence === 'none') throw new Refusal(t('bill.noNextYet'));
-    const { after } = await continueSeries(sql, bill, moment);
+    const { after } = await continueSeries(sql, bill, stamp);
     return requireBill(sql, after.nextBillId ?? id);
   });
 }
@@ -77,7 +77,7 @@ export async function refreshStatuses(ports: Ports): Promise<void> {
     const passed = await billsPassedByClock(sql, today);
     await putBills(
       sql,
-      passed.map((bill) => withStanding(bill, bill, today)),
+      passed.map((bill) => withBalance(bill, bill, today)),
     );
     return passed.length > 0;
   });

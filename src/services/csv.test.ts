@@ -36,11 +36,11 @@ it('keeps every exported field and the number of bills through export, erase and
       const own = await openHome();
       await enter(own, entries);
       const files = await exported(own);
-      const standing = async () => (await own.bills()).map(({ id, paidAmount, status }) => [id, paidAmount, status]);
-      const before = await standing();
+      const balance = async () => (await own.bills()).map(({ id, paidAmount, status }) => [id, paidAmount, status]);
+      const before = await balance();
       await eraseAllData(own.ports);
       expect((await own.importCsv([...files].reverse())).skipped).toEqual([]);
-      expect(await standing()).toEqual(before);
+      expect(await balance()).toEqual(before);
       expect((await exported(own)).map((file) => file.text())).toEqual(files.map((file) => file.text()));
     }),
     { numRuns: 80 },

@@ -3,21 +3,21 @@ import { listCategories } from '../data/categories';
 import type { Sql } from '../data/database';
 import { putRecords, readHousehold } from '../data/household';
 import { allPayments } from '../data/payments';
-import type { FileKind } from '../domain/csv/columns';
-import { billsCsv, paymentsCsv } from '../domain/csv/export';
+import type { FileKind } from '../formats/csv/columns';
+import { billsCsv, paymentsCsv } from '../formats/csv/export';
 import {
   planImport,
   type ImportChoices,
   type ImportPlan,
   type ImportQuestion,
   type ImportReport,
-} from '../domain/csv/plan';
-import { readTable, type CsvTable } from '../domain/csv/table';
-import { checkFileSize, type PickedFile } from '../domain/files';
+} from '../formats/csv/plan';
+import { readTable, type CsvTable } from '../formats/csv/table';
+import { checkFileSize, type PickedFile } from '../formats/files';
 import type { Day } from '../domain/records';
-import { Refusal } from '../domain/refusal';
+import { Refusal } from '../domain/problems';
 import { t } from '../i18n/t';
-import { change, momentOf, rowProgress, todayOf, type OnProgress, type Ports } from './ports';
+import { change, stampNow, rowProgress, todayOf, type OnProgress, type Ports } from './ports';
 
 /** Hands over the bills file, then the payments file. Both are read at one moment, so they agree. */
 export async function exportCsv(ports: Ports): Promise<void> {
@@ -53,9 +53,9 @@ async function preview(
   choices: ImportChoices,
 ): Promise<ImportPreview> {
   const stored = await readHousehold(sql);
-  const moment = momentOf(ports);
-  const outcome = planImport(tables, stored, choices, moment, ports.locale.grouping);
-  return { tables, choices, outcome, version: ports.changes.version, today: moment.today };
+  const stamp = stampNow(ports);
+  const outcome = planImport(tables, stored, choices, stamp, ports.locale.grouping);
+  return { tables, choices, outcome, version: ports.changes.version, today: stamp.today };
 }
 
 /** Writes nothing. */

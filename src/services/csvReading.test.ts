@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { openHome } from '../../test/support/home';
-import { Refusal } from '../domain/refusal';
+import { Refusal } from '../domain/problems';
 import { readCsvFiles } from './csv';
 
 async function read(content, choices) {

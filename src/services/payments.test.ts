@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { openHome, RECEIPT } from '../../test/support/home';
-import { runningBalances, standingOf } from '../domain/standing';
+import { runningBalances, balanceOf } from '../domain/bill/balance';
 import { loadBill } from './billDetail';
 import { addBill, deleteBill } from './bills';
 import { deletePayment, editPayment, markPaidInFull } from './payments';
@@ -36,7 +36,7 @@ describe('paid, remaining and progress', () => {
     expect(records()).toEqual(before);
 
     const { after } = await home.pay(id, 13000, { overpaymentConfirmed: true });
-    expect(standingOf(after, after.paidAmount, home.today())).toMatchObject({
+    expect(balanceOf(after, after.paidAmount, home.today())).toMatchObject({
       remaining: 0,
       overpaid: 3000,
       progress: 100,

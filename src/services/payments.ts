@@ -3,10 +3,10 @@ import type { Sql } from '../data/database';
 import { findPayment, paymentsOf, putPayments, removePayment } from '../data/payments';
 import { readPaymentDay } from '../domain/fields';
 import { LIMITS } from '../domain/limits';
-import type { PaymentInput } from '../domain/paymentForm';
-import type { Bill, Cents, Method, Moment, Payment } from '../domain/records';
-import { Refusal } from '../domain/refusal';
-import { standingAfter } from '../domain/standing';
+import type { PaymentInput } from '../domain/bill/paymentForm';
+import type { Bill, Cents, Method, Stamp, Payment } from '../domain/records';
+import { Refusal } from '../domain/problems';
+import { balanceAfter } from '../domain/bill/balance';
 import { t } from '../i18n/t';
 import { change, type Ports } from './ports';
 import { discardReceiptFiles, withReceiptChanges, type ReceiptChanges } from './receipts';
@@ -29,9 +29,9 @@ export interface PaymentRequest {
   overpaymentConfirmed?: boolean;
 }
 
-async function store(sql: Sql, bill: Bill, payment: Payment, billAmount: Cents, moment: Moment): Promise<SavedPayment> {
+async function store(sql: Sql, bill: Bill, payment: Payment, billAmount: Cents, stamp: Stamp): Promise<SavedPayment> {
   await putPayments(sql, [payment]);
-  const revision = await reviseBill(sql, bill, { ...bill, amount: billAmount, updatedAt: moment.at }, moment);
+  const revision = await reviseBill(sql, bill, { ...bill, amount: billAmount, updatedAt: stamp.at }, stamp);
   return { outcome: 'saved', payment, ...revision };
 }
 
@@ -42,21 +42,21 @@ function savePayment(ports: Ports, request: PaymentRequest, mode: 'record' | 'ed
     input: { isFinal, ...fields },
   } = request;
   return withReceiptChanges(ports, id, request.receipts, (storeReceipts) =>
-    change(ports, async (sql, moment): Promise<PaymentResult> => {
+    change(ports, async (sql, stamp): Promise<PaymentResult> => {
       const bill = await requireBill(sql, billId);
       const old = await findPayment(sql, id);
       if (mode === 'record' && old) return { outcome: 'alreadySaved' };
       if (mode === 'edit' && old?.billId !== billId) throw new Refusal(t('payment.gone'));
-      const day = readPaymentDay(fields.paidOn, moment.today, old?.paidOn);
+      const day = readPaymentDay(fields.paidOn, stamp.today, old?.paidOn);
       if (!day.ok) throw new Refusal(day.problem);
 
-      const after = standingAfter(bill, bill.paidAmount - (old?.amount ?? 0), fields.amount, isFinal, moment.today);
+      const after = balanceAfter(bill, bill.paidAmount - (old?.amount ?? 0), fields.amount, isFinal, stamp.today);
       if (isFinal && after.paidAmount >= LIMITS.amountCents) throw new Refusal(t('input.amountTooLarge'));
       if (after.overpaid > 0 && after.paidAmount > bill.paidAmount && !request.overpaymentConfirmed) {
         return { outcome: 'overpays', by: after.overpaid };
       }
-      const payment = { id, billId, ...fields, createdAt: old?.createdAt ?? moment.at };
-      const saved = await store(sql, bill, payment, isFinal ? after.paidAmount : bill.amount, moment);
+      const payment = { id, billId, ...fields, createdAt: old?.createdAt ?? stamp.at };
+      const saved = await store(sql, bill, payment, isFinal ? after.paidAmount : bill.amount, stamp);
       await storeReceipts(sql);
       return saved;
     }),
@@ -78,33 +78,33 @@ export function usualMethod(payments: readonly Payment[]): Method {
 
 /** Reads the balance inside the transaction, so a second tap finds nothing left and returns null. */
 export function markPaidInFull(ports: Ports, billId: string): Promise<SavedPayment | null> {
-  return change(ports, async (sql, moment) => {
+  return change(ports, async (sql, stamp) => {
     const bill = await requireBill(sql, billId);
     if (bill.remaining === 0) return null;
     const method = usualMethod(await paymentsOf(sql, billId));
     const payment = {
-      id: moment.newId(),
+      id: stamp.newId(),
       billId,
       amount: bill.remaining,
-      paidOn: moment.today,
+      paidOn: stamp.today,
       method,
       reference: null,
       notes: null,
-      createdAt: moment.at,
+      createdAt: stamp.at,
     };
-    return store(sql, bill, payment, bill.amount, moment);
+    return store(sql, bill, payment, bill.amount, stamp);
   });
 }
 
 /** A successor that the payment brought about stays. */
 export async function deletePayment(ports: Ports, id: string): Promise<void> {
-  const receipts = await change(ports, async (sql, moment) => {
+  const receipts = await change(ports, async (sql, stamp) => {
     const payment = await findPayment(sql, id);
     if (!payment) return [];
     const bill = await requireBill(sql, payment.billId);
     const attachments = await attachmentsOfPayment(sql, id);
     await removePayment(sql, id);
-    await reviseBill(sql, bill, { ...bill, updatedAt: moment.at }, moment);
+    await reviseBill(sql, bill, { ...bill, updatedAt: stamp.at }, stamp);
     return attachments;
   });
   await discardReceiptFiles(ports, receipts);

@@ -1,8 +1,8 @@
 import type { AiClient } from '../api/aiClient';
 import type { Database, Sql } from '../data/database';
 import { noteChange } from '../data/deviceState';
-import { dayOf } from '../domain/days';
-import type { Day, Moment } from '../domain/records';
+import { dayOf } from '../domain/calendar/days';
+import type { Day, Stamp } from '../domain/records';
 import type { DeviceLocale, Documents, Keychain, ReceiptStore, ReminderScheduler } from '../native/contracts';
 
 /** The operating system and the provider, as services see them. */
@@ -45,23 +45,23 @@ export function todayOf(ports: Device): Day {
   return dayOf(ports.now());
 }
 
-export function momentOf(ports: Device): Moment {
+export function stampNow(ports: Device): Stamp {
   const now = ports.now();
   return { today: dayOf(now), at: now.toISOString(), newId: ports.newId };
 }
 
 /** One transaction, announced after its commit. */
-export async function transact<T>(ports: Ports, work: (sql: Sql, moment: Moment) => Promise<T>): Promise<T> {
-  const result = await ports.db.write((sql) => work(sql, momentOf(ports)));
+export async function transact<T>(ports: Ports, work: (sql: Sql, stamp: Stamp) => Promise<T>): Promise<T> {
+  const result = await ports.db.write((sql) => work(sql, stampNow(ports)));
   ports.changes.announce();
   return result;
 }
 
 /** A transaction that changes what a backup would hold. */
-export function change<T>(ports: Ports, work: (sql: Sql, moment: Moment) => Promise<T>): Promise<T> {
-  return transact(ports, async (sql, moment) => {
-    const result = await work(sql, moment);
-    await noteChange(sql, moment.at);
+export function change<T>(ports: Ports, work: (sql: Sql, stamp: Stamp) => Promise<T>): Promise<T> {
+  return transact(ports, async (sql, stamp) => {
+    const result = await work(sql, stamp);
+    await noteChange(sql, stamp.at);
     return result;
   });
 }
@@ -85,6 +85,6 @@ export function rowProgress(onProgress: OnProgress | undefined, totalRows: numbe
 }
 
 /** Lets the screen paint and take input in the middle of long work. */
-export function breathe(): Promise<void> {
+export function yieldToScreen(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }

@@ -1,4 +1,4 @@
-import type { Backup } from '../domain/backup/schema';
+import type { Backup } from '../formats/backup/schema';
 import { databaseFile } from '../native/databaseFile';
 import { documents } from '../native/documents';
 import { readBackupFile, restoreBackup } from './backup';

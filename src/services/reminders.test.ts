@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { backupOf } from '../../test/support/backups';
 import { enterZone, openHome, ZONES } from '../../test/support/home';
-import { addDays } from '../domain/days';
+import { addDays } from '../domain/calendar/days';
 import { deleteBill } from './bills';
 import { markPaidInFull } from './payments';
 import { askToRemind, syncReminders } from './reminders';

@@ -1,14 +1,14 @@
 import { searchableTexts } from '../data/billQueries';
-import type { SearchWords } from '../domain/filters';
-import { buildVocabulary, spellingsOf, type Vocabulary } from '../domain/spelling';
-import { breathe, type Ports } from './ports';
+import type { SearchWords } from '../domain/search/filters';
+import { buildVocabulary, spellingsOf, type Vocabulary } from '../domain/search/spelling';
+import { yieldToScreen, type Ports } from './ports';
 
 const vocabularies = new WeakMap<Ports, { version: number; vocabulary: Vocabulary }>();
 
 /** Widens a search that found nothing to near spellings. It works in slices, and stops once `signal` aborts. */
 export async function respell(ports: Ports, words: SearchWords, signal: AbortSignal): Promise<SearchWords> {
   async function pause(): Promise<void> {
-    await breathe();
+    await yieldToScreen();
     if (signal.aborted) throw new Error('The search has moved on');
   }
 

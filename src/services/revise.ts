@@ -2,10 +2,10 @@ import { findBill, putBills } from '../data/bills';
 import type { Sql } from '../data/database';
 import { paymentsOf } from '../data/payments';
 import { chainFrom, unclaimedTwinsNear } from '../data/series';
-import type { Bill, BillFacts, Moment } from '../domain/records';
+import type { Bill, BillFacts, Stamp } from '../domain/records';
 import { earnsSuccessor, joinSeries, matchPeriod, nextDueDate, successorOf } from '../domain/recurrence';
-import { Refusal } from '../domain/refusal';
-import { tallyPayments, withStanding } from '../domain/standing';
+import { Refusal } from '../domain/problems';
+import { tallyPayments, withBalance } from '../domain/bill/balance';
 import { t } from '../i18n/t';
 
 export interface Succession {
@@ -27,10 +27,10 @@ export async function requireBill(sql: Sql, id: string): Promise<Bill> {
 }
 
 /** Links the next period if it exists already, and creates it otherwise. */
-export async function continueSeries(sql: Sql, bill: Bill, moment: Moment): Promise<Revision> {
+export async function continueSeries(sql: Sql, bill: Bill, stamp: Stamp): Promise<Revision> {
   const expected = nextDueDate(bill);
   const match = matchPeriod(expected, await unclaimedTwinsNear(sql, bill, expected));
-  const next = match ? joinSeries(bill, match) : successorOf(bill, moment);
+  const next = match ? joinSeries(bill, match) : successorOf(bill, stamp);
   const joined = match ? await chainFrom(sql, match.id) : [];
   const after = { ...bill, seriesId: next.seriesId, nextBillId: next.id };
   const followers = joined
@@ -41,9 +41,9 @@ export async function continueSeries(sql: Sql, bill: Bill, moment: Moment): Prom
 }
 
 /** Stores a bill after a change to it or its payments, with any successor. An import does this in bulk instead. */
-export async function reviseBill(sql: Sql, before: Bill, facts: BillFacts, moment: Moment): Promise<Revision> {
-  const after = withStanding(facts, tallyPayments(await paymentsOf(sql, before.id)), moment.today);
-  if (earnsSuccessor(before, after)) return { ...(await continueSeries(sql, after, moment)), before };
+export async function reviseBill(sql: Sql, before: Bill, facts: BillFacts, stamp: Stamp): Promise<Revision> {
+  const after = withBalance(facts, tallyPayments(await paymentsOf(sql, before.id)), stamp.today);
+  if (earnsSuccessor(before, after)) return { ...(await continueSeries(sql, after, stamp)), before };
   await putBills(sql, [after]);
   return { before, after, successor: null };
 }

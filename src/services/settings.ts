@@ -2,7 +2,7 @@ import { countBillsIn, listCategories, moveBills, putCategories, removeCategory 
 import { putSettings, readSettings } from '../data/settings';
 import { categoryNamed } from '../domain/categories';
 import type { Category, Settings } from '../domain/records';
-import { Refusal } from '../domain/refusal';
+import { Refusal } from '../domain/problems';
 import { t } from '../i18n/t';
 import { change, type Ports } from './ports';
 

@@ -4,8 +4,8 @@ import { countBillsIn, removeCategory } from '../data/categories';
 import type { Sql } from '../data/database';
 import { findPayment, paymentsOf, removePayment } from '../data/payments';
 import type { Bill } from '../domain/records';
-import { Refusal } from '../domain/refusal';
-import { tallyPayments } from '../domain/standing';
+import { Refusal } from '../domain/problems';
+import { tallyPayments } from '../domain/bill/balance';
 import { t } from '../i18n/t';
 import type { AddedBill } from './bills';
 import type { SavedPayment } from './payments';
@@ -42,7 +42,7 @@ async function takeBack(sql: Sql, { bill, joined }: Succession): Promise<boolean
 
 /** Reverses the whole action: the payment, its receipts, a final amount and an untouched successor. */
 export async function undoPayment(ports: Ports, { payment, before, after, successor }: SavedPayment): Promise<void> {
-  const receipts = await change(ports, async (sql, moment) => {
+  const receipts = await change(ports, async (sql, stamp) => {
     if (!(await findPayment(sql, payment.id))) return [];
     const bill = await requireBill(sql, payment.billId);
     const attachments = await attachmentsOfPayment(sql, payment.id);
@@ -51,12 +51,12 @@ export async function undoPayment(ports: Ports, { payment, before, after, succes
     const facts = {
       ...bill,
       amount: bill.amount === after.amount ? before.amount : bill.amount,
-      updatedAt: isUntouched(bill, after) ? before.updatedAt : moment.at,
+      updatedAt: isUntouched(bill, after) ? before.updatedAt : stamp.at,
     };
     const stillPaid = tallyPayments(await paymentsOf(sql, bill.id)).paidAmount >= facts.amount;
     if (successor?.bill.id === bill.nextBillId && !stillPaid && (await takeBack(sql, successor)))
       facts.nextBillId = null;
-    await reviseBill(sql, bill, facts, moment);
+    await reviseBill(sql, bill, facts, stamp);
     return attachments;
   });
   await discardReceiptFiles(ports, receipts);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
-import { atLocalTime } from '../../src/domain/days';
+import { atLocalTime } from '../../src/domain/calendar/days';
 import { backupOf, FILTER_BILLS } from '../support/backups';
 import { payTheNamedBill } from '../support/provider';
 import {

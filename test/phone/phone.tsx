@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 import { AppState, Platform } from 'react-native';
 import App from '../../App';
 import { aiClient } from '../../src/api/aiClient';
-import { atLocalTime } from '../../src/domain/days';
+import { atLocalTime } from '../../src/domain/calendar/days';
 import { rowsOf } from '../support/sqlite';
 import { user } from './os/dialogs';
 import { disk } from './os/fileSystem';

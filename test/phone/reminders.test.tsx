@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { Platform } from 'react-native';
-import { addDays, atLocalTime } from '../../src/domain/days';
+import { addDays, atLocalTime } from '../../src/domain/calendar/days';
 import { reminderScheduler } from '../../src/native/reminderScheduler';
 import { backupOf } from '../support/backups';
 import {

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { addDays } from '../../src/domain/days';
+import { addDays } from '../../src/domain/calendar/days';
 import { METHODS, RECURRENCES } from '../../src/domain/records';
 import { cleanText } from '../../src/domain/text';
 

@@ -1,4 +1,4 @@
-import { AiFailure } from '../../src/domain/ai/failure';
+import { AiFailure } from '../../src/formats/ai/failure';
 import { completion } from './provider';
 
 /** An AiClient that gives canned JSON, a 401, a timeout or an offline error. */

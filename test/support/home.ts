@@ -1,8 +1,8 @@
 import { allBills, findBill } from '../../src/data/bills';
 import { readHousehold } from '../../src/data/household';
 import { openDatabase } from '../../src/data/open';
-import { DEFAULT_CHOICES } from '../../src/domain/csv/plan';
-import { atLocalTime } from '../../src/domain/days';
+import { DEFAULT_CHOICES } from '../../src/formats/csv/plan';
+import { atLocalTime } from '../../src/domain/calendar/days';
 import { readBackupFile, restoreBackup } from '../../src/services/backup';
 import { addBill, editBill, refreshStatuses } from '../../src/services/bills';
 import { commitImport, previewImport, readCsvFiles } from '../../src/services/csv';

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { usePalette } from '../../design/theme';
-import { atLocalTime, dayOf, isDay } from '../../domain/days';
+import { atLocalTime, dayOf, isDay } from '../../domain/calendar/days';
 import { formatDay, formatTime } from '../../i18n/format';
 import { Disclosure } from './Disclosure';
 import { Field, type FieldProps, type ValueProps } from './Field';

@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
 import { usePalette } from '../../design/theme';
-import { CURRENCIES } from '../../domain/currencies';
+import { CURRENCIES } from '../../domain/money/currencies';
 import { Icon } from '../Icon';
 import { Disclosure } from './Disclosure';
 import { Field, useFieldStyles, type FieldProps, type ValueProps } from './Field';

@@ -15,9 +15,9 @@ import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/Toasts';
 import { Txt } from '../../components/Txt';
 import { toastProblem, useTask } from '../../components/useTask';
-import { useHousehold } from '../../context/Household';
-import { PROVIDERS, readEndpoint } from '../../domain/ai/endpoint';
-import { aiSettingsSchema, type AiSettingsInput, type AiSettingsValues } from '../../domain/ai/settingsForm';
+import { useServices } from '../../context/Services';
+import { PROVIDERS, readEndpoint } from '../../formats/ai/endpoint';
+import { aiSettingsSchema, type AiSettingsInput, type AiSettingsValues } from '../../formats/ai/settingsForm';
 import type { Settings } from '../../domain/records';
 import { t } from '../../i18n/t';
 import { saveAiSetup, testConnection, type AiSetup } from '../../services/aiEntry';
@@ -32,7 +32,7 @@ const resolver = zodResolver(aiSettingsSchema);
 
 /** The switch and Remove act at once; the fields are stored by Save and by Test. */
 export function AiSettingsForm({ initial, setup }: { initial: Settings; setup: AiSetup }): ReactElement {
-  const { ports } = useHousehold();
+  const { ports } = useServices();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const request = useRequest();

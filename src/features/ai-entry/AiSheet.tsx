@@ -7,7 +7,7 @@ import { Card, Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheet/Sheet';
 import { Txt } from '../../components/Txt';
-import { useHousehold } from '../../context/Household';
+import { useServices } from '../../context/Services';
 import { useRecords } from '../../context/queries';
 import { t } from '../../i18n/t';
 import { loadAiSetup, previewRequest, requestDraft, setupProblem } from '../../services/aiEntry';
@@ -22,7 +22,7 @@ interface AiSheetProps {
 }
 
 export function AiSheet({ text, onText, onClose }: AiSheetProps): ReactElement {
-  const { ports } = useHousehold();
+  const { ports } = useServices();
   const navigation = useNavigation();
   const request = useRequest();
   const [showRequest, setShowRequest] = useState(false);

@@ -4,13 +4,13 @@ import { useWatch } from 'react-hook-form';
 import type { FormFlow } from '../../components/FormScreen';
 import { Loaded } from '../../components/states';
 import { showToast } from '../../components/Toasts';
-import { useHousehold } from '../../context/Household';
+import { useServices } from '../../context/Services';
 import { useRecords, useSnapshot } from '../../context/queries';
-import { defaultedFields } from '../../domain/ai/cautions';
-import type { DraftedBill } from '../../domain/ai/draft';
-import type { BillInput } from '../../domain/billForm';
-import { isDay } from '../../domain/days';
-import { readAmount } from '../../domain/money';
+import { defaultedFields } from '../../formats/ai/cautions';
+import type { DraftedBill } from '../../formats/ai/draft';
+import type { BillInput } from '../../domain/bill/billForm';
+import { isDay } from '../../domain/calendar/days';
+import { readAmount } from '../../domain/money/amounts';
 import { formatDay, formatMoney } from '../../i18n/format';
 import { t } from '../../i18n/t';
 import { findLikelyDuplicate } from '../../services/aiEntry';
@@ -22,7 +22,7 @@ import { billFormValues, loadBillFormContext } from '../bills/billFormValues';
 import { amountCaution, Cautions, type DraftProps } from './Cautions';
 
 export function BillDraft({ labels, intro, text, drafted }: DraftProps<DraftedBill>): ReactElement {
-  const { ports } = useHousehold();
+  const { ports } = useServices();
   const navigation = useNavigation();
   const [id] = useState(ports.newId);
 
@@ -62,7 +62,7 @@ function BillCautions({
   text: string;
   drafted?: DraftedBill;
 }): ReactElement {
-  const { ports, today } = useHousehold();
+  const { ports, today } = useServices();
   const [title, dueDate, typedAmount] = useWatch({ control, name: ['title', 'dueDate', 'amount'] });
   const duplicate = useRecords(['duplicate', title, dueDate], async () =>
     isDay(dueDate) ? findLikelyDuplicate(ports, title, dueDate) : null,

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import type { FormLabels } from '../../components/FormScreen';
 import { Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
-import { figuresIn } from '../../domain/ai/cautions';
-import type { GroupingMark } from '../../domain/money';
+import { figuresIn } from '../../formats/ai/cautions';
+import type { GroupingMark } from '../../domain/money/amounts';
 import type { Cents } from '../../domain/records';
 import { t } from '../../i18n/t';
 

@@ -4,7 +4,7 @@ import { optionsOf } from '../../components/fields/SelectField';
 import { Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { t } from '../../i18n/t';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../routes';
 import { BillDraft } from './BillDraft';
 import { PaymentDraft } from './PaymentDraft';
 

@@ -3,16 +3,16 @@ import { SelectField } from '../../components/fields/SelectField';
 import { Card } from '../../components/layout';
 import { Loaded } from '../../components/states';
 import { Txt } from '../../components/Txt';
-import { useHousehold } from '../../context/Household';
+import { useServices } from '../../context/Services';
 import { useBill, useSnapshot } from '../../context/queries';
-import { likePayment, namesakes } from '../../domain/ai/cautions';
-import type { DraftedPayment } from '../../domain/ai/draft';
-import { isDay } from '../../domain/days';
+import { likePayment, namesakes } from '../../formats/ai/cautions';
+import type { DraftedPayment } from '../../formats/ai/draft';
+import { isDay } from '../../domain/calendar/days';
 import type { Bill } from '../../domain/records';
 import { formatDay, formatMoney, sentence } from '../../i18n/format';
 import { t } from '../../i18n/t';
 import { loadOpenBills } from '../../services/aiEntry';
-import { loadBill, type BillDossier } from '../../services/billDetail';
+import { loadBill, type BillDetails } from '../../services/billDetail';
 import { PaymentForm } from '../payments/PaymentForm';
 import { paymentFormValues, type LiveResult } from '../payments/paymentFormValues';
 import { amountCaution, Cautions, type DraftProps } from './Cautions';
@@ -27,15 +27,15 @@ export function PaymentDraft(props: DraftProps<DraftedPayment>): ReactElement {
 
 interface DraftFormProps extends DraftProps<DraftedPayment> {
   openBills: Bill[];
-  first: BillDossier | null;
+  first: BillDetails | null;
 }
 
 function DraftForm({ labels, intro, text, drafted, openBills, first }: DraftFormProps): ReactElement {
-  const { ports, today } = useHousehold();
+  const { ports, today } = useServices();
   const [billId, setBillId] = useState(first?.bill.id ?? '');
   // Only ever the bill that the picker shows, even while another is loading.
-  const dossier = [useBill(billId).data, first].find((loaded) => loaded?.bill.id === billId);
-  const bill = dossier?.bill ?? null;
+  const details = [useBill(billId).data, first].find((loaded) => loaded?.bill.id === billId);
+  const bill = details?.bill ?? null;
 
   // The draft shows first; what may be a long list of other bills follows.
   const listed = useDeferredValue(openBills, first ? [first.bill] : []);
@@ -54,7 +54,7 @@ function DraftForm({ labels, intro, text, drafted, openBills, first }: DraftForm
     );
   }, [listed, billId, today]);
 
-  function review({ bill: chosen, payments }: BillDossier, result: LiveResult | null, paidOn: string): ReactElement {
+  function review({ bill: chosen, payments }: BillDetails, result: LiveResult | null, paidOn: string): ReactElement {
     const money = (cents: number): string => formatMoney(cents, chosen.currency);
     const like = result && isDay(paidOn) ? likePayment(payments, result.amount, paidOn) : undefined;
     const others = namesakes(chosen, openBills);
@@ -101,7 +101,7 @@ function DraftForm({ labels, intro, text, drafted, openBills, first }: DraftForm
         <>
           {intro}
           {picker}
-          {dossier && review(dossier, result, paidOn)}
+          {details && review(details, result, paidOn)}
         </>
       )}
     />

@@ -3,12 +3,12 @@ import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
 import { showToast } from '../../components/Toasts';
 import { toastProblem, useTask } from '../../components/useTask';
-import { useHousehold } from '../../context/Household';
+import { useServices } from '../../context/Services';
 import { useBill } from '../../context/queries';
 import { formatDay } from '../../i18n/format';
 import { t } from '../../i18n/t';
-import type { RouteProps } from '../../navigation/routes';
-import type { BillDossier } from '../../services/billDetail';
+import type { RouteProps } from '../routes';
+import type { BillDetails } from '../../services/billDetail';
 import { createNextBill } from '../../services/bills';
 import { BillGone } from './BillGone';
 import { BillScreen } from './BillScreen';
@@ -20,7 +20,7 @@ export function BillContainer({
   },
   navigation,
 }: RouteProps<'Bill'>): ReactElement {
-  const { ports, today } = useHousehold();
+  const { ports, today } = useServices();
   const query = useBill(id);
   const task = useTask(toastProblem);
   const deleteBill = useDeleteBill();
@@ -31,8 +31,8 @@ export function BillContainer({
     showToast({ text: t('bill.nextDue', { day: formatDay(next.dueDate, today) }) });
   }
 
-  async function remove(dossier: BillDossier): Promise<void> {
-    if (!(await deleteBill(dossier))) return;
+  async function remove(details: BillDetails): Promise<void> {
+    if (!(await deleteBill(details))) return;
     setDeleted(true);
     navigation.goBack();
   }
@@ -42,13 +42,13 @@ export function BillContainer({
   return (
     <Screen title={t('bill.detail')}>
       <Loaded query={query}>
-        {(dossier) =>
-          dossier?.bill.id === id && (
+        {(details) =>
+          details?.bill.id === id && (
             <BillScreen
-              dossier={dossier}
+              details={details}
               today={today}
               onEdit={() => navigation.navigate('BillForm', { id })}
-              onDelete={() => task.run(() => remove(dossier))}
+              onDelete={() => task.run(() => remove(details))}
               onCreateNext={() => task.run(createNext)}
               onOpenBill={(other) => navigation.replace('Bill', { id: other })}
               onEditPayment={(paymentId) => navigation.navigate('PaymentForm', { billId: id, paymentId })}

@@ -9,9 +9,9 @@ import { CURRENCY_OPTIONS, optionsOf, SelectField } from '../../components/field
 import { TextField } from '../../components/fields/TextField';
 import { FormScreen, useFormFlow, type FormFlow, type FormLabels } from '../../components/FormScreen';
 import { Inline } from '../../components/layout';
-import { useHousehold } from '../../context/Household';
-import { billFormSchema, type BillFormValues, type BillInput } from '../../domain/billForm';
-import { decimalText } from '../../domain/money';
+import { useServices } from '../../context/Services';
+import { billFormSchema, type BillFormValues, type BillInput } from '../../domain/bill/billForm';
+import { decimalText } from '../../domain/money/amounts';
 import { RECURRENCES, REMINDER_MODES, type Category } from '../../domain/records';
 import { t } from '../../i18n/t';
 
@@ -37,7 +37,7 @@ export function BillForm({
   header,
   footer,
 }: BillFormProps): ReactElement {
-  const { grouping, decimalMark } = useHousehold().ports.locale;
+  const { grouping, decimalMark } = useServices().ports.locale;
   const resolver = useMemo(() => zodResolver(billFormSchema(grouping)), [grouping]);
   const { control, handleSubmit, formState } = useForm({ defaultValues: initial, resolver });
   const flow = useFormFlow(formState.isDirty);

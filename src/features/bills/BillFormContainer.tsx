@@ -4,13 +4,13 @@ import { useConfirm } from '../../components/Confirm';
 import type { FormFlow } from '../../components/FormScreen';
 import { Loaded } from '../../components/states';
 import { showToast } from '../../components/Toasts';
-import { useHousehold } from '../../context/Household';
+import { useServices } from '../../context/Services';
 import { useSnapshot } from '../../context/queries';
-import type { BillInput } from '../../domain/billForm';
+import type { BillInput } from '../../domain/bill/billForm';
 import type { Bill } from '../../domain/records';
 import { formatMoney } from '../../i18n/format';
 import { t } from '../../i18n/t';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../routes';
 import { loadBill } from '../../services/billDetail';
 import { addBill, editBill } from '../../services/bills';
 import { askToRemind } from '../../services/reminders';
@@ -21,13 +21,13 @@ import { BillGone } from './BillGone';
 import { useDeleteBill } from './useDeleteBill';
 
 export function BillFormContainer({ route, navigation }: RouteProps<'BillForm'>): ReactElement {
-  const { ports } = useHousehold();
+  const { ports } = useServices();
   const confirm = useConfirm();
   const deleteBill = useDeleteBill();
   const [id] = useState(() => route.params?.id ?? ports.newId());
   const start = useSnapshot(async (_, today) => ({
     context: await loadBillFormContext(ports, today),
-    dossier: route.params ? await loadBill(ports, id, today) : undefined,
+    details: route.params ? await loadBill(ports, id, today) : undefined,
   }));
 
   async function add(input: BillInput, flow: FormFlow): Promise<void> {
@@ -58,21 +58,21 @@ export function BillFormContainer({ route, navigation }: RouteProps<'BillForm'>)
 
   return (
     <Loaded query={start}>
-      {({ context, dossier }) => {
-        if (dossier === null) return <BillGone />;
-        const common = { initial: billFormValues(dossier?.bill ?? {}, context), categories: context.categories };
-        if (!dossier) return <BillForm {...common} labels={{ title: t('bill.add') }} autoFocus onSubmit={add} />;
+      {({ context, details }) => {
+        if (details === null) return <BillGone />;
+        const common = { initial: billFormValues(details?.bill ?? {}, context), categories: context.categories };
+        if (!details) return <BillForm {...common} labels={{ title: t('bill.add') }} autoFocus onSubmit={add} />;
         return (
           <BillForm
             {...common}
             labels={{ title: t('bill.edit') }}
-            onSubmit={(input, flow) => edit(dossier.bill, input, flow)}
+            onSubmit={(input, flow) => edit(details.bill, input, flow)}
             footer={(flow) => (
               <Button
                 kind="danger"
                 icon="trash-2"
                 label={t('bill.delete')}
-                onPress={() => flow.run(async () => (await deleteBill(dossier)) && flow.finish(navigation.popToTop))}
+                onPress={() => flow.run(async () => (await deleteBill(details)) && flow.finish(navigation.popToTop))}
               />
             )}
           />

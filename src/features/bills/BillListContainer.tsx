@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { layout } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
-import { useHousehold } from '../../context/Household';
+import { useServices } from '../../context/Services';
 import { useCategories, useSettings } from '../../context/queries';
-import { activeFilterCount, searchWords, selectsEveryBill, type BillFilter } from '../../domain/filters';
+import { activeFilterCount, searchWords, selectsEveryBill, type BillFilter } from '../../domain/search/filters';
 import { t } from '../../i18n/t';
-import type { TabRoutes } from '../../navigation/routes';
+import type { TabRoutes } from '../routes';
 import { BillList } from './BillList';
 import { FilterSheet } from './FilterSheet';
 import { ListControls } from './ListControls';
@@ -27,7 +27,7 @@ export function BillListContainer({ route }: BottomTabScreenProps<TabRoutes, 'Bi
 
 function SearchableBills({ given }: { given: BillFilter | undefined }): ReactElement {
   const navigation = useNavigation();
-  const { today } = useHousehold();
+  const { today } = useServices();
   const categories = useCategories().data;
   const settings = useSettings().data;
   const [text, setText] = useState('');

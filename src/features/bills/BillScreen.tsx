@@ -8,15 +8,15 @@ import { Scroll } from '../../components/Screen';
 import { StatusChip } from '../../components/StatusChip';
 import { Heading, Txt } from '../../components/Txt';
 import type { Bill, Day } from '../../domain/records';
-import { standingOf } from '../../domain/standing';
+import { balanceOf } from '../../domain/bill/balance';
 import { formatBillTiming, formatDay, formatMoney, formatOffset, formatUncreated, sentence } from '../../i18n/format';
 import { t } from '../../i18n/t';
-import type { BillDossier } from '../../services/billDetail';
+import type { BillDetails } from '../../services/billDetail';
 import { PayButtons } from '../payments/PayButtons';
 import { Timeline, type TimelineEvents } from '../payments/Timeline';
 
 interface BillScreenProps extends TimelineEvents {
-  dossier: BillDossier;
+  details: BillDetails;
   today: Day;
   onEdit: () => void;
   onDelete: () => void;
@@ -25,7 +25,7 @@ interface BillScreenProps extends TimelineEvents {
 }
 
 export function BillScreen({
-  dossier,
+  details,
   today,
   onEdit,
   onDelete,
@@ -33,7 +33,7 @@ export function BillScreen({
   onOpenBill,
   ...events
 }: BillScreenProps): ReactElement {
-  const { bill, category, earlier, later, canCreateNext, uncreated } = dossier;
+  const { bill, category, earlier, later, canCreateNext, uncreated } = details;
   const neighbour = (other: Bill | null, side: 'earlier' | 'later'): ReactElement | null =>
     other && (
       <LinkRow
@@ -66,7 +66,7 @@ export function BillScreen({
         </Inline>
       </Stack>
       {uncreated.count > 0 && <Notice tone="soon" text={formatUncreated(uncreated)} detail={t('bill.uncreatedHint')} />}
-      <Timeline dossier={dossier} today={today} {...events} />
+      <Timeline details={details} today={today} {...events} />
       {(earlier || later || canCreateNext) && (
         <Section title={t('bill.series')}>
           <RowGroup>
@@ -91,7 +91,7 @@ export function BillScreen({
 }
 
 function Balance({ bill, today }: { bill: Bill; today: Day }): ReactElement {
-  const { remaining, paidAmount, overpaid, progress, status } = standingOf(bill, bill.paidAmount, today);
+  const { remaining, paidAmount, overpaid, progress, status } = balanceOf(bill, bill.paidAmount, today);
   const money = (cents: number): string => formatMoney(cents, bill.currency);
   return (
     <Card>

@@ -9,11 +9,11 @@ import { Inline, Stack } from '../../components/layout';
 import { MonthStepper } from '../../components/MonthStepper';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheet/Sheet';
-import { useHousehold } from '../../context/Household';
-import { monthOf } from '../../domain/days';
-import { readAmountRange } from '../../domain/filterForm';
-import { DUE_WINDOWS, type BillFilter } from '../../domain/filters';
-import { decimalText } from '../../domain/money';
+import { useServices } from '../../context/Services';
+import { monthOf } from '../../domain/calendar/days';
+import { readAmountRange } from '../../domain/search/filterForm';
+import { DUE_WINDOWS, type BillFilter } from '../../domain/search/filters';
+import { decimalText } from '../../domain/money/amounts';
 import { RECURRENCES, STATUSES, type Category, type Cents } from '../../domain/records';
 import { t } from '../../i18n/t';
 
@@ -30,7 +30,7 @@ function windowLabel(window: BillFilter['dueWindow']): string {
 }
 
 export function FilterSheet({ initial, categories, onApply, onClose }: FilterSheetProps): ReactElement {
-  const { ports, today } = useHousehold();
+  const { ports, today } = useServices();
   const typed = (cents?: Cents): string => (cents === undefined ? '' : decimalText(cents, ports.locale.decimalMark));
   const [filter, setFilter] = useState(initial);
   const [minText, setMinText] = useState(typed(initial.minAmount));

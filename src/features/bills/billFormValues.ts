@@ -1,7 +1,7 @@
-import type { DraftedBill } from '../../domain/ai/draft';
-import type { BillFormValues } from '../../domain/billForm';
+import type { DraftedBill } from '../../formats/ai/draft';
+import type { BillFormValues } from '../../domain/bill/billForm';
 import { categoryNamed, fallbackCategoryName } from '../../domain/categories';
-import { decimalText } from '../../domain/money';
+import { decimalText } from '../../domain/money/amounts';
 import type { BillFields, Category, Day, Settings } from '../../domain/records';
 import type { Ports } from '../../services/ports';
 import { loadCategories, loadSettings } from '../../services/settings';

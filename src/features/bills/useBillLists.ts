@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import type { BillFilter, SearchWords } from '../../domain/filters';
+import type { BillFilter, SearchWords } from '../../domain/search/filters';
 import { isTyped, useBillSearch, type BillSearch } from './useBillSearch';
 
 /** Matches every bill, so that the results have rows to build before a word is typed. */

@@ -1,13 +1,13 @@
 import { useConfirm } from '../../components/Confirm';
 import { showToast } from '../../components/Toasts';
-import { useHousehold } from '../../context/Household';
+import { useServices } from '../../context/Services';
 import { t } from '../../i18n/t';
-import type { BillDossier } from '../../services/billDetail';
+import type { BillDetails } from '../../services/billDetail';
 import { deleteBill } from '../../services/bills';
 
 /** Asks, then deletes. Resolves to whether the bill is gone. */
-export function useDeleteBill(): (dossier: BillDossier) => Promise<boolean> {
-  const { ports } = useHousehold();
+export function useDeleteBill(): (details: BillDetails) => Promise<boolean> {
+  const { ports } = useServices();
   const confirm = useConfirm();
 
   return async ({ bill, payments, later }) => {

@@ -4,9 +4,9 @@ import { Progress, useStepper } from '../../components/Progress';
 import { Pinned, Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
 import { useTask } from '../../components/useTask';
-import { useHousehold } from '../../context/Household';
+import { useServices } from '../../context/Services';
 import { useRecords } from '../../context/queries';
-import type { PickedFile } from '../../domain/files';
+import type { PickedFile } from '../../formats/files';
 import { t } from '../../i18n/t';
 import { loadDataStatus } from '../../services/backup';
 import { DataScreen } from './DataScreen';
@@ -14,7 +14,7 @@ import { ImportContainer } from './ImportContainer';
 import { useDataActions, type DataAction } from './useDataActions';
 
 export function DataContainer(): ReactElement {
-  const { ports } = useHousehold();
+  const { ports } = useServices();
   const status = useRecords(['data'], loadDataStatus);
   const task = useTask();
   const stepper = useStepper();

@@ -7,9 +7,9 @@ import { Pinned, Screen, Scroll } from '../../components/Screen';
 import { hideToast } from '../../components/Toasts';
 import { Txt } from '../../components/Txt';
 import { useTask } from '../../components/useTask';
-import { useHousehold } from '../../context/Household';
-import { DEFAULT_CHOICES, type ImportChoices, type ImportReport } from '../../domain/csv/plan';
-import type { PickedFile } from '../../domain/files';
+import { useServices } from '../../context/Services';
+import { DEFAULT_CHOICES, type ImportChoices, type ImportReport } from '../../formats/csv/plan';
+import type { PickedFile } from '../../formats/files';
 import { formatDay } from '../../i18n/format';
 import { t } from '../../i18n/t';
 import { commitImport, previewImport, questionText, readCsvFiles, type ImportPreview } from '../../services/csv';
@@ -17,7 +17,7 @@ import { askToRemind } from '../../services/reminders';
 import { ImportSummary } from './ImportSummary';
 
 export function ImportContainer({ files, onClose }: { files: PickedFile[]; onClose: () => void }): ReactElement {
-  const { ports } = useHousehold();
+  const { ports } = useServices();
   const task = useTask();
   const { step, during } = useStepper();
   const [preview, setPreview] = useState<ImportPreview | null>(null);

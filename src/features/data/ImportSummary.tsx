@@ -5,7 +5,7 @@ import { Card, RowGroup, Section, Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { FactRow } from '../../components/Row';
 import { Txt } from '../../components/Txt';
-import type { ImportChoices, ImportReport } from '../../domain/csv/plan';
+import type { ImportChoices, ImportReport } from '../../formats/csv/plan';
 import { formatDay } from '../../i18n/format';
 import { t } from '../../i18n/t';
 

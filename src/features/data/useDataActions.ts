@@ -1,8 +1,8 @@
 import { useConfirm } from '../../components/Confirm';
 import type { Stepper } from '../../components/Progress';
 import { hideToast } from '../../components/Toasts';
-import { useHousehold } from '../../context/Household';
-import type { Backup } from '../../domain/backup/schema';
+import { useServices } from '../../context/Services';
+import type { Backup } from '../../formats/backup/schema';
 import { formatCounts, formatInstantDay } from '../../i18n/format';
 import { t } from '../../i18n/t';
 import {
@@ -24,7 +24,7 @@ type Action = () => Promise<string | null>;
 export type DataAction = 'backUp' | 'restore' | 'restoreSafetyCopy' | 'export' | 'erase';
 
 export function useDataActions({ during }: Stepper): Record<DataAction, Action> {
-  const { ports } = useHousehold();
+  const { ports } = useServices();
   const confirm = useConfirm();
 
   async function restoreFrom(read: () => Promise<Backup>): Promise<string | null> {

@@ -9,7 +9,7 @@ import { Chip, STATUS_LOOKS } from '../../components/StatusChip';
 import { Txt } from '../../components/Txt';
 import { usePalette } from '../../design/theme';
 import type { Bill } from '../../domain/records';
-import { standingOf } from '../../domain/standing';
+import { balanceOf } from '../../domain/bill/balance';
 import { formatBillTiming, formatMoney, sentence } from '../../i18n/format';
 import { t } from '../../i18n/t';
 import type { HomeOverview } from '../../services/home';
@@ -105,7 +105,7 @@ function BillCard({
         </Stack>
       </Pressable>
       {keepsBar && (
-        <Bar height={6} name={t('bill.progress')} percent={standingOf(bill, bill.paidAmount, today).progress} />
+        <Bar height={6} name={t('bill.progress')} percent={balanceOf(bill, bill.paidAmount, today).progress} />
       )}
       <PayButtons bill={bill} onPaid={onPaid} />
     </Card>

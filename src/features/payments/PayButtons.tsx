@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/layout';
 import { toastProblem, useTask } from '../../components/useTask';
-import { useHousehold } from '../../context/Household';
+import { useServices } from '../../context/Services';
 import type { Bill } from '../../domain/records';
 import { t } from '../../i18n/t';
 import { markPaidInFull } from '../../services/payments';
@@ -16,7 +16,7 @@ interface PayButtonsProps {
 
 /** Both stay in place once the bill is paid, so that nothing else moves under a finger. */
 export function PayButtons({ bill, onPaid }: PayButtonsProps): ReactElement {
-  const { ports } = useHousehold();
+  const { ports } = useServices();
   const navigation = useNavigation();
   const task = useTask(toastProblem);
 

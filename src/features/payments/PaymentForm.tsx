@@ -13,11 +13,11 @@ import { FormScreen, useFormFlow, type FormFlow, type FormLabels } from '../../c
 import { Card } from '../../components/layout';
 import { showToast } from '../../components/Toasts';
 import { Txt } from '../../components/Txt';
-import { useHousehold } from '../../context/Household';
-import { paymentFormSchema, type PaymentFormValues, type PaymentInput } from '../../domain/paymentForm';
+import { useServices } from '../../context/Services';
+import { paymentFormSchema, type PaymentFormValues, type PaymentInput } from '../../domain/bill/paymentForm';
 import { METHODS, type Attachment, type Bill, type Payment } from '../../domain/records';
-import { Refusal } from '../../domain/refusal';
-import type { Standing } from '../../domain/standing';
+import { Refusal } from '../../domain/problems';
+import type { Balance } from '../../domain/bill/balance';
 import { formatMoney } from '../../i18n/format';
 import { t } from '../../i18n/t';
 import { editPayment, recordPayment } from '../../services/payments';
@@ -37,7 +37,7 @@ interface PaymentFormProps {
   footer?: (flow: FormFlow) => ReactNode;
 }
 
-function resultText({ remaining, overpaid, progress }: Standing, currency: string): string {
+function resultText({ remaining, overpaid, progress }: Balance, currency: string): string {
   const amount = formatMoney(remaining, currency);
   return overpaid > 0
     ? t('payment.overpays', { amount, over: formatMoney(overpaid, currency) })
@@ -54,7 +54,7 @@ export function PaymentForm({
   header,
   footer,
 }: PaymentFormProps): ReactElement {
-  const { ports, today } = useHousehold();
+  const { ports, today } = useServices();
   const { grouping } = ports.locale;
   const navigation = useNavigation();
   const confirm = useConfirm();

@@ -6,12 +6,12 @@ import { Stack } from '../../components/layout';
 import { Loaded } from '../../components/states';
 import { showToast } from '../../components/Toasts';
 import { Heading, Txt } from '../../components/Txt';
-import { useHousehold } from '../../context/Household';
+import { useServices } from '../../context/Services';
 import { useSnapshot } from '../../context/queries';
 import type { Bill, Payment } from '../../domain/records';
 import { formatBillTiming, formatMoney } from '../../i18n/format';
 import { t } from '../../i18n/t';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../routes';
 import { loadBill } from '../../services/billDetail';
 import { deletePayment } from '../../services/payments';
 import { BillGone } from '../bills/BillGone';
@@ -24,7 +24,7 @@ export function PaymentFormContainer({
   },
   navigation,
 }: RouteProps<'PaymentForm'>): ReactElement {
-  const { ports, today } = useHousehold();
+  const { ports, today } = useServices();
   const confirm = useConfirm();
   const start = useSnapshot(() => loadBill(ports, billId, today));
 
@@ -39,20 +39,20 @@ export function PaymentFormContainer({
 
   return (
     <Loaded query={start}>
-      {(dossier) => {
-        if (!dossier) return <BillGone />;
-        const { bill } = dossier;
-        const payment = dossier.payments.find(({ id }) => id === paymentId);
+      {(details) => {
+        if (!details) return <BillGone />;
+        const { bill } = details;
+        const payment = details.payments.find(({ id }) => id === paymentId);
         if (paymentId !== undefined && !payment) return <BillGone text={t('payment.gone')} />;
         return (
           <PaymentForm
             labels={{ title: t(payment ? 'payment.edit' : 'payment.record') }}
             bill={bill}
-            initial={paymentFormValues(payment ?? {}, dossier, today, ports.locale.decimalMark)}
+            initial={paymentFormValues(payment ?? {}, details, today, ports.locale.decimalMark)}
             editing={
               payment && {
                 payment,
-                attachments: dossier.attachments.filter((receipt) => receipt.paymentId === payment.id),
+                attachments: details.attachments.filter((receipt) => receipt.paymentId === payment.id),
               }
             }
             autoFocus={!payment}

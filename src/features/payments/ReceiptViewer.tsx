@@ -7,11 +7,11 @@ import { Inline, layout } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Pending } from '../../components/states';
 import { toastProblem, useTask } from '../../components/useTask';
-import { useHousehold } from '../../context/Household';
+import { useServices } from '../../context/Services';
 import { GUTTER } from '../../design/tokens';
 import { PDF } from '../../domain/receipts';
 import { t } from '../../i18n/t';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../routes';
 import { deleteReceipt } from '../../services/receipts';
 import { useReceiptUri } from './Thumbnail';
 
@@ -21,7 +21,7 @@ export function ReceiptViewer({
   },
   navigation,
 }: RouteProps<'Receipt'>): ReactElement {
-  const { ports } = useHousehold();
+  const { ports } = useServices();
   const { bottom } = useSafeAreaInsets();
   const confirm = useConfirm();
   const task = useTask(toastProblem);

@@ -3,11 +3,11 @@ import { Button } from '../../components/Button';
 import { Field, type ValueProps } from '../../components/fields/Field';
 import { Inline, layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
-import { useHousehold } from '../../context/Household';
+import { useServices } from '../../context/Services';
 import { LIMITS } from '../../domain/limits';
 import { checkReceipt, checkReceiptCount, type PickedReceipt } from '../../domain/receipts';
 import type { Attachment } from '../../domain/records';
-import { describeError } from '../../i18n/errors';
+import { describeError } from '../../i18n/problems';
 import { t } from '../../i18n/t';
 import { openSystemSettings } from '../../native/systemSettings';
 import { bestEffort } from '../../services/ports';
@@ -20,7 +20,7 @@ export function ReceiptsField({
   value,
   onChange,
 }: ValueProps<ReceiptChanges> & { stored: Attachment[] }): ReactElement {
-  const { receipts } = useHousehold().ports;
+  const { receipts } = useServices().ports;
   const [error, setError] = useState<string>();
   const [cameraDenied, setCameraDenied] = useState(false);
   const [recovered, setRecovered] = useState<PickedReceipt[]>([]);

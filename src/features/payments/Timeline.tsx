@@ -8,10 +8,10 @@ import { Txt } from '../../components/Txt';
 import { usePalette } from '../../design/theme';
 import { GUTTER } from '../../design/tokens';
 import type { Attachment, Day } from '../../domain/records';
-import { runningBalances, type Standing } from '../../domain/standing';
+import { runningBalances, type Balance } from '../../domain/bill/balance';
 import { formatDay, formatMoney } from '../../i18n/format';
 import { t } from '../../i18n/t';
-import type { BillDossier } from '../../services/billDetail';
+import type { BillDetails } from '../../services/billDetail';
 import { METHOD_ICONS } from './methodIcons';
 import { StoredThumbnail } from './Thumbnail';
 
@@ -22,21 +22,21 @@ export interface TimelineEvents {
   onOpenReceipt: (attachment: Attachment) => void;
 }
 
-function balanceText({ remaining, overpaid }: Standing, currency: string): string {
+function balanceText({ remaining, overpaid }: Balance, currency: string): string {
   if (overpaid > 0) return t('bill.overpaid', { amount: formatMoney(overpaid, currency) });
   return remaining > 0 ? t('bill.left', { amount: formatMoney(remaining, currency) }) : t('payment.balanceSettled');
 }
 
 /** Newest first, each payment with the balance that it left. */
 export function Timeline({
-  dossier,
+  details,
   today,
   onEditPayment,
   onOpenReceipt,
-}: TimelineEvents & { dossier: BillDossier; today: Day }): ReactElement {
+}: TimelineEvents & { details: BillDetails; today: Day }): ReactElement {
   const palette = usePalette();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  const { bill, payments, attachments } = dossier;
+  const { bill, payments, attachments } = details;
 
   const entries = runningBalances(bill, payments, today)
     .slice(0, shown)

@@ -1,22 +1,22 @@
-import { decimalText, readAmount, type GroupingMark } from '../../domain/money';
-import type { PaymentFormValues } from '../../domain/paymentForm';
+import { decimalText, readAmount, type GroupingMark } from '../../domain/money/amounts';
+import type { PaymentFormValues } from '../../domain/bill/paymentForm';
 import type { Bill, Cents, Day, Payment, PaymentFields } from '../../domain/records';
-import { standingAfter, type Standing } from '../../domain/standing';
-import type { BillDossier } from '../../services/billDetail';
+import { balanceAfter, type Balance } from '../../domain/bill/balance';
+import type { BillDetails } from '../../services/billDetail';
 import { usualMethod } from '../../services/payments';
 
 /** What the form starts with: a stored payment, a draft or nothing, with defaults for the rest. */
 export function paymentFormValues(
   payment: Partial<PaymentFields>,
-  dossier: BillDossier | null,
+  details: BillDetails | null,
   today: Day,
   decimalMark: string,
 ): PaymentFormValues {
-  const amount = payment.amount ?? dossier?.bill.remaining;
+  const amount = payment.amount ?? details?.bill.remaining;
   return {
     amount: amount ? decimalText(amount, decimalMark) : '',
     paidOn: payment.paidOn ?? today,
-    method: payment.method ?? usualMethod(dossier?.payments ?? []),
+    method: payment.method ?? usualMethod(details?.payments ?? []),
     reference: payment.reference ?? '',
     notes: payment.notes ?? '',
     isFinal: false,
@@ -25,7 +25,7 @@ export function paymentFormValues(
 
 export interface LiveResult {
   amount: Cents;
-  after: Standing;
+  after: Balance;
   /** True when the amount differs from the balance, so that "final amount" would change the bill. */
   canBeFinal: boolean;
 }
@@ -40,6 +40,6 @@ export function liveResult(
 ): LiveResult | null {
   const amount = readAmount(typed.amount, grouping);
   if (!amount.ok) return null;
-  const after = standingAfter(bill, bill.paidAmount - (editing?.amount ?? 0), amount.value, typed.isFinal, today);
+  const after = balanceAfter(bill, bill.paidAmount - (editing?.amount ?? 0), amount.value, typed.isFinal, today);
   return { amount: amount.value, after, canBeFinal: after.paidAmount !== bill.amount };
 }

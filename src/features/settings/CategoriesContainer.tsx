@@ -6,7 +6,7 @@ import { Screen, Scroll } from '../../components/Screen';
 import { Loaded } from '../../components/states';
 import { useCategories } from '../../context/queries';
 import { t } from '../../i18n/t';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../routes';
 
 export function CategoriesContainer({ navigation }: RouteProps<'Categories'>): ReactElement {
   return (

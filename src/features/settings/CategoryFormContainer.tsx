@@ -9,14 +9,14 @@ import { FormScreen, useFormFlow } from '../../components/FormScreen';
 import { Card } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Loaded } from '../../components/states';
-import { useHousehold } from '../../context/Household';
+import { useServices } from '../../context/Services';
 import { useSnapshot } from '../../context/queries';
 import { CATEGORY_COLORS, colorForCategory, OTHER_CATEGORY_ID } from '../../domain/defaults';
 import { readCategoryName } from '../../domain/fields';
 import type { Category } from '../../domain/records';
-import { Refusal } from '../../domain/refusal';
+import { Refusal } from '../../domain/problems';
 import { t } from '../../i18n/t';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../routes';
 import { countCategoryBills, deleteCategory, loadCategories, saveCategory } from '../../services/settings';
 
 export function CategoryFormContainer({ route }: RouteProps<'CategoryForm'>): ReactElement {
@@ -36,7 +36,7 @@ function CategoryForm({
   categories: Category[];
   billCount: number;
 }): ReactElement {
-  const { ports } = useHousehold();
+  const { ports } = useServices();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const stored = categories.find((category) => category.id === id);

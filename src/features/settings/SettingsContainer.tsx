@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
 import { toastProblem } from '../../components/useTask';
-import { useHousehold } from '../../context/Household';
+import { useServices } from '../../context/Services';
 import { useRecords, useSettings } from '../../context/queries';
 import type { Settings } from '../../domain/records';
-import { describeError } from '../../i18n/errors';
+import { describeError } from '../../i18n/problems';
 import { t } from '../../i18n/t';
 import { openSystemSettings } from '../../native/systemSettings';
 import { bestEffort } from '../../services/ports';
@@ -15,7 +15,7 @@ import { updateSettings } from '../../services/settings';
 import { SettingsScreen } from './SettingsScreen';
 
 export function SettingsContainer(): ReactElement {
-  const { ports } = useHousehold();
+  const { ports } = useServices();
   const navigation = useNavigation();
   const query = useSettings();
   const permission = useRecords(['permission'], () => ports.reminders.permissionStatus()).data;

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
-import { useHousehold } from '../../context/Household';
+import { useServices } from '../../context/Services';
 import { useRecords } from '../../context/queries';
-import { monthOf } from '../../domain/days';
+import { monthOf } from '../../domain/calendar/days';
 import type { Month } from '../../domain/records';
 import { t } from '../../i18n/t';
 import { loadStatistics } from '../../services/statistics';
@@ -13,7 +13,7 @@ import { StatisticsScreen } from './StatisticsScreen';
 
 export function StatisticsContainer(): ReactElement {
   const navigation = useNavigation();
-  const { today } = useHousehold();
+  const { today } = useServices();
   const [chosen, setChosen] = useState<Month>();
   const month = chosen ?? monthOf(today);
   const query = useRecords(['statistics', month], (ports) => loadStatistics(ports, month, today));

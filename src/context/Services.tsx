@@ -1,0 +1,93 @@
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, useContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { addDays, atLocalTime } from '../domain/calendar/days';
+import type { Day } from '../domain/records';
+import { refreshStatuses } from '../services/bills';
+import { tidyUp } from '../services/housekeeping';
+import { bestEffort, todayOf, type Ports } from '../services/ports';
+import { syncReminders } from '../services/reminders';
+
+const Context = createContext<{ ports: Ports; today: Day } | null>(null);
+
+export function useServices(): { ports: Ports; today: Day } {
+  const value = useContext(Context);
+  if (!value) throw new Error('useServices needs a ServicesProvider');
+  return value;
+}
+
+/** Timers stop while a device sleeps and ignore clock changes, so none is trusted for longer than this. */
+const LONGEST_WAIT_MS = 60_000;
+/** Lets the screens' own queries go first. */
+const BACKGROUND_DELAY_MS = 100;
+
+/** Calls `onDay` at local midnight and on return to the foreground, once statuses are up to date. Returns how to stop. */
+function followClock(ports: Ports, onDay: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  async function catchUp(): Promise<void> {
+    await bestEffort(() => refreshStatuses(ports));
+    onDay();
+    ports.changes.announce();
+  }
+  function watch(day: Day): void {
+    const untilMidnight = atLocalTime(addDays(day, 1), '00:00').getTime() - ports.now().getTime();
+    timer = setTimeout(
+      () => {
+        const now = todayOf(ports);
+        if (now !== day) void catchUp();
+        watch(now);
+      },
+      Math.min(untilMidnight, LONGEST_WAIT_MS),
+    );
+  }
+  watch(todayOf(ports));
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') void catchUp();
+  });
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+}
+
+/** Keeps queries and reminders in step with every change. Returns how to stop. */
+function followChanges(ports: Ports, client: QueryClient): () => void {
+  const tidying = setTimeout(() => void syncReminders(ports).then(() => tidyUp(ports)), 5 * BACKGROUND_DELAY_MS);
+  let syncing: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = ports.changes.subscribe(() => {
+    void client.invalidateQueries();
+    clearTimeout(syncing);
+    syncing = setTimeout(() => void syncReminders(ports), BACKGROUND_DELAY_MS);
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(tidying);
+    clearTimeout(syncing);
+    client.clear();
+  };
+}
+
+// A result reaches the screen in the task that brought it, and not a timer later.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
+
+const QUERY_DEFAULTS = { networkMode: 'always', staleTime: Infinity, gcTime: 60_000, retry: false } as const;
+
+/** Gives screens the services and today's date. `ports` is undefined while the database is opening. */
+export function ServicesProvider({ ports, children }: { ports: Ports | undefined; children: ReactNode }): ReactElement {
+  const [client] = useState(() => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }));
+  const [laterDay, setLaterDay] = useState<Day>();
+  const value = useMemo(() => (ports ? { ports, today: laterDay ?? todayOf(ports) } : null), [ports, laterDay]);
+  useEffect(() => ports && followClock(ports, () => setLaterDay(todayOf(ports))), [ports]);
+  useEffect(() => ports && followChanges(ports, client), [ports, client]);
+
+  return (
+    <QueryClientProvider client={client}>
+      <Context value={value}>{children}</Context>
+    </QueryClientProvider>
+  );
+}
+
+/** Holds a screen back until the database is open, so that the frame around it can be built meanwhile. */
+export function WhenOpen({ children }: { children: ReactNode }): ReactNode {
+  return useContext(Context) && children;
+}

@@ -1,0 +1,60 @@
+import { percentOf } from '../money/amounts';
+import type { Bill, BillFacts, Cents, Day, Payment, PaymentTally, Status } from '../records';
+
+export interface Balance {
+  paidAmount: Cents;
+  remaining: Cents;
+  overpaid: Cents;
+  /** A whole percent. */
+  progress: number;
+  status: Status;
+}
+
+type Owed = Pick<BillFacts, 'amount' | 'dueDate'>;
+
+export const NOTHING_PAID: PaymentTally = { paidAmount: 0, lastPaidOn: null };
+
+/** The one place that decides what is paid, what remains, the progress and the status. */
+export function balanceOf({ amount, dueDate }: Owed, paidAmount: Cents, today: Day): Balance {
+  if (!Number.isSafeInteger(amount) || !Number.isSafeInteger(paidAmount)) {
+    throw new RangeError('Amounts must be whole hundredths');
+  }
+  return {
+    paidAmount,
+    remaining: Math.max(amount - paidAmount, 0),
+    overpaid: Math.max(paidAmount - amount, 0),
+    progress: percentOf(paidAmount, amount),
+    status: paidAmount >= amount ? 'paid' : dueDate < today ? 'overdue' : paidAmount > 0 ? 'partial' : 'unpaid',
+  };
+}
+
+export function tallyPayments(payments: readonly Pick<Payment, 'amount' | 'paidOn'>[]): PaymentTally {
+  const tally = { ...NOTHING_PAID };
+  for (const { amount, paidOn } of payments) {
+    tally.paidAmount += amount;
+    if (tally.lastPaidOn === null || paidOn > tally.lastPaidOn) tally.lastPaidOn = paidOn;
+  }
+  return tally;
+}
+
+/** The bill as it is stored: its facts, and what follows from its payments and today. */
+export function withBalance(facts: BillFacts, { paidAmount, lastPaidOn }: PaymentTally, today: Day): Bill {
+  const { remaining, status } = balanceOf(facts, paidAmount, today);
+  return { ...facts, paidAmount, lastPaidOn, remaining, status };
+}
+
+/** Where the bill would stand after a payment, given what its other payments come to. */
+export function balanceAfter(bill: Owed, paidByOthers: Cents, amount: Cents, isFinal: boolean, today: Day): Balance {
+  const total = paidByOthers + amount;
+  return balanceOf(isFinal ? { ...bill, amount: total } : bill, total, today);
+}
+
+/** Pairs payments, given oldest first, with the balance that each one left. Newest first. */
+export function runningBalances<P extends Pick<Payment, 'amount'>>(
+  bill: Owed,
+  payments: readonly P[],
+  today: Day,
+): { payment: P; after: Balance }[] {
+  let paid = 0;
+  return payments.map((payment) => ({ payment, after: balanceOf(bill, (paid += payment.amount), today) })).reverse();
+}

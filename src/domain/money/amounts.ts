@@ -1,0 +1,99 @@
+import { t } from '../../i18n/t';
+import { compareText, groupBy } from '../collections';
+import { currenciesOfSign, isCurrency } from './currencies';
+import { LIMITS } from '../limits';
+import type { Cents } from '../records';
+import { accepted, declined, type Reading } from '../problems';
+
+/** The mark that separates thousands in the locale or file; null when it is a space or unknown. */
+export type GroupingMark = ',' | '.' | null;
+
+export interface Money {
+  currency: string;
+  amount: Cents;
+}
+
+const PARTS = /^([^\d.,]*(?:[a-z]\.\s*)?)([.,]?\d(?:[\d.,' ]*\d)?[.,]?)(\D*)$/i;
+
+/** Splits "€ 1.250,50" into its figures and the currency sign or code beside them, if any. */
+export function splitAmount(text: string): { figures: string; sign: string } | null {
+  if (text.length > 64) return null;
+  if (/^\d[\d.]*$/.test(text)) return { figures: text, sign: '' };
+  const plain = text
+    .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) & 0xf))
+    .replace(/[\u200e\u200f\u061c]/g, '')
+    .replace(/[’\u066c]/g, "'")
+    .replace(/\u066b/g, '.')
+    .trim();
+  const [, before = '', figures = '', after = ''] = PARTS.exec(plain) ?? [];
+  const signs = [before.trim(), after.trim()].filter(Boolean);
+  if (!figures || !signs.every((sign) => currenciesOfSign(sign).length > 0)) return null;
+  return { figures, sign: signs.find((sign) => isCurrency(sign.toUpperCase())) ?? signs[0] ?? '' };
+}
+
+/** Whole digits, bare or in groups of three (or the Indian two) under one mark. */
+const WHOLE = /^(?:\d*|[1-9]\d{0,2}([.,' ])(?:\d{3}\1)*\d{3}|[1-9]\d?(?:,\d{2})+,\d{3})$/;
+
+/** The one reader of typed amounts. It never rounds, and never guesses between thousands and decimals. */
+export function readAmount(text: string, grouping: GroupingMark, { allowZero = false } = {}): Reading<Cents> {
+  // Most amounts in a file need none of the care below.
+  const [, units, hundredths = ''] = /^([1-9]\d{0,6})(?:\.(\d\d?))?$/.exec(text) ?? [];
+  if (units) return accepted(Number(units + hundredths.padEnd(2, '0')));
+
+  if (!text.trim()) return declined(t('input.amountMissing'));
+  if (/^\D*[-−(]\D*\d|\d-$/.test(text.trim())) return declined(t('input.amountNotPositive'));
+  const figures = splitAmount(text)?.figures;
+  if (!figures) return declined(t('input.amountUnreadable'));
+
+  const last = Math.max(figures.lastIndexOf('.'), figures.lastIndexOf(','));
+  const mark = figures.charAt(last);
+  let whole = figures;
+  let fraction = '';
+  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(figures)) {
+    if (mark !== grouping)
+      return declined(t('input.amountAmbiguous', { typed: figures, whole: figures.replace(mark, '') }));
+  } else if (last >= 0 && figures.indexOf(mark) === last) {
+    whole = figures.slice(0, last);
+    fraction = figures.slice(last + 1);
+  }
+  if (!WHOLE.test(whole) || /\D/.test(fraction)) return declined(t('input.amountUnreadable'));
+  if (fraction.length > 2) return declined(t('input.amountDecimals'));
+
+  const cents = Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0'));
+  if (cents >= LIMITS.amountCents) return declined(t('input.amountTooLarge'));
+  if (cents === 0 && !allowZero) return declined(t('input.amountNotPositive'));
+  return accepted(cents);
+}
+
+/** "120.50": exact, ungrouped, and always read back as the same amount. */
+export function decimalText(cents: Cents, decimalMark = '.'): string {
+  const digits = String(cents).padStart(3, '0');
+  return digits.slice(0, -2) + decimalMark + digits.slice(-2);
+}
+
+/** For JSON, which prints the shortest digits that identify a number: exactly these. */
+export function majorUnits(cents: Cents): number {
+  return Number(decimalText(cents));
+}
+
+/** A JSON number goes through its digits, never through arithmetic. Its point is never a thousands mark. */
+export function readMajorUnits(value: number): Reading<Cents> {
+  const digits = String(value);
+  return /\.\d{3}/.test(digits) ? declined(t('input.amountDecimals')) : readAmount(digits, null);
+}
+
+/** One total for each currency, in code order. Currencies are never added together. */
+export function totalsByCurrency(items: readonly Money[]): Money[] {
+  return [...groupBy(items, (item) => item.currency)]
+    .map(([currency, group]) => ({ currency, amount: group.reduce((sum, item) => sum + item.amount, 0) }))
+    .sort((a, b) => compareText(a.currency, b.currency));
+}
+
+/** The nearest whole percent, except that only none is 0 and only all is 100. */
+export function percentOf(part: number, whole: number): number {
+  if (part <= 0) return 0;
+  if (part >= whole) return 100;
+  const nearest = Number((200n * BigInt(part) + BigInt(whole)) / (2n * BigInt(whole)));
+  return Math.min(99, Math.max(1, nearest));
+}

@@ -1,0 +1,24 @@
+import { t } from '../../i18n/t';
+import { readAmount, type GroupingMark } from '../money/amounts';
+import type { Cents } from '../records';
+
+export interface AmountRange {
+  minAmount?: Cents;
+  maxAmount?: Cents;
+  minProblem?: string;
+  maxProblem?: string;
+}
+
+/** Either end may be left empty. */
+export function readAmountRange(minText: string, maxText: string, grouping: GroupingMark): AmountRange {
+  const [min, max] = [minText, maxText].map((text) =>
+    text.trim() ? readAmount(text, grouping, { allowZero: true }) : undefined,
+  );
+  const inverted = min?.ok && max?.ok && min.value > max.value;
+  return {
+    minAmount: min?.ok ? min.value : undefined,
+    maxAmount: max?.ok ? max.value : undefined,
+    minProblem: inverted ? t('input.minAboveMax') : min?.ok === false ? min.problem : undefined,
+    maxProblem: max?.ok === false ? max.problem : undefined,
+  };
+}
