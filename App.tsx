@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './src/components/Confirm';
 import { Toasts } from './src/components/Toasts';
+import { QueryProvider } from './src/context/QueryProvider';
 import { Themed } from './src/design/Themed';
 import { Root } from './src/navigation/Root';
 
@@ -11,9 +12,11 @@ export default function App(): ReactElement {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <Themed>
         <StatusBar style="light" />
-        <ConfirmProvider>
-          <Root />
-        </ConfirmProvider>
+        <QueryProvider>
+          <ConfirmProvider>
+            <Root />
+          </ConfirmProvider>
+        </QueryProvider>
         <Toasts />
       </Themed>
     </SafeAreaProvider>

@@ -2,40 +2,21 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
-// What each folder under src/ may import. The message catalogue is pure text, so every layer may use it.
+// What each folder under src/ may import. Problem codes are typed by the message keys.
 const LAYERS = {
-  domain: ['i18n/t'],
+  log: [],
+  domain: ['i18n/messages'],
+  formats: ['domain'],
   i18n: ['domain'],
   design: [],
-  native: ['domain', 'i18n'],
-  api: ['domain'],
-  data: ['domain', 'native/contracts'],
-  services: ['data', 'api', 'native', 'domain', 'i18n'],
-  context: ['services', 'domain'],
-  components: ['design', 'domain', 'i18n'],
-  features: [
-    'context',
-    'components',
-    'design',
-    'services',
-    'domain',
-    'i18n',
-    'navigation/routes',
-    'native/contracts',
-    'native/feedback',
-    'native/systemSettings',
-  ],
-  navigation: [
-    'features',
-    'context',
-    'components',
-    'design',
-    'services',
-    'domain',
-    'i18n',
-    'native/contracts',
-    'native/restart',
-  ],
+  native: ['formats', 'domain', 'i18n', 'log'],
+  api: ['formats', 'domain', 'log'],
+  data: ['formats', 'domain', 'native/contracts', 'log'],
+  services: ['data', 'api', 'native', 'formats', 'domain', 'i18n', 'log'],
+  context: ['services', 'native/contracts', 'formats', 'domain', 'i18n', 'log'],
+  components: ['design', 'domain', 'i18n', 'log'],
+  features: ['context', 'components', 'design', 'services', 'native', 'formats', 'domain', 'i18n', 'log'],
+  navigation: ['features', 'context', 'components', 'design', 'services', 'native', 'domain', 'i18n', 'log'],
 };
 
 const NETWORK = 'Only src/api may touch a network.';
@@ -68,7 +49,7 @@ function layerRules([layer, allowed]) {
     { regex: `^${up}(?!${permitted})(${others})/`, message: `${layer} may import only: ${allowed.join(', ')}.` },
   ];
   if (layer !== 'api') patterns.push(NO_NETWORK_IMPORTS);
-  if (['domain', 'i18n', 'data', 'api', 'services'].includes(layer)) patterns.push(NO_PLATFORM_IMPORTS);
+  if (['log', 'domain', 'formats', 'data', 'api', 'services'].includes(layer)) patterns.push(NO_PLATFORM_IMPORTS);
   return { files: [`src/${layer}/**`], ignores: TESTS, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
@@ -94,6 +75,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-console': 'error',
       'no-restricted-imports': ['error', { patterns: [NO_NETWORK_IMPORTS] }],
     },

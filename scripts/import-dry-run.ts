@@ -2,9 +2,11 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { balanceOf } from '../src/domain/bill/balance';
 import { dayOf, isDay } from '../src/domain/calendar/days';
 import { decimalText } from '../src/domain/money/amounts';
-import { balanceOf } from '../src/domain/bill/balance';
+import { Refusal } from '../src/domain/problems';
+import { describeError } from '../src/i18n/problems';
 import { openHome } from '../test/support/home';
 
 const USAGE = 'Usage: npm run -s import:dry-run -- [--today YYYY-MM-DD] FILE...';
@@ -43,6 +45,6 @@ async function main(): Promise<void> {
 }
 
 main().catch((error: Error) => {
-  console.error(error.message);
+  console.error(error instanceof Refusal ? describeError(error) : error.message);
   process.exitCode = 1;
 });

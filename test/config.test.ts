@@ -1,6 +1,6 @@
+import { ESLint } from 'eslint';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { ESLint } from 'eslint';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 const run = (...args) => JSON.parse(execFileSync(process.execPath, args, { encoding: 'utf8' }));
@@ -45,10 +45,13 @@ describe('the generated native configuration', () => {
     );
     expect([...left].map((name) => name.replace('android.permission.', '')).sort()).toEqual([
       'CAMERA',
+      'DETECT_SCREEN_CAPTURE',
       'INTERNET',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
       'SCHEDULE_EXACT_ALARM',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ]);

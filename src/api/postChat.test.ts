@@ -33,7 +33,7 @@ afterAll(() => provider.close());
 it.each(REPLIES)('%s', async (_, reply, expected) => {
   const before = home.dump();
   provider.reply = () => reply;
-  expect(await ask().catch((error) => error.problem)).toEqual(expected);
+  expect(await ask().catch((error) => error.kind)).toEqual(expected);
   expect(home.dump()).toEqual(before);
 });
 
@@ -49,7 +49,7 @@ it('tests with the same call and no bills', async () => {
 it('says "key rejected" without the key, although the provider quotes it', async () => {
   await useProvider(provider.url, 'sk-wrong-5521');
   const error = await ask().catch((thrown) => thrown);
-  expect(error.message).toMatch(/key rejected/);
+  expect(error).toRefuse(/key rejected/);
   expect(JSON.stringify(error, Object.getOwnPropertyNames(error))).not.toContain('sk-wrong');
 });
 
@@ -57,7 +57,7 @@ it('says "needs connection" when nothing answers', async () => {
   const gone = await startProvider();
   await gone.close();
   await useProvider(gone.url, GOOD_KEY);
-  await expect(ask()).rejects.toThrow(/needs connection/);
+  await expect(ask()).rejects.toRefuse(/needs connection/);
 });
 
 /** Resolves once the provider has the request, which it never answers. */
@@ -73,7 +73,7 @@ it('says "try again" after 20 seconds, and not before', async () => {
   expect(failed).not.toHaveBeenCalled();
   await vi.advanceTimersByTimeAsync(1);
   await asked;
-  expect(failed.mock.calls[0][0].message).toMatch(/try again/);
+  expect(failed.mock.calls[0][0]).toRefuse(/try again/);
 });
 
 it('stops waiting as soon as it is cancelled', async () => {

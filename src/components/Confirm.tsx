@@ -1,8 +1,8 @@
 import { createContext, useCallback, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { themedStyles } from '../design/theme';
-import { t } from '../i18n/t';
 import { Button } from './Button';
 import { Inline } from './layout';
 import { Heading, Txt } from './Txt';
@@ -50,6 +50,7 @@ function Layer({
 }
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const [open, setOpen] = useState<(Question & { resolve: (yes: boolean) => void }) | null>(null);
   const ask = useCallback<Ask>((question) => {

@@ -1,25 +1,26 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { t } from '../i18n/t';
 import { Button } from './Button';
 import { useConfirm } from './Confirm';
 import { layout } from './layout';
 import { Notice } from './Notice';
 import { Frame, Pinned, Scroll } from './Screen';
 import { Heading } from './Txt';
-import { useTask, type Task } from './useTask';
+import { useAction, type Action } from './useAction';
 
-export interface FormFlow extends Task {
+export interface FormFlow extends Action {
   /** Leaves the form by `navigate`, without the question about unsaved changes. */
   finish(navigate: () => void): void;
 }
 
 /** Runs one save at a time and none after the last, and asks before unsaved changes are left behind. */
 export function useFormFlow(isDirty: boolean): FormFlow {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const task = useTask();
+  const action = useAction();
   const finished = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
@@ -34,8 +35,8 @@ export function useFormFlow(isDirty: boolean): FormFlow {
   });
 
   return {
-    ...task,
-    run: (work) => (finished.current ? undefined : task.run(work)),
+    ...action,
+    run: (work) => (finished.current ? undefined : action.run(work)),
     finish(navigate) {
       finished.current = true;
       navigate();
@@ -57,6 +58,7 @@ interface FormScreenProps {
 }
 
 export function FormScreen({ labels, flow, onSave, children }: FormScreenProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const bar = (
     <View style={styles.bar}>

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { addMonths } from '../domain/calendar/days';
 import type { Month } from '../domain/records';
 import { formatMonth } from '../i18n/format';
-import { t } from '../i18n/t';
 import { IconButton } from './Button';
 import { Inline, layout } from './layout';
 import { InBar, Txt } from './Txt';
 
 export function MonthStepper({ month, onChange }: { month: Month; onChange: (month: Month) => void }): ReactElement {
+  const { t } = useTranslation();
   const step = (count: number) => (): void => onChange(addMonths(month, count));
   return (
     <Inline gap={0} role="group" aria-label={t('list.month')}>

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../design/theme';
 import { GUTTER } from '../design/tokens';
-import { t } from '../i18n/t';
 import { IconButton } from './Button';
 import { Inline, layout } from './layout';
 import { Heading, InBar } from './Txt';
@@ -43,6 +43,7 @@ interface ScreenProps {
 }
 
 export function Screen({ title, isTab, action, children }: ScreenProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const bar = (

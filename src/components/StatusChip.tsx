@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '../design/theme';
 import { RADIUS, tintOf, type Tone } from '../design/tokens';
 import type { Status } from '../domain/records';
-import { t } from '../i18n/t';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './layout';
 import { Txt } from './Txt';
@@ -29,6 +29,7 @@ export const STATUS_LOOKS: Record<Status, { tone: Tone; icon: IconName }> = {
 };
 
 export function StatusChip({ status }: { status: Status }): ReactElement {
+  const { t } = useTranslation();
   return <Chip {...STATUS_LOOKS[status]} label={t(`status.${status}`)} />;
 }
 

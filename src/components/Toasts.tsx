@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { themedStyles } from '../design/theme';
 import { CONTENT_WIDTH, GUTTER, RADIUS } from '../design/tokens';
 import { describeError } from '../i18n/problems';
-import { t } from '../i18n/t';
 import { Button, IconButton } from './Button';
 import { Inline, layout } from './layout';
 import { InBar, Txt } from './Txt';
@@ -32,6 +32,7 @@ export function hideToast(): void {
 const UNDO_DELAY_MS = 400;
 
 function Bubble({ text, isProblem, undo }: Message): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const [awake, setAwake] = useState(false);
   useEffect(() => {

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { bestEffort } from '../log/log';
 import { LoadFailed, Pending } from './states';
 
 export interface OnDemand<Module> {
@@ -13,7 +14,7 @@ export function onDemand<Module>(importModule: () => Promise<Module>): OnDemand<
   const load = async (): Promise<Module> => (loaded ??= await importModule());
 
   return {
-    preload: () => void load().catch(() => undefined),
+    preload: () => void bestEffort('load code', load),
     component: (pick) =>
       function OnDemandComponent(props): ReactElement {
         const [state, setState] = useState(() => ({ Inner: loaded && pick(loaded), failed: false }));

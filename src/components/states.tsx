@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../design/theme';
-import { t } from '../i18n/t';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { layout, Stack } from './layout';
@@ -38,10 +38,12 @@ export function EmptyState({ icon, title, text, children }: EmptyStateProps): Re
 
 /** Local reads take milliseconds, so the wait is a blank page: a spinner would only flicker. */
 export function Pending(): ReactElement {
+  const { t } = useTranslation();
   return <View role="progressbar" aria-label={t('loading')} style={layout.fill} />;
 }
 
 export function LoadFailed({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
   return (
     <EmptyState icon="alert-circle" title={t('errors.loadFailed')}>
       <Button label={t('actions.retry')} onPress={onRetry} />

@@ -1,11 +1,12 @@
-import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { addDays, atLocalTime } from '../domain/calendar/days';
 import type { Day } from '../domain/records';
+import { bestEffort } from '../log/log';
 import { refreshStatuses } from '../services/bills';
 import { tidyUp } from '../services/housekeeping';
-import { bestEffort, todayOf, type Ports } from '../services/ports';
+import { todayOf, type Ports } from '../services/ports';
 import { syncReminders } from '../services/reminders';
 
 const Context = createContext<{ ports: Ports; today: Day } | null>(null);
@@ -25,7 +26,7 @@ const BACKGROUND_DELAY_MS = 100;
 function followClock(ports: Ports, onDay: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   async function catchUp(): Promise<void> {
-    await bestEffort(() => refreshStatuses(ports));
+    await bestEffort('catch up', () => refreshStatuses(ports));
     onDay();
     ports.changes.announce();
   }
@@ -67,24 +68,15 @@ function followChanges(ports: Ports, client: QueryClient): () => void {
   };
 }
 
-// A result reaches the screen in the task that brought it, and not a timer later.
-notifyManager.setScheduler((notify) => queueMicrotask(notify));
-
-const QUERY_DEFAULTS = { networkMode: 'always', staleTime: Infinity, gcTime: 60_000, retry: false } as const;
-
 /** Gives screens the services and today's date. `ports` is undefined while the database is opening. */
 export function ServicesProvider({ ports, children }: { ports: Ports | undefined; children: ReactNode }): ReactElement {
-  const [client] = useState(() => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }));
+  const client = useQueryClient();
   const [laterDay, setLaterDay] = useState<Day>();
   const value = useMemo(() => (ports ? { ports, today: laterDay ?? todayOf(ports) } : null), [ports, laterDay]);
   useEffect(() => ports && followClock(ports, () => setLaterDay(todayOf(ports))), [ports]);
   useEffect(() => ports && followChanges(ports, client), [ports, client]);
 
-  return (
-    <QueryClientProvider client={client}>
-      <Context value={value}>{children}</Context>
-    </QueryClientProvider>
-  );
+  return <Context value={value}>{children}</Context>;
 }
 
 /** Holds a screen back until the database is open, so that the frame around it can be built meanwhile. */

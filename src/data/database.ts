@@ -1,3 +1,4 @@
+import { bestEffort } from '../log/log';
 import type { Sql, SqlDriver, SqlValue } from '../native/contracts';
 
 export type { Sql, SqlDriver, SqlValue };
@@ -42,7 +43,7 @@ export function queuedDatabase(driver: SqlDriver): Database {
           return result;
         } catch (error) {
           rollbackOwed = true;
-          await rollBack().catch(() => undefined);
+          await bestEffort('roll back', rollBack);
           throw error;
         }
       }),

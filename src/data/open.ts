@@ -1,4 +1,5 @@
 import { BUILT_IN_CATEGORIES, defaultSettings } from '../domain/defaults';
+import { bestEffort } from '../log/log';
 import { putCategories } from './categories';
 import { queuedDatabase, type Database, type Sql, type SqlDriver } from './database';
 import { MIGRATIONS } from './migrations';
@@ -32,7 +33,7 @@ export async function openDatabase(driver: SqlDriver, currency: string): Promise
     }
     return db;
   } catch (error) {
-    await driver.close().catch(() => undefined);
+    await bestEffort('close the database', () => driver.close());
     throw error;
   }
 }

@@ -1,54 +1,53 @@
-import { t } from '../i18n/t';
-import { isCurrency } from './money/currencies';
 import { addDays, isDay } from './calendar/days';
 import { LIMITS } from './limits';
+import { isCurrency } from './money/currencies';
+import { accepted, declined, type ProblemCode, type Reading } from './problems';
 import type { Day, Method, Recurrence } from './records';
-import { accepted, declined, type Reading } from './problems';
 import { cleanText, excerpt, letters, longerThan } from './text';
 
 export type Reader<T> = (text: string) => Reading<T>;
 
-function requiredText(limit: number, missing: () => string): Reader<string> {
+function requiredText(limit: number, missing: ProblemCode): Reader<string> {
   return (typed) => {
     const text = cleanText(typed);
-    if (!text) return declined(missing());
-    return longerThan(text, limit) ? declined(t('input.tooLong', { limit })) : accepted(text);
+    if (!text) return declined(missing);
+    return longerThan(text, limit) ? declined('input.tooLong', { limit }) : accepted(text);
   };
 }
 
 function optionalText(limit: number): Reader<string | null> {
   return (typed) => {
     const text = cleanText(typed);
-    return longerThan(text, limit) ? declined(t('input.tooLong', { limit })) : accepted(text || null);
+    return longerThan(text, limit) ? declined('input.tooLong', { limit }) : accepted(text || null);
   };
 }
 
 // Each field's rule, shared by forms, CSV, backups and AI drafts.
-export const readId = requiredText(LIMITS.id, () => t('input.idMissing'));
-export const readTitle = requiredText(LIMITS.title, () => t('input.titleMissing'));
-export const readCategoryName = requiredText(LIMITS.categoryName, () => t('input.categoryMissing'));
+export const readId = requiredText(LIMITS.id, 'input.idMissing');
+export const readTitle = requiredText(LIMITS.title, 'input.titleMissing');
+export const readCategoryName = requiredText(LIMITS.categoryName, 'input.categoryMissing');
 export const readCompany = optionalText(LIMITS.company);
 export const readReference = optionalText(LIMITS.reference);
 export const readNotes = optionalText(LIMITS.notes);
 
 export function readCurrency(typed: string): Reading<string> {
   const code = typed.trim().toUpperCase();
-  return isCurrency(code) ? accepted(code) : declined(t('input.currencyUnknown'));
+  return isCurrency(code) ? accepted(code) : declined('input.currencyUnknown');
 }
 
 export function readStoredDay(text: string): Reading<Day> {
-  return isDay(text) ? accepted(text) : declined(t('input.dateInvalid'));
+  return isDay(text) ? accepted(text) : declined('input.dateInvalid');
 }
 
 export function readEnteredDay(text: string): Reading<Day> {
-  return text > LIMITS.latestEntryDay ? declined(t('input.dateInvalid')) : readStoredDay(text);
+  return text > LIMITS.latestEntryDay ? declined('input.dateInvalid') : readStoredDay(text);
 }
 
 /** The limit on future dates applies only to a date that differs from the one stored. */
 export function readPaymentDay(text: string, today: Day, stored?: Day): Reading<Day> {
   const day = readStoredDay(text);
   const tooLate = day.ok && text !== stored && text > today && text > addDays(today, 1);
-  return tooLate ? declined(t('input.dateInFuture')) : day;
+  return tooLate ? declined('input.dateInFuture') : day;
 }
 
 function spellings<T extends string>(words: Record<T, string>): Map<string, T> {
@@ -64,7 +63,7 @@ const RECURRENCE_WORDS = spellings<Recurrence>({
 
 export function readRecurrence(text: string): Reading<Recurrence> {
   const recurrence = RECURRENCE_WORDS.get(letters(text) || 'none');
-  return recurrence ? accepted(recurrence) : declined(t('input.recurrenceUnknown', { typed: excerpt(text) }));
+  return recurrence ? accepted(recurrence) : declined('input.recurrenceUnknown', { typed: excerpt(text) });
 }
 
 const METHOD_WORDS = spellings<Exclude<Method, 'other'>>({

@@ -1,4 +1,3 @@
-import { t } from '../i18n/t';
 import { inMegabytes, LIMITS } from './limits';
 import { Refusal } from './problems';
 
@@ -26,15 +25,15 @@ const EXTENSIONS: Record<string, string> = {
 export const RECEIPT_TYPES = Object.keys(EXTENSIONS);
 
 export function checkReceipt({ name, mimeType, sizeBytes }: PickedReceipt): void {
-  if (!RECEIPT_TYPES.includes(mimeType)) throw new Refusal(t('receipts.wrongType', { name }));
-  if (sizeBytes === 0) throw new Refusal(t('files.empty', { name }));
+  if (!RECEIPT_TYPES.includes(mimeType)) throw new Refusal('receipts.wrongType', { name });
+  if (sizeBytes === 0) throw new Refusal('files.empty', { name });
   if (sizeBytes > LIMITS.receiptBytes) {
-    throw new Refusal(t('receipts.tooLarge', { name, limit: inMegabytes(LIMITS.receiptBytes) }));
+    throw new Refusal('receipts.tooLarge', { name, limit: inMegabytes(LIMITS.receiptBytes) });
   }
 }
 
 export function checkReceiptCount(count: number): void {
-  if (count > LIMITS.receiptsPerPayment) throw new Refusal(t('receipts.tooMany', { limit: LIMITS.receiptsPerPayment }));
+  if (count > LIMITS.receiptsPerPayment) throw new Refusal('receipts.tooMany', { limit: LIMITS.receiptsPerPayment });
 }
 
 /** Named by id, so that nothing a user chose ever becomes a path. */

@@ -2,9 +2,9 @@
 import { z } from 'zod/v3';
 import type { Reader } from './fields';
 import { LIMITS } from './limits';
-import type { Reading } from './problems';
+import { problem, type Problem, type Reading } from './problems';
 
-/** A reader as a zod schema, with its problem as the issue's message. */
+/** A reader as a zod schema, whose issue carries the problem. */
 export function field<T>(read: Reader<T>): z.ZodType<T, z.ZodTypeDef, string> {
   return readWith(z.string(), read);
 }
@@ -13,9 +13,13 @@ export function readWith<In, T>(raw: z.ZodType<In>, read: (value: In) => Reading
   return raw.transform((value, context) => {
     const reading = read(value);
     if (reading.ok) return reading.value;
-    context.addIssue({ code: 'custom', message: reading.problem });
+    context.addIssue({ code: 'custom', params: reading.problem });
     return z.NEVER;
   });
+}
+
+export function problemOfIssue(issue: z.ZodIssueOptionalMessage): Problem {
+  return issue.code === 'custom' && issue.params ? (issue.params as Problem) : problem('input.invalid');
 }
 
 export const offsetsField = z

@@ -1,4 +1,3 @@
-import { t } from '../i18n/t';
 import { inMegabytes, LIMITS } from '../domain/limits';
 import { Refusal } from '../domain/problems';
 
@@ -10,12 +9,11 @@ export interface PickedFile {
 }
 
 export function checkFileSize({ name, sizeBytes }: Omit<PickedFile, 'bytes'>): void {
-  if (sizeBytes > LIMITS.fileBytes)
-    throw new Refusal(t('files.tooLarge', { name, limit: inMegabytes(LIMITS.fileBytes) }));
+  if (sizeBytes > LIMITS.fileBytes) throw new Refusal('files.tooLarge', { name, limit: inMegabytes(LIMITS.fileBytes) });
 }
 
 export function checkRowCount(name: string, rows: number): void {
-  if (rows > LIMITS.fileRows) throw new Refusal(t('files.tooManyRows', { name, limit: LIMITS.fileRows }));
+  if (rows > LIMITS.fileRows) throw new Refusal('files.tooManyRows', { name, limit: LIMITS.fileRows });
 }
 
 /** Null when the bytes are not UTF-8. */

@@ -1,9 +1,21 @@
-import { Refusal } from '../domain/problems';
-import { t } from './t';
+import { Refusal, type Problem, type ProblemParam } from '../domain/problems';
+import { formatDay, formatMoney } from './format';
+import { t, translate } from './t';
+
+function wordParam(param: ProblemParam): string | number {
+  if (typeof param !== 'object') return param;
+  if ('code' in param) return describeProblem(param);
+  return 'day' in param ? formatDay(param.day) : formatMoney(param.amount, param.currency);
+}
+
+export function describeProblem({ code, params }: Problem): string {
+  const values = params && Object.fromEntries(Object.entries(params).map(([name, value]) => [name, wordParam(value)]));
+  return translate(code, values);
+}
 
 /** What to tell the user. Only the app's own words are shown, since a library's may hold anything. */
 export function describeError(error: unknown): string {
-  if (error instanceof Refusal) return error.message;
+  if (error instanceof Refusal) return describeProblem(error.problem);
   const isFull = /disk is full|SQLITE_FULL|ENOSPC|no space|not enough space|quota/i.test(String(error));
   return t(isFull ? 'errors.storageFull' : 'errors.failed');
 }

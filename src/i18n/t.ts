@@ -1,13 +1,6 @@
 import { createInstance } from 'i18next';
-import { ai } from './en/ai';
-import { bills } from './en/bills';
-import { common } from './en/common';
-import { csv } from './en/csv';
-import { overview } from './en/overview';
-import { settings } from './en/settings';
-import { storage } from './en/storage';
-
-const en = { ...common, ...bills, ...overview, ...settings, ...storage, csv, ai } as const;
+import { initReactI18next } from 'react-i18next';
+import { en } from './en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -20,17 +13,20 @@ const BRACES = '\ufdd0';
 
 const i18n = createInstance();
 void i18n
+  .use(initReactI18next)
   .use({ type: 'postProcessor', name: 'braces', process: (text: string) => text.replaceAll(BRACES, '{{') })
   .init({
     lng: 'en',
     resources: { en: { translation: en } },
     initAsync: false,
+    react: { useSuspense: false },
     postProcess: 'braces',
     interpolation: { escape: (value) => String(value).replaceAll('{{', BRACES) },
   });
 
 const plain = new Map<string, string>();
-const translate = i18n.t as (key: string, values?: object) => string;
+/** For a key that is known only at run time. */
+export const translate = i18n.t as (key: string, values?: object) => string;
 
 /** A message with nothing to fill in is looked up once. */
 export const t = ((key: string, values?: object): string => {

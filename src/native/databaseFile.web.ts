@@ -1,4 +1,5 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
+import { bestEffort } from '../log/log';
 import type { DatabaseFile } from './contracts';
 import { DATABASE_NAME, openSqlite } from './sqlite';
 
@@ -27,7 +28,7 @@ async function contents(): ReturnType<DatabaseFile['contents']> {
 export const databaseFile: DatabaseFile = {
   async open() {
     // Asks the browser not to evict the records when it runs short of space.
-    void navigator.storage.persist().catch(() => false);
+    void bestEffort('ask to keep storage', () => navigator.storage.persist());
     return openSqlite();
   },
   obstacle(error) {

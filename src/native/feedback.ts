@@ -1,5 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { bestEffort } from '../log/log';
 
 export function feelSuccess(): void {
-  notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+  void bestEffort('vibrate', () => notificationAsync(NotificationFeedbackType.Success));
 }

@@ -1,4 +1,5 @@
 import { openDatabaseAsync, type SQLiteExecuteAsyncResult, type SQLiteStatement } from 'expo-sqlite';
+import { bestEffort } from '../log/log';
 import type { SqlDriver, SqlValue } from './contracts';
 
 export const DATABASE_NAME = 'bills.db';
@@ -20,7 +21,7 @@ export async function openSqlite(): Promise<SqlDriver> {
     const known = prepared.get(source);
     prepared.delete(source);
     // Finalising repeats the statement's last error, which its caller has already seen.
-    await known?.statement.finalizeAsync().catch(() => undefined);
+    await bestEffort('release a statement', async () => known?.statement.finalizeAsync());
   }
 
   async function prepare(source: string): Promise<Prepared> {

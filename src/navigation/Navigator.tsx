@@ -8,15 +8,15 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { sheetCode } from '../components/sheet/Sheet';
 import { WhenOpen } from '../context/Services';
 import { usePalette } from '../design/theme';
 import { HomeContainer } from '../features/home/HomeContainer';
-import { t } from '../i18n/t';
+import type { Routes, TabRoutes } from '../features/routes';
 import type { ReminderScheduler } from '../native/contracts';
 import { later } from './later';
-import type { Routes, TabRoutes } from '../features/routes';
 import { Scene, STACK_OPTIONS } from './Scene';
 import { TabBar } from './TabBar';
 
@@ -88,6 +88,7 @@ function Tabs(): ReactElement {
 
 /** `reminders` is undefined until the database is open. */
 export function Navigator({ reminders }: { reminders: ReminderScheduler | undefined }): ReactElement {
+  const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { Icon, type IconName } from '../components/Icon';
@@ -7,7 +8,6 @@ import { Inline, layout } from '../components/layout';
 import { themedStyles, usePalette } from '../design/theme';
 import { RADIUS } from '../design/tokens';
 import { TYPE } from '../design/typography';
-import { t } from '../i18n/t';
 import type { TabRoutes } from '../features/routes';
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
@@ -19,6 +19,7 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 
 /** The add button sits in the bar, so that it never covers a bill. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
   return (

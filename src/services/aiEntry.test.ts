@@ -3,10 +3,10 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { anyText } from '../../test/support/arbitraries';
 import { backupOf } from '../../test/support/backups';
 import { openHome } from '../../test/support/home';
-import { figuresIn, likePayment } from '../formats/ai/cautions';
-import { readApiKey, readEndpoint } from '../formats/ai/endpoint';
 import { addDays } from '../domain/calendar/days';
 import { Refusal } from '../domain/problems';
+import { figuresIn, likePayment } from '../formats/ai/cautions';
+import { readApiKey, readEndpoint } from '../formats/ai/endpoint';
 import { findLikelyDuplicate, previewRequest, requestDraft, saveAiSetup, testConnection } from './aiEntry';
 import { removeApiKey } from './apiKey';
 import { updateSettings } from './settings';
@@ -43,8 +43,8 @@ describe('no request is made, Test included,', () => {
     ],
   ])('%s', async (_, arrange, cause) => {
     await arrange();
-    await expect(requestDraft(home.ports, 'paid rent', live)).rejects.toThrow(cause);
-    await expect(testConnection(home.ports, live)).rejects.toThrow(cause);
+    await expect(requestDraft(home.ports, 'paid rent', live)).rejects.toRefuse(cause);
+    await expect(testConnection(home.ports, live)).rejects.toRefuse(cause);
     expect(ai.requests).toEqual([]);
   });
 });
@@ -57,8 +57,8 @@ it('keeps the key while the address points elsewhere, and uses it again at its o
 });
 
 it('refuses empty text and text over 1,000 characters', async () => {
-  await expect(requestDraft(home.ports, ' ', live)).rejects.toThrow(/Type a sentence/);
-  await expect(requestDraft(home.ports, 'x'.repeat(1001), live)).rejects.toThrow(/1,000 characters/);
+  await expect(requestDraft(home.ports, ' ', live)).rejects.toRefuse(/Type a sentence/);
+  await expect(requestDraft(home.ports, 'x'.repeat(1001), live)).rejects.toRefuse(/1,000 characters/);
   expect(ai.requests).toEqual([]);
 });
 
@@ -68,7 +68,7 @@ it.each([
 ])('drops a reply that arrives after %s', async (_, interrupt) => {
   const controller = new AbortController();
   ai.reply = async () => (await interrupt(controller), '{"action":"create_bill","bill":{"title":"Water","amount":5}}');
-  await expect(requestDraft(home.ports, 'water 5', controller.signal)).rejects.toThrow(/cancelled/);
+  await expect(requestDraft(home.ports, 'water 5', controller.signal)).rejects.toRefuse(/cancelled/);
 });
 
 it('sends six fields of the 50 nearest open bills, and nothing else about the user', async () => {

@@ -1,18 +1,17 @@
-import { openBillsDueBefore, openBillsDueFrom, billsDueBetween } from '../data/bills';
+import { billsDueBetween, openBillsDueBefore, openBillsDueFrom } from '../data/bills';
 import { putSettings, readSettings } from '../data/settings';
+import { addDays } from '../domain/calendar/days';
+import { LIMITS } from '../domain/limits';
+import { problem, Refusal, type Problem } from '../domain/problems';
+import type { Bill, Day, Settings } from '../domain/records';
+import { SAME_PERIOD_DAYS } from '../domain/recurrence';
+import { cleanText, longerThan } from '../domain/text';
 import { likelyDuplicate } from '../formats/ai/cautions';
 import { draftOf, type Draft } from '../formats/ai/draft';
 import { CHAT_PATH, readEndpoint } from '../formats/ai/endpoint';
 import { contextBills, draftRequest, MOST_CONTEXT_BILLS, testRequest, type ChatBody } from '../formats/ai/request';
 import { answerOf } from '../formats/ai/response';
 import type { AiSettingsInput } from '../formats/ai/settingsForm';
-import { addDays } from '../domain/calendar/days';
-import { LIMITS } from '../domain/limits';
-import type { Bill, Day, Settings } from '../domain/records';
-import { SAME_PERIOD_DAYS } from '../domain/recurrence';
-import { Refusal } from '../domain/problems';
-import { cleanText, longerThan } from '../domain/text';
-import { t } from '../i18n/t';
 import { changeWithApiKey, readApiKey } from './apiKey';
 import { todayOf, type Ports } from './ports';
 
@@ -42,12 +41,12 @@ export function saveAiSetup(ports: Ports, { provider, endpoint, model, apiKey }:
 }
 
 /** Why nothing can be sent yet, or null when all is set. */
-export function setupProblem({ settings, keyOrigin }: AiSetup): string | null {
+export function setupProblem({ settings, keyOrigin }: AiSetup): Problem | null {
   const endpoint = readEndpoint(settings.aiBaseUrl);
-  if (!settings.aiEnabled) return t('ai.off');
-  if (!endpoint.ok || !settings.aiModel) return t('ai.notSetUp');
-  if (keyOrigin === null) return t('ai.noKey');
-  return keyOrigin === endpoint.value.origin ? null : t('ai.keyElsewhere', { origin: keyOrigin });
+  if (!settings.aiEnabled) return problem('ai.off');
+  if (!endpoint.ok || !settings.aiModel) return problem('ai.notSetUp');
+  if (keyOrigin === null) return problem('ai.noKey');
+  return keyOrigin === endpoint.value.origin ? null : problem('ai.keyElsewhere', { origin: keyOrigin });
 }
 
 /** Every request passes this one gate. */
@@ -56,15 +55,15 @@ async function send(ports: Ports, body: (model: string) => ChatBody, signal: Abo
     settings: await readSettings(sql),
     key: await readApiKey(ports, sql),
   }));
-  const problem = setupProblem({ settings, keyOrigin: key?.origin ?? null });
+  const notReady = setupProblem({ settings, keyOrigin: key?.origin ?? null });
   const endpoint = readEndpoint(settings.aiBaseUrl);
-  if (problem || !key || !endpoint.ok) throw new Refusal(problem ?? t('ai.notSetUp'));
+  if (notReady || !key || !endpoint.ok) throw new Refusal(notReady ?? 'ai.notSetUp');
 
   const reply = await ports.ai.complete(
     { baseUrl: endpoint.value.baseUrl, apiKey: key.key, body: body(settings.aiModel) },
     signal,
   );
-  if (signal.aborted || !(await ports.db.read(readSettings)).aiEnabled) throw new Refusal(t('ai.dropped'));
+  if (signal.aborted || !(await ports.db.read(readSettings)).aiEnabled) throw new Refusal('ai.dropped');
   return answerOf(reply);
 }
 
@@ -93,8 +92,8 @@ export async function previewRequest(ports: Ports, text: string): Promise<{ url:
 /** Reads records and writes none: a draft is only a value until the user confirms it. */
 export async function requestDraft(ports: Ports, typed: string, signal: AbortSignal): Promise<Draft> {
   const text = cleanText(typed);
-  if (!text) throw new Refusal(t('ai.textMissing'));
-  if (longerThan(text, LIMITS.aiText)) throw new Refusal(t('input.tooLong', { limit: LIMITS.aiText }));
+  if (!text) throw new Refusal('ai.textMissing');
+  if (longerThan(text, LIMITS.aiText)) throw new Refusal('input.tooLong', { limit: LIMITS.aiText });
   const today = todayOf(ports);
   const bills = await loadContext(ports, today);
   const answer = await send(ports, (model) => draftRequest(model, text, today, bills), signal);

@@ -1,7 +1,8 @@
 import type { Sql } from '../data/database';
 import { noteApiKey, readDeviceState } from '../data/deviceState';
 import type { BoundKey } from '../formats/ai/endpoint';
-import { bestEffort, change, transact, type Ports } from './ports';
+import { bestEffort } from '../log/log';
+import { change, transact, type Ports } from './ports';
 
 // The keychain outlives a reinstall and has no transactions, so the database says whether its entry counts.
 
@@ -24,7 +25,9 @@ export async function changeWithApiKey(
       await ports.keychain.write(key);
     });
   } catch (error) {
-    await bestEffort(() => (earlier ? ports.keychain.write(earlier) : ports.keychain.clear()));
+    await bestEffort('put the earlier key back', () =>
+      earlier ? ports.keychain.write(earlier) : ports.keychain.clear(),
+    );
     throw error;
   }
 }
@@ -38,5 +41,5 @@ export function clearStaleApiKey(ports: Ports): Promise<void> {
 
 export async function removeApiKey(ports: Ports): Promise<void> {
   await transact(ports, (sql) => noteApiKey(sql, false));
-  await bestEffort(() => clearStaleApiKey(ports));
+  await bestEffort('clear the key', () => clearStaleApiKey(ports));
 }

@@ -104,7 +104,7 @@ describe('a file that cannot be restored', () => {
     ['other JSON', '{"name":"x"}', /not a backup/],
     ['null', 'null', /not a backup/],
     ['of an unknown version', spoilt((b) => (b.version = 2)), /unknown version 2/],
-    ['without its payments', spoilt((b) => delete b.payments), /payments: Required/],
+    ['without its payments', spoilt((b) => delete b.payments), /payments: This value is missing/],
     ['with duplicate bill ids', spoilt((b) => b.bills.push(b.bills[2])), /two bills with the duplicate id “power”/],
     ['with duplicate payment ids', spoilt((b) => b.payments.push(b.payments[0])), /two payments with the duplicate id/],
     ['with a payment without its bill', spoilt((b) => b.bills.shift()), /bill “rent-feb”, which is not in the backup/],
@@ -117,12 +117,12 @@ describe('a file that cannot be restored', () => {
   ])('%s names the cause and changes nothing', async (_, content, cause) => {
     await home.add();
     const before = home.dump();
-    await expect(home.restore(content)).rejects.toThrow(cause);
+    await expect(home.restore(content)).rejects.toRefuse(cause);
     expect(home.dump()).toEqual(before);
   });
 
   it('over 50 MB is refused before it is read', async () => {
-    await expect(readBackupFile({ name: 'big.json', sizeBytes: 50 * 2 ** 20 + 1 })).rejects.toThrow(/limit of 50 MB/);
+    await expect(readBackupFile({ name: 'big.json', sizeBytes: 50 * 2 ** 20 + 1 })).rejects.toRefuse(/limit of 50 MB/);
   });
 });
 
@@ -142,7 +142,7 @@ describe('receipts', () => {
     await home.pay(billId, 100, { id: 'p', ...withReceipts(5) });
     await expect(
       editPayment(home.ports, { id: 'p', billId, input: home.paymentInput(200), ...withReceipts(1) }),
-    ).rejects.toThrow(/at most 5/);
+    ).rejects.toRefuse(/at most 5/);
     for (const [odd, cause] of [
       [{ sizeBytes: 20 * 2 ** 20 + 1 }, /limit of 20 MB/],
       [{ mimeType: 'image/svg+xml' }, /not a photo or a PDF/],
@@ -150,7 +150,7 @@ describe('receipts', () => {
     ]) {
       await expect(
         home.pay(billId, 100, { receipts: { added: [RECEIPT, { ...RECEIPT, ...odd }], removedIds: [] } }),
-      ).rejects.toThrow(cause);
+      ).rejects.toRefuse(cause);
     }
     expect([home.ports.files.size, (await home.bill(billId)).paidAmount]).toEqual([5, 100]);
   });

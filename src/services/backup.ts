@@ -10,25 +10,17 @@ import {
 import { countRecords, putRecords, readHousehold, removeAllRecords, type RecordCounts } from '../data/household';
 import { seed } from '../data/open';
 import { putSettings } from '../data/settings';
+import { Refusal } from '../domain/problems';
+import type { Attachment } from '../domain/records';
 import { householdOf, readBackup } from '../formats/backup/read';
 import type { Backup } from '../formats/backup/schema';
 import { writeBackup } from '../formats/backup/write';
 import { checkFileSize, checkRowCount, decodeUtf8, type PickedFile } from '../formats/files';
-import type { Attachment } from '../domain/records';
-import { Refusal } from '../domain/problems';
 import { t } from '../i18n/t';
+import { bestEffort } from '../log/log';
 import type { ShareResult } from '../native/contracts';
 import { tidyUp } from './housekeeping';
-import {
-  bestEffort,
-  yieldToScreen,
-  change,
-  stampNow,
-  rowProgress,
-  transact,
-  type OnProgress,
-  type Ports,
-} from './ports';
+import { change, rowProgress, stampNow, transact, yieldToScreen, type OnProgress, type Ports } from './ports';
 import { discardReceiptFiles } from './receipts';
 
 export type DataStatus = DeviceState & RecordCounts;
@@ -60,7 +52,7 @@ export function confirmBackupSaved(ports: Ports): Promise<void> {
 export async function readBackupFile(file: PickedFile): Promise<Backup> {
   checkFileSize(file);
   const text = decodeUtf8(await file.bytes());
-  if (text === null) throw new Refusal(t('backup.notText', { name: file.name }));
+  if (text === null) throw new Refusal('backup.notText', { name: file.name });
   return readBackup(text, file.name);
 }
 
@@ -111,7 +103,7 @@ export async function eraseAllData(ports: Ports): Promise<void> {
     await seed(sql, ports.locale.currency);
   });
   await tidyUp(ports);
-  await bestEffort(() => ports.documents.clearTemporary('all'));
-  await bestEffort(ports.removeSetAside);
-  await bestEffort(ports.db.compact);
+  await bestEffort('clear temporary files', () => ports.documents.clearTemporary('all'));
+  await bestEffort('remove set-aside files', ports.removeSetAside);
+  await bestEffort('compact the database', ports.db.compact);
 }

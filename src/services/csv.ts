@@ -3,6 +3,8 @@ import { listCategories } from '../data/categories';
 import type { Sql } from '../data/database';
 import { putRecords, readHousehold } from '../data/household';
 import { allPayments } from '../data/payments';
+import { problem, Refusal, type Problem } from '../domain/problems';
+import type { Day } from '../domain/records';
 import type { FileKind } from '../formats/csv/columns';
 import { billsCsv, paymentsCsv } from '../formats/csv/export';
 import {
@@ -14,10 +16,7 @@ import {
 } from '../formats/csv/plan';
 import { readTable, type CsvTable } from '../formats/csv/table';
 import { checkFileSize, type PickedFile } from '../formats/files';
-import type { Day } from '../domain/records';
-import { Refusal } from '../domain/problems';
-import { t } from '../i18n/t';
-import { change, stampNow, rowProgress, todayOf, type OnProgress, type Ports } from './ports';
+import { change, rowProgress, stampNow, todayOf, type OnProgress, type Ports } from './ports';
 
 /** Hands over the bills file, then the payments file. Both are read at one moment, so they agree. */
 export async function exportCsv(ports: Ports): Promise<void> {
@@ -79,6 +78,6 @@ export function commitImport(ports: Ports, shown: ImportPreview, onProgress?: On
   });
 }
 
-export function questionText({ file, typed }: ImportQuestion): string {
-  return t('csv.dateQuestion', { name: file, typed });
+export function questionText({ file, typed }: ImportQuestion): Problem {
+  return problem('csv.dateQuestion', { name: file, typed });
 }

@@ -98,7 +98,7 @@ describe('conventions', () => {
     [['03/04/2027', '13/04/2027', '04/13/2027']],
     [['03.04.2027', '04.13.2027']],
   ])('ask about %j', async (values) => {
-    await expect(read(column('date', values))).rejects.toThrow(/day or the month come first/);
+    await expect(read(column('date', values))).rejects.toRefuse(/day or the month come first/);
     expect((await read(column('date', values), { dateOrders: { 0: 'monthFirst' } })).bills[0]).toContain('2027-03-04');
   });
 });
@@ -150,7 +150,7 @@ describe('a file that cannot be read', () => {
     ['past the row limit', `title,amount,dueDate\n${'a\n'.repeat(200_001)}`, /limit of 200,000 rows/],
     ['past the column limit', ','.repeat(1e6), /16,384 columns/],
   ])('%s names the cause', async (_, content, cause) => {
-    await expect(read([content])).rejects.toThrow(cause);
+    await expect(read([content])).rejects.toRefuse(cause);
   });
 
   it('over 50 MB is refused before any file is read', async () => {
@@ -159,7 +159,7 @@ describe('a file that cannot be read', () => {
         { name: 'a.csv', sizeBytes: 1 },
         { name: 'b.csv', sizeBytes: 50 * 2 ** 20 + 1 },
       ]),
-    ).rejects.toThrow(/“b.csv” is larger than the limit of 50 MB/);
+    ).rejects.toRefuse(/“b.csv” is larger than the limit of 50 MB/);
   });
 });
 

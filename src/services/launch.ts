@@ -1,6 +1,7 @@
 import { aiClient } from '../api/aiClient';
 import { NewerDatabaseError, openDatabase } from '../data/open';
 import { setFormatLocale } from '../i18n/format';
+import { bestEffort } from '../log/log';
 import { databaseFile } from '../native/databaseFile';
 import { documents } from '../native/documents';
 import { newId } from '../native/ids';
@@ -9,7 +10,7 @@ import { readLocale } from '../native/locale';
 import { receiptStore } from '../native/receiptStore';
 import { reminderScheduler } from '../native/reminderScheduler';
 import { refreshStatuses } from './bills';
-import { bestEffort, ChangeFeed, type Ports } from './ports';
+import { ChangeFeed, type Ports } from './ports';
 
 export type LaunchProblem = 'newer' | 'openElsewhere' | 'noStorage' | 'unreadable';
 
@@ -35,7 +36,7 @@ export async function launch(): Promise<Launch> {
       removeSetAside: databaseFile.removeSetAside,
     };
     // A full disk must not keep the user from reading their records.
-    await bestEffort(() => refreshStatuses(ports));
+    await bestEffort('catch up', () => refreshStatuses(ports));
     return { ports };
   } catch (error) {
     const problem = error instanceof NewerDatabaseError ? 'newer' : (databaseFile.obstacle(error) ?? 'unreadable');

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { openHome, RECEIPT } from '../../test/support/home';
-import { runningBalances, balanceOf } from '../domain/bill/balance';
+import { balanceOf, runningBalances } from '../domain/bill/balance';
 import { loadBill } from './billDetail';
 import { addBill, deleteBill } from './bills';
 import { deletePayment, editPayment, markPaidInFull } from './payments';
@@ -51,7 +51,7 @@ describe('paid, remaining and progress', () => {
     expect(await home.bill(billId)).toMatchObject({ status: 'partial', remaining: 10000 });
     await deletePayment(home.ports, payment.id);
     expect(await home.bill(billId)).toMatchObject({ status: 'unpaid', paidAmount: 0, lastPaidOn: null });
-    await expect(editPayment(home.ports, { id: payment.id, billId, input: home.paymentInput(1) })).rejects.toThrow(
+    await expect(editPayment(home.ports, { id: payment.id, billId, input: home.paymentInput(1) })).rejects.toRefuse(
       /no longer exists/,
     );
   });
@@ -94,14 +94,14 @@ describe('paid, remaining and progress', () => {
   it('raises the amount for a larger final payment, but not past the limit', async () => {
     const id = await home.add({ amount: 8420 });
     expect((await home.pay(id, 9000, { isFinal: true })).after).toMatchObject({ amount: 9000, remaining: 0 });
-    await expect(home.pay(id, 999_999_999, { isFinal: true })).rejects.toThrow(/less than 10,000,000/);
+    await expect(home.pay(id, 999_999_999, { isFinal: true })).rejects.toRefuse(/less than 10,000,000/);
   });
 
   it('refuses a date beyond tomorrow and a bill that is gone', async () => {
     const id = await home.add();
-    await expect(home.pay(id, 100, { paidOn: '2027-01-08' })).rejects.toThrow(/at most 1 day/);
+    await expect(home.pay(id, 100, { paidOn: '2027-01-08' })).rejects.toRefuse(/at most 1 day/);
     await deleteBill(home.ports, id);
-    await expect(home.pay(id, 100)).rejects.toThrow(/no longer exists/);
+    await expect(home.pay(id, 100)).rejects.toRefuse(/no longer exists/);
   });
 });
 
@@ -178,6 +178,6 @@ describe('Undo', () => {
 
     const added = await addBill(home.ports, 'gym', input);
     await home.pay('gym', 100);
-    await expect(undoAddBill(home.ports, added)).rejects.toThrow(/has changed/);
+    await expect(undoAddBill(home.ports, added)).rejects.toRefuse(/has changed/);
   });
 });

@@ -1,13 +1,12 @@
 import { attachmentsOfPayment } from '../data/attachments';
 import type { Sql } from '../data/database';
 import { findPayment, paymentsOf, putPayments, removePayment } from '../data/payments';
+import { balanceAfter } from '../domain/bill/balance';
+import type { PaymentInput } from '../domain/bill/paymentForm';
 import { readPaymentDay } from '../domain/fields';
 import { LIMITS } from '../domain/limits';
-import type { PaymentInput } from '../domain/bill/paymentForm';
-import type { Bill, Cents, Method, Stamp, Payment } from '../domain/records';
 import { Refusal } from '../domain/problems';
-import { balanceAfter } from '../domain/bill/balance';
-import { t } from '../i18n/t';
+import type { Bill, Cents, Method, Payment, Stamp } from '../domain/records';
 import { change, type Ports } from './ports';
 import { discardReceiptFiles, withReceiptChanges, type ReceiptChanges } from './receipts';
 import { requireBill, reviseBill, type Revision } from './revise';
@@ -46,12 +45,12 @@ function savePayment(ports: Ports, request: PaymentRequest, mode: 'record' | 'ed
       const bill = await requireBill(sql, billId);
       const old = await findPayment(sql, id);
       if (mode === 'record' && old) return { outcome: 'alreadySaved' };
-      if (mode === 'edit' && old?.billId !== billId) throw new Refusal(t('payment.gone'));
+      if (mode === 'edit' && old?.billId !== billId) throw new Refusal('payment.gone');
       const day = readPaymentDay(fields.paidOn, stamp.today, old?.paidOn);
       if (!day.ok) throw new Refusal(day.problem);
 
       const after = balanceAfter(bill, bill.paidAmount - (old?.amount ?? 0), fields.amount, isFinal, stamp.today);
-      if (isFinal && after.paidAmount >= LIMITS.amountCents) throw new Refusal(t('input.amountTooLarge'));
+      if (isFinal && after.paidAmount >= LIMITS.amountCents) throw new Refusal('input.amountTooLarge');
       if (after.overpaid > 0 && after.paidAmount > bill.paidAmount && !request.overpaymentConfirmed) {
         return { outcome: 'overpays', by: after.overpaid };
       }

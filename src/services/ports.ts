@@ -66,15 +66,6 @@ export function change<T>(ports: Ports, work: (sql: Sql, stamp: Stamp) => Promis
   });
 }
 
-/** For tidying up after a commit: if it fails, the next launch does it, and the action has still succeeded. */
-export async function bestEffort(work: () => Promise<unknown>): Promise<void> {
-  try {
-    await work();
-  } catch {
-    // Nothing is lost, so there is nothing to tell the user.
-  }
-}
-
 /** Reports how much of a long action is done, from 0 to 1. */
 export type OnProgress = (fraction: number) => void;
 

@@ -2,7 +2,8 @@ import { allAttachments, attachmentsOfPayment, putAttachments, removeAttachments
 import type { Sql } from '../data/database';
 import { checkReceipt, checkReceiptCount, receiptFileName, type PickedReceipt } from '../domain/receipts';
 import type { Attachment } from '../domain/records';
-import { bestEffort, change, type Ports } from './ports';
+import { bestEffort } from '../log/log';
+import { change, type Ports } from './ports';
 
 export interface ReceiptChanges {
   added: PickedReceipt[];
@@ -11,7 +12,8 @@ export interface ReceiptChanges {
 
 /** Only after the commit that dropped their rows. What cannot be removed now is swept at launch. */
 export async function discardReceiptFiles(ports: Ports, attachments: readonly Attachment[]): Promise<void> {
-  for (const { localUri } of attachments) await bestEffort(() => ports.receipts.remove(localUri));
+  for (const { localUri } of attachments)
+    await bestEffort('remove a receipt file', () => ports.receipts.remove(localUri));
 }
 
 /**

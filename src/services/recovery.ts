@@ -1,9 +1,10 @@
 import type { Backup } from '../formats/backup/schema';
+import { bestEffort } from '../log/log';
 import { databaseFile } from '../native/databaseFile';
 import { documents } from '../native/documents';
 import { readBackupFile, restoreBackup } from './backup';
 import { launch, type Launch } from './launch';
-import { bestEffort, type Ports } from './ports';
+import { type Ports } from './ports';
 import { askToRemind } from './reminders';
 
 /** Hands over the database as it lies on disk, with its journal if it has one. */
@@ -19,7 +20,7 @@ export async function pickBackup(): Promise<Backup | null> {
 
 /** Keeps the troubled file under another name, and fills a new one from the backup. */
 export async function restartFromBackup(backup: Backup, open?: Ports): Promise<Launch> {
-  await bestEffort(async () => open?.db.close());
+  await bestEffort('close the database', async () => open?.db.close());
   await databaseFile.setAside();
   const launched = await launch();
   if (!launched.ports) return launched;

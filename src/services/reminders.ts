@@ -1,13 +1,14 @@
 import { findBills, openBillsDueFrom } from '../data/bills';
 import { replaceReminders } from '../data/reminders';
 import { readSettings } from '../data/settings';
-import { groupBy } from '../domain/collections';
 import { addDays } from '../domain/calendar/days';
+import { groupBy } from '../domain/collections';
 import { NUDGE_DAYS, planReminders, type PlannedReminder } from '../domain/reminders/plan';
 import { formatDue, formatMoney } from '../i18n/format';
 import { t } from '../i18n/t';
+import { bestEffort } from '../log/log';
 import type { PendingReminder } from '../native/contracts';
-import { bestEffort, todayOf, type Ports } from './ports';
+import { todayOf, type Ports } from './ports';
 
 type Wanted = Omit<PendingReminder, 'osNotificationId'>;
 
@@ -45,13 +46,13 @@ async function reconcile(ports: Ports): Promise<void> {
     (billId) => signature(pending.get(billId)) !== signature(wanted.get(billId)),
   );
   for (const billId of stale) {
-    await bestEffort(async () => {
+    await bestEffort('cancel a reminder', async () => {
       await reminders.cancel(billId);
       pending.delete(billId);
     });
   }
   for (const { billId, fireAt, ...message } of [...wanted].flatMap(([id, list]) => (pending.has(id) ? [] : list))) {
-    await bestEffort(() => reminders.schedule(billId, new Date(fireAt), message));
+    await bestEffort('schedule a reminder', () => reminders.schedule(billId, new Date(fireAt), message));
   }
 
   const scheduled = await reminders.pending();
@@ -73,17 +74,17 @@ async function reconcile(ports: Ports): Promise<void> {
   });
 }
 
-const runs = new WeakMap<Ports, { done: Promise<void>; waiting: boolean }>();
+const runs = new WeakMap<Ports, { done: Promise<unknown>; waiting: boolean }>();
 
 /** Never rejects. Runs one at a time, and calls made while one is waiting share it. */
-export function syncReminders(ports: Ports): Promise<void> {
+export function syncReminders(ports: Ports): Promise<unknown> {
   const previous = runs.get(ports);
   if (previous?.waiting) return previous.done;
   const run = {
     waiting: true,
     done: Promise.resolve(previous?.done).then(() => {
       run.waiting = false;
-      return bestEffort(() => reconcile(ports));
+      return bestEffort('reconcile reminders', () => reconcile(ports));
     }),
   };
   runs.set(ports, run);
@@ -91,8 +92,8 @@ export function syncReminders(ports: Ports): Promise<void> {
 }
 
 /** Shows the system's prompt if the user has never answered it. */
-export function askToRemind(ports: Ports): Promise<void> {
-  return bestEffort(async () => {
+export function askToRemind(ports: Ports): Promise<unknown> {
+  return bestEffort('ask to remind', async () => {
     if ((await ports.reminders.permissionStatus()) !== 'undetermined') return;
     await ports.reminders.requestPermission();
     ports.changes.announce();

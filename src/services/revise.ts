@@ -2,11 +2,10 @@ import { findBill, putBills } from '../data/bills';
 import type { Sql } from '../data/database';
 import { paymentsOf } from '../data/payments';
 import { chainFrom, unclaimedTwinsNear } from '../data/series';
+import { tallyPayments, withBalance } from '../domain/bill/balance';
+import { Refusal } from '../domain/problems';
 import type { Bill, BillFacts, Stamp } from '../domain/records';
 import { earnsSuccessor, joinSeries, matchPeriod, nextDueDate, successorOf } from '../domain/recurrence';
-import { Refusal } from '../domain/problems';
-import { tallyPayments, withBalance } from '../domain/bill/balance';
-import { t } from '../i18n/t';
 
 export interface Succession {
   bill: Bill;
@@ -22,7 +21,7 @@ export interface Revision {
 
 export async function requireBill(sql: Sql, id: string): Promise<Bill> {
   const bill = await findBill(sql, id);
-  if (!bill) throw new Refusal(t('bill.gone'));
+  if (!bill) throw new Refusal('bill.gone');
   return bill;
 }
 

@@ -34,7 +34,7 @@ it('starts with no bills, the built-in categories and AI Entry off', async () =>
 
 it('keeps category names unique, ignoring case and Unicode form', async () => {
   await saveCategory(home.ports, { id: 'a', name: 'Caf\u00e9', color: '#111111' });
-  await expect(saveCategory(home.ports, { id: 'b', name: 'CAFE\u0301', color: '#111111' })).rejects.toThrow(
+  await expect(saveCategory(home.ports, { id: 'b', name: 'CAFE\u0301', color: '#111111' })).rejects.toRefuse(
     /already a category/,
   );
   expect((await home.bill(await home.add({ category: 'cafe\u0301' }))).categoryId).toBe('a');
@@ -42,7 +42,7 @@ it('keeps category names unique, ignoring case and Unicode form', async () => {
 
 it('renames and recolours a built-in category, but never deletes it', async () => {
   await saveCategory(home.ports, { id: 'rent', name: 'Housing', color: '#222222' });
-  await expect(deleteCategory(home.ports, 'rent', 'other')).rejects.toThrow(/cannot be deleted/);
+  await expect(deleteCategory(home.ports, 'rent', 'other')).rejects.toRefuse(/cannot be deleted/);
   expect((await loadCategories(home.ports))[0]).toEqual({
     id: 'rent',
     name: 'Housing',

@@ -1,9 +1,8 @@
 import { countBillsIn, listCategories, moveBills, putCategories, removeCategory } from '../data/categories';
 import { putSettings, readSettings } from '../data/settings';
 import { categoryNamed } from '../domain/categories';
-import type { Category, Settings } from '../domain/records';
 import { Refusal } from '../domain/problems';
-import { t } from '../i18n/t';
+import type { Category, Settings } from '../domain/records';
 import { change, type Ports } from './ports';
 
 export function loadSettings(ports: Ports): Promise<Settings> {
@@ -27,7 +26,7 @@ export function saveCategory(ports: Ports, { id, name, color }: Omit<Category, '
   return change(ports, async (sql) => {
     const categories = await listCategories(sql);
     const namesake = categoryNamed(categories, name);
-    if (namesake && namesake.id !== id) throw new Refusal(t('categories.nameTaken', { name: namesake.name }));
+    if (namesake && namesake.id !== id) throw new Refusal('categories.nameTaken', { name: namesake.name });
     const builtIn = categories.some((category) => category.id === id && category.builtIn);
     await putCategories(sql, [{ id, name, color, builtIn }]);
   });
@@ -36,8 +35,7 @@ export function saveCategory(ports: Ports, { id, name, color }: Omit<Category, '
 export function deleteCategory(ports: Ports, id: string, moveBillsToId: string): Promise<void> {
   return change(ports, async (sql, { at }) => {
     const categories = await listCategories(sql);
-    if (categories.some((category) => category.id === id && category.builtIn))
-      throw new Refusal(t('categories.builtIn'));
+    if (categories.some((category) => category.id === id && category.builtIn)) throw new Refusal('categories.builtIn');
     await moveBills(sql, id, moveBillsToId, at);
     await removeCategory(sql, id);
   });

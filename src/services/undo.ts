@@ -3,10 +3,9 @@ import { findBill, findBills, putBills, removeBill } from '../data/bills';
 import { countBillsIn, removeCategory } from '../data/categories';
 import type { Sql } from '../data/database';
 import { findPayment, paymentsOf, removePayment } from '../data/payments';
-import type { Bill } from '../domain/records';
-import { Refusal } from '../domain/problems';
 import { tallyPayments } from '../domain/bill/balance';
-import { t } from '../i18n/t';
+import { Refusal } from '../domain/problems';
+import type { Bill } from '../domain/records';
 import type { AddedBill } from './bills';
 import type { SavedPayment } from './payments';
 import { change, type Ports } from './ports';
@@ -67,7 +66,7 @@ export function undoAddBill(ports: Ports, { bill, createdCategoryId }: AddedBill
   return change(ports, async (sql) => {
     const now = await findBill(sql, bill.id);
     if (!now) return;
-    if (!isUntouched(now, bill)) throw new Refusal(t('bill.changedSince'));
+    if (!isUntouched(now, bill)) throw new Refusal('bill.changedSince');
     await removeBill(sql, bill.id);
     if (createdCategoryId !== null && (await countBillsIn(sql, createdCategoryId)) === 0)
       await removeCategory(sql, createdCategoryId);

@@ -1,8 +1,9 @@
 import { allBills, findBill } from '../../src/data/bills';
 import { readHousehold } from '../../src/data/household';
 import { openDatabase } from '../../src/data/open';
-import { DEFAULT_CHOICES } from '../../src/formats/csv/plan';
 import { atLocalTime } from '../../src/domain/calendar/days';
+import { DEFAULT_CHOICES } from '../../src/formats/csv/plan';
+import { describeProblem } from '../../src/i18n/problems';
 import { readBackupFile, restoreBackup } from '../../src/services/backup';
 import { addBill, editBill, refreshStatuses } from '../../src/services/bills';
 import { commitImport, previewImport, readCsvFiles } from '../../src/services/csv';
@@ -73,7 +74,10 @@ export async function openHome({ today = '2027-01-06', time = '10:00', bytes, be
         .map((content, index) => (content.bytes ? content : fileOf(`file${index + 1}.csv`, content)));
       return previewImport(ports, await readCsvFiles(files), { ...DEFAULT_CHOICES, ...choices });
     },
-    importCsv: async (contents, choices) => commitImport(ports, await home.preview(contents, choices)),
+    async importCsv(contents, choices) {
+      const report = await commitImport(ports, await home.preview(contents, choices));
+      return { ...report, skipped: report.skipped.map((row) => ({ ...row, reason: describeProblem(row.reason) })) };
+    },
   };
   return home;
 }

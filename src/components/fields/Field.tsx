@@ -1,16 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import type {
-  ControllerFieldState,
-  ControllerRenderProps,
-  FieldPath,
-  FieldPathValue,
-  FieldValues,
-  RefCallBack,
-} from 'react-hook-form';
+import type { RefCallBack } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { themedStyles } from '../../design/theme';
 import { RADIUS, TOUCH } from '../../design/tokens';
 import { TYPE } from '../../design/typography';
-import { t } from '../../i18n/t';
 import { Stack } from '../layout';
 import { Txt } from '../Txt';
 
@@ -29,16 +22,8 @@ export interface ValueProps<T> {
   focusRef?: RefCallBack;
 }
 
-/** A form controller's state as the props of any field. */
-export function bound<Values extends FieldValues, Name extends FieldPath<Values>>(controller: {
-  field: ControllerRenderProps<Values, Name>;
-  fieldState: ControllerFieldState;
-}): ValueProps<FieldPathValue<Values, Name>> & { error?: string } {
-  const { field, fieldState } = controller;
-  return { value: field.value, onChange: field.onChange, focusRef: field.ref, error: fieldState.error?.message };
-}
-
 export function Field({ label, optional, hint, error, children }: FieldProps & { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
   return (
     <Stack gap={6}>
       <Txt variant="label">

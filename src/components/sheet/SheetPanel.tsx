@@ -1,12 +1,12 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, TextInput, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../design/theme';
 import { CONTENT_WIDTH, GUTTER } from '../../design/tokens';
-import { t } from '../../i18n/t';
 import { IconButton } from '../Button';
 import { InputContext, type InputComponent } from '../fields/TextField';
 import { Inline, layout } from '../layout';
@@ -19,6 +19,7 @@ const SNAP_POINTS = ['88%'];
 const ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
 
 export function SheetPanel({ title, action, onClose, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - CONTENT_WIDTH) / 2);

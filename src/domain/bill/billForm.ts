@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
-import { t } from '../../i18n/t';
 import { readCategoryName, readCompany, readCurrency, readEnteredDay, readNotes, readTitle } from '../fields';
 import { readAmount, type GroupingMark } from '../money/amounts';
+import { problem } from '../problems';
 import { RECURRENCES, REMINDER_MODES, type BillFields, type Recurrence, type ReminderMode } from '../records';
 import { field, offsetsField } from '../schemas';
 
@@ -38,7 +38,7 @@ export function billFormSchema(grouping: GroupingMark): z.ZodType<BillInput, z.Z
     })
     .refine((bill) => bill.reminderMode !== 'custom' || bill.reminderOffsets.length > 0, {
       path: ['reminderOffsets'],
-      message: t('input.offsetsMissing'),
+      params: problem('input.offsetsMissing'),
     })
     .transform((bill) => (bill.reminderMode === 'custom' ? bill : { ...bill, reminderOffsets: [] }));
 }

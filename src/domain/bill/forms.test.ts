@@ -1,10 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import { billFormSchema } from './billForm';
+import { describeProblem } from '../../i18n/problems';
+import { problemOfIssue } from '../schemas';
 import { readAmountRange } from '../search/filterForm';
+import { billFormSchema } from './billForm';
 import { paymentFormSchema } from './paymentForm';
 
 const problems = (result) =>
-  Object.fromEntries((result.error?.issues ?? []).map(({ path, message }) => [path[0], message]));
+  Object.fromEntries(
+    (result.error?.issues ?? []).map((issue) => [issue.path[0], describeProblem(problemOfIssue(issue))]),
+  );
 
 describe('the bill form', () => {
   const typed = {
@@ -82,7 +86,7 @@ describe('the payment form', () => {
 });
 
 it('refuses a minimum above the maximum, and takes either end empty', () => {
-  expect(readAmountRange('50', '10', ',').minProblem).toMatch(/above the maximum/);
+  expect(describeProblem(readAmountRange('50', '10', ',').minProblem)).toMatch(/above the maximum/);
   expect(readAmountRange('0', '', ',')).toEqual({ minAmount: 0 });
-  expect(readAmountRange('', 'x', ',').maxProblem).toMatch(/in figures/);
+  expect(describeProblem(readAmountRange('', 'x', ',').maxProblem)).toMatch(/in figures/);
 });

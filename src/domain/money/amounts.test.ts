@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { currencyOfRegion } from './currencies';
-import { decimalText, majorUnits, percentOf, readAmount, readMajorUnits, totalsByCurrency } from './amounts';
+import { describeProblem } from '../../i18n/problems';
 import { balanceOf } from '../bill/balance';
+import { decimalText, majorUnits, percentOf, readAmount, readMajorUnits, totalsByCurrency } from './amounts';
+import { currencyOfRegion } from './currencies';
 
 const cents = fc.integer({ min: 1, max: 999_999_999 });
 
@@ -59,7 +60,7 @@ describe('readAmount', () => {
     ['1+2', /in figures/],
     ['.', /in figures/],
   ])('refuses "%s"', (text, problem) => {
-    expect(readAmount(text, ',')).toEqual({ ok: false, problem: expect.stringMatching(problem) });
+    expect(describeProblem(readAmount(text, ',').problem)).toMatch(problem);
   });
 
   it('takes a lone mark before three digits as thousands only where it is the grouping mark', () => {
@@ -70,7 +71,7 @@ describe('readAmount', () => {
       ['1,250', '.'],
       ['1,250', null],
     ]) {
-      expect(readAmount(text, grouping).problem).toMatch(/could be thousands or three decimal places/);
+      expect(describeProblem(readAmount(text, grouping).problem)).toMatch(/could be thousands or three decimal places/);
     }
   });
 
@@ -97,7 +98,9 @@ describe('readAmount', () => {
     fc.assert(
       fc.property(fc.string({ unit: fc.constantFrom(..."0123456789.,' $€-e") }), (text) => {
         const { ok, value, problem } = readAmount(text, ',');
-        expect(ok ? Number.isInteger(value) && value > 0 && value < 1e9 : problem.length > 0).toBe(true);
+        expect(ok ? Number.isInteger(value) && value > 0 && value < 1e9 : describeProblem(problem).length > 0).toBe(
+          true,
+        );
       }),
       { numRuns: 2000 },
     );

@@ -1,9 +1,8 @@
-import { t } from '../../i18n/t';
 import { compareText, groupBy } from '../collections';
-import { currenciesOfSign, isCurrency } from './currencies';
 import { LIMITS } from '../limits';
-import type { Cents } from '../records';
 import { accepted, declined, type Reading } from '../problems';
+import type { Cents } from '../records';
+import { currenciesOfSign, isCurrency } from './currencies';
 
 /** The mark that separates thousands in the locale or file; null when it is a space or unknown. */
 export type GroupingMark = ',' | '.' | null;
@@ -41,10 +40,10 @@ export function readAmount(text: string, grouping: GroupingMark, { allowZero = f
   const [, units, hundredths = ''] = /^([1-9]\d{0,6})(?:\.(\d\d?))?$/.exec(text) ?? [];
   if (units) return accepted(Number(units + hundredths.padEnd(2, '0')));
 
-  if (!text.trim()) return declined(t('input.amountMissing'));
-  if (/^\D*[-−(]\D*\d|\d-$/.test(text.trim())) return declined(t('input.amountNotPositive'));
+  if (!text.trim()) return declined('input.amountMissing');
+  if (/^\D*[-−(]\D*\d|\d-$/.test(text.trim())) return declined('input.amountNotPositive');
   const figures = splitAmount(text)?.figures;
-  if (!figures) return declined(t('input.amountUnreadable'));
+  if (!figures) return declined('input.amountUnreadable');
 
   const last = Math.max(figures.lastIndexOf('.'), figures.lastIndexOf(','));
   const mark = figures.charAt(last);
@@ -52,17 +51,17 @@ export function readAmount(text: string, grouping: GroupingMark, { allowZero = f
   let fraction = '';
   if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(figures)) {
     if (mark !== grouping)
-      return declined(t('input.amountAmbiguous', { typed: figures, whole: figures.replace(mark, '') }));
+      return declined('input.amountAmbiguous', { typed: figures, whole: figures.replace(mark, '') });
   } else if (last >= 0 && figures.indexOf(mark) === last) {
     whole = figures.slice(0, last);
     fraction = figures.slice(last + 1);
   }
-  if (!WHOLE.test(whole) || /\D/.test(fraction)) return declined(t('input.amountUnreadable'));
-  if (fraction.length > 2) return declined(t('input.amountDecimals'));
+  if (!WHOLE.test(whole) || /\D/.test(fraction)) return declined('input.amountUnreadable');
+  if (fraction.length > 2) return declined('input.amountDecimals');
 
   const cents = Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0'));
-  if (cents >= LIMITS.amountCents) return declined(t('input.amountTooLarge'));
-  if (cents === 0 && !allowZero) return declined(t('input.amountNotPositive'));
+  if (cents >= LIMITS.amountCents) return declined('input.amountTooLarge');
+  if (cents === 0 && !allowZero) return declined('input.amountNotPositive');
   return accepted(cents);
 }
 
@@ -80,7 +79,7 @@ export function majorUnits(cents: Cents): number {
 /** A JSON number goes through its digits, never through arithmetic. Its point is never a thousands mark. */
 export function readMajorUnits(value: number): Reading<Cents> {
   const digits = String(value);
-  return /\.\d{3}/.test(digits) ? declined(t('input.amountDecimals')) : readAmount(digits, null);
+  return /\.\d{3}/.test(digits) ? declined('input.amountDecimals') : readAmount(digits, null);
 }
 
 /** One total for each currency, in code order. Currencies are never added together. */

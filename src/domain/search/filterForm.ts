@@ -1,12 +1,12 @@
-import { t } from '../../i18n/t';
 import { readAmount, type GroupingMark } from '../money/amounts';
+import { problem, type Problem } from '../problems';
 import type { Cents } from '../records';
 
 export interface AmountRange {
   minAmount?: Cents;
   maxAmount?: Cents;
-  minProblem?: string;
-  maxProblem?: string;
+  minProblem?: Problem;
+  maxProblem?: Problem;
 }
 
 /** Either end may be left empty. */
@@ -18,7 +18,7 @@ export function readAmountRange(minText: string, maxText: string, grouping: Grou
   return {
     minAmount: min?.ok ? min.value : undefined,
     maxAmount: max?.ok ? max.value : undefined,
-    minProblem: inverted ? t('input.minAboveMax') : min?.ok === false ? min.problem : undefined,
+    minProblem: inverted ? problem('input.minAboveMax') : min?.ok === false ? min.problem : undefined,
     maxProblem: max?.ok === false ? max.problem : undefined,
   };
 }

@@ -1,25 +1,24 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/Confirm';
-import { bound } from '../../components/fields/Field';
+import { FormText } from '../../components/fields/bound';
 import { SelectField } from '../../components/fields/SelectField';
-import { TextField } from '../../components/fields/TextField';
 import { Toggle } from '../../components/fields/Toggle';
+import { useValidatedForm } from '../../components/fields/useValidatedForm';
 import { FormScreen, useFormFlow } from '../../components/FormScreen';
 import { Card, Inline, layout, Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/Toasts';
 import { Txt } from '../../components/Txt';
-import { toastProblem, useTask } from '../../components/useTask';
+import { toastProblem, useAction } from '../../components/useAction';
 import { useServices } from '../../context/Services';
+import type { Settings } from '../../domain/records';
 import { PROVIDERS, readEndpoint } from '../../formats/ai/endpoint';
 import { aiSettingsSchema, type AiSettingsInput, type AiSettingsValues } from '../../formats/ai/settingsForm';
-import type { Settings } from '../../domain/records';
-import { t } from '../../i18n/t';
 import { saveAiSetup, testConnection, type AiSetup } from '../../services/aiEntry';
 import { removeApiKey } from '../../services/apiKey';
 import { updateSettings } from '../../services/settings';
@@ -28,16 +27,16 @@ import { Waiting } from './Waiting';
 
 const CUSTOM = 'custom';
 const PLAIN_TEXT = { autoCapitalize: 'none', autoCorrect: false } as const;
-const resolver = zodResolver(aiSettingsSchema);
 
 /** The switch and Remove act at once; the fields are stored by Save and by Test. */
 export function AiSettingsForm({ initial, setup }: { initial: Settings; setup: AiSetup }): ReactElement {
+  const { t } = useTranslation();
   const { ports } = useServices();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const request = useRequest();
-  const switching = useTask(toastProblem);
-  const removing = useTask(toastProblem);
+  const switching = useAction(toastProblem);
+  const removing = useAction(toastProblem);
   const [works, setWorks] = useState(false);
   const defaultValues: AiSettingsValues = {
     provider: initial.aiProvider,
@@ -45,7 +44,7 @@ export function AiSettingsForm({ initial, setup }: { initial: Settings; setup: A
     model: initial.aiModel,
     apiKey: '',
   };
-  const { control, handleSubmit, formState, setValue, reset } = useForm({ defaultValues, resolver });
+  const { control, handleSubmit, formState, setValue, reset } = useValidatedForm(aiSettingsSchema, defaultValues);
   const flow = useFormFlow(formState.isDirty);
   const [typedUrl, typedKey] = useWatch({ control, name: ['endpoint', 'apiKey'] });
   const endpoint = readEndpoint(typedUrl);
@@ -120,37 +119,23 @@ export function AiSettingsForm({ initial, setup }: { initial: Settings; setup: A
           />
         )}
       />
-      <Controller
+      <FormText
         control={control}
         name="endpoint"
-        render={(c) => (
-          <TextField
-            {...bound(c)}
-            {...PLAIN_TEXT}
-            inputMode="url"
-            label={t('ai.baseUrl')}
-            hint={endpoint.ok ? t('ai.recipient', { host: endpoint.value.host }) : t('ai.baseUrlHint')}
-          />
-        )}
+        {...PLAIN_TEXT}
+        inputMode="url"
+        label={t('ai.baseUrl')}
+        hint={endpoint.ok ? t('ai.recipient', { host: endpoint.value.host }) : t('ai.baseUrlHint')}
       />
-      <Controller
-        control={control}
-        name="model"
-        render={(c) => <TextField {...bound(c)} {...PLAIN_TEXT} label={t('ai.model')} hint={t('ai.modelHint')} />}
-      />
-      <Controller
+      <FormText control={control} name="model" {...PLAIN_TEXT} label={t('ai.model')} hint={t('ai.modelHint')} />
+      <FormText
         control={control}
         name="apiKey"
-        render={(c) => (
-          <TextField
-            {...bound(c)}
-            {...PLAIN_TEXT}
-            secureTextEntry
-            label={t('ai.apiKey')}
-            placeholder={keyOrigin ? t('ai.keyMask') : undefined}
-            hint={keyOrigin ? `${t('ai.keyStored', { origin: keyOrigin })} ${keyPlace}` : keyPlace}
-          />
-        )}
+        {...PLAIN_TEXT}
+        secureTextEntry
+        label={t('ai.apiKey')}
+        placeholder={keyOrigin ? t('ai.keyMask') : undefined}
+        hint={keyOrigin ? `${t('ai.keyStored', { origin: keyOrigin })} ${keyPlace}` : keyPlace}
       />
       {keyIsElsewhere && <Notice tone="soon" text={t('ai.keyElsewhere', { origin: keyOrigin })} />}
       <Stack gap={8}>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/fields/TextField';
@@ -7,9 +8,9 @@ import { Card, Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheet/Sheet';
 import { Txt } from '../../components/Txt';
-import { useServices } from '../../context/Services';
 import { useRecords } from '../../context/queries';
-import { t } from '../../i18n/t';
+import { useServices } from '../../context/Services';
+import { describeProblem } from '../../i18n/problems';
 import { loadAiSetup, previewRequest, requestDraft, setupProblem } from '../../services/aiEntry';
 import { useRequest } from './useRequest';
 import { Waiting } from './Waiting';
@@ -22,12 +23,14 @@ interface AiSheetProps {
 }
 
 export function AiSheet({ text, onText, onClose }: AiSheetProps): ReactElement {
+  const { t } = useTranslation();
   const { ports } = useServices();
   const navigation = useNavigation();
   const request = useRequest();
   const [showRequest, setShowRequest] = useState(false);
   const setup = useRecords(['ai'], loadAiSetup).data;
-  const notReady = setup && setupProblem(setup);
+  const obstacle = setup && setupProblem(setup);
+  const notReady = obstacle && describeProblem(obstacle);
 
   async function send(signal: AbortSignal): Promise<void> {
     const draft = await requestDraft(ports, text, signal);
@@ -90,6 +93,7 @@ export function AiSheet({ text, onText, onClose }: AiSheetProps): ReactElement {
 }
 
 function RequestPreview({ text }: { text: string }): ReactElement | undefined {
+  const { t } = useTranslation();
   const preview = useRecords(['request', text], (ports) => previewRequest(ports, text)).data;
   return (
     preview && (

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type { FormFlow } from '../../components/FormScreen';
 import { Loaded } from '../../components/states';
 import { showToast } from '../../components/Toasts';
-import { useServices } from '../../context/Services';
 import { useRecords, useSnapshot } from '../../context/queries';
-import { defaultedFields } from '../../formats/ai/cautions';
-import type { DraftedBill } from '../../formats/ai/draft';
+import { useServices } from '../../context/Services';
 import type { BillInput } from '../../domain/bill/billForm';
 import { isDay } from '../../domain/calendar/days';
 import { readAmount } from '../../domain/money/amounts';
+import { defaultedFields } from '../../formats/ai/cautions';
+import type { DraftedBill } from '../../formats/ai/draft';
 import { formatDay, formatMoney } from '../../i18n/format';
-import { t } from '../../i18n/t';
 import { findLikelyDuplicate } from '../../services/aiEntry';
 import { addBill } from '../../services/bills';
 import { askToRemind } from '../../services/reminders';
@@ -22,6 +22,7 @@ import { billFormValues, loadBillFormContext } from '../bills/billFormValues';
 import { amountCaution, Cautions, type DraftProps } from './Cautions';
 
 export function BillDraft({ labels, intro, text, drafted }: DraftProps<DraftedBill>): ReactElement {
+  const { t } = useTranslation();
   const { ports } = useServices();
   const navigation = useNavigation();
   const [id] = useState(ports.newId);
@@ -62,6 +63,7 @@ function BillCautions({
   text: string;
   drafted?: DraftedBill;
 }): ReactElement {
+  const { t } = useTranslation();
   const { ports, today } = useServices();
   const [title, dueDate, typedAmount] = useWatch({ control, name: ['title', 'dueDate', 'amount'] });
   const duplicate = useRecords(['duplicate', title, dueDate], async () =>

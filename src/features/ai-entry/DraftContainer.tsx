@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { OneOf } from '../../components/fields/choices';
 import { optionsOf } from '../../components/fields/SelectField';
 import { Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
-import { t } from '../../i18n/t';
 import type { RouteProps } from '../routes';
 import { BillDraft } from './BillDraft';
 import { PaymentDraft } from './PaymentDraft';
@@ -15,6 +15,7 @@ export function DraftContainer({
     params: { text, draft },
   },
 }: RouteProps<'Draft'>): ReactElement {
+  const { t } = useTranslation();
   const [kind, setKind] = useState<(typeof KINDS)[number]>(draft.action === 'record_payment' ? 'payment' : 'bill');
   const labels = { title: t(`ai.draft.${kind}`), save: t('ai.draft.confirm'), cancel: t('ai.draft.discard') };
   const intro = (

@@ -1,16 +1,16 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../components/fields/SelectField';
 import { Card } from '../../components/layout';
 import { Loaded } from '../../components/states';
 import { Txt } from '../../components/Txt';
-import { useServices } from '../../context/Services';
 import { useBill, useSnapshot } from '../../context/queries';
-import { likePayment, namesakes } from '../../formats/ai/cautions';
-import type { DraftedPayment } from '../../formats/ai/draft';
+import { useServices } from '../../context/Services';
 import { isDay } from '../../domain/calendar/days';
 import type { Bill } from '../../domain/records';
+import { likePayment, namesakes } from '../../formats/ai/cautions';
+import type { DraftedPayment } from '../../formats/ai/draft';
 import { formatDay, formatMoney, sentence } from '../../i18n/format';
-import { t } from '../../i18n/t';
 import { loadOpenBills } from '../../services/aiEntry';
 import { loadBill, type BillDetails } from '../../services/billDetail';
 import { PaymentForm } from '../payments/PaymentForm';
@@ -31,6 +31,7 @@ interface DraftFormProps extends DraftProps<DraftedPayment> {
 }
 
 function DraftForm({ labels, intro, text, drafted, openBills, first }: DraftFormProps): ReactElement {
+  const { t } = useTranslation();
   const { ports, today } = useServices();
   const [billId, setBillId] = useState(first?.bill.id ?? '');
   // Only ever the bill that the picker shows, even while another is loading.

@@ -1,14 +1,14 @@
 import { useEffect, useRef } from 'react';
-import { useTask, type Task } from '../../components/useTask';
+import { useAction, type Action } from '../../components/useAction';
 
-export interface Request extends Omit<Task, 'run'> {
+export interface Request extends Omit<Action, 'run'> {
   send(work: (signal: AbortSignal) => Promise<void>): void;
   cancel(): void;
 }
 
 /** A task that can be cancelled, and is when its component goes. Cancelling is not an error. */
 export function useRequest(): Request {
-  const { run, ...state } = useTask();
+  const { run, ...state } = useAction();
   const controller = useRef<AbortController | null>(null);
   useEffect(() => () => controller.current?.abort(), []);
 

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
 import { showToast } from '../../components/Toasts';
-import { toastProblem, useTask } from '../../components/useTask';
-import { useServices } from '../../context/Services';
+import { toastProblem, useAction } from '../../components/useAction';
 import { useBill } from '../../context/queries';
+import { useServices } from '../../context/Services';
 import { formatDay } from '../../i18n/format';
-import { t } from '../../i18n/t';
-import type { RouteProps } from '../routes';
 import type { BillDetails } from '../../services/billDetail';
 import { createNextBill } from '../../services/bills';
+import type { RouteProps } from '../routes';
 import { BillGone } from './BillGone';
 import { BillScreen } from './BillScreen';
 import { useDeleteBill } from './useDeleteBill';
@@ -20,9 +20,10 @@ export function BillContainer({
   },
   navigation,
 }: RouteProps<'Bill'>): ReactElement {
+  const { t } = useTranslation();
   const { ports, today } = useServices();
   const query = useBill(id);
-  const task = useTask(toastProblem);
+  const action = useAction(toastProblem);
   const deleteBill = useDeleteBill();
   const [deleted, setDeleted] = useState(false);
 
@@ -48,8 +49,8 @@ export function BillContainer({
               details={details}
               today={today}
               onEdit={() => navigation.navigate('BillForm', { id })}
-              onDelete={() => task.run(() => remove(details))}
-              onCreateNext={() => task.run(createNext)}
+              onDelete={() => action.run(() => remove(details))}
+              onCreateNext={() => action.run(createNext)}
               onOpenBill={(other) => navigation.replace('Bill', { id: other })}
               onEditPayment={(paymentId) => navigation.navigate('PaymentForm', { billId: id, paymentId })}
               onOpenReceipt={(attachment) => navigation.navigate('Receipt', { attachment })}

@@ -1,19 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Controller, useForm, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CalendarField } from '../../components/fields/CalendarField';
-import { OffsetsField, OneOf } from '../../components/fields/choices';
-import { bound, type ValueProps } from '../../components/fields/Field';
+import { bindToForm, FormCalendar, FormOffsets, FormOneOf, FormSelect, FormText } from '../../components/fields/bound';
+import { type ValueProps } from '../../components/fields/Field';
 import { CURRENCY_OPTIONS, optionsOf, SelectField } from '../../components/fields/SelectField';
 import { TextField } from '../../components/fields/TextField';
+import { useValidatedForm } from '../../components/fields/useValidatedForm';
 import { FormScreen, useFormFlow, type FormFlow, type FormLabels } from '../../components/FormScreen';
 import { Inline } from '../../components/layout';
 import { useServices } from '../../context/Services';
 import { billFormSchema, type BillFormValues, type BillInput } from '../../domain/bill/billForm';
 import { decimalText } from '../../domain/money/amounts';
 import { RECURRENCES, REMINDER_MODES, type Category } from '../../domain/records';
-import { t } from '../../i18n/t';
 
 export type BillControl = Control<BillFormValues, unknown, BillInput>;
 
@@ -37,93 +36,49 @@ export function BillForm({
   header,
   footer,
 }: BillFormProps): ReactElement {
+  const { t } = useTranslation();
   const { grouping, decimalMark } = useServices().ports.locale;
-  const resolver = useMemo(() => zodResolver(billFormSchema(grouping)), [grouping]);
-  const { control, handleSubmit, formState } = useForm({ defaultValues: initial, resolver });
+  const schema = useMemo(() => billFormSchema(grouping), [grouping]);
+  const { control, handleSubmit, formState } = useValidatedForm(schema, initial);
   const flow = useFormFlow(formState.isDirty);
   const [reminderMode, recurrence] = useWatch({ control, name: ['reminderMode', 'recurrence'] });
 
   return (
     <FormScreen labels={labels} flow={flow} onSave={handleSubmit((input) => onSubmit(input, flow))}>
       {header?.(control)}
-      <Controller
-        control={control}
-        name="title"
-        render={(c) => <TextField {...bound(c)} label={t('bill.title')} autoFocus={autoFocus} />}
-      />
+      <FormText control={control} name="title" label={t('bill.title')} autoFocus={autoFocus} />
       <Inline wrap style={styles.pair}>
         <View style={styles.amount}>
-          <Controller
+          <FormText
             control={control}
             name="amount"
-            render={(c) => (
-              <TextField
-                {...bound(c)}
-                label={t('bill.amount')}
-                inputMode="decimal"
-                placeholder={decimalText(0, decimalMark)}
-              />
-            )}
+            label={t('bill.amount')}
+            inputMode="decimal"
+            placeholder={decimalText(0, decimalMark)}
           />
         </View>
         <View style={styles.currency}>
-          <Controller
-            control={control}
-            name="currency"
-            render={(c) => <SelectField {...bound(c)} label={t('bill.currency')} options={CURRENCY_OPTIONS} />}
-          />
+          <FormSelect control={control} name="currency" label={t('bill.currency')} options={CURRENCY_OPTIONS} />
         </View>
       </Inline>
-      <Controller
-        control={control}
-        name="dueDate"
-        render={(c) => <CalendarField {...bound(c)} mode="date" label={t('bill.dueDate')} />}
-      />
-      <Controller
-        control={control}
-        name="category"
-        render={(c) => <CategoryField {...bound(c)} categories={categories} />}
-      />
-      <Controller
+      <FormCalendar control={control} name="dueDate" mode="date" label={t('bill.dueDate')} />
+      <FormCategory control={control} name="category" categories={categories} />
+      <FormOneOf
         control={control}
         name="recurrence"
-        render={(c) => (
-          <OneOf
-            {...bound(c)}
-            label={t('bill.recurrence')}
-            hint={recurrence === 'none' ? undefined : t('bill.recurrenceHint')}
-            options={optionsOf(RECURRENCES, (value) => t(`recurrence.${value}`))}
-          />
-        )}
+        label={t('bill.recurrence')}
+        hint={recurrence === 'none' ? undefined : t('bill.recurrenceHint')}
+        options={optionsOf(RECURRENCES, (value) => t(`recurrence.${value}`))}
       />
-      <Controller
-        control={control}
-        name="company"
-        render={(c) => <TextField {...bound(c)} optional label={t('bill.company')} autoCapitalize="words" />}
-      />
-      <Controller
-        control={control}
-        name="notes"
-        render={(c) => <TextField {...bound(c)} optional multiline label={t('bill.notes')} />}
-      />
-      <Controller
+      <FormText control={control} name="company" optional label={t('bill.company')} autoCapitalize="words" />
+      <FormText control={control} name="notes" optional multiline label={t('bill.notes')} />
+      <FormOneOf
         control={control}
         name="reminderMode"
-        render={(c) => (
-          <OneOf
-            {...bound(c)}
-            label={t('bill.reminders')}
-            options={optionsOf(REMINDER_MODES, (value) => t(`reminderMode.${value}`))}
-          />
-        )}
+        label={t('bill.reminders')}
+        options={optionsOf(REMINDER_MODES, (value) => t(`reminderMode.${value}`))}
       />
-      {reminderMode === 'custom' && (
-        <Controller
-          control={control}
-          name="reminderOffsets"
-          render={(c) => <OffsetsField {...bound(c)} label={t('bill.remindOn')} />}
-        />
-      )}
+      {reminderMode === 'custom' && <FormOffsets control={control} name="reminderOffsets" label={t('bill.remindOn')} />}
       {footer?.(flow)}
     </FormScreen>
   );
@@ -136,6 +91,7 @@ function CategoryField({
   categories,
   ...name
 }: ValueProps<string> & { error?: string; categories: Category[] }): ReactElement {
+  const { t } = useTranslation();
   const names = categories.map((category) => category.name);
   const [adding, setAdding] = useState(!names.includes(name.value));
   return (
@@ -153,6 +109,8 @@ function CategoryField({
     </>
   );
 }
+
+const FormCategory = bindToForm(CategoryField);
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },

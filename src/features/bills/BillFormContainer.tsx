@@ -1,26 +1,27 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/Confirm';
 import type { FormFlow } from '../../components/FormScreen';
 import { Loaded } from '../../components/states';
 import { showToast } from '../../components/Toasts';
-import { useServices } from '../../context/Services';
 import { useSnapshot } from '../../context/queries';
+import { useServices } from '../../context/Services';
 import type { BillInput } from '../../domain/bill/billForm';
 import type { Bill } from '../../domain/records';
 import { formatMoney } from '../../i18n/format';
-import { t } from '../../i18n/t';
-import type { RouteProps } from '../routes';
 import { loadBill } from '../../services/billDetail';
 import { addBill, editBill } from '../../services/bills';
 import { askToRemind } from '../../services/reminders';
 import { nextBillNote } from '../payments/announcePayment';
+import type { RouteProps } from '../routes';
 import { BillForm } from './BillForm';
 import { billFormValues, loadBillFormContext } from './billFormValues';
 import { BillGone } from './BillGone';
 import { useDeleteBill } from './useDeleteBill';
 
 export function BillFormContainer({ route, navigation }: RouteProps<'BillForm'>): ReactElement {
+  const { t } = useTranslation();
   const { ports } = useServices();
   const confirm = useConfirm();
   const deleteBill = useDeleteBill();

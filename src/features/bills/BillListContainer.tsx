@@ -1,14 +1,14 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
-import { useServices } from '../../context/Services';
 import { useCategories, useSettings } from '../../context/queries';
+import { useServices } from '../../context/Services';
 import { activeFilterCount, searchWords, selectsEveryBill, type BillFilter } from '../../domain/search/filters';
-import { t } from '../../i18n/t';
 import type { TabRoutes } from '../routes';
 import { BillList } from './BillList';
 import { FilterSheet } from './FilterSheet';
@@ -18,6 +18,7 @@ import { useBillLists } from './useBillLists';
 import type { BillSearch } from './useBillSearch';
 
 export function BillListContainer({ route }: BottomTabScreenProps<TabRoutes, 'Bills'>): ReactElement {
+  const { t } = useTranslation();
   return (
     <Screen isTab title={t('tabs.Bills')}>
       <SearchableBills given={route.params?.filter} />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Bar } from '../../components/Bar';
 import { Button } from '../../components/Button';
 import { Card, Inline, layout, RowGroup, Section, Stack } from '../../components/layout';
@@ -7,10 +8,9 @@ import { CategoryTile, FactRow, LinkRow } from '../../components/Row';
 import { Scroll } from '../../components/Screen';
 import { StatusChip } from '../../components/StatusChip';
 import { Heading, Txt } from '../../components/Txt';
-import type { Bill, Day } from '../../domain/records';
 import { balanceOf } from '../../domain/bill/balance';
+import type { Bill, Day } from '../../domain/records';
 import { formatBillTiming, formatDay, formatMoney, formatOffset, formatUncreated, sentence } from '../../i18n/format';
-import { t } from '../../i18n/t';
 import type { BillDetails } from '../../services/billDetail';
 import { PayButtons } from '../payments/PayButtons';
 import { Timeline, type TimelineEvents } from '../payments/Timeline';
@@ -33,6 +33,7 @@ export function BillScreen({
   onOpenBill,
   ...events
 }: BillScreenProps): ReactElement {
+  const { t } = useTranslation();
   const { bill, category, earlier, later, canCreateNext, uncreated } = details;
   const neighbour = (other: Bill | null, side: 'earlier' | 'later'): ReactElement | null =>
     other && (
@@ -91,6 +92,7 @@ export function BillScreen({
 }
 
 function Balance({ bill, today }: { bill: Bill; today: Day }): ReactElement {
+  const { t } = useTranslation();
   const { remaining, paidAmount, overpaid, progress, status } = balanceOf(bill, bill.paidAmount, today);
   const money = (cents: number): string => formatMoney(cents, bill.currency);
   return (

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ManyOf, OneOf } from '../../components/fields/choices';
@@ -11,10 +12,11 @@ import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useServices } from '../../context/Services';
 import { monthOf } from '../../domain/calendar/days';
-import { readAmountRange } from '../../domain/search/filterForm';
-import { DUE_WINDOWS, type BillFilter } from '../../domain/search/filters';
 import { decimalText } from '../../domain/money/amounts';
 import { RECURRENCES, STATUSES, type Category, type Cents } from '../../domain/records';
+import { readAmountRange } from '../../domain/search/filterForm';
+import { DUE_WINDOWS, type BillFilter } from '../../domain/search/filters';
+import { describeProblem } from '../../i18n/problems';
 import { t } from '../../i18n/t';
 
 interface FilterSheetProps {
@@ -30,6 +32,7 @@ function windowLabel(window: BillFilter['dueWindow']): string {
 }
 
 export function FilterSheet({ initial, categories, onApply, onClose }: FilterSheetProps): ReactElement {
+  const { t } = useTranslation();
   const { ports, today } = useServices();
   const typed = (cents?: Cents): string => (cents === undefined ? '' : decimalText(cents, ports.locale.decimalMark));
   const [filter, setFilter] = useState(initial);
@@ -37,7 +40,8 @@ export function FilterSheet({ initial, categories, onApply, onClose }: FilterShe
   const [maxText, setMaxText] = useState(typed(initial.maxAmount));
   const [refused, setRefused] = useState(false);
   const { minProblem, maxProblem, ...range } = readAmountRange(minText, maxText, ports.locale.grouping);
-  const problem = minProblem ?? maxProblem;
+  const [minError, maxError] = [minProblem, maxProblem].map((each) => each && describeProblem(each));
+  const problem = minError ?? maxError;
   const set = (changes: BillFilter): void => setFilter({ ...filter, ...changes });
   // Home's own window may be another number of days.
   const windows = [...new Set([undefined, 'overdue' as const, ...DUE_WINDOWS, initial.dueWindow])];
@@ -73,22 +77,10 @@ export function FilterSheet({ initial, categories, onApply, onClose }: FilterShe
       />
       <Inline wrap style={styles.pair}>
         <View style={styles.half}>
-          <TextField
-            label={t('list.min')}
-            inputMode="decimal"
-            value={minText}
-            onChange={setMinText}
-            error={minProblem}
-          />
+          <TextField label={t('list.min')} inputMode="decimal" value={minText} onChange={setMinText} error={minError} />
         </View>
         <View style={styles.half}>
-          <TextField
-            label={t('list.max')}
-            inputMode="decimal"
-            value={maxText}
-            onChange={setMaxText}
-            error={maxProblem}
-          />
+          <TextField label={t('list.max')} inputMode="decimal" value={maxText} onChange={setMaxText} error={maxError} />
         </View>
       </Inline>
       <Stack gap={4}>

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { useFieldStyles } from '../../components/fields/Field';
@@ -55,6 +56,7 @@ export function ListControls({
   onFilters,
   onClear,
 }: ListControlsProps): ReactElement {
+  const { t } = useTranslation();
   const field = useFieldStyles();
   const palette = usePalette();
   return (

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Scroll } from '../../components/Screen';
 import { EmptyState } from '../../components/states';
@@ -11,6 +12,7 @@ interface NoBillsProps {
 }
 
 export function NoBills({ text = t('home.empty'), onAddBill, children }: NoBillsProps): ReactElement {
+  const { t } = useTranslation();
   return (
     <Scroll>
       <EmptyState icon="file-plus" title={t('home.emptyTitle')} text={text}>
@@ -22,6 +24,7 @@ export function NoBills({ text = t('home.empty'), onAddBill, children }: NoBills
 }
 
 export function NoMatch({ onClear }: { onClear: () => void }): ReactElement {
+  const { t } = useTranslation();
   return (
     <Scroll>
       <EmptyState icon="search" title={t('list.noMatchTitle')} text={t('list.noMatch')}>

@@ -1,12 +1,13 @@
+import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/Confirm';
 import { showToast } from '../../components/Toasts';
 import { useServices } from '../../context/Services';
-import { t } from '../../i18n/t';
 import type { BillDetails } from '../../services/billDetail';
 import { deleteBill } from '../../services/bills';
 
 /** Asks, then deletes. Resolves to whether the bill is gone. */
 export function useDeleteBill(): (details: BillDetails) => Promise<boolean> {
+  const { t } = useTranslation();
   const { ports } = useServices();
   const confirm = useConfirm();
 

@@ -1,31 +1,32 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Progress, useStepper } from '../../components/Progress';
 import { Pinned, Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
-import { useTask } from '../../components/useTask';
-import { useServices } from '../../context/Services';
+import { useAction } from '../../components/useAction';
 import { useRecords } from '../../context/queries';
+import { useServices } from '../../context/Services';
 import type { PickedFile } from '../../formats/files';
-import { t } from '../../i18n/t';
 import { loadDataStatus } from '../../services/backup';
 import { DataScreen } from './DataScreen';
 import { ImportContainer } from './ImportContainer';
 import { useDataActions, type DataAction } from './useDataActions';
 
 export function DataContainer(): ReactElement {
+  const { t } = useTranslation();
   const { ports } = useServices();
   const status = useRecords(['data'], loadDataStatus);
-  const task = useTask();
+  const action = useAction();
   const stepper = useStepper();
   const actions = useDataActions(stepper);
   const [outcome, setOutcome] = useState<string | null>(null);
   const [importing, setImporting] = useState<PickedFile[]>([]);
 
-  function run(action: DataAction): void {
-    task.run(async () => {
+  function run(name: DataAction): void {
+    action.run(async () => {
       setOutcome(null);
-      setOutcome(await actions[action]());
+      setOutcome(await actions[name]());
     });
   }
 
@@ -43,9 +44,9 @@ export function DataContainer(): ReactElement {
           <Progress step={stepper.step} />
         </Pinned>
       )}
-      {task.problem && (
+      {action.problem && (
         <Pinned>
-          <Notice tone="overdue" isAlert text={task.problem} />
+          <Notice tone="overdue" isAlert text={action.problem} />
         </Pinned>
       )}
       {outcome && (
@@ -54,7 +55,9 @@ export function DataContainer(): ReactElement {
         </Pinned>
       )}
       <Loaded query={status}>
-        {(data) => <DataScreen status={data} busy={task.busy} onAction={run} onImport={() => task.run(pickImport)} />}
+        {(data) => (
+          <DataScreen status={data} busy={action.busy} onAction={run} onImport={() => action.run(pickImport)} />
+        )}
       </Loaded>
     </Screen>
   );

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RowGroup, Section } from '../../components/layout';
 import { LinkRow } from '../../components/Row';
 import { Scroll } from '../../components/Screen';
 import { Txt } from '../../components/Txt';
 import { formatCounts, formatInstantDay } from '../../i18n/format';
-import { t } from '../../i18n/t';
 import type { DataStatus } from '../../services/backup';
 import type { DataAction } from './useDataActions';
 
@@ -16,6 +16,7 @@ interface DataScreenProps {
 }
 
 export function DataScreen({ status, busy, onAction, onImport }: DataScreenProps): ReactElement {
+  const { t } = useTranslation();
   const { bills, payments, lastBackupAt, safetyCopyAt } = status;
   const runs = (action: DataAction): { disabled: boolean; onPress: () => void } => ({
     disabled: busy,

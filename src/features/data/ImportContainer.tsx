@@ -1,32 +1,34 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Progress, useStepper } from '../../components/Progress';
 import { Pinned, Screen, Scroll } from '../../components/Screen';
 import { hideToast } from '../../components/Toasts';
 import { Txt } from '../../components/Txt';
-import { useTask } from '../../components/useTask';
+import { useAction } from '../../components/useAction';
 import { useServices } from '../../context/Services';
 import { DEFAULT_CHOICES, type ImportChoices, type ImportReport } from '../../formats/csv/plan';
 import type { PickedFile } from '../../formats/files';
 import { formatDay } from '../../i18n/format';
-import { t } from '../../i18n/t';
+import { describeProblem } from '../../i18n/problems';
 import { commitImport, previewImport, questionText, readCsvFiles, type ImportPreview } from '../../services/csv';
 import { askToRemind } from '../../services/reminders';
 import { ImportSummary } from './ImportSummary';
 
 export function ImportContainer({ files, onClose }: { files: PickedFile[]; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
   const { ports } = useServices();
-  const task = useTask();
+  const action = useAction();
   const { step, during } = useStepper();
   const [preview, setPreview] = useState<ImportPreview | null>(null);
   const [done, setDone] = useState<ImportReport | null>(null);
   // Back returns to the Data page, and waits for a running import.
-  usePreventRemove(true, () => task.busy || onClose());
+  usePreventRemove(true, () => action.busy || onClose());
 
   function plan(choices: ImportChoices): void {
-    task.run(() =>
+    action.run(() =>
       during(t('csv.reading'), async () =>
         setPreview(await previewImport(ports, preview?.tables ?? (await readCsvFiles(files)), choices)),
       ),
@@ -42,7 +44,7 @@ export function ImportContainer({ files, onClose }: { files: PickedFile[]; onClo
   }
 
   function content(): ReactElement | null {
-    if (!preview) return task.problem ? <Button kind="tonal" label={t('actions.close')} onPress={onClose} /> : null;
+    if (!preview) return action.problem ? <Button kind="tonal" label={t('actions.close')} onPress={onClose} /> : null;
     const { outcome, choices } = preview;
     if (done) {
       return (
@@ -59,7 +61,7 @@ export function ImportContainer({ files, onClose }: { files: PickedFile[]; onClo
     if (outcome.kind === 'question') {
       return (
         <>
-          <Txt variant="strong">{questionText(outcome)}</Txt>
+          <Txt variant="strong">{describeProblem(questionText(outcome))}</Txt>
           {(['dayFirst', 'monthFirst'] as const).map((order) => (
             <Button
               key={order}
@@ -82,8 +84,8 @@ export function ImportContainer({ files, onClose }: { files: PickedFile[]; onClo
           action={
             <Button
               label={t('csv.confirm')}
-              disabled={task.busy || rowCount === skipped.length}
-              onPress={() => task.run(() => commit(preview))}
+              disabled={action.busy || rowCount === skipped.length}
+              onPress={() => action.run(() => commit(preview))}
             />
           }
         />
@@ -98,9 +100,9 @@ export function ImportContainer({ files, onClose }: { files: PickedFile[]; onClo
           <Progress step={step} />
         </Pinned>
       )}
-      {task.problem && (
+      {action.problem && (
         <Pinned>
-          <Notice tone="overdue" isAlert text={task.problem} />
+          <Notice tone="overdue" isAlert text={action.problem} />
         </Pinned>
       )}
       <Scroll>{content()}</Scroll>

@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Toggle } from '../../components/fields/Toggle';
 import { Card, RowGroup, Section, Stack } from '../../components/layout';
@@ -7,6 +8,7 @@ import { FactRow } from '../../components/Row';
 import { Txt } from '../../components/Txt';
 import type { ImportChoices, ImportReport } from '../../formats/csv/plan';
 import { formatDay } from '../../i18n/format';
+import { describeProblem } from '../../i18n/problems';
 import { t } from '../../i18n/t';
 
 const NAMES_SHOWN = 8;
@@ -27,6 +29,7 @@ interface ImportSummaryProps {
 
 /** Serves as the preview and as the report, so that the two cannot differ. */
 export function ImportSummary({ report, choices, onChoices, action }: ImportSummaryProps): ReactElement {
+  const { t } = useTranslation();
   const [shown, setShown] = useState(SKIPPED_PER_PAGE);
   const {
     rowCount,
@@ -88,7 +91,7 @@ export function ImportSummary({ report, choices, onChoices, action }: ImportSumm
               <Stack key={index} gap={0}>
                 <Txt variant="label">{t('csv.skippedRow', { row, file })}</Txt>
                 <Txt variant="caption" color="muted">
-                  {reason}
+                  {describeProblem(reason)}
                 </Txt>
               </Stack>
             ))}

@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/Confirm';
 import type { Stepper } from '../../components/Progress';
 import { hideToast } from '../../components/Toasts';
 import { useServices } from '../../context/Services';
 import type { Backup } from '../../formats/backup/schema';
 import { formatCounts, formatInstantDay } from '../../i18n/format';
-import { t } from '../../i18n/t';
 import {
   confirmBackupSaved,
   createBackup,
@@ -24,6 +24,7 @@ type Action = () => Promise<string | null>;
 export type DataAction = 'backUp' | 'restore' | 'restoreSafetyCopy' | 'export' | 'erase';
 
 export function useDataActions({ during }: Stepper): Record<DataAction, Action> {
+  const { t } = useTranslation();
   const { ports } = useServices();
   const confirm = useConfirm();
 

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
 import { useRecords } from '../../context/queries';
-import { t } from '../../i18n/t';
 import { loadHome } from '../../services/home';
 import { HomeScreen } from './HomeScreen';
 
 export function HomeContainer({ onAiEntry }: { onAiEntry: () => void }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const home = useRecords(['home'], loadHome);
   const openBill = useCallback((id: string) => navigation.navigate('Bill', { id }), [navigation]);

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BillRow } from '../../components/BillRow';
 import { Button } from '../../components/Button';
@@ -10,7 +11,6 @@ import type { Palette } from '../../design/tokens';
 import { monthOf } from '../../domain/calendar/days';
 import type { BillFilter } from '../../domain/search/filters';
 import { formatMonth, formatTotals, formatUncreated } from '../../i18n/format';
-import { t } from '../../i18n/t';
 import type { HomeOverview, HomeSection, SectionName } from '../../services/home';
 import { NoBills } from '../bills/NoBills';
 import { NextUp } from './NextUp';
@@ -24,6 +24,7 @@ interface HomeScreenProps {
 }
 
 export function HomeScreen(props: HomeScreenProps): ReactElement {
+  const { t } = useTranslation();
   const { overview, onOpenBill, onAddBill, onOpenData } = props;
   if (overview.isEmpty) {
     return (
@@ -75,6 +76,7 @@ function BillSection({
   onOpenBill,
   onSeeAll,
 }: HomeScreenProps & { section: HomeSection }): ReactElement {
+  const { t } = useTranslation();
   const { name, count, totals, bills, filter } = section;
   const { today, settings, categories } = overview;
   const title = t(`home.sections.${name}`, { days: t('counts.days', { count: settings.dueSoonDays }) });

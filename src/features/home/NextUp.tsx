@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Bar } from '../../components/Bar';
 import { urgencyOf } from '../../components/BillRow';
@@ -8,10 +9,9 @@ import { CategoryTile } from '../../components/Row';
 import { Chip, STATUS_LOOKS } from '../../components/StatusChip';
 import { Txt } from '../../components/Txt';
 import { usePalette } from '../../design/theme';
-import type { Bill } from '../../domain/records';
 import { balanceOf } from '../../domain/bill/balance';
+import type { Bill } from '../../domain/records';
 import { formatBillTiming, formatMoney, sentence } from '../../i18n/format';
-import { t } from '../../i18n/t';
 import type { HomeOverview } from '../../services/home';
 import { PayButtons } from '../payments/PayButtons';
 
@@ -24,6 +24,7 @@ interface NextUpProps {
 }
 
 export function NextUp({ overview, onOpenBill }: NextUpProps): ReactElement {
+  const { t } = useTranslation();
   // Holding the card keeps the next bill's button from landing under a finger that is still tapping.
   const [held, setHeld] = useState<{ shown: Bill; paid: Bill } | null>(null);
   useEffect(() => {
@@ -74,6 +75,7 @@ function BillCard({
   onOpenBill,
   onPaid,
 }: BillCardProps): ReactElement {
+  const { t } = useTranslation();
   const palette = usePalette();
   const tone = urgencyOf(bill, today, settings.dueSoonDays);
   const isPaid = bill.status === 'paid';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/layout';
-import { toastProblem, useTask } from '../../components/useTask';
+import { toastProblem, useAction } from '../../components/useAction';
 import { useServices } from '../../context/Services';
 import type { Bill } from '../../domain/records';
-import { t } from '../../i18n/t';
 import { markPaidInFull } from '../../services/payments';
 import { announcePayment } from './announcePayment';
 
@@ -16,9 +16,10 @@ interface PayButtonsProps {
 
 /** Both stay in place once the bill is paid, so that nothing else moves under a finger. */
 export function PayButtons({ bill, onPaid }: PayButtonsProps): ReactElement {
+  const { t } = useTranslation();
   const { ports } = useServices();
   const navigation = useNavigation();
-  const task = useTask(toastProblem);
+  const action = useAction(toastProblem);
 
   async function markPaid(): Promise<void> {
     const saved = await markPaidInFull(ports, bill.id);
@@ -33,7 +34,7 @@ export function PayButtons({ bill, onPaid }: PayButtonsProps): ReactElement {
         icon="check"
         label={t('payment.markPaid')}
         disabled={bill.status === 'paid'}
-        onPress={() => task.run(markPaid)}
+        onPress={() => action.run(markPaid)}
       />
       <Button
         kind="tonal"

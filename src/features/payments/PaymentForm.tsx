@@ -1,23 +1,21 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Bar } from '../../components/Bar';
 import { useConfirm } from '../../components/Confirm';
-import { CalendarField } from '../../components/fields/CalendarField';
-import { bound } from '../../components/fields/Field';
-import { optionsOf, SelectField } from '../../components/fields/SelectField';
-import { TextField } from '../../components/fields/TextField';
-import { Toggle } from '../../components/fields/Toggle';
+import { FormCalendar, FormSelect, FormText, FormToggle } from '../../components/fields/bound';
+import { optionsOf } from '../../components/fields/SelectField';
+import { useValidatedForm } from '../../components/fields/useValidatedForm';
 import { FormScreen, useFormFlow, type FormFlow, type FormLabels } from '../../components/FormScreen';
 import { Card } from '../../components/layout';
 import { showToast } from '../../components/Toasts';
 import { Txt } from '../../components/Txt';
 import { useServices } from '../../context/Services';
-import { paymentFormSchema, type PaymentFormValues, type PaymentInput } from '../../domain/bill/paymentForm';
-import { METHODS, type Attachment, type Bill, type Payment } from '../../domain/records';
-import { Refusal } from '../../domain/problems';
 import type { Balance } from '../../domain/bill/balance';
+import { paymentFormSchema, type PaymentFormValues, type PaymentInput } from '../../domain/bill/paymentForm';
+import { Refusal } from '../../domain/problems';
+import { METHODS, type Attachment, type Bill, type Payment } from '../../domain/records';
 import { formatMoney } from '../../i18n/format';
 import { t } from '../../i18n/t';
 import { editPayment, recordPayment } from '../../services/payments';
@@ -54,6 +52,7 @@ export function PaymentForm({
   header,
   footer,
 }: PaymentFormProps): ReactElement {
+  const { t } = useTranslation();
   const { ports, today } = useServices();
   const { grouping } = ports.locale;
   const navigation = useNavigation();
@@ -61,17 +60,14 @@ export function PaymentForm({
   const [id] = useState(() => editing?.payment.id ?? ports.newId());
   const [receipts, setReceipts] = useState<ReceiptChanges>({ added: [], removedIds: [] });
   const storedDay = editing?.payment.paidOn;
-  const resolver = useMemo(
-    () => zodResolver(paymentFormSchema(grouping, today, storedDay)),
-    [grouping, today, storedDay],
-  );
-  const { control, handleSubmit, formState } = useForm({ defaultValues: initial, resolver });
+  const schema = useMemo(() => paymentFormSchema(grouping, today, storedDay), [grouping, today, storedDay]);
+  const { control, handleSubmit, formState } = useValidatedForm(schema, initial);
   const flow = useFormFlow(formState.isDirty || receipts.added.length + receipts.removedIds.length > 0);
   const [amount, isFinal, paidOn] = useWatch({ control, name: ['amount', 'isFinal', 'paidOn'] });
   const result = bill && liveResult(bill, editing?.payment, { amount, isFinal }, grouping, today);
 
   async function save(input: PaymentInput, overpaymentConfirmed = false): Promise<void> {
-    if (!bill) throw new Refusal(t('ai.draft.billMissing'));
+    if (!bill) throw new Refusal('ai.draft.billMissing');
     const saved = await (editing ? editPayment : recordPayment)(ports, {
       id,
       billId: bill.id,
@@ -94,18 +90,13 @@ export function PaymentForm({
   return (
     <FormScreen labels={labels} flow={flow} onSave={handleSubmit((input) => save(input))}>
       {header(result, paidOn)}
-      <Controller
+      <FormText
         control={control}
         name="amount"
-        render={(c) => (
-          <TextField
-            {...bound(c)}
-            label={t('payment.amount')}
-            inputMode="decimal"
-            autoFocus={autoFocus}
-            selectTextOnFocus
-          />
-        )}
+        label={t('payment.amount')}
+        inputMode="decimal"
+        autoFocus={autoFocus}
+        selectTextOnFocus
       />
       {bill && result && (
         <Card gap={8}>
@@ -114,51 +105,34 @@ export function PaymentForm({
           </Txt>
           <Bar height={6} percent={result.after.progress} />
           {result.canBeFinal && (
-            <Controller
+            <FormToggle
               control={control}
               name="isFinal"
-              render={(c) => (
-                <Toggle
-                  {...bound(c)}
-                  label={t('payment.final')}
-                  hint={t('payment.finalHint', {
-                    before: formatMoney(bill.amount, bill.currency),
-                    after: formatMoney(result.after.paidAmount, bill.currency),
-                  })}
-                />
-              )}
+              label={t('payment.final')}
+              hint={t('payment.finalHint', {
+                before: formatMoney(bill.amount, bill.currency),
+                after: formatMoney(result.after.paidAmount, bill.currency),
+              })}
             />
           )}
         </Card>
       )}
-      <Controller
-        control={control}
-        name="paidOn"
-        render={(c) => <CalendarField {...bound(c)} mode="date" label={t('payment.date')} />}
-      />
-      <Controller
+      <FormCalendar control={control} name="paidOn" mode="date" label={t('payment.date')} />
+      <FormSelect
         control={control}
         name="method"
-        render={(c) => (
-          <SelectField
-            {...bound(c)}
-            label={t('payment.method')}
-            options={optionsOf(METHODS, (method) => t(`method.${method}`))}
-          />
-        )}
+        label={t('payment.method')}
+        options={optionsOf(METHODS, (method) => t(`method.${method}`))}
       />
-      <Controller
+      <FormText
         control={control}
         name="reference"
-        render={(c) => (
-          <TextField {...bound(c)} optional label={t('payment.reference')} autoCapitalize="none" autoCorrect={false} />
-        )}
+        optional
+        label={t('payment.reference')}
+        autoCapitalize="none"
+        autoCorrect={false}
       />
-      <Controller
-        control={control}
-        name="notes"
-        render={(c) => <TextField {...bound(c)} optional multiline label={t('payment.notes')} />}
-      />
+      <FormText control={control} name="notes" optional multiline label={t('payment.notes')} />
       <ReceiptsField stored={editing?.attachments ?? []} value={receipts} onChange={setReceipts} />
       {footer?.(flow)}
     </FormScreen>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/Confirm';
 import type { FormFlow } from '../../components/FormScreen';
@@ -6,15 +7,14 @@ import { Stack } from '../../components/layout';
 import { Loaded } from '../../components/states';
 import { showToast } from '../../components/Toasts';
 import { Heading, Txt } from '../../components/Txt';
-import { useServices } from '../../context/Services';
 import { useSnapshot } from '../../context/queries';
+import { useServices } from '../../context/Services';
 import type { Bill, Payment } from '../../domain/records';
 import { formatBillTiming, formatMoney } from '../../i18n/format';
-import { t } from '../../i18n/t';
-import type { RouteProps } from '../routes';
 import { loadBill } from '../../services/billDetail';
 import { deletePayment } from '../../services/payments';
 import { BillGone } from '../bills/BillGone';
+import type { RouteProps } from '../routes';
 import { PaymentForm } from './PaymentForm';
 import { paymentFormValues } from './paymentFormValues';
 
@@ -24,6 +24,7 @@ export function PaymentFormContainer({
   },
   navigation,
 }: RouteProps<'PaymentForm'>): ReactElement {
+  const { t } = useTranslation();
   const { ports, today } = useServices();
   const confirm = useConfirm();
   const start = useSnapshot(() => loadBill(ports, billId, today));

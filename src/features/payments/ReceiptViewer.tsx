@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
@@ -6,13 +7,12 @@ import { useConfirm } from '../../components/Confirm';
 import { Inline, layout } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Pending } from '../../components/states';
-import { toastProblem, useTask } from '../../components/useTask';
+import { toastProblem, useAction } from '../../components/useAction';
 import { useServices } from '../../context/Services';
 import { GUTTER } from '../../design/tokens';
 import { PDF } from '../../domain/receipts';
-import { t } from '../../i18n/t';
-import type { RouteProps } from '../routes';
 import { deleteReceipt } from '../../services/receipts';
+import type { RouteProps } from '../routes';
 import { useReceiptUri } from './Thumbnail';
 
 export function ReceiptViewer({
@@ -21,10 +21,11 @@ export function ReceiptViewer({
   },
   navigation,
 }: RouteProps<'Receipt'>): ReactElement {
+  const { t } = useTranslation();
   const { ports } = useServices();
   const { bottom } = useSafeAreaInsets();
   const confirm = useConfirm();
-  const task = useTask(toastProblem);
+  const action = useAction(toastProblem);
   const uri = useReceiptUri(attachment);
   const [unreadable, setUnreadable] = useState(false);
 
@@ -48,7 +49,7 @@ export function ReceiptViewer({
     if (attachment.mimeType === PDF) {
       return (
         <EmptyState icon="file-text" title={t('receipts.pdf')}>
-          <Button label={t('receipts.openPdf')} onPress={() => task.run(() => ports.receipts.openPdf(attachment))} />
+          <Button label={t('receipts.openPdf')} onPress={() => action.run(() => ports.receipts.openPdf(attachment))} />
         </EmptyState>
       );
     }
@@ -76,14 +77,14 @@ export function ReceiptViewer({
           icon="share"
           label={t('receipts.share')}
           disabled={!uri}
-          onPress={() => task.run(() => ports.receipts.share(attachment))}
+          onPress={() => action.run(() => ports.receipts.share(attachment))}
           style={layout.share}
         />
         <Button
           kind="danger"
           icon="trash-2"
           label={t('actions.remove')}
-          onPress={() => task.run(remove)}
+          onPress={() => action.run(remove)}
           style={layout.share}
         />
       </Inline>

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Field, type ValueProps } from '../../components/fields/Field';
 import { Inline, layout } from '../../components/layout';
@@ -8,9 +9,8 @@ import { LIMITS } from '../../domain/limits';
 import { checkReceipt, checkReceiptCount, type PickedReceipt } from '../../domain/receipts';
 import type { Attachment } from '../../domain/records';
 import { describeError } from '../../i18n/problems';
-import { t } from '../../i18n/t';
+import { bestEffort } from '../../log/log';
 import { openSystemSettings } from '../../native/systemSettings';
-import { bestEffort } from '../../services/ports';
 import type { ReceiptChanges } from '../../services/receipts';
 import { StoredThumbnail, Thumbnail, type ThumbnailPress } from './Thumbnail';
 
@@ -20,12 +20,13 @@ export function ReceiptsField({
   value,
   onChange,
 }: ValueProps<ReceiptChanges> & { stored: Attachment[] }): ReactElement {
+  const { t } = useTranslation();
   const { receipts } = useServices().ports;
   const [error, setError] = useState<string>();
   const [cameraDenied, setCameraDenied] = useState(false);
   const [recovered, setRecovered] = useState<PickedReceipt[]>([]);
   useEffect(() => {
-    void bestEffort(async () => {
+    void bestEffort('recover a photo', async () => {
       const photos = await receipts.recoverPhoto();
       if (photos.length > 0) setRecovered(photos);
     });
@@ -105,7 +106,10 @@ export function ReceiptsField({
           tone="soon"
           isAlert
           text={t('receipts.cameraDenied')}
-          action={{ label: t('actions.openSettings'), onPress: () => void bestEffort(openSystemSettings) }}
+          action={{
+            label: t('actions.openSettings'),
+            onPress: () => void bestEffort('open system settings', openSystemSettings),
+          }}
         />
       )}
       {recovered.length > 0 && (

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -7,8 +8,8 @@ import { PressRow, Tile } from '../../components/Row';
 import { Txt } from '../../components/Txt';
 import { usePalette } from '../../design/theme';
 import { GUTTER } from '../../design/tokens';
-import type { Attachment, Day } from '../../domain/records';
 import { runningBalances, type Balance } from '../../domain/bill/balance';
+import type { Attachment, Day } from '../../domain/records';
 import { formatDay, formatMoney } from '../../i18n/format';
 import { t } from '../../i18n/t';
 import type { BillDetails } from '../../services/billDetail';
@@ -34,6 +35,7 @@ export function Timeline({
   onEditPayment,
   onOpenReceipt,
 }: TimelineEvents & { details: BillDetails; today: Day }): ReactElement {
+  const { t } = useTranslation();
   const palette = usePalette();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const { bill, payments, attachments } = details;

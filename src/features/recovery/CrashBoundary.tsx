@@ -1,20 +1,20 @@
-import { Component, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { logFailure } from '../../log/log';
 import { RecoveryScreen } from './RecoveryScreen';
 
 /** Trying again starts the screens afresh at Home, on the same open database. */
-export class CrashBoundary extends Component<{ rescue: ReactNode; children: ReactNode }, { crashed: boolean }> {
-  override state = { crashed: false };
-
-  static getDerivedStateFromError(): { crashed: boolean } {
-    return { crashed: true };
-  }
-
-  override render(): ReactNode {
-    if (!this.state.crashed) return this.props.children;
-    return (
-      <RecoveryScreen problem="crash" onRetry={() => this.setState({ crashed: false })}>
-        {this.props.rescue}
-      </RecoveryScreen>
-    );
-  }
+export function CrashBoundary({ rescue, children }: { rescue: ReactNode; children: ReactNode }): ReactElement {
+  return (
+    <ErrorBoundary
+      onError={(error) => logFailure('draw a screen', error)}
+      fallbackRender={({ resetErrorBoundary }) => (
+        <RecoveryScreen problem="crash" onRetry={resetErrorBoundary}>
+          {rescue}
+        </RecoveryScreen>
+      )}
+    >
+      {children}
+    </ErrorBoundary>
+  );
 }

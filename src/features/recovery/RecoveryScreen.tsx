@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { Frame, Scroll } from '../../components/Screen';
 import { EmptyState } from '../../components/states';
 import { Heading, Txt } from '../../components/Txt';
-import { t } from '../../i18n/t';
 import type { LaunchProblem } from '../../services/launch';
 
 interface RecoveryScreenProps {
@@ -17,6 +17,7 @@ interface RecoveryScreenProps {
 }
 
 export function RecoveryScreen({ problem, detail, onRetry, children }: RecoveryScreenProps): ReactElement {
+  const { t } = useTranslation();
   return (
     <Frame
       bar={

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/Confirm';
 import { Notice } from '../../components/Notice';
-import { useTask } from '../../components/useTask';
+import { useAction } from '../../components/useAction';
 import { formatCounts } from '../../i18n/format';
-import { t } from '../../i18n/t';
 import type { Launch } from '../../services/launch';
 import type { Ports } from '../../services/ports';
 import { pickBackup, restartFromBackup, saveDatabaseFiles } from '../../services/recovery';
@@ -16,8 +16,9 @@ interface RescueActionsProps {
 }
 
 export function RescueActions({ ports, onRestored }: RescueActionsProps): ReactElement {
+  const { t } = useTranslation();
   const confirm = useConfirm();
-  const task = useTask();
+  const action = useAction();
 
   async function restore(): Promise<void> {
     const backup = await pickBackup();
@@ -33,11 +34,11 @@ export function RescueActions({ ports, onRestored }: RescueActionsProps): ReactE
       <Button
         kind="outlined"
         label={t('recovery.saveFile')}
-        disabled={task.busy}
-        onPress={() => task.run(saveDatabaseFiles)}
+        disabled={action.busy}
+        onPress={() => action.run(saveDatabaseFiles)}
       />
-      <Button kind="outlined" label={t('backup.restore')} disabled={task.busy} onPress={() => task.run(restore)} />
-      {task.problem && <Notice tone="overdue" isAlert text={task.problem} />}
+      <Button kind="outlined" label={t('backup.restore')} disabled={action.busy} onPress={() => action.run(restore)} />
+      {action.problem && <Notice tone="overdue" isAlert text={action.problem} />}
     </>
   );
 }

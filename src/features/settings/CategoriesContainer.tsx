@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/layout';
 import { CategoryTile, LinkRow } from '../../components/Row';
 import { Screen, Scroll } from '../../components/Screen';
 import { Loaded } from '../../components/states';
 import { useCategories } from '../../context/queries';
-import { t } from '../../i18n/t';
 import type { RouteProps } from '../routes';
 
 export function CategoriesContainer({ navigation }: RouteProps<'Categories'>): ReactElement {
+  const { t } = useTranslation();
   return (
     <Screen title={t('categories.title')}>
       <Loaded query={useCategories()}>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/Confirm';
 import { OneOf } from '../../components/fields/choices';
@@ -9,15 +10,15 @@ import { FormScreen, useFormFlow } from '../../components/FormScreen';
 import { Card } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Loaded } from '../../components/states';
-import { useServices } from '../../context/Services';
 import { useSnapshot } from '../../context/queries';
+import { useServices } from '../../context/Services';
 import { CATEGORY_COLORS, colorForCategory, OTHER_CATEGORY_ID } from '../../domain/defaults';
 import { readCategoryName } from '../../domain/fields';
-import type { Category } from '../../domain/records';
 import { Refusal } from '../../domain/problems';
-import { t } from '../../i18n/t';
-import type { RouteProps } from '../routes';
+import type { Category } from '../../domain/records';
+import { describeProblem } from '../../i18n/problems';
 import { countCategoryBills, deleteCategory, loadCategories, saveCategory } from '../../services/settings';
+import type { RouteProps } from '../routes';
 
 export function CategoryFormContainer({ route }: RouteProps<'CategoryForm'>): ReactElement {
   const start = useSnapshot(async (ports) => {
@@ -36,6 +37,7 @@ function CategoryForm({
   categories: Category[];
   billCount: number;
 }): ReactElement {
+  const { t } = useTranslation();
   const { ports } = useServices();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -51,7 +53,7 @@ function CategoryForm({
 
   async function save(): Promise<void> {
     const reading = readCategoryName(name);
-    if (!reading.ok) return setError(reading.problem);
+    if (!reading.ok) return setError(describeProblem(reading.problem));
     try {
       await saveCategory(ports, { id, name: reading.value, color });
       flow.finish(navigation.goBack);

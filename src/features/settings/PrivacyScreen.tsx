@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Section } from '../../components/layout';
 import { Screen, Scroll } from '../../components/Screen';
 import { Txt } from '../../components/Txt';
-import { t } from '../../i18n/t';
 
 export function PrivacyScreen(): ReactElement {
+  const { t } = useTranslation();
   return (
     <Screen title={t('privacy.title')}>
       <Scroll>

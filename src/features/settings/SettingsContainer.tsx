@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
-import { toastProblem } from '../../components/useTask';
-import { useServices } from '../../context/Services';
+import { toastProblem } from '../../components/useAction';
 import { useRecords, useSettings } from '../../context/queries';
+import { useServices } from '../../context/Services';
 import type { Settings } from '../../domain/records';
 import { describeError } from '../../i18n/problems';
-import { t } from '../../i18n/t';
+import { bestEffort } from '../../log/log';
 import { openSystemSettings } from '../../native/systemSettings';
-import { bestEffort } from '../../services/ports';
 import { askToRemind } from '../../services/reminders';
 import { updateSettings } from '../../services/settings';
 import { SettingsScreen } from './SettingsScreen';
 
 export function SettingsContainer(): ReactElement {
+  const { t } = useTranslation();
   const { ports } = useServices();
   const navigation = useNavigation();
   const query = useSettings();
@@ -43,7 +44,7 @@ export function SettingsContainer(): ReactElement {
             permission={permission}
             onChange={(changes) => void save(changes)}
             onAllow={() => void askToRemind(ports)}
-            onSystemSettings={() => void bestEffort(openSystemSettings)}
+            onSystemSettings={() => void bestEffort('open system settings', openSystemSettings)}
             onOpen={(page) => navigation.navigate(page)}
           />
         )}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { CalendarField } from '../../components/fields/CalendarField';
 import { OffsetsField } from '../../components/fields/choices';
@@ -9,7 +10,6 @@ import { Notice } from '../../components/Notice';
 import { LinkRow } from '../../components/Row';
 import { Scroll } from '../../components/Screen';
 import type { Settings } from '../../domain/records';
-import { t } from '../../i18n/t';
 import type { ReminderPermission } from '../../native/contracts';
 
 const DUE_SOON_CHOICES = [1, 3, 5, 7, 10, 14, 21, 30, 60];
@@ -31,6 +31,7 @@ export function SettingsScreen({
   onSystemSettings,
   onOpen,
 }: SettingsScreenProps): ReactElement {
+  const { t } = useTranslation();
   const systemLink = { label: t('actions.openSettings'), onPress: onSystemSettings };
   const windows = [...new Set([...DUE_SOON_CHOICES, settings.dueSoonDays])].sort((a, b) => a - b);
   return (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Bar } from '../../components/Bar';
 import { Icon, type IconName } from '../../components/Icon';
@@ -10,7 +11,6 @@ import { scaled } from '../../design/typography';
 import type { Category } from '../../domain/records';
 import type { CurrencyStatistics } from '../../domain/statistics';
 import { formatMoney } from '../../i18n/format';
-import { t } from '../../i18n/t';
 
 interface CurrencyFiguresProps {
   figures: CurrencyStatistics;
@@ -20,6 +20,7 @@ interface CurrencyFiguresProps {
 }
 
 export function CurrencyFigures({ figures, categories, titled }: CurrencyFiguresProps): ReactElement {
+  const { t } = useTranslation();
   const { currency, overdue, upcoming, pressure, paymentRate } = figures;
   const money = (cents: number): string => formatMoney(cents, currency);
   const bills = (count: number): string => t('counts.bills', { count });

@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
-import { useServices } from '../../context/Services';
 import { useRecords } from '../../context/queries';
+import { useServices } from '../../context/Services';
 import { monthOf } from '../../domain/calendar/days';
 import type { Month } from '../../domain/records';
-import { t } from '../../i18n/t';
 import { loadStatistics } from '../../services/statistics';
 import { NoBills } from '../bills/NoBills';
 import { StatisticsScreen } from './StatisticsScreen';
 
 export function StatisticsContainer(): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { today } = useServices();
   const [chosen, setChosen] = useState<Month>();

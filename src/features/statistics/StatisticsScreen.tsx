@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Card, Inline, RowGroup, Section } from '../../components/layout';
 import { MonthStepper } from '../../components/MonthStepper';
 import { Notice } from '../../components/Notice';
@@ -41,6 +42,7 @@ export function StatisticsScreen({
   onMonth,
   onOpenBill,
 }: StatisticsScreenProps): ReactElement {
+  const { t } = useTranslation();
   const palette = usePalette();
   const { currencies, categories, recent } = statistics;
   const uncreated = uncreatedLines(statistics);

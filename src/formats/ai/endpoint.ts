@@ -1,4 +1,3 @@
-import { t } from '../../i18n/t';
 import { accepted, declined, type Reading } from '../../domain/problems';
 import { cleanText } from '../../domain/text';
 
@@ -34,17 +33,17 @@ const LOOPBACK = /^(localhost|127\.\d+\.\d+\.\d+|\[::1\])$/;
 
 export function readEndpoint(typed: string): Reading<Endpoint> {
   const text = typed.trim();
-  if (!text) return declined(t('ai.urlMissing'));
+  if (!text) return declined('ai.urlMissing');
   let url: URL;
   try {
     url = new URL(text.includes('://') ? text : `https://${text}`);
   } catch {
-    return declined(t('ai.urlInvalid'));
+    return declined('ai.urlInvalid');
   }
   // A secret inside the address would be saved with the settings, and so in backups.
-  if (url.username || url.password || url.search || url.hash || text.length > 500) return declined(t('ai.urlInvalid'));
+  if (url.username || url.password || url.search || url.hash || text.length > 500) return declined('ai.urlInvalid');
   if (url.protocol !== 'https:' && !(url.protocol === 'http:' && LOOPBACK.test(url.hostname))) {
-    return declined(t('ai.urlNotHttps'));
+    return declined('ai.urlNotHttps');
   }
   // Normalised, because a redirect drops the key and then looks like a rejected one.
   const path = url.pathname.replace(/\/+/g, '/').replace(/(\/chat\/completions)?\/?$/, '');
@@ -53,12 +52,12 @@ export function readEndpoint(typed: string): Reading<Endpoint> {
 
 export function readModelName(typed: string): Reading<string> {
   const name = cleanText(typed);
-  if (!name) return declined(t('ai.modelMissing'));
-  return name.length > 200 ? declined(t('input.tooLong', { limit: 200 })) : accepted(name);
+  if (!name) return declined('ai.modelMissing');
+  return name.length > 200 ? declined('input.tooLong', { limit: 200 }) : accepted(name);
 }
 
 /** Empty keeps the stored key. The length leaves room for the origin within the keychain's 2,048 bytes. */
 export function readApiKey(typed: string): Reading<string> {
   const key = typed.trim().replace(/^Bearer\s+/i, '');
-  return /^[!#-[\]-~]{0,1500}$/.test(key) ? accepted(key) : declined(t('ai.keyInvalid'));
+  return /^[!#-[\]-~]{0,1500}$/.test(key) ? accepted(key) : declined('ai.keyInvalid');
 }

@@ -1,4 +1,3 @@
-import { t } from '../../i18n/t';
 import { Refusal } from '../../domain/problems';
 
 export type AiProblem =
@@ -16,7 +15,7 @@ export type AiProblem =
 
 /** Carries the app's own words only. A provider's message can quote the key, so none is ever shown. */
 export class AiFailure extends Refusal {
-  constructor(readonly problem: AiProblem) {
-    super(t(`ai.problems.${problem}`));
+  constructor(readonly kind: AiProblem) {
+    super(`ai.problems.${kind}`);
   }
 }

@@ -1,4 +1,3 @@
-import { t } from '../../i18n/t';
 import { dayOfMonth } from '../../domain/calendar/days';
 import {
   methodOf,
@@ -12,27 +11,27 @@ import {
   type Reader,
 } from '../../domain/fields';
 import { readMajorUnits } from '../../domain/money/amounts';
+import { accepted, declined, Refusal, type Problem, type Reading } from '../../domain/problems';
 import { RECURRENCES, REMINDER_MODES, type BillFacts, type Instant, type Payment } from '../../domain/records';
-import { accepted, declined, Refusal, type Reading } from '../../domain/problems';
 import { offsetsField } from '../../domain/schemas';
 
 // Bills and payments go straight through the field rules: on a phone's engine, zod takes seconds over a long history.
 
-export function badValue(path: readonly (string | number)[], problem: string): Refusal {
+export function badValue(path: readonly (string | number)[], problem: Problem): Refusal {
   const where = path.map((step) => (typeof step === 'number' ? `#${step + 1}` : step)).join(' › ');
-  return new Refusal(t('backup.badField', { where, problem: problem.slice(0, 200) }));
+  return new Refusal('backup.badField', { where, problem });
 }
 
 export function readInstant(text: string): Reading<Instant> {
   const time = /^\d{4}-\d\d-\d\d/.test(text) ? Date.parse(text) : NaN;
-  if (Number.isNaN(time)) return declined(t('input.instantInvalid'));
+  if (Number.isNaN(time)) return declined('input.instantInvalid');
   return accepted(text.length === 24 && text.endsWith('Z') ? text : new Date(time).toISOString());
 }
 
 type Rule<T> = (value: unknown) => Reading<T>;
 
 function text<T>(read: Reader<T>): Rule<T> {
-  return (value) => (typeof value === 'string' ? read(value) : declined(t('backup.expected', { what: 'text' })));
+  return (value) => (typeof value === 'string' ? read(value) : declined('backup.expected', { what: 'text' }));
 }
 
 function orNull<T>(rule: Rule<T>): Rule<T | null> {
@@ -41,7 +40,7 @@ function orNull<T>(rule: Rule<T>): Rule<T | null> {
 
 function oneOf<T>(values: readonly T[]): Rule<T> {
   return (value) =>
-    values.includes(value as T) ? accepted(value as T) : declined(t('backup.expected', { what: values.join(', ') }));
+    values.includes(value as T) ? accepted(value as T) : declined('backup.expected', { what: values.join(', ') });
 }
 
 const id = text(readId);
@@ -49,12 +48,12 @@ const day = text(readStoredDay);
 const instant = text(readInstant);
 const notes = orNull(text(readNotes));
 const amount: Rule<number> = (value) =>
-  typeof value === 'number' ? readMajorUnits(value) : declined(t('backup.expected', { what: 'a number' }));
+  typeof value === 'number' ? readMajorUnits(value) : declined('backup.expected', { what: 'a number' });
 
 const offsets: Rule<number[]> = (value) => {
   if (Array.isArray(value) && value.length === 0) return accepted([]);
   const days = offsetsField.safeParse(value).data;
-  return days ? accepted(days) : declined(t('backup.expected', { what: 'a list of days' }));
+  return days ? accepted(days) : declined('backup.expected', { what: 'a list of days' });
 };
 
 /** Reads the named fields of each record and drops any other, derived values included. */

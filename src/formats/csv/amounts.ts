@@ -1,6 +1,5 @@
-import { t } from '../../i18n/t';
-import { currenciesOfSign } from '../../domain/money/currencies';
 import { splitAmount, type GroupingMark } from '../../domain/money/amounts';
+import { currenciesOfSign } from '../../domain/money/currencies';
 import { accepted, declined, type Reading } from '../../domain/problems';
 import { excerpt } from '../../domain/text';
 
@@ -20,12 +19,12 @@ export function currencyFromSigns(signs: readonly string[], assumed: string): Re
   let possible: string[] | undefined;
   for (const sign of signs) {
     const meant = currenciesOfSign(sign);
-    if (meant.length === 0) return declined(t('csv.currencyUnknown', { typed: excerpt(sign) }));
+    if (meant.length === 0) return declined('csv.currencyUnknown', { typed: excerpt(sign) });
     possible = possible?.filter((code) => meant.includes(code)) ?? meant;
   }
   if (!possible || possible.includes(assumed)) return accepted(assumed);
   const [likeliest] = possible;
-  if (!likeliest) return declined(t('csv.currencyConflict', { signs: signs.join(', ') }));
+  if (!likeliest) return declined('csv.currencyConflict', { signs: signs.join(', ') });
   const settled = possible.length === 1 || likeliest === 'USD' || likeliest === 'GBP';
-  return settled ? accepted(likeliest) : declined(t('csv.currencyAmbiguous', { options: possible.join(', ') }));
+  return settled ? accepted(likeliest) : declined('csv.currencyAmbiguous', { options: possible.join(', ') });
 }

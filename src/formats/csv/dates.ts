@@ -1,7 +1,6 @@
-import { t } from '../../i18n/t';
 import { isDay } from '../../domain/calendar/days';
-import type { Day } from '../../domain/records';
 import { accepted, declined, type Reading } from '../../domain/problems';
+import type { Day } from '../../domain/records';
 import { excerpt, fold } from '../../domain/text';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
@@ -80,14 +79,14 @@ export function dateColumn(cells: readonly string[], answer?: DateOrder): DateCo
 
   return {
     read(cell) {
-      if (!cell.trim()) return declined(t('csv.dateMissing'));
+      if (!cell.trim()) return declined('csv.dateMissing');
       const found = known.get(cell) ?? candidatesOf(cell);
       const order = found.style && orders[found.style];
       const day = order ? found[order] : (found.dayFirst ?? found.monthFirst);
       if (day) return accepted(day);
-      return declined(
-        t(/^\s*\d{5}(\.\d+)?\s*$/.test(cell) ? 'csv.dateIsSerial' : 'csv.dateUnreadable', { typed: excerpt(cell) }),
-      );
+      return declined(/^\s*\d{5}(\.\d+)?\s*$/.test(cell) ? 'csv.dateIsSerial' : 'csv.dateUnreadable', {
+        typed: excerpt(cell),
+      });
     },
   };
 }

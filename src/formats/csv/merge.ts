@@ -1,4 +1,3 @@
-import { t } from '../../i18n/t';
 import { categoryResolver, fallbackCategoryName, type CategoryResolver } from '../../domain/categories';
 import {
   methodOf,
@@ -11,9 +10,9 @@ import {
   readReference,
   readTitle,
 } from '../../domain/fields';
-import type { BillFacts, BillFields, Household, Stamp, Payment } from '../../domain/records';
+import { accepted, problem } from '../../domain/problems';
+import type { BillFacts, BillFields, Household, Payment, Stamp } from '../../domain/records';
 import { editedBillFacts, newBillFacts } from '../../domain/recurrence';
-import { accepted } from '../../domain/problems';
 import { excerpt, fold } from '../../domain/text';
 import { currencyFromSigns } from './amounts';
 import { skip, valueOf, type RowCells } from './rows';
@@ -76,7 +75,7 @@ export function startMerge(stored: Household, stamp: Stamp, leaveOutDuplicates: 
 
   function flagDuplicate(): void {
     merge.duplicates += 1;
-    if (leaveOutDuplicates) skip(t('csv.alreadyStored'));
+    if (leaveOutDuplicates) skip(problem('csv.alreadyStored'));
   }
 
   function takeBill(row: RowCells): void {
@@ -112,9 +111,9 @@ export function startMerge(stored: Household, stamp: Stamp, leaveOutDuplicates: 
   function takePayment(row: RowCells): void {
     const old = row.id === null ? undefined : merge.payments.get(row.id);
     const billId = row.read('billId', (text) => accepted(text.trim())) ?? '';
-    const bill = merge.bills.get(billId) ?? skip(t('csv.unknownBill', { id: excerpt(billId) }));
+    const bill = merge.bills.get(billId) ?? skip(problem('csv.unknownBill', { id: excerpt(billId) }));
     if (valueOf(currencyFromSigns(row.signs, bill.currency), 'amount') !== bill.currency) {
-      skip(t('csv.otherCurrency', { currency: bill.currency }));
+      skip(problem('csv.otherCurrency', { currency: bill.currency }));
     }
     const fields = {
       billId,

@@ -1,9 +1,8 @@
-import { t } from '../../i18n/t';
-import { currenciesOfSign } from '../../domain/money/currencies';
 import { readId, type Reader } from '../../domain/fields';
 import { readAmount, splitAmount, type GroupingMark } from '../../domain/money/amounts';
+import { currenciesOfSign } from '../../domain/money/currencies';
+import { problem, type Problem, type Reading } from '../../domain/problems';
 import type { Cents, Day } from '../../domain/records';
-import type { Reading } from '../../domain/problems';
 import { excerpt, letters } from '../../domain/text';
 import { groupingOfColumn } from './amounts';
 import { splitHeading, type Column } from './columns';
@@ -13,20 +12,22 @@ import type { CsvTable } from './table';
 export interface SkippedRow {
   file: string;
   row: number;
-  reason: string;
+  reason: Problem;
 }
 
 /** Thrown to leave a row out. Not an Error, since a stack for each of 200,000 rows would be slow. */
 class Skip {
-  constructor(readonly reason: string) {}
+  constructor(readonly reason: Problem) {}
 }
 
-export function skip(reason: string): never {
+export function skip(reason: Problem): never {
   throw new Skip(reason);
 }
 
 export function valueOf<T>(reading: Reading<T>, column: Column): T {
-  return reading.ok ? reading.value : skip(`${t(`csv.columns.${column}`)}: ${reading.problem}`);
+  return reading.ok
+    ? reading.value
+    : skip(problem('csv.inColumn', { column: problem(`csv.columns.${column}`), problem: reading.problem }));
 }
 
 /** One row's cells, read by the same rules as the forms. */
@@ -67,15 +68,15 @@ export function eachRow(
     const text = (column: Column): string | undefined => cells[positions[column] ?? -1];
     const amountText = text('amount') ?? '';
     if (cells.length > headings.length && cells.slice(headings.length).some((cell) => cell.trim()))
-      skip(t('csv.extraCells'));
+      skip(problem('csv.extraCells'));
     const day = conventions.readDay(text(dateColumnOf(table)) ?? '');
-    if (!day.ok && amountText === amountHeading) skip(t('csv.repeatedHeader'));
-    if (!day.ok && cells.some((cell) => TOTALS.test(letters(cell.slice(0, 40))))) skip(t('csv.totalsRow'));
+    if (!day.ok && amountText === amountHeading) skip(problem('csv.repeatedHeader'));
+    if (!day.ok && cells.some((cell) => TOTALS.test(letters(cell.slice(0, 40))))) skip(problem('csv.totalsRow'));
 
     const idText = text('id')?.trim();
     const id = idText ? valueOf(readId(idText), 'id') : null;
     const earlier = id === null ? undefined : rowOfId.get(id);
-    if (earlier !== undefined) skip(t('csv.duplicateId', { id: excerpt(idText ?? ''), row: earlier }));
+    if (earlier !== undefined) skip(problem('csv.duplicateId', { id: excerpt(idText ?? ''), row: earlier }));
     const sign = splitAmount(amountText)?.sign;
     take({
       id,

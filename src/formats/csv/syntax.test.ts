@@ -37,5 +37,5 @@ it('keeps quotes that are part of the text', () => {
 });
 
 it.each(['a\n"b,1\nc,2', 'a\n"b,1\n"c",2'])('refuses a quote that would swallow rows: %j', (text) => {
-  expect(() => cells(text)).toThrow(/quotation mark in row 2/);
+  expect(() => cells(text)).toRefuse(/quotation mark in row 2/);
 });

@@ -1,4 +1,3 @@
-import { t } from '../../i18n/t';
 import { Refusal } from '../../domain/problems';
 
 export interface CsvRow {
@@ -13,10 +12,12 @@ const MOST_COLUMNS = 16_384;
 // Apostrophes already in front get one more, so that reading back is exact.
 const FORMULA = /^'*[=+\-@\t\r]/;
 
+/** Semicolons and tabs count too: spreadsheets in many countries would start a new cell there. */
+const STANDS_BARE = /^(?! )[^",;\t\r\n]*$/;
+
 function writeCell(text: string): string {
-  const safe = FORMULA.test(text) ? `'${text}` : text;
-  // Semicolons are quoted too: spreadsheets in many countries would start a new cell there.
-  return /[",;\t\r\n]|^ /.test(safe) ? `"${safe.replace(/"/g, '""')}"` : safe;
+  const cell = text.replace(FORMULA, "'$&");
+  return STANDS_BARE.test(cell) ? cell : ['', cell.split('"').join('""'), ''].join('"');
 }
 
 export function writeCsv(rows: readonly (readonly string[])[]): string {
@@ -43,13 +44,13 @@ export function* parseCsv(text: string, delimiter: string): Generator<CsvRow> {
   function quotedCell(open: number): string {
     let close = text.indexOf('"', open + 1);
     while (close >= 0 && text[close + 1] === '"') close = text.indexOf('"', close + 2);
-    if (close < 0) throw new Refusal(t('csv.openQuote', { row: number }));
+    if (close < 0) throw new Refusal('csv.openQuote', { row: number });
     const inside = text.slice(open + 1, close).replace(/""/g, '"');
     at = close + 1;
     const after = bareCell();
     if (!after.trim()) return inside;
     // A stray quote that ran on to a later row's quote would swallow the rows between.
-    if (inside.includes(delimiter) || /[\r\n]/.test(inside)) throw new Refusal(t('csv.openQuote', { row: number }));
+    if (inside.includes(delimiter) || /[\r\n]/.test(inside)) throw new Refusal('csv.openQuote', { row: number });
     return `"${inside}"${after}`;
   }
 
@@ -65,7 +66,7 @@ export function* parseCsv(text: string, delimiter: string): Generator<CsvRow> {
     while (text[at] === delimiter) {
       at += 1;
       if (cells.push(cell()) > MOST_COLUMNS)
-        throw new Refusal(t('csv.tooManyColumns', { row: number, limit: MOST_COLUMNS }));
+        throw new Refusal('csv.tooManyColumns', { row: number, limit: MOST_COLUMNS });
     }
     at += text.startsWith('\r\n', at) ? 2 : 1;
     if (cells.some((value) => value.trim())) yield { number, cells };

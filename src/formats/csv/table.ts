@@ -1,7 +1,6 @@
-import { t } from '../../i18n/t';
-import { checkRowCount, decodeUtf8 } from '../files';
 import { Refusal } from '../../domain/problems';
 import { excerpt } from '../../domain/text';
+import { checkRowCount, decodeUtf8 } from '../files';
 import { headerScore, readHeader, type Header } from './columns';
 import { parseCsv, type CsvRow } from './syntax';
 
@@ -23,11 +22,11 @@ interface Candidate {
 }
 
 function textOf(name: string, bytes: Uint8Array): string {
-  if (WORKBOOK_STARTS.includes(bytes.subarray(0, 4).join())) throw new Refusal(t('csv.workbook', { name }));
+  if (WORKBOOK_STARTS.includes(bytes.subarray(0, 4).join())) throw new Refusal('csv.workbook', { name });
   const text = decodeUtf8(bytes);
-  if (text === null || text.slice(0, 2).includes('\0')) throw new Refusal(t('csv.notUtf8', { name }));
-  if (!/\S/.test(text)) throw new Refusal(t('files.empty', { name }));
-  if (/^\s*\{\s*"/.test(text)) throw new Refusal(t('csv.isJson', { name }));
+  if (text === null || text.slice(0, 2).includes('\0')) throw new Refusal('csv.notUtf8', { name });
+  if (!/\S/.test(text)) throw new Refusal('files.empty', { name });
+  if (/^\s*\{\s*"/.test(text)) throw new Refusal('csv.isJson', { name });
   return text;
 }
 
@@ -57,11 +56,11 @@ function findHeader(text: string): Candidate | undefined {
 export function readTable(name: string, bytes: Uint8Array): CsvTable {
   const text = textOf(name, bytes);
   const found = findHeader(text);
-  if (!found) throw new Refusal(t('csv.noHeader', { name }));
+  if (!found) throw new Refusal('csv.noHeader', { name });
   const { kind, positions, missing, repeated } = found.header;
   if (missing.length > 0)
-    throw new Refusal(t('csv.missingColumns', { name, columns: missing.join(', '), count: missing.length }));
-  if (repeated) throw new Refusal(t('csv.repeatedColumn', { name, column: repeated }));
+    throw new Refusal('csv.missingColumns', { name, columns: missing.join(', '), count: missing.length });
+  if (repeated) throw new Refusal('csv.repeatedColumn', { name, column: repeated });
 
   const rows: CsvRow[] = [];
   for (const row of parseCsv(text, found.delimiter)) {

@@ -11,25 +11,6 @@ export const settings = {
     on: 'On',
     off: 'Off',
   },
-  reminders: {
-    title: 'Reminders',
-    global: 'Global reminders',
-    globalHint: 'For bills set to “Use global”. Bills with custom reminders continue either way.',
-    time: 'Time of day',
-    nudge: 'Overdue nudge',
-    nudgeHint: 'The day after the due date, then weekly, four times in all.',
-    onTheDay: 'On the day',
-    daysBefore_one: '1 day before',
-    daysBefore_other: '{{count}} days before',
-    denied: 'Notifications are turned off for this app, so reminders cannot appear. Everything else works as normal.',
-    undetermined: 'Reminders need your permission to show notifications.',
-    allow: 'Allow notifications',
-    unavailable: 'Reminders need the phone app. A browser keeps these settings but shows no notifications.',
-    androidLate: 'Android may deliver reminders late until you allow “Alarms & reminders” for this app.',
-    channel: 'Bill reminders',
-    body: '{{amount}} remaining, {{due}}.',
-    openApp: 'Open the app to keep reminders coming.',
-  },
   categories: {
     title: 'Categories',
     add: 'Add Category',
@@ -54,5 +35,17 @@ export const settings = {
     deleteTitle: 'Delete “{{name}}”?',
     deleteEmpty: 'No bill uses it.',
     deleteMoves: '{{bills}} will move to “{{name}}”.',
+  },
+  privacy: {
+    title: 'Privacy',
+    storedTitle: 'What is stored, and where',
+    stored:
+      'Your bills, payments, receipts and settings are stored on this device only. There is no account and no server, and the app collects nothing about you.',
+    browser:
+      'In a browser they are kept in this site’s storage, so clearing site data erases them. An API key is kept only until the page is closed or reloaded.',
+    aiTitle: 'What AI Entry sends',
+    ai: 'Nothing, unless you turn it on. When you tap Send, your sentence, today’s date and up to 50 open bills (id, title, company, amount, remaining balance and due date) go straight to the provider you chose. Your API key stays in the device keychain and goes only to that provider.',
+    moveTitle: 'A new phone needs a backup',
+    move: 'Your records are left out of iCloud and Google backups. Create a JSON backup in Settings › Data, keep it somewhere safe, and restore it on the new phone. It holds neither receipts nor your API key, and it is not encrypted.',
   },
 } as const;

@@ -1,4 +1,14 @@
 export const storage = {
+  errors: {
+    failed: 'That did not work, and nothing was changed. Check that the device has free space, then try again.',
+    storageFull: 'The device is out of storage, so nothing was changed. Free some space and try again.',
+    loadFailed: 'This part of the app could not be loaded.',
+  },
+  files: {
+    empty: '“{{name}}” is empty.',
+    tooLarge: '“{{name}}” is larger than the limit of {{limit}} MB.',
+    tooManyRows: '“{{name}}” has more than the limit of {{limit, number}} rows.',
+  },
   data: {
     title: 'Data',
     stored: '{{bills}} and {{payments}} are stored on this device only.',
@@ -76,17 +86,5 @@ export const storage = {
     restoreTitle: 'Start again from this backup?',
     restoreMessage:
       'It has {{bills}} and {{payments}}. The present database file is set aside on this device, not deleted. Receipts will be lost.',
-  },
-  privacy: {
-    title: 'Privacy',
-    storedTitle: 'What is stored, and where',
-    stored:
-      'Your bills, payments, receipts and settings are stored on this device only. There is no account and no server, and the app collects nothing about you.',
-    browser:
-      'In a browser they are kept in this site’s storage, so clearing site data erases them. An API key is kept only until the page is closed or reloaded.',
-    aiTitle: 'What AI Entry sends',
-    ai: 'Nothing, unless you turn it on. When you tap Send, your sentence, today’s date and up to 50 open bills (id, title, company, amount, remaining balance and due date) go straight to the provider you chose. Your API key stays in the device keychain and goes only to that provider.',
-    moveTitle: 'A new phone needs a backup',
-    move: 'Your records are left out of iCloud and Google backups. Create a JSON backup in Settings › Data, keep it somewhere safe, and restore it on the new phone. It holds neither receipts nor your API key, and it is not encrypted.',
   },
 } as const;

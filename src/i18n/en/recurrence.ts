@@ -1,0 +1,3 @@
+export const recurrence = {
+  recurrence: { none: 'None', monthly: 'Monthly', yearly: 'Yearly' },
+} as const;

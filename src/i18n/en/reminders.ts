@@ -1,0 +1,21 @@
+export const reminders = {
+  reminders: {
+    title: 'Reminders',
+    global: 'Global reminders',
+    globalHint: 'For bills set to “Use global”. Bills with custom reminders continue either way.',
+    time: 'Time of day',
+    nudge: 'Overdue nudge',
+    nudgeHint: 'The day after the due date, then weekly, four times in all.',
+    onTheDay: 'On the day',
+    daysBefore_one: '1 day before',
+    daysBefore_other: '{{count}} days before',
+    denied: 'Notifications are turned off for this app, so reminders cannot appear. Everything else works as normal.',
+    undetermined: 'Reminders need your permission to show notifications.',
+    allow: 'Allow notifications',
+    unavailable: 'Reminders need the phone app. A browser keeps these settings but shows no notifications.',
+    androidLate: 'Android may deliver reminders late until you allow “Alarms & reminders” for this app.',
+    channel: 'Bill reminders',
+    body: '{{amount}} remaining, {{due}}.',
+    openApp: 'Open the app to keep reminders coming.',
+  },
+} as const;

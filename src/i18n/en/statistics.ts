@@ -1,0 +1,23 @@
+export const statistics = {
+  statistics: {
+    empty: 'Statistics appear once you have added a bill.',
+    overdue: 'Overdue total',
+    upcoming: 'Upcoming total',
+    next30: '{{bills}} in the next 30 days',
+    asOfToday: '{{bills}} as of today',
+    pressure: 'Monthly pressure',
+    pressureOf: '{{percent}}% of {{amount}} still to pay',
+    rate: 'Payment rate',
+    rateOf: '{{paid}} of {{bills}} paid',
+    noneDue: 'No bills due this month',
+    dash: '—',
+    percent: '{{percent}}%',
+    categories: 'Category breakdown',
+    recent: 'Recent payments',
+    noPayments: 'No payments recorded yet.',
+    uncreatedTitle: 'Recurring bills not created yet, and not in these totals',
+    uncreated: { overdue: 'Overdue', upcoming: 'Next 30 days' },
+    uncreatedLine_one: '{{when}}: 1 period, about {{amount}}',
+    uncreatedLine_other: '{{when}}: {{count}} periods, about {{amount}}',
+  },
+} as const;
