@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './scripts/chromium';
 
-const PORT = 8471;
+const PORT = Number(process.env.PORT ?? 8471);
 
 export default defineConfig({
   testDir: 'e2e',

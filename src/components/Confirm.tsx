@@ -4,7 +4,6 @@ import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-n
 import { Dialog } from 'react-native-paper';
 import { themedStyles } from '../design/theme';
 import { Button } from './Button';
-import { Inline } from './layout';
 import { Heading, Txt } from './Txt';
 
 export interface Question {
@@ -17,11 +16,28 @@ export interface Question {
 
 export type Ask = (question: Question) => Promise<boolean>;
 
-const Context = createContext<Ask>(() => Promise.resolve(false));
+/** A question with any number of answers besides Cancel. */
+export interface Choice<T> {
+  title: string;
+  message: string;
+  options: { label: string; value: T; destructive?: boolean }[];
+  cancel?: string;
+}
 
-/** Asks a yes-or-no question. The system's own alert does nothing in a browser. */
-export function useConfirm(): Ask {
+export type Choose = <T>(choice: Choice<T>) => Promise<T | null>;
+
+const Context = createContext<Choose>(() => Promise.resolve(null));
+
+/** Resolves to null when the user cancels. The system's own alert does nothing in a browser. */
+export function useChoice(): Choose {
   return useContext(Context);
+}
+
+/** Asks a yes-or-no question. */
+export function useConfirm(): Ask {
+  const choose = useChoice();
+  return async ({ confirm, destructive, ...question }) =>
+    (await choose({ ...question, options: [{ label: confirm, value: true, destructive }] })) ?? false;
 }
 
 /** Keeps the focus inside, and closes on Back or Escape. */
@@ -52,39 +68,42 @@ function Layer({
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [open, setOpen] = useState<(Question & { resolve: (yes: boolean) => void }) | null>(null);
-  const ask = useCallback<Ask>((question) => {
+  const [open, setOpen] = useState<(Choice<unknown> & { resolve(value: unknown): void }) | null>(null);
+  const ask = useCallback<Choose>((question) => {
     Keyboard.dismiss();
     return new Promise((resolve) =>
       setOpen((earlier) => {
-        earlier?.resolve(false);
+        earlier?.resolve(null);
         return { ...question, resolve };
       }),
     );
   }, []);
 
-  function answer(yes: boolean): void {
+  function answer(value: unknown): void {
     setOpen(null);
-    open?.resolve(yes);
+    open?.resolve(value);
   }
 
   return (
     <Context value={ask}>
       {children}
       {open && (
-        <Layer name={open.title} onRequestClose={() => answer(false)}>
+        <Layer name={open.title} onRequestClose={() => answer(null)}>
           <Dialog visible testID="question" dismissable={false} style={styles.dialog}>
             <ScrollView style={styles.body} contentContainerStyle={styles.content}>
               <Heading>{open.title}</Heading>
               <Txt>{open.message}</Txt>
-              <Inline wrap gap={8} style={styles.actions}>
-                <Button kind="text" label={open.cancel ?? t('actions.cancel')} onPress={() => answer(false)} />
-                <Button
-                  kind={open.destructive ? 'danger' : 'filled'}
-                  label={open.confirm}
-                  onPress={() => answer(true)}
-                />
-              </Inline>
+              <View style={open.options.length > 1 ? styles.stacked : styles.actions}>
+                {open.options.map(({ label, value, destructive }) => (
+                  <Button
+                    key={label}
+                    kind={destructive ? 'danger' : open.options.length > 1 ? 'tonal' : 'filled'}
+                    label={label}
+                    onPress={() => answer(value)}
+                  />
+                ))}
+                <Button kind="text" label={open.cancel ?? t('actions.cancel')} onPress={() => answer(null)} />
+              </View>
             </ScrollView>
           </Dialog>
         </Layer>
@@ -104,5 +123,6 @@ const useStyles = themedStyles((palette) => ({
   },
   body: { marginTop: 0 },
   content: { padding: 24, gap: 12 },
-  actions: { justifyContent: 'flex-end', marginTop: 8 },
+  actions: { flexDirection: 'row-reverse', flexWrap: 'wrap', gap: 8, marginTop: 8 },
+  stacked: { gap: 8, marginTop: 8 },
 }));

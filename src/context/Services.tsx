@@ -3,8 +3,7 @@ import { createContext, useContext, useEffect, useMemo, useState, type ReactElem
 import { AppState } from 'react-native';
 import { addDays, atLocalTime } from '../domain/calendar/days';
 import type { Day } from '../domain/records';
-import { bestEffort } from '../log/log';
-import { refreshStatuses } from '../services/bills';
+import { catchUp } from '../services/catchUp';
 import { tidyUp } from '../services/housekeeping';
 import { todayOf, type Ports } from '../services/ports';
 import { syncReminders } from '../services/reminders';
@@ -22,11 +21,11 @@ const LONGEST_WAIT_MS = 60_000;
 /** Lets the screens' own queries go first. */
 const BACKGROUND_DELAY_MS = 100;
 
-/** Calls `onDay` at local midnight and on return to the foreground, once statuses are up to date. Returns how to stop. */
+/** Calls `onDay` at local midnight and on return to the foreground, after catch-up. Returns how to stop. */
 function followClock(ports: Ports, onDay: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
-  async function catchUp(): Promise<void> {
-    await bestEffort('catch up', () => refreshStatuses(ports));
+  async function refresh(): Promise<void> {
+    await catchUp(ports);
     onDay();
     ports.changes.announce();
   }
@@ -35,7 +34,7 @@ function followClock(ports: Ports, onDay: () => void): () => void {
     timer = setTimeout(
       () => {
         const now = todayOf(ports);
-        if (now !== day) void catchUp();
+        if (now !== day) void refresh();
         watch(now);
       },
       Math.min(untilMidnight, LONGEST_WAIT_MS),
@@ -43,7 +42,7 @@ function followClock(ports: Ports, onDay: () => void): () => void {
   }
   watch(todayOf(ports));
   const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') void catchUp();
+    if (state === 'active') void refresh();
   });
   return () => {
     clearTimeout(timer);

@@ -51,5 +51,5 @@ export function useCategories(): UseQueryResult<Category[]> {
 }
 
 export function useBill(id: string): UseQueryResult<BillDetails | null> {
-  return useRecords(['bill', id], (ports, today) => loadBill(ports, id, today));
+  return useRecords(['bill', id], (ports) => loadBill(ports, id));
 }

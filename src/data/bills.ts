@@ -1,40 +1,18 @@
-import { searchableText } from '../domain/search/filters';
+import { BILL_FIELDS } from '../domain/fieldTables';
 import type { Bill, Day } from '../domain/records';
-import { twinKey } from '../domain/recurrence';
+import { searchableText } from '../domain/search/filters';
 import type { Sql } from './database';
 import { LISTED, selector, upserter } from './table';
 
-const FIELDS = [
-  'id',
-  'title',
-  'amount',
-  'currency',
-  'dueDate',
-  'categoryId',
-  'company',
-  'notes',
-  'recurrence',
-  'seriesId',
-  'seriesDay',
-  'nextBillId',
-  'reminderMode',
-  'reminderOffsets',
-  'status',
-  'paidAmount',
-  'remaining',
-  'lastPaidOn',
-  'createdAt',
-  'updatedAt',
-] as const;
-
 /** Written exactly so, SQLite uses the small index of open bills instead of reading paid history. */
 export const IS_OPEN = `status <> 'paid'`;
+export const HAS_PLAN = `instalments <> '[]'`;
 export const IN_DUE_ORDER = 'ORDER BY due_date, title, id';
 
 /** The one writer of bills, and so of paid amount, remaining balance and status. */
-export const putBills = upserter<Bill>('bills', FIELDS, { twinKey, searchText: searchableText });
+export const putBills = upserter<Bill>('bills', BILL_FIELDS, { searchText: searchableText });
 
-export const selectBills = selector<Bill>('bills', FIELDS, ['reminderOffsets']);
+export const selectBills = selector<Bill>('bills', BILL_FIELDS);
 
 export async function findBill(sql: Sql, id: string): Promise<Bill | null> {
   return (await selectBills(sql, 'WHERE id = ?', [id]))[0] ?? null;
@@ -66,6 +44,10 @@ export function billsPassedByClock(sql: Sql, today: Day): Promise<Bill[]> {
   return selectBills(sql, `INDEXED BY open_bills WHERE ${IS_OPEN} AND (due_date < ?) <> (status = 'overdue')`, [today]);
 }
 
-export function removeBill(sql: Sql, id: string): Promise<void> {
-  return sql.run('DELETE FROM bills WHERE id = ?', [id]);
+/** Open bills on autopay that may have a due from `since` to the day before `until`. */
+export function autopayBillsBetween(sql: Sql, since: Day, until: Day): Promise<Bill[]> {
+  return selectBills(sql, `WHERE ${IS_OPEN} AND autopay AND due_date < ? AND (due_date >= ? OR ${HAS_PLAN})`, [
+    until,
+    since,
+  ]);
 }

@@ -1,17 +1,21 @@
+import { CATEGORY_FIELDS } from '../domain/fieldTables';
 import type { Category } from '../domain/records';
 import { nameKey } from '../domain/text';
 import type { Sql } from './database';
-import { selectList, upserter } from './table';
+import { selector, upserter } from './table';
 
-const FIELDS = ['id', 'name', 'color', 'builtIn'] as const;
+export const putCategories = upserter<Category>('categories', CATEGORY_FIELDS, {
+  nameKey: ({ name }) => nameKey(name),
+});
 
-export const putCategories = upserter<Category>('categories', FIELDS, { nameKey: ({ name }) => nameKey(name) });
+const select = selector<Category>('categories', CATEGORY_FIELDS);
 
-export async function listCategories(sql: Sql): Promise<Category[]> {
-  const rows = await sql.all<Omit<Category, 'builtIn'> & { builtIn: number }>(
-    `SELECT ${selectList(FIELDS)} FROM categories ORDER BY rowid`,
-  );
-  return rows.map((row) => ({ ...row, builtIn: row.builtIn === 1 }));
+export function listCategories(sql: Sql): Promise<Category[]> {
+  return select(sql, 'ORDER BY rowid');
+}
+
+export async function findCategory(sql: Sql, id: string): Promise<Category | undefined> {
+  return (await select(sql, 'WHERE id = ?', [id]))[0];
 }
 
 export async function countBillsIn(sql: Sql, categoryId: string): Promise<number> {
@@ -21,8 +25,15 @@ export async function countBillsIn(sql: Sql, categoryId: string): Promise<number
   return row?.count ?? 0;
 }
 
-export function moveBills(sql: Sql, fromId: string, toId: string, at: string): Promise<void> {
-  return sql.run('UPDATE bills SET category_id = ?, updated_at = ? WHERE category_id = ?', [toId, at, fromId]);
+export async function isCategoryUsed(sql: Sql, id: string): Promise<boolean> {
+  const uses = 'SELECT 1 FROM bills WHERE category_id = ? UNION ALL SELECT 1 FROM series WHERE category_id = ? LIMIT 1';
+  return (await sql.all(uses, [id, id])).length > 0;
+}
+
+/** Series move too, or their next bills would have nowhere to go. */
+export async function moveBills(sql: Sql, fromId: string, toId: string, at: string): Promise<void> {
+  await sql.run('UPDATE bills SET category_id = ?, updated_at = ? WHERE category_id = ?', [toId, at, fromId]);
+  await sql.run('UPDATE series SET category_id = ? WHERE category_id = ?', [toId, fromId]);
 }
 
 export function removeCategory(sql: Sql, id: string): Promise<void> {

@@ -1,5 +1,5 @@
 import { bestEffort } from '../log/log';
-import type { Sql, SqlDriver, SqlValue } from '../native/contracts';
+import type { Sql, SqlDriver, SqlValue } from '../native/contracts/database';
 
 export type { Sql, SqlDriver, SqlValue };
 

@@ -2,7 +2,9 @@ import type { Household } from '../domain/records';
 import { allBills, putBills } from './bills';
 import { listCategories, putCategories } from './categories';
 import type { Sql } from './database';
+import { listPaydays } from './paydays';
 import { allPayments, putPayments } from './payments';
+import { allSeries, putSeries, readCaughtUpOn } from './series';
 import { readSettings } from './settings';
 import type { OnRows } from './table';
 
@@ -26,13 +28,16 @@ export async function hasBills(sql: Sql): Promise<boolean> {
 
 /** Children first, so that no cascade has to look for them row by row. */
 export async function removeAllRecords(sql: Sql): Promise<void> {
-  for (const table of ['attachments', 'scheduled_reminders', 'payments', 'bills', 'categories']) {
+  for (const table of ['attachments', 'scheduled_reminders', 'payments', 'bills', 'series', 'paydays', 'categories']) {
     await sql.run(`DELETE FROM ${table}`);
   }
 }
 
 export async function readHousehold(sql: Sql): Promise<Household> {
   return {
+    caughtUpOn: await readCaughtUpOn(sql),
+    series: await allSeries(sql),
+    paydays: await listPaydays(sql),
     bills: await allBills(sql),
     payments: await allPayments(sql),
     categories: await listCategories(sql),
@@ -42,10 +47,11 @@ export async function readHousehold(sql: Sql): Promise<Household> {
 
 export async function putRecords(
   sql: Sql,
-  { categories, bills, payments }: Omit<Household, 'settings'>,
+  { categories, series, bills, payments }: Pick<Household, 'categories' | 'series' | 'bills' | 'payments'>,
   onRows?: OnRows,
 ): Promise<void> {
   await putCategories(sql, categories);
+  await putSeries(sql, series);
   await putBills(sql, bills, onRows);
   await putPayments(sql, payments, onRows);
 }

@@ -15,22 +15,27 @@ export async function seed(sql: Sql, currency: string): Promise<void> {
 }
 
 /** Brings the file up to date in one transaction. On any failure it closes the file and changes nothing. */
-export async function openDatabase(driver: SqlDriver, currency: string): Promise<Database> {
+export async function openDatabase(driver: SqlDriver, currency: string, migrations = MIGRATIONS): Promise<Database> {
   try {
     const [found] = await driver.all<{ user_version: number }>('PRAGMA user_version');
     const version = found?.user_version ?? 0;
-    if (version > MIGRATIONS.length) throw new NewerDatabaseError(`Database version ${version}`);
+    if (version > migrations.length) throw new NewerDatabaseError(`Database version ${version}`);
     await driver.exec(`
-      PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;
+      PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
       PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32000;`);
 
     const db = queuedDatabase(driver);
-    if (version < MIGRATIONS.length) {
+    if (version < migrations.length) {
+      // With foreign keys on, dropping a table in order to rebuild it would delete every row that refers to it.
+      await driver.exec('PRAGMA foreign_keys = OFF');
       await db.write(async (sql) => {
-        await sql.exec(`${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`);
+        for (const migrate of migrations.slice(version)) await migrate(sql);
+        if ((await sql.all('PRAGMA foreign_key_check')).length > 0) throw new Error('A migration broke a link');
+        await sql.exec(`PRAGMA user_version = ${migrations.length}`);
         if (version === 0) await seed(sql, currency);
       });
     }
+    await driver.exec('PRAGMA foreign_keys = ON');
     return db;
   } catch (error) {
     await bestEffort('close the database', () => driver.close());

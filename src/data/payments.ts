@@ -1,31 +1,40 @@
-import type { Payment } from '../domain/records';
+import { PAYMENT_FIELDS } from '../domain/fieldTables';
+import type { Day, Payment } from '../domain/records';
 import type { Sql } from './database';
 import { selector, upserter } from './table';
 
-const FIELDS = ['id', 'billId', 'amount', 'paidOn', 'method', 'reference', 'notes', 'createdAt'] as const;
 const NEWEST_FIRST = 'ORDER BY paid_on DESC, created_at DESC, rowid DESC';
 
-const select = selector<Payment>('payments', FIELDS);
-export const putPayments = upserter<Payment>('payments', FIELDS);
+export const selectPayments = selector<Payment>('payments', PAYMENT_FIELDS);
+export const putPayments = upserter<Payment>('payments', PAYMENT_FIELDS);
 
 export async function findPayment(sql: Sql, id: string): Promise<Payment | null> {
-  return (await select(sql, 'WHERE id = ?', [id]))[0] ?? null;
+  return (await selectPayments(sql, 'WHERE id = ?', [id]))[0] ?? null;
 }
 
 /** Oldest first. */
 export function paymentsOf(sql: Sql, billId: string): Promise<Payment[]> {
-  return select(sql, 'WHERE bill_id = ? ORDER BY paid_on, created_at, rowid', [billId]);
+  return selectPayments(sql, 'WHERE bill_id = ? ORDER BY paid_on, created_at, rowid', [billId]);
 }
 
 /** In the order they were entered. */
 export function allPayments(sql: Sql): Promise<Payment[]> {
-  return select(sql, 'ORDER BY rowid');
+  return selectPayments(sql, 'ORDER BY rowid');
 }
 
 export function latestPayments(sql: Sql, limit: number): Promise<Payment[]> {
-  return select(sql, `INDEXED BY payments_by_day ${NEWEST_FIRST} LIMIT ?`, [limit]);
+  return selectPayments(sql, `INDEXED BY payments_by_day ${NEWEST_FIRST} LIMIT ?`, [limit]);
 }
 
-export function removePayment(sql: Sql, id: string): Promise<void> {
-  return sql.run('DELETE FROM payments WHERE id = ?', [id]);
+/** What autopay recorded since Home's list was last dismissed, newest first. */
+export function unseenPayments(sql: Sql, limit = -1): Promise<Payment[]> {
+  return selectPayments(sql, `INDEXED BY unseen_payments WHERE unseen ${NEWEST_FIRST} LIMIT ?`, [limit]);
+}
+
+export function markPaymentsSeen(sql: Sql): Promise<void> {
+  return sql.run('UPDATE payments SET unseen = 0 WHERE unseen');
+}
+
+export function automaticPaymentsAfter(sql: Sql, day: Day): Promise<Payment[]> {
+  return selectPayments(sql, 'WHERE paid_on > ? AND automatic', [day]);
 }

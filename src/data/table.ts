@@ -1,4 +1,5 @@
 import { chunks } from '../domain/collections';
+import { fieldNames, type FieldRule, type FieldTable } from '../domain/fieldTables';
 import type { Sql, SqlValue } from './database';
 
 /** Called with the number of rows just stored. */
@@ -10,23 +11,21 @@ function columnOf(field: string): string {
   return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
-/** `due_date AS dueDate, …` */
-export function selectList(fields: readonly string[]): string {
-  return fields.map((field) => `${columnOf(field)} AS ${field}`).join(', ');
+function asJson(column: string, { kind }: FieldRule<unknown>): string {
+  if (kind === 'flag') return `json(iif(${column}, 'true', 'false'))`;
+  return kind === 'text' || kind === 'amount' || kind === 'count' ? column : `json(${column})`;
 }
 
 /**
  * Makes a function that reads rows, given the SQL after `FROM table`. They come back as one JSON text,
- * which is several times faster than stepping through them. `jsonFields` hold JSON themselves.
+ * which is several times faster than stepping through them.
  */
 export function selector<Row>(
   table: string,
-  fields: readonly (keyof Row & string)[],
-  jsonFields: readonly (keyof Row)[] = [],
+  rules: FieldTable<Row>,
 ): (sql: Sql, clauses: string, params?: readonly SqlValue[]) => Promise<Row[]> {
-  const members = fields.map(
-    (field) => `'${field}', ${jsonFields.includes(field) ? `json(${columnOf(field)})` : columnOf(field)}`,
-  );
+  const fields = fieldNames(rules);
+  const members = fields.map((field) => `'${field}', ${asJson(columnOf(field), rules[field])}`);
   const start = `SELECT json_group_array(json_object(${members.join(', ')})) AS list FROM (SELECT ${fields.map(columnOf).join(', ')} FROM ${table}`;
   return async (sql, clauses, params) => {
     const [row] = await sql.all<{ list: string }>(`${start} ${clauses})`, params);
@@ -43,9 +42,10 @@ export const LISTED = 'SELECT value FROM json_each(?)';
  */
 export function upserter<Row>(
   table: string,
-  fields: readonly (keyof Row & string)[],
+  rules: FieldTable<Row>,
   computed: Record<string, (row: Row) => SqlValue> = {},
 ): (sql: Sql, rows: readonly Row[], onRows?: OnRows) => Promise<void> {
+  const fields = fieldNames(rules);
   const columns = [...fields, ...Object.keys(computed)].map(columnOf);
   const extras = Object.values(computed);
   const updates = columns.filter((column) => column !== 'id').map((column) => `${column} = excluded.${column}`);
@@ -67,4 +67,8 @@ export function upserter<Row>(
       onRows?.(chunk.length);
     }
   };
+}
+
+export async function removeRows(sql: Sql, table: string, ids: readonly string[]): Promise<void> {
+  if (ids.length > 0) await sql.run(`DELETE FROM ${table} WHERE id IN (${LISTED})`, [JSON.stringify(ids)]);
 }

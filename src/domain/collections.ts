@@ -19,3 +19,25 @@ export function chunks<T>(items: readonly T[], size: number): T[][] {
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;
 }
+
+export function sumOf<T>(items: readonly T[], valueOf: (item: T) => number): number {
+  return items.reduce((sum, item) => sum + valueOf(item), 0);
+}
+
+export function pick<T, Key extends keyof T>(record: T, keys: readonly Key[]): Pick<T, Key> {
+  const picked = {} as Pick<T, Key>;
+  for (const key of keys) picked[key] = record[key];
+  return picked;
+}
+
+/** The entries of `changes` that `record` does not hold already. Lists are compared by content. */
+export function differences<T extends object>(record: T, changes: Partial<T>): Partial<T> {
+  const keys = (Object.keys(changes) as (keyof T)[]).filter(
+    (key) => changes[key] !== record[key] && JSON.stringify(changes[key]) !== JSON.stringify(record[key]),
+  );
+  return pick(changes, keys);
+}
+
+export function differs<T extends object>(record: T, changes: Partial<T>): boolean {
+  return Object.keys(differences(record, changes)).length > 0;
+}

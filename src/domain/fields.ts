@@ -2,7 +2,8 @@ import { addDays, isDay } from './calendar/days';
 import { LIMITS } from './limits';
 import { isCurrency } from './money/currencies';
 import { accepted, declined, type ProblemCode, type Reading } from './problems';
-import type { Day, Method, Recurrence } from './records';
+import type { Day, Instant, Method, Recurrence } from './records';
+import { asRepeat } from './series/repeat';
 import { cleanText, excerpt, letters, longerThan } from './text';
 
 export type Reader<T> = (text: string) => Reading<T>;
@@ -29,6 +30,18 @@ export const readCategoryName = requiredText(LIMITS.categoryName, 'input.categor
 export const readCompany = optionalText(LIMITS.company);
 export const readReference = optionalText(LIMITS.reference);
 export const readNotes = optionalText(LIMITS.notes);
+export const readIcon = optionalText(LIMITS.icon);
+
+export function readInstant(text: string): Reading<Instant> {
+  const time = /^\d{4}-\d\d-\d\d/.test(text) ? Date.parse(text) : NaN;
+  if (Number.isNaN(time)) return declined('input.instantInvalid');
+  return accepted(text.length === 24 && text.endsWith('Z') ? text : new Date(time).toISOString());
+}
+
+export function oneOf<T extends string>(values: readonly T[]): Reader<T> {
+  return (text) =>
+    values.includes(text as T) ? accepted(text as T) : declined('input.oneOf', { values: values.join(', ') });
+}
 
 export function readCurrency(typed: string): Reading<string> {
   const code = typed.trim().toUpperCase();
@@ -55,14 +68,15 @@ function spellings<T extends string>(words: Record<T, string>): Map<string, T> {
   return new Map(entries.flatMap(([value, list]) => list.split(' ').map((word) => [word, value] as const)));
 }
 
-const RECURRENCE_WORDS = spellings<Recurrence>({
+const RECURRENCE_WORDS = spellings({
+  weekly: 'weekly week everyweek perweek',
   none: 'none no never once onetime oneoff single na',
   monthly: 'monthly month everymonth permonth 1month',
   yearly: 'yearly year annual annually everyyear peryear 1year 12months',
 });
 
 export function readRecurrence(text: string): Reading<Recurrence> {
-  const recurrence = RECURRENCE_WORDS.get(letters(text) || 'none');
+  const recurrence = RECURRENCE_WORDS.get(letters(text) || 'none') ?? asRepeat(text.trim().toLowerCase());
   return recurrence ? accepted(recurrence) : declined('input.recurrenceUnknown', { typed: excerpt(text) });
 }
 

@@ -10,12 +10,23 @@ export const LIMITS = {
   categoryName: 40,
   notes: 5000,
   latestEntryDay: '2199-12-31',
+  icon: 40,
+  repeatEvery: 999,
+  seriesBills: 9999,
+  /** The most periods that one action may make or skip. */
+  periodsAtOnce: 2000,
+  instalments: 120,
+  /** The most bills that one payment is spread over. */
+  billsPerPayment: 12,
   reminderOffsetDays: 365,
   dueSoonDays: 365,
   receiptsPerPayment: 5,
   receiptBytes: 20 * MB,
   fileBytes: 50 * MB,
   fileRows: 200_000,
+  valueLength: 20_000,
+  jsonDepth: 16,
+  archiveBytes: 4096 * MB,
   aiText: 1000,
   aiReplyBytes: 256 * 1024,
 } as const;

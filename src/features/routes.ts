@@ -1,12 +1,15 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Draft } from '../formats/ai/draft';
+import type { DayRange } from '../domain/calendar/days';
+import type { Attachment, Day } from '../domain/records';
 import type { BillFilter } from '../domain/search/filters';
-import type { Attachment } from '../domain/records';
+import type { PaymentFilter } from '../domain/search/paymentFilter';
+import type { Draft } from '../formats/ai/draft';
 
 export type TabRoutes = {
   Home: undefined;
   Bills: { filter: BillFilter } | undefined;
+  Calendar: { day: Day } | undefined;
   Statistics: undefined;
   Settings: undefined;
 };
@@ -15,7 +18,19 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Bill: { id: string };
   BillForm: { id: string } | undefined;
-  PaymentForm: { billId: string; paymentId?: string };
+  PaymentForm: { billId: string; paymentId?: string; inFull?: boolean };
+  ConfirmAmount: { billId: string };
+  Instalments: { billId: string };
+  Series: { id: string };
+  /** The dues behind a total. */
+  Dues: DayRange & { title: string; openOnly?: boolean; currency?: string; categoryId?: string };
+  Payments: { filter: PaymentFilter } | undefined;
+  Statement: { billId: string } | { seriesId: string } | { filter: PaymentFilter };
+  Paydays: undefined;
+  PaydayForm: { id: string } | undefined;
+  RestorePoints: undefined;
+  Log: undefined;
+  Lock: undefined;
   Receipt: { attachment: Attachment };
   Draft: { text: string; draft: Draft };
   AiSettings: undefined;

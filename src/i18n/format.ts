@@ -1,7 +1,6 @@
 import { dayNumber, dayOf, daysBetween } from '../domain/calendar/days';
 import { majorUnits, type Money } from '../domain/money/amounts';
 import type { Bill, Cents, Day, Instant, Month } from '../domain/records';
-import type { Uncreated } from '../domain/uncreated';
 import { t } from './t';
 
 let locale = 'en-US';
@@ -92,18 +91,6 @@ export function formatBillTiming({ status, dueDate }: Pick<Bill, 'status' | 'due
   const daysLeft = daysBetween(today, dueDate);
   if (status === 'paid' || daysLeft > RELATIVE_DAYS) return t('due.on', { day: formatDay(dueDate, today) });
   return daysLeft < -RELATIVE_DAYS ? t('due.overdueSince', { day: formatDay(dueDate, today) }) : formatDue(daysLeft);
-}
-
-/** What periods not yet created would come to, in a sentence. */
-export function formatEstimate(totals: readonly Money[]): string {
-  return totals.map((total) => formatMoney(total.amount, total.currency)).join(t('and'));
-}
-
-export function formatUncreated({ count, totals }: Uncreated): string {
-  return t('bill.uncreated', {
-    count,
-    amount: formatEstimate(totals),
-  });
 }
 
 export function formatOffset(days: number): string {

@@ -1,5 +1,5 @@
 import { Directory, File } from 'expo-file-system';
-import type { DatabaseFile } from './contracts';
+import type { DatabaseFile } from './contracts/database';
 import { privateFolder } from './folders';
 import { DATABASE_NAME, openSqlite } from './sqlite';
 

@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 import { bestEffort } from '../log/log';
-import type { DatabaseFile } from './contracts';
+import type { DatabaseFile } from './contracts/database';
 import { DATABASE_NAME, openSqlite } from './sqlite';
 
 // expo-sqlite keeps a pool of randomly named files. Each starts with a header that holds its real path.

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { Documents } from './contracts';
+import type { Documents } from './contracts/documents';
 
 const EXPORTS = 'exports';
 /** The cache folders that Expo's pickers and image encoder write to. */

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { Documents } from './contracts';
+import type { Documents } from './contracts/documents';
 import { download } from './download.web';
 
 export const documents: Documents = {

@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 import type { BoundKey } from '../formats/ai/endpoint';
-import type { Keychain } from './contracts';
+import type { Keychain } from './contracts/keychain';
 
 const ENTRY = 'ai-entry-key';
 const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };

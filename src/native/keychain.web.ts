@@ -1,5 +1,5 @@
 import type { BoundKey } from '../formats/ai/endpoint';
-import type { Keychain } from './contracts';
+import type { Keychain } from './contracts/keychain';
 
 // A browser has no keychain, so the key lasts only as long as the page.
 let held: BoundKey | null = null;

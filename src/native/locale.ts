@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { currencyOfRegion, isCurrency } from '../domain/money/currencies';
-import type { DeviceLocale } from './contracts';
+import type { DeviceLocale } from './contracts/locale';
 
 export function readLocale(): DeviceLocale {
   const [{ languageTag, currencyCode, regionCode, decimalSeparator, digitGroupingSeparator: grouping }] = getLocales();

@@ -6,7 +6,7 @@ import {
   type ImagePickerAsset,
 } from 'expo-image-picker';
 import { RECEIPT_TYPES, type PickedReceipt } from '../domain/receipts';
-import type { ReceiptStore } from './contracts';
+import type { ReceiptStore } from './contracts/receipts';
 
 type Pickers = Pick<ReceiptStore, 'pickFiles' | 'takePhoto' | 'recoverPhoto'>;
 

@@ -4,7 +4,7 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { PDF } from '../domain/receipts';
-import type { ReceiptStore } from './contracts';
+import type { ReceiptStore } from './contracts/receipts';
 import { privateFolder } from './folders';
 import { receiptPickers } from './receiptPickers';
 

@@ -1,5 +1,5 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
-import type { ReceiptStore } from './contracts';
+import type { ReceiptStore } from './contracts/receipts';
 import { download } from './download.web';
 import { receiptPickers } from './receiptPickers';
 

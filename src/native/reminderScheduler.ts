@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { t } from '../i18n/t';
-import type { PendingReminder, ReminderScheduler } from './contracts';
+import type { PendingReminder, ReminderScheduler } from './contracts/reminders';
 import { privateFolder } from './folders';
 
 const CHANNEL = 'due-dates';

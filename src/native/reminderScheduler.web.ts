@@ -1,4 +1,4 @@
-import type { ReminderScheduler } from './contracts';
+import type { ReminderScheduler } from './contracts/reminders';
 
 /** A closed page cannot wake itself, so reminders need the phone app. Settings says so. */
 export const reminderScheduler: ReminderScheduler = {

@@ -1,6 +1,6 @@
 import { openDatabaseAsync, type SQLiteExecuteAsyncResult, type SQLiteStatement } from 'expo-sqlite';
 import { bestEffort } from '../log/log';
-import type { SqlDriver, SqlValue } from './contracts';
+import type { SqlDriver, SqlValue } from './contracts/database';
 
 export const DATABASE_NAME = 'bills.db';
 

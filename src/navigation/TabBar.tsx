@@ -13,6 +13,7 @@ import type { TabRoutes } from '../features/routes';
 const ICONS: Record<keyof TabRoutes, IconName> = {
   Home: 'home',
   Bills: 'file-text',
+  Calendar: 'calendar',
   Statistics: 'bar-chart-2',
   Settings: 'sliders',
 };

@@ -9,6 +9,8 @@ import {
 } from '../data/deviceState';
 import { countRecords, putRecords, readHousehold, removeAllRecords, type RecordCounts } from '../data/household';
 import { seed } from '../data/open';
+import { putPaydays } from '../data/paydays';
+import { noteCaughtUp } from '../data/series';
 import { putSettings } from '../data/settings';
 import { Refusal } from '../domain/problems';
 import type { Attachment } from '../domain/records';
@@ -18,7 +20,8 @@ import { writeBackup } from '../formats/backup/write';
 import { checkFileSize, checkRowCount, decodeUtf8, type PickedFile } from '../formats/files';
 import { t } from '../i18n/t';
 import { bestEffort } from '../log/log';
-import type { ShareResult } from '../native/contracts';
+import type { ShareResult } from '../native/contracts/documents';
+import { catchUp } from './catchUp';
 import { tidyUp } from './housekeeping';
 import { change, rowProgress, stampNow, transact, yieldToScreen, type OnProgress, type Ports } from './ports';
 import { discardReceiptFiles } from './receipts';
@@ -89,10 +92,13 @@ export async function restoreBackup(ports: Ports, backup: Backup, onProgress?: O
     const household = householdOf(backup, today);
     await putRecords(sql, household, rowProgress(onProgress, household.bills.length + household.payments.length, 0.3));
     await putAttachments(sql, kept);
+    await putPaydays(sql, household.paydays);
+    await noteCaughtUp(sql, household.caughtUpOn);
     await putSettings(sql, household.settings);
     return lost;
   });
   await discardReceiptFiles(ports, lostReceipts);
+  await catchUp(ports);
 }
 
 /** Back to a fresh install: records, receipts, settings, the safety copy and the API key. */

@@ -1,45 +1,49 @@
-import { attachmentsOfBill } from '../data/attachments';
+import { attachmentsOfBills } from '../data/attachments';
 import { findBill } from '../data/bills';
-import { listCategories } from '../data/categories';
+import { findCategory } from '../data/categories';
+import { lastMethods } from '../data/ledger';
 import { paymentsOf } from '../data/payments';
-import { seriesNeighbours, seriesTails } from '../data/series';
-import type { Attachment, Bill, Category, Day, Payment } from '../domain/records';
-import { uncreatedBetween, type Uncreated } from '../domain/uncreated';
+import { billBefore, findSeries } from '../data/series';
+import { usualMethod } from '../domain/ledger/methods';
+import type { Attachment, Bill, Category, Method, Payment, Series } from '../domain/records';
 import type { Ports } from './ports';
 
 export interface BillDetails {
   bill: Bill;
+  series: Series | null;
   category: Category | undefined;
   /** Oldest first. */
   payments: Payment[];
   attachments: Attachment[];
   earlier: Bill | null;
   later: Bill | null;
-  canCreateNext: boolean;
-  uncreated: Uncreated;
+  /** The likeliest method for its next payment. */
+  usualMethod: Method;
 }
 
-export function loadBill(ports: Ports, id: string, today: Day): Promise<BillDetails | null> {
+export function loadBill(ports: Ports, id: string): Promise<BillDetails | null> {
   return ports.db.read(async (sql) => {
     const bill = await findBill(sql, id);
     if (!bill) return null;
-    const recurs = bill.recurrence !== 'none';
-    const [categories, payments, attachments, neighbours, next, tails] = await Promise.all([
-      listCategories(sql),
+    const seriesIds = bill.seriesId === null ? [] : [bill.seriesId];
+    const [category, payments, attachments, [series = null], earlier, later, methods] = await Promise.all([
+      findCategory(sql, bill.categoryId),
       paymentsOf(sql, id),
-      attachmentsOfBill(sql, id),
-      seriesNeighbours(sql, bill),
+      attachmentsOfBills(sql, [id]),
+      findSeries(sql, seriesIds),
+      billBefore(sql, bill),
       bill.nextBillId === null ? null : findBill(sql, bill.nextBillId),
-      recurs ? seriesTails(sql, today, id) : [],
+      lastMethods(sql, seriesIds),
     ]);
     return {
       bill,
+      series,
+      category,
       payments,
       attachments,
-      ...neighbours,
-      category: categories.find((category) => category.id === bill.categoryId),
-      canCreateNext: recurs && bill.status === 'paid' && !next,
-      uncreated: uncreatedBetween(tails, { to: today }),
+      earlier,
+      later,
+      usualMethod: usualMethod(bill, payments, methods).method,
     };
   });
 }

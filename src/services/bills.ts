@@ -1,84 +1,81 @@
-import { attachmentsOfBill } from '../data/attachments';
-import { billsPassedByClock, findBill, putBills, removeBill } from '../data/bills';
 import { listCategories, putCategories } from '../data/categories';
-import type { Sql } from '../data/database';
-import { NOTHING_PAID, withBalance } from '../domain/bill/balance';
 import type { BillInput } from '../domain/bill/billForm';
 import { categoryResolver } from '../domain/categories';
-import { Refusal } from '../domain/problems';
-import type { Bill, BillFields, Stamp } from '../domain/records';
-import { editedBillFacts, newBillFacts } from '../domain/recurrence';
-import { change, todayOf, type Ports } from './ports';
-import { discardReceiptFiles } from './receipts';
-import { continueSeries, requireBill, reviseBill, type Revision } from './revise';
+import { setAmount } from '../domain/ledger/amounts';
+import { askIfAlreadyPaid } from '../domain/ledger/autopay';
+import * as editing from '../domain/ledger/editing';
+import type { Ledger } from '../domain/ledger/ledger';
+import type { Answers } from '../domain/ledger/questions';
+import { requireAsShown, type ShownFigures } from '../domain/ledger/shown';
+import * as skipping from '../domain/ledger/skipping';
+import type { Cents, Instalment } from '../domain/records';
+import { act, actOrAsk, type Done, type Outcome } from './act';
+import type { Ports } from './ports';
 
-export interface AddedBill {
-  bill: Bill;
-  createdCategoryId: string | null;
-}
-
-async function storeCategoryOf(
-  sql: Sql,
-  { category, ...rest }: BillInput,
-  { newId }: Stamp,
-): Promise<{ fields: BillFields; createdCategoryId: string | null }> {
-  const categories = categoryResolver(await listCategories(sql), newId);
-  const categoryId = categories.idOf(category);
-  await putCategories(sql, categories.created);
-  return { fields: { ...rest, categoryId }, createdCategoryId: categories.created[0]?.id ?? null };
+async function saveEntry(
+  ports: Ports,
+  id: string,
+  { category, ...fields }: BillInput,
+  answers: Answers,
+  apply: (ledger: Ledger, entry: editing.BillEntry) => void,
+): Promise<Outcome> {
+  let newCategoryId: string | undefined;
+  const outcome = await actOrAsk(ports, { billIds: [id], withHistory: true }, answers, async (ledger, sql) => {
+    const categories = categoryResolver(await listCategories(sql), ports.newId);
+    apply(ledger, { ...fields, categoryId: categories.idOf(category) });
+    askIfAlreadyPaid(ledger);
+    await putCategories(sql, categories.created);
+    newCategoryId = categories.created[0]?.id;
+  });
+  return outcome.question ? outcome : { ...outcome, newCategoryId };
 }
 
 /** The form mints `id` when it opens, so saving twice stores one bill. */
-export function addBill(ports: Ports, id: string, input: BillInput): Promise<AddedBill> {
-  return change(ports, async (sql, stamp) => {
-    const existing = await findBill(sql, id);
-    if (existing) return { bill: existing, createdCategoryId: null };
-    const { fields, createdCategoryId } = await storeCategoryOf(sql, input, stamp);
-    const bill = withBalance(newBillFacts(id, fields, stamp), NOTHING_PAID, stamp.today);
-    await putBills(sql, [bill]);
-    return { bill, createdCategoryId };
+export function addBill(
+  ports: Ports,
+  id: string,
+  input: BillInput & { instalments?: Instalment[] },
+  answers: Answers = {},
+): Promise<Outcome> {
+  return saveEntry(ports, id, input, answers, (ledger, entry) => {
+    if (ledger.bills.find(id)) return;
+    editing.addBill(ledger, id, entry);
+    editing.setInstalments(ledger, id, input.instalments ?? []);
   });
 }
 
-export function editBill(ports: Ports, id: string, input: BillInput): Promise<Revision> {
-  return change(ports, async (sql, stamp) => {
-    const bill = await requireBill(sql, id);
-    const { fields } = await storeCategoryOf(sql, input, stamp);
-    return reviseBill(sql, bill, editedBillFacts(bill, fields, stamp), stamp);
+/** `shown` is the bill as the form last showed it. */
+export function editBill(
+  ports: Ports,
+  id: string,
+  input: BillInput,
+  answers: Answers = {},
+  shown?: ShownFigures,
+): Promise<Outcome> {
+  return saveEntry(ports, id, input, answers, (ledger, entry) => {
+    requireAsShown(ledger.bill(id), shown);
+    editing.editBill(ledger, id, entry);
   });
 }
 
-export async function deleteBill(ports: Ports, id: string): Promise<void> {
-  const receipts = await change(ports, async (sql) => {
-    const attachments = await attachmentsOfBill(sql, id);
-    await removeBill(sql, id);
-    return attachments;
-  });
-  await discardReceiptFiles(ports, receipts);
+/** Gives an estimate its real amount. What autopay took follows, and so do later estimates. */
+export function confirmAmount(ports: Ports, id: string, amount: Cents): Promise<Done> {
+  return act(ports, { billIds: [id] }, (ledger) => setAmount(ledger, id, amount));
 }
 
-/** Starts again a series whose next bill was deleted or never made. */
-export function createNextBill(ports: Ports, id: string): Promise<Bill> {
-  return change(ports, async (sql, stamp) => {
-    const bill = await requireBill(sql, id);
-    const living = bill.nextBillId === null ? null : await findBill(sql, bill.nextBillId);
-    if (living) return living;
-    if (bill.status !== 'paid' || bill.recurrence === 'none') throw new Refusal('bill.noNextYet');
-    const { after } = await continueSeries(sql, bill, stamp);
-    return requireBill(sql, after.nextBillId ?? id);
+/** No parts at all removes the plan. */
+export function setInstalments(
+  ports: Ports,
+  id: string,
+  parts: readonly Instalment[],
+  answers: Answers = {},
+): Promise<Outcome> {
+  return actOrAsk(ports, { billIds: [id] }, answers, (ledger) => {
+    editing.setInstalments(ledger, id, parts);
+    askIfAlreadyPaid(ledger);
   });
 }
 
-/** Brings stored statuses up to today. The clock alone never creates a bill. */
-export async function refreshStatuses(ports: Ports): Promise<void> {
-  const today = todayOf(ports);
-  const changed = await ports.db.write(async (sql) => {
-    const passed = await billsPassedByClock(sql, today);
-    await putBills(
-      sql,
-      passed.map((bill) => withBalance(bill, bill, today)),
-    );
-    return passed.length > 0;
-  });
-  if (changed) ports.changes.announce();
+export function deleteBill(ports: Ports, id: string): Promise<Done> {
+  return act(ports, { billIds: [id] }, (ledger) => ledger.bills.find(id) && skipping.deleteBill(ledger, id));
 }

@@ -2,13 +2,11 @@ import { firstBills, latestPaidBills, selection, sumBills } from '../data/billQu
 import { listCategories } from '../data/categories';
 import { readDeviceState } from '../data/deviceState';
 import { hasBills } from '../data/household';
-import { seriesTails } from '../data/series';
 import { readSettings } from '../data/settings';
 import { dayOf, daysBetween, monthOf } from '../domain/calendar/days';
-import { OPEN_STATUSES, type BillFilter } from '../domain/search/filters';
 import type { Bill, Category, Day, Settings } from '../domain/records';
+import { OPEN_STATUSES, type BillFilter } from '../domain/search/filters';
 import type { CurrencyTotal } from '../domain/statistics';
-import { uncreatedBetween, type Uncreated } from '../domain/uncreated';
 import type { Ports } from './ports';
 
 const ROWS_PER_SECTION = 3;
@@ -33,7 +31,6 @@ export interface HomeOverview {
   leftThisMonth: CurrencyTotal[];
   nextUp: Bill | null;
   sections: HomeSection[];
-  uncreated: Uncreated;
   needsBackup: boolean;
 }
 
@@ -50,7 +47,7 @@ export function loadHome(ports: Ports, today: Day): Promise<HomeOverview> {
 
     // Asked all at once, since each answer is a trip to another thread.
     const reading = readSettings(sql);
-    const [settings, { changedSince }, categories, any, [nextUp = null], leftThisMonth, tails, ...sections] =
+    const [settings, { changedSince }, categories, any, [nextUp = null], leftThisMonth, ...sections] =
       await Promise.all([
         reading,
         readDeviceState(sql),
@@ -58,7 +55,6 @@ export function loadHome(ports: Ports, today: Day): Promise<HomeOverview> {
         hasBills(sql),
         firstBills(sql, selection({ statuses: OPEN_STATUSES }, today), 1),
         sumBills(sql, selection({ month: monthOf(today), statuses: OPEN_STATUSES }, today), 'remaining'),
-        seriesTails(sql, today),
         section('overdue', { dueWindow: 'overdue' }),
         reading.then(({ dueSoonDays }) => section('dueSoon', { dueWindow: dueSoonDays })),
         section('partial', { partialOnly: true }),
@@ -72,7 +68,6 @@ export function loadHome(ports: Ports, today: Day): Promise<HomeOverview> {
       leftThisMonth,
       sections,
       isEmpty: !any,
-      uncreated: uncreatedBetween(tails, { to: today }),
       needsBackup: changedSince !== null && daysBetween(dayOf(new Date(changedSince)), today) >= BACKUP_PROMPT_DAYS,
     };
   });

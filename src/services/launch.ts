@@ -1,7 +1,6 @@
 import { aiClient } from '../api/aiClient';
 import { NewerDatabaseError, openDatabase } from '../data/open';
 import { setFormatLocale } from '../i18n/format';
-import { bestEffort } from '../log/log';
 import { databaseFile } from '../native/databaseFile';
 import { documents } from '../native/documents';
 import { newId } from '../native/ids';
@@ -9,7 +8,7 @@ import { keychain } from '../native/keychain';
 import { readLocale } from '../native/locale';
 import { receiptStore } from '../native/receiptStore';
 import { reminderScheduler } from '../native/reminderScheduler';
-import { refreshStatuses } from './bills';
+import { catchUp } from './catchUp';
 import { ChangeFeed, type Ports } from './ports';
 
 export type LaunchProblem = 'newer' | 'openElsewhere' | 'noStorage' | 'unreadable';
@@ -35,8 +34,7 @@ export async function launch(): Promise<Launch> {
       ai: aiClient,
       removeSetAside: databaseFile.removeSetAside,
     };
-    // A full disk must not keep the user from reading their records.
-    await bestEffort('catch up', () => refreshStatuses(ports));
+    await catchUp(ports);
     return { ports };
   } catch (error) {
     const problem = error instanceof NewerDatabaseError ? 'newer' : (databaseFile.obstacle(error) ?? 'unreadable');

@@ -74,7 +74,7 @@ describe('paid, remaining and progress', () => {
     const id = await home.add();
     await home.pay(id, 5000);
     await home.pay(id, 1000, { paidOn: '2027-01-02' });
-    const { bill, payments } = await loadBill(home.ports, id, home.today());
+    const { bill, payments } = await loadBill(home.ports, id);
     expect(
       runningBalances(bill, payments, home.today()).map(({ payment, after }) => [payment.amount, after.remaining]),
     ).toEqual([

@@ -1,110 +1,95 @@
-import { attachmentsOfPayment } from '../data/attachments';
-import type { Sql } from '../data/database';
-import { findPayment, paymentsOf, putPayments, removePayment } from '../data/payments';
-import { balanceAfter } from '../domain/bill/balance';
-import type { PaymentInput } from '../domain/bill/paymentForm';
-import { readPaymentDay } from '../domain/fields';
-import { LIMITS } from '../domain/limits';
+import { automaticPaymentsAfter, markPaymentsSeen } from '../data/payments';
+import { addDays, earlierOf } from '../domain/calendar/days';
+import { takeBackAutomatic } from '../domain/ledger/autopay';
+import * as paying from '../domain/ledger/paying';
+import type { Answers } from '../domain/ledger/questions';
+import { requireAsShown, type ShownFigures } from '../domain/ledger/shown';
 import { Refusal } from '../domain/problems';
-import type { Bill, Cents, Method, Payment, Stamp } from '../domain/records';
-import { change, type Ports } from './ports';
-import { discardReceiptFiles, withReceiptChanges, type ReceiptChanges } from './receipts';
-import { requireBill, reviseBill, type Revision } from './revise';
-
-export interface SavedPayment extends Revision {
-  outcome: 'saved';
-  payment: Payment;
-}
-
-/** Nothing was written in the last two cases. */
-export type PaymentResult = SavedPayment | { outcome: 'overpays'; by: Cents } | { outcome: 'alreadySaved' };
+import type { Attachment, Payment } from '../domain/records';
+import { act, actOrAsk, type Done, type Outcome } from './act';
+import { todayOf, transact, type Ports } from './ports';
+import { withReceiptChanges, type ReceiptChanges } from './receipts';
 
 export interface PaymentRequest {
   /** Minted when the form opens, so that a double tap saves once. */
   id: string;
   billId: string;
-  input: PaymentInput;
+  input: paying.PaymentEntry;
   receipts?: ReceiptChanges;
-  overpaymentConfirmed?: boolean;
+  /** The bill as the form last showed it. */
+  shown?: ShownFigures;
 }
 
-async function store(sql: Sql, bill: Bill, payment: Payment, billAmount: Cents, stamp: Stamp): Promise<SavedPayment> {
-  await putPayments(sql, [payment]);
-  const revision = await reviseBill(sql, bill, { ...bill, amount: billAmount, updatedAt: stamp.at }, stamp);
-  return { outcome: 'saved', payment, ...revision };
-}
-
-function savePayment(ports: Ports, request: PaymentRequest, mode: 'record' | 'edit'): Promise<PaymentResult> {
-  const {
-    id,
-    billId,
-    input: { isFinal, ...fields },
-  } = request;
-  return withReceiptChanges(ports, id, request.receipts, (storeReceipts) =>
-    change(ports, async (sql, stamp): Promise<PaymentResult> => {
-      const bill = await requireBill(sql, billId);
-      const old = await findPayment(sql, id);
-      if (mode === 'record' && old) return { outcome: 'alreadySaved' };
-      if (mode === 'edit' && old?.billId !== billId) throw new Refusal('payment.gone');
-      const day = readPaymentDay(fields.paidOn, stamp.today, old?.paidOn);
-      if (!day.ok) throw new Refusal(day.problem);
-
-      const after = balanceAfter(bill, bill.paidAmount - (old?.amount ?? 0), fields.amount, isFinal, stamp.today);
-      if (isFinal && after.paidAmount >= LIMITS.amountCents) throw new Refusal('input.amountTooLarge');
-      if (after.overpaid > 0 && after.paidAmount > bill.paidAmount && !request.overpaymentConfirmed) {
-        return { outcome: 'overpays', by: after.overpaid };
-      }
-      const payment = { id, billId, ...fields, createdAt: old?.createdAt ?? stamp.at };
-      const saved = await store(sql, bill, payment, isFinal ? after.paidAmount : bill.amount, stamp);
-      await storeReceipts(sql);
-      return saved;
+function savePayment(
+  ports: Ports,
+  { id, billId, input, receipts, shown }: PaymentRequest,
+  answers: Answers,
+  mode: 'record' | 'edit',
+): Promise<Outcome> {
+  return withReceiptChanges(ports, id, receipts, (storeReceipts) =>
+    actOrAsk(ports, { billIds: [billId], paymentIds: [id] }, answers, async (ledger) => {
+      const bill = ledger.bill(billId);
+      const old = ledger.payments.find(id);
+      if (mode === 'record' && old) return;
+      if (mode === 'edit' && old?.billId !== billId) throw new Refusal('rules.paymentGone');
+      requireAsShown(bill, shown);
+      paying.savePayment(ledger, id, billId, input);
+      await storeReceipts(ledger);
     }),
   );
 }
 
-export function recordPayment(ports: Ports, request: PaymentRequest): Promise<PaymentResult> {
-  return savePayment(ports, request, 'record');
+export function recordPayment(ports: Ports, request: PaymentRequest, answers: Answers = {}): Promise<Outcome> {
+  return savePayment(ports, request, answers, 'record');
 }
 
-export function editPayment(ports: Ports, request: PaymentRequest): Promise<PaymentResult> {
-  return savePayment(ports, request, 'edit');
+export function editPayment(ports: Ports, request: PaymentRequest, answers: Answers = {}): Promise<Outcome> {
+  return savePayment(ports, request, answers, 'edit');
 }
 
-/** The method of the bill's latest payment, as the likeliest for its next. */
-export function usualMethod(payments: readonly Payment[]): Method {
-  return payments[payments.length - 1]?.method ?? 'other';
+export interface PayOptions {
+  extent?: paying.PayExtent;
+  /** "dueDate" dates each payment on its bill's due date, or today where that is still ahead. */
+  on?: 'today' | 'dueDate';
+  /** The bills as the screen showed them. */
+  shown?: readonly (ShownFigures & { id: string })[];
 }
 
-/** Reads the balance inside the transaction, so a second tap finds nothing left and returns null. */
-export function markPaidInFull(ports: Ports, billId: string): Promise<SavedPayment | null> {
-  return change(ports, async (sql, stamp) => {
-    const bill = await requireBill(sql, billId);
-    if (bill.remaining === 0) return null;
-    const method = usualMethod(await paymentsOf(sql, billId));
-    const payment = {
-      id: stamp.newId(),
-      billId,
-      amount: bill.remaining,
-      paidOn: stamp.today,
-      method,
-      reference: null,
-      notes: null,
-      createdAt: stamp.at,
-    };
-    return store(sql, bill, payment, bill.amount, stamp);
+/** One transaction with one Undo. Balances are read inside it, so a second tap finds nothing left to pay. */
+export function payBills(
+  ports: Ports,
+  billIds: readonly string[],
+  { extent = 'balance', on = 'today', shown = [] }: PayOptions = {},
+): Promise<Done> {
+  return act(ports, { billIds }, (ledger) => {
+    const { today } = ledger.stamp;
+    for (const figures of shown)
+      if (ledger.bill(figures.id).remaining > 0) requireAsShown(ledger.bill(figures.id), figures);
+    for (const id of billIds)
+      paying.payOff(ledger, id, extent, on === 'today' ? today : earlierOf(ledger.bill(id).dueDate, today));
   });
 }
 
-/** A successor that the payment brought about stays. */
-export async function deletePayment(ports: Ports, id: string): Promise<void> {
-  const receipts = await change(ports, async (sql, stamp) => {
-    const payment = await findPayment(sql, id);
-    if (!payment) return [];
-    const bill = await requireBill(sql, payment.billId);
-    const attachments = await attachmentsOfPayment(sql, id);
-    await removePayment(sql, id);
-    await reviseBill(sql, bill, { ...bill, updatedAt: stamp.at }, stamp);
-    return attachments;
-  });
-  await discardReceiptFiles(ports, receipts);
+/** On an automatic payment, this is "Didn't go through". */
+export function deletePayment(ports: Ports, id: string): Promise<Done> {
+  return act(ports, { paymentIds: [id] }, (ledger) => ledger.payments.find(id) && paying.deletePayment(ledger, id));
+}
+
+export function deleteReceipt(ports: Ports, { id, paymentId }: Attachment): Promise<Done> {
+  return act(ports, { paymentIds: [paymentId] }, (ledger) => ledger.attachments.remove(id));
+}
+
+/** Clears Home's list of what autopay recorded. */
+export function dismissAutopayList(ports: Ports): Promise<void> {
+  return transact(ports, markPaymentsSeen);
+}
+
+/** Automatic payments dated after tomorrow, which only a clock that was set back can leave. */
+export function loadPrematurePayments(ports: Ports): Promise<Payment[]> {
+  return ports.db.read((sql) => automaticPaymentsAfter(sql, addDays(todayOf(ports), 1)));
+}
+
+export async function takeBackPrematurePayments(ports: Ports): Promise<Done> {
+  const paymentIds = (await loadPrematurePayments(ports)).map(({ id }) => id);
+  return act(ports, { paymentIds }, (ledger) => takeBackAutomatic(ledger, addDays(ledger.stamp.today, 1)));
 }

@@ -3,7 +3,11 @@ import type { Database, Sql } from '../data/database';
 import { noteChange } from '../data/deviceState';
 import { dayOf } from '../domain/calendar/days';
 import type { Day, Stamp } from '../domain/records';
-import type { DeviceLocale, Documents, Keychain, ReceiptStore, ReminderScheduler } from '../native/contracts';
+import type { Documents } from '../native/contracts/documents';
+import type { Keychain } from '../native/contracts/keychain';
+import type { DeviceLocale } from '../native/contracts/locale';
+import type { ReceiptStore } from '../native/contracts/receipts';
+import type { ReminderScheduler } from '../native/contracts/reminders';
 
 /** The operating system and the provider, as services see them. */
 export interface Device {

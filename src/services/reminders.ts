@@ -7,7 +7,7 @@ import { NUDGE_DAYS, planReminders, type PlannedReminder } from '../domain/remin
 import { formatDue, formatMoney } from '../i18n/format';
 import { t } from '../i18n/t';
 import { bestEffort } from '../log/log';
-import type { PendingReminder } from '../native/contracts';
+import type { PendingReminder } from '../native/contracts/reminders';
 import { todayOf, type Ports } from './ports';
 
 type Wanted = Omit<PendingReminder, 'osNotificationId'>;

@@ -14,7 +14,7 @@ describe.each(ZONES)('recurrence in %s', (zone) => {
   });
 
   const monthly = (fields) => home.add({ recurrence: 'monthly', ...fields });
-  const detail = (id) => loadBill(home.ports, id, home.today());
+  const detail = (id) => loadBill(home.ports, id);
 
   async function payOn(id, periods) {
     const days = [];

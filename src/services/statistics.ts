@@ -3,13 +3,10 @@ import { findBills } from '../data/bills';
 import { listCategories } from '../data/categories';
 import { hasBills } from '../data/household';
 import { latestPayments } from '../data/payments';
-import { seriesTails } from '../data/series';
 import { readSettings } from '../data/settings';
-import { addDays, monthSpan } from '../domain/calendar/days';
-import { UPCOMING_DAYS } from '../domain/search/filters';
 import type { Bill, Category, Day, Month, Payment } from '../domain/records';
+import { UPCOMING_DAYS } from '../domain/search/filters';
 import { statisticsByCurrency, type CurrencyStatistics } from '../domain/statistics';
-import { uncreatedBetween, type Uncreated } from '../domain/uncreated';
 import type { Ports } from './ports';
 
 const RECENT_PAYMENTS = 10;
@@ -19,19 +16,15 @@ export interface Statistics {
   isEmpty: boolean;
   currencies: CurrencyStatistics[];
   categories: Category[];
-  uncreated: Record<'overdue' | 'upcoming' | 'month', Uncreated>;
   recent: { payment: Payment; bill: Bill }[];
 }
 
 export function loadStatistics(ports: Ports, month: Month, today: Day): Promise<Statistics> {
   return ports.db.read(async (sql) => {
-    const upcoming = { from: today, to: addDays(today, UPCOMING_DAYS) };
-    const selected = monthSpan(month);
-    const [overdueSums, upcomingSums, monthSums, tails, payments, any, settings, categories] = await Promise.all([
+    const [overdueSums, upcomingSums, monthSums, payments, any, settings, categories] = await Promise.all([
       sumBills(sql, selection({ dueWindow: 'overdue' }, today), 'remaining'),
       sumBills(sql, selection({ dueWindow: UPCOMING_DAYS }, today), 'remaining'),
       sumByCategory(sql, selection({ month }, today)),
-      seriesTails(sql, selected.to > upcoming.to ? selected.to : upcoming.to),
       latestPayments(sql, RECENT_PAYMENTS),
       hasBills(sql),
       readSettings(sql),
@@ -49,11 +42,6 @@ export function loadStatistics(ports: Ports, month: Month, today: Day): Promise<
         settings.currency,
       ),
       categories,
-      uncreated: {
-        overdue: uncreatedBetween(tails, { to: addDays(today, -1) }),
-        upcoming: uncreatedBetween(tails, upcoming),
-        month: uncreatedBetween(tails, selected),
-      },
       recent: payments.flatMap((payment) =>
         bills.filter(({ id }) => id === payment.billId).map((bill) => ({ payment, bill })),
       ),

@@ -1,74 +1,41 @@
-import { attachmentsOfPayment } from '../data/attachments';
-import { findBill, findBills, putBills, removeBill } from '../data/bills';
-import { countBillsIn, removeCategory } from '../data/categories';
-import type { Sql } from '../data/database';
-import { findPayment, paymentsOf, removePayment } from '../data/payments';
-import { tallyPayments } from '../domain/bill/balance';
+import { isCategoryUsed, listCategories, removeCategory } from '../data/categories';
+import { revert } from '../domain/ledger/revert';
+import { added, removed } from '../domain/ledger/tracked';
 import { Refusal } from '../domain/problems';
-import type { Bill } from '../domain/records';
-import type { AddedBill } from './bills';
-import type { SavedPayment } from './payments';
-import { change, type Ports } from './ports';
+import { bestEffort } from '../log/log';
+import { act, type Done } from './act';
+import { transact, type Ports } from './ports';
 import { discardReceiptFiles } from './receipts';
-import { requireBill, reviseBill, type Succession } from './revise';
 
-/** Status is left out, since midnight changes it without anyone touching the bill. */
-function isUntouched(now: Bill, then: Bill): boolean {
-  return (Object.keys(then) as (keyof Bill)[]).every(
-    (key) => key === 'status' || JSON.stringify(now[key]) === JSON.stringify(then[key]),
+/** Reverses a whole action, provided that neither the date nor any of its records has changed since. */
+export async function undo(ports: Ports, { day, changes, newCategoryId }: Done): Promise<void> {
+  const bills = [...changes.bills.before, ...changes.bills.after];
+  const scope = {
+    billIds: [...bills.map(({ id }) => id), ...changes.payments.before.map(({ billId }) => billId)],
+    paymentIds: [...changes.attachments.before, ...changes.attachments.after].map(({ paymentId }) => paymentId),
+    seriesIds: [...changes.series.after.map(({ id }) => id), ...bills.flatMap(({ seriesId }) => seriesId ?? [])],
+    // A bill that comes back needs its neighbours, wherever in the series they are.
+    withHistory: removed(changes.bills).length > 0,
+  };
+  await act(ports, scope, async (ledger, sql) => {
+    const categories = new Set((await listCategories(sql)).map(({ id }) => id));
+    const receipts = removed(changes.attachments);
+    const files = new Set(receipts.length > 0 ? await ports.receipts.list() : []);
+    const canReturn =
+      ledger.stamp.today === day &&
+      [...changes.bills.before, ...changes.series.before].every(({ categoryId }) => categories.has(categoryId)) &&
+      receipts.every(({ localUri }) => files.has(localUri));
+    if (!canReturn) throw new Refusal('rules.changedSince');
+    revert(ledger, changes);
+  });
+  await discardReceiptFiles(ports, added(changes.attachments));
+  if (newCategoryId === undefined) return;
+  await bestEffort('remove an unused category', () =>
+    transact(ports, async (sql) => (await isCategoryUsed(sql, newCategoryId)) || removeCategory(sql, newCategoryId)),
   );
 }
 
-/** Removes a created successor, or unlinks an existing one. False if it has been touched, and so stays. */
-async function takeBack(sql: Sql, { bill, joined }: Succession): Promise<boolean> {
-  const now = await findBill(sql, bill.id);
-  if (!now || !isUntouched(now, bill)) return false;
-  if (joined.length === 0) {
-    await removeBill(sql, bill.id);
-    return true;
-  }
-  const was = new Map(joined.map((member) => [member.id, member]));
-  const members = await findBills(sql, [...was.keys()]);
-  await putBills(
-    sql,
-    members.map((member) => {
-      const { seriesId, seriesDay } = was.get(member.id) ?? member;
-      return member.id === bill.id ? { ...member, seriesId, seriesDay } : { ...member, seriesId };
-    }),
-  );
-  return true;
-}
-
-/** Reverses the whole action: the payment, its receipts, a final amount and an untouched successor. */
-export async function undoPayment(ports: Ports, { payment, before, after, successor }: SavedPayment): Promise<void> {
-  const receipts = await change(ports, async (sql, stamp) => {
-    if (!(await findPayment(sql, payment.id))) return [];
-    const bill = await requireBill(sql, payment.billId);
-    const attachments = await attachmentsOfPayment(sql, payment.id);
-    await removePayment(sql, payment.id);
-
-    const facts = {
-      ...bill,
-      amount: bill.amount === after.amount ? before.amount : bill.amount,
-      updatedAt: isUntouched(bill, after) ? before.updatedAt : stamp.at,
-    };
-    const stillPaid = tallyPayments(await paymentsOf(sql, bill.id)).paidAmount >= facts.amount;
-    if (successor?.bill.id === bill.nextBillId && !stillPaid && (await takeBack(sql, successor)))
-      facts.nextBillId = null;
-    await reviseBill(sql, bill, facts, stamp);
-    return attachments;
-  });
-  await discardReceiptFiles(ports, receipts);
-}
-
-/** Removes a bill that was just added, and the category that was made for it. */
-export function undoAddBill(ports: Ports, { bill, createdCategoryId }: AddedBill): Promise<void> {
-  return change(ports, async (sql) => {
-    const now = await findBill(sql, bill.id);
-    if (!now) return;
-    if (!isUntouched(now, bill)) throw new Refusal('bill.changedSince');
-    await removeBill(sql, bill.id);
-    if (createdCategoryId !== null && (await countBillsIn(sql, createdCategoryId)) === 0)
-      await removeCategory(sql, createdCategoryId);
-  });
+/** Once Undo is no longer offered, the receipts that the action deleted go for good. */
+export function letUndoPass(ports: Ports, { changes }: Done): Promise<void> {
+  return discardReceiptFiles(ports, removed(changes.attachments));
 }

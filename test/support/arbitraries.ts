@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { addDays } from '../../src/domain/calendar/days';
-import { METHODS, RECURRENCES } from '../../src/domain/records';
+import { METHODS } from '../../src/domain/records';
+import { USUAL_RECURRENCES } from '../../src/domain/series/repeat';
 import { cleanText } from '../../src/domain/text';
 
 const TRICKY = [
@@ -46,7 +47,7 @@ export const billWithPayments = fc.record({
     category: fc.oneof(text, fc.constant('Utilities')),
     company: fc.option(text),
     notes: fc.option(text),
-    recurrence: fc.constantFrom(...RECURRENCES),
+    recurrence: fc.constantFrom(...USUAL_RECURRENCES),
     reminderMode: fc.constantFrom('global', 'off', 'custom'),
     reminderOffsets: fc.subarray([0, 1, 3, 7]),
   }),

@@ -1,49 +1,5 @@
-import { AiFailure } from '../../src/formats/ai/failure';
-import { completion } from './provider';
-
-/** An AiClient that gives canned JSON, a 401, a timeout or an offline error. */
-export function stubAiClient() {
-  const stub = {
-    requests: [],
-    /** A function from the user's data to the model's answer, or one of 401, 'timeout' and 'offline'. */
-    reply: () => 'OK',
-    async complete(request) {
-      stub.requests.push(request);
-      if (stub.reply === 401) return { status: 401, body: '{"error":{"message":"Unauthorized"}}' };
-      if (typeof stub.reply === 'string') throw new AiFailure(stub.reply);
-      const data = request.body.messages[1]?.content;
-      const answer = await stub.reply(data && JSON.parse(data));
-      return typeof answer === 'string' ? { status: 200, body: JSON.stringify(completion(answer)) } : answer;
-    },
-  };
-  return stub;
-}
-
-/** A ReminderScheduler in memory that records its calls. */
-export function fakeScheduler() {
-  let made = 0;
-  const fake = {
-    permission: 'granted',
-    held: [],
-    calls: [],
-    async schedule(billId, fireAt, message) {
-      fake.calls.push(['schedule', billId]);
-      fake.held.push({ osNotificationId: `os-${(made += 1)}`, billId, fireAt: fireAt.toISOString(), ...message });
-    },
-    async cancel(billId) {
-      fake.calls.push(['cancel', billId]);
-      fake.held = fake.held.filter((reminder) => reminder.billId !== billId);
-    },
-    permissionStatus: async () => fake.permission,
-    async requestPermission() {
-      fake.calls.push(['request']);
-      fake.permission = 'granted';
-    },
-    pending: async () => [...fake.held],
-    onTap: () => () => undefined,
-  };
-  return fake;
-}
+import { stubAiClient } from './aiClient';
+import { fakeScheduler } from './scheduler';
 
 /** The operating system and the provider. `before` runs ahead of every file and keychain change, and may throw. */
 export function fakeDevice(before = () => undefined) {

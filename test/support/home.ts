@@ -1,19 +1,21 @@
 import { allBills, findBill } from '../../src/data/bills';
 import { readHousehold } from '../../src/data/household';
 import { openDatabase } from '../../src/data/open';
+import { allSeries } from '../../src/data/series';
 import { atLocalTime } from '../../src/domain/calendar/days';
-import { DEFAULT_CHOICES } from '../../src/formats/csv/plan';
-import { describeProblem } from '../../src/i18n/problems';
-import { readBackupFile, restoreBackup } from '../../src/services/backup';
-import { addBill, editBill, refreshStatuses } from '../../src/services/bills';
-import { commitImport, previewImport, readCsvFiles } from '../../src/services/csv';
-import { loadHome } from '../../src/services/home';
+import { entryOf } from '../../src/domain/ledger/editing';
+import { loadBill } from '../../src/services/billDetail';
+import { addBill, editBill } from '../../src/services/bills';
+import { catchUp } from '../../src/services/catchUp';
 import { recordPayment } from '../../src/services/payments';
 import { ChangeFeed, todayOf } from '../../src/services/ports';
-import { fakeDevice, fileOf } from './device';
+import { fakeDevice } from './device';
+import { importShortcuts } from './importShortcuts';
+import { overviewShortcuts } from './overviewShortcuts';
+import { restoreShortcuts } from './restoreShortcuts';
 import { driverOf, dump, openMemory } from './sqlite';
 
-const BILL = {
+export const BILL = {
   title: 'Rent',
   amount: 12000,
   currency: 'USD',
@@ -21,7 +23,12 @@ const BILL = {
   category: 'Other',
   company: null,
   notes: null,
+  icon: null,
+  autopay: false,
   recurrence: 'none',
+  endDate: null,
+  endCount: null,
+  amountVaries: false,
   reminderMode: 'global',
   reminderOffsets: [],
 };
@@ -42,15 +49,18 @@ export async function openHome({ today = '2027-01-06', time = '10:00', bytes, be
     bills: () => ports.db.read(allBills),
     bill: (id) => ports.db.read((sql) => findBill(sql, id)),
     household: () => ports.db.read(readHousehold),
-    overview: () => loadHome(ports, home.today()),
-    section: async (name) => (await home.overview()).sections.find((section) => section.name === name),
-    add: async (fields = {}) => (await addBill(ports, fields.id ?? ports.newId(), { ...BILL, ...fields })).bill.id,
-    async edit(id, changes) {
-      const bill = await home.bill(id);
-      return editBill(ports, id, {
-        ...Object.fromEntries(Object.keys(BILL).map((key) => [key, key in bill ? bill[key] : BILL[key]])),
-        ...changes,
-      });
+    ...overviewShortcuts(ports),
+    series: () => ports.db.read(allSeries),
+    /** Resolves to the new bill's id. */
+    async add({ id = ports.newId(), ...fields } = {}, answers) {
+      const { question } = await addBill(ports, id, { ...BILL, ...fields }, answers);
+      if (question) throw new Error(`Adding the bill asks: ${question.kind}`);
+      return id;
+    },
+    async edit(id, changes, answers) {
+      const { bill, series, category } = await loadBill(ports, id);
+      const { categoryId: _, ...entry } = entryOf(bill, series);
+      return editBill(ports, id, { ...entry, category: category.name, ...changes }, answers);
     },
     paymentInput: (amount, fields) => ({
       amount,
@@ -61,23 +71,14 @@ export async function openHome({ today = '2027-01-06', time = '10:00', bytes, be
       isFinal: false,
       ...fields,
     }),
-    pay: (billId, amount, { id = ports.newId(), receipts, overpaymentConfirmed, ...fields } = {}) =>
-      recordPayment(ports, { id, billId, receipts, overpaymentConfirmed, input: home.paymentInput(amount, fields) }),
+    pay: (billId, amount, { id = ports.newId(), receipts, surplus, ...fields } = {}) =>
+      recordPayment(ports, { id, billId, receipts, input: home.paymentInput(amount, fields) }, { surplus }),
     async travelTo(day, at = '10:00') {
       ports.clock = atLocalTime(day, at);
-      await refreshStatuses(ports);
+      return catchUp(ports);
     },
-    restore: async (content) => restoreBackup(ports, await readBackupFile(fileOf('backup.json', content))),
-    async preview(contents, choices) {
-      const files = [contents]
-        .flat()
-        .map((content, index) => (content.bytes ? content : fileOf(`file${index + 1}.csv`, content)));
-      return previewImport(ports, await readCsvFiles(files), { ...DEFAULT_CHOICES, ...choices });
-    },
-    async importCsv(contents, choices) {
-      const report = await commitImport(ports, await home.preview(contents, choices));
-      return { ...report, skipped: report.skipped.map((row) => ({ ...row, reason: describeProblem(row.reason) })) };
-    },
+    ...restoreShortcuts(ports),
+    ...importShortcuts(ports),
   };
   return home;
 }

@@ -1,5 +1,6 @@
 import { percentOf } from '../money/amounts';
 import type { Bill, BillFacts, Cents, Day, Payment, PaymentTally, Status } from '../records';
+import { coverParts } from './instalments';
 
 export interface Balance {
   paidAmount: Cents;
@@ -10,12 +11,21 @@ export interface Balance {
   status: Status;
 }
 
-type Owed = Pick<BillFacts, 'amount' | 'dueDate'>;
+type Owed = Pick<BillFacts, 'amount' | 'dueDate'> & Partial<Pick<BillFacts, 'instalments'>>;
 
 export const NOTHING_PAID: PaymentTally = { paidAmount: 0, lastPaidOn: null };
 
+/** A bill in instalments is due with its first part that is not fully covered. */
+function dueDateAt({ dueDate, instalments }: Owed, paidAmount: Cents): Day {
+  if (!instalments?.length) return dueDate;
+  const parts = coverParts(instalments, paidAmount);
+  return (parts.find(({ remaining }) => remaining > 0) ?? parts.at(-1))?.day ?? dueDate;
+}
+
 /** The one place that decides what is paid, what remains, the progress and the status. */
-export function balanceOf({ amount, dueDate }: Owed, paidAmount: Cents, today: Day): Balance {
+export function balanceOf(bill: Owed, paidAmount: Cents, today: Day): Balance {
+  const { amount } = bill;
+  const dueDate = dueDateAt(bill, paidAmount);
   if (!Number.isSafeInteger(amount) || !Number.isSafeInteger(paidAmount)) {
     throw new RangeError('Amounts must be whole hundredths');
   }
@@ -38,9 +48,14 @@ export function tallyPayments(payments: readonly Pick<Payment, 'amount' | 'paidO
 }
 
 /** The bill as it is stored: its facts, and what follows from its payments and today. */
-export function withBalance(facts: BillFacts, { paidAmount, lastPaidOn }: PaymentTally, today: Day): Bill {
+export function withBalance<Facts extends BillFacts>(
+  facts: Facts,
+  { paidAmount, lastPaidOn }: PaymentTally,
+  today: Day,
+): Facts & Bill {
+  const dueDate = dueDateAt(facts, paidAmount);
   const { remaining, status } = balanceOf(facts, paidAmount, today);
-  return { ...facts, paidAmount, lastPaidOn, remaining, status };
+  return { ...facts, dueDate, paidAmount, lastPaidOn, remaining, status };
 }
 
 /** Where the bill would stand after a payment, given what its other payments come to. */

@@ -1,8 +1,11 @@
 import { z } from 'zod/v3';
 import { readCategoryName, readCompany, readCurrency, readEnteredDay, readNotes, readTitle } from '../fields';
+import { BILL_FIELDS } from '../fieldTables';
+import { type BillEntry } from '../ledger/editing';
 import { readAmount, type GroupingMark } from '../money/amounts';
+import { NO_TERMS } from '../newRecords';
 import { problem } from '../problems';
-import { RECURRENCES, REMINDER_MODES, type BillFields, type Recurrence, type ReminderMode } from '../records';
+import { REMINDER_MODES, type ReminderMode } from '../records';
 import { field, offsetsField } from '../schemas';
 
 /** A bill as typed. */
@@ -14,13 +17,13 @@ export interface BillFormValues {
   category: string;
   company: string;
   notes: string;
-  recurrence: Recurrence;
+  recurrence: string;
   reminderMode: ReminderMode;
   reminderOffsets: number[];
 }
 
 /** A checked bill. Its category goes by name, so that a new one is created only when the bill is saved. */
-export type BillInput = Omit<BillFields, 'categoryId'> & { category: string };
+export type BillInput = Omit<BillEntry, 'categoryId'> & { category: string };
 
 export function billFormSchema(grouping: GroupingMark): z.ZodType<BillInput, z.ZodTypeDef, BillFormValues> {
   return z
@@ -32,7 +35,7 @@ export function billFormSchema(grouping: GroupingMark): z.ZodType<BillInput, z.Z
       category: field(readCategoryName),
       company: field(readCompany),
       notes: field(readNotes),
-      recurrence: z.enum(RECURRENCES),
+      recurrence: field(BILL_FIELDS.recurrence.read),
       reminderMode: z.enum(REMINDER_MODES),
       reminderOffsets: offsetsField,
     })
@@ -40,5 +43,6 @@ export function billFormSchema(grouping: GroupingMark): z.ZodType<BillInput, z.Z
       path: ['reminderOffsets'],
       params: problem('input.offsetsMissing'),
     })
+    .transform((bill) => ({ ...bill, ...NO_TERMS, icon: null, autopay: false }))
     .transform((bill) => (bill.reminderMode === 'custom' ? bill : { ...bill, reminderOffsets: [] }));
 }

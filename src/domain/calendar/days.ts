@@ -4,6 +4,20 @@ import type { Day, Month } from '../records';
 const FORMAT = 'YYYY-MM-DD';
 const DAY_MS = 86_400_000;
 
+/** No stored day lies outside these two. */
+export const FIRST_DAY = '1900-01-01';
+export const LAST_DAY = '9999-12-31';
+
+/** Both days are included. */
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+function twoDigits(value: number): string {
+  return value < 10 ? `0${value}` : String(value);
+}
+
 function parts(day: Day): [year: number, monthIndex: number, date: number] {
   return [Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8, 10))];
 }
@@ -35,7 +49,16 @@ export function dayOfMonth(day: Day): number {
 }
 
 export function addDays(day: Day, count: number): Day {
-  return dayjs(day).add(count, 'day').format(FORMAT);
+  const moved = new Date((dayNumber(day) + count) * DAY_MS);
+  return `${moved.getUTCFullYear()}-${twoDigits(moved.getUTCMonth() + 1)}-${twoDigits(moved.getUTCDate())}`;
+}
+
+export function earlierOf(a: Day, b: Day): Day {
+  return a < b ? a : b;
+}
+
+export function laterOf(a: Day, b: Day): Day {
+  return a > b ? a : b;
 }
 
 export function daysBetween(from: Day, to: Day): number {
@@ -53,7 +76,7 @@ function monthNumber(month: Month): number {
 
 export function addMonths(month: Month, count: number): Month {
   const total = monthNumber(month) + count;
-  return `${Math.floor(total / 12)}-${String((total % 12) + 1).padStart(2, '0')}`;
+  return `${Math.floor(total / 12)}-${twoDigits((total % 12) + 1)}`;
 }
 
 /** Counts calendar months, whatever the days. */
@@ -64,9 +87,9 @@ export function monthsBetween(from: Day, to: Day): number {
 /** That day of the month, or the month's last day when it is shorter. */
 export function dayInMonth(month: Month, date: number): Day {
   const clamped = date <= 28 ? date : Math.min(date, dayjs(`${month}-01`).daysInMonth());
-  return `${month}-${String(clamped).padStart(2, '0')}`;
+  return `${month}-${twoDigits(clamped)}`;
 }
 
-export function monthSpan(month: Month): { from: Day; to: Day } {
+export function monthSpan(month: Month): DayRange {
   return { from: dayInMonth(month, 1), to: dayInMonth(month, 31) };
 }

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FormFlow } from '../../components/FormScreen';
 import { Loaded } from '../../components/states';
-import { showToast } from '../../components/Toasts';
+import { useAnswering } from '../../components/useAnswering';
 import { useRecords, useSnapshot } from '../../context/queries';
 import { useServices } from '../../context/Services';
 import type { BillInput } from '../../domain/bill/billForm';
@@ -16,7 +16,7 @@ import { formatDay, formatMoney } from '../../i18n/format';
 import { findLikelyDuplicate } from '../../services/aiEntry';
 import { addBill } from '../../services/bills';
 import { askToRemind } from '../../services/reminders';
-import { undoAddBill } from '../../services/undo';
+import { announce } from '../announce';
 import { BillForm, type BillControl } from '../bills/BillForm';
 import { billFormValues, loadBillFormContext } from '../bills/billFormValues';
 import { amountCaution, Cautions, type DraftProps } from './Cautions';
@@ -25,12 +25,14 @@ export function BillDraft({ labels, intro, text, drafted }: DraftProps<DraftedBi
   const { t } = useTranslation();
   const { ports } = useServices();
   const navigation = useNavigation();
+  const answering = useAnswering();
   const [id] = useState(ports.newId);
 
   async function confirm(input: BillInput, flow: FormFlow): Promise<void> {
-    const added = await addBill(ports, id, input);
+    const added = await answering((answers) => addBill(ports, id, input, answers));
+    if (!added) return;
     flow.finish(navigation.goBack);
-    showToast({ text: t('bill.added', { title: input.title }), undo: () => undoAddBill(ports, added) });
+    announce(ports, added, t('bill.added', { title: input.title }));
     void askToRemind(ports);
   }
 

@@ -20,7 +20,7 @@ import { amountCaution, Cautions, type DraftProps } from './Cautions';
 export function PaymentDraft(props: DraftProps<DraftedPayment>): ReactElement {
   const start = useSnapshot(async (ports, today) => ({
     openBills: await loadOpenBills(ports),
-    first: props.drafted ? await loadBill(ports, props.drafted.billId, today) : null,
+    first: props.drafted ? await loadBill(ports, props.drafted.billId) : null,
   }));
   return <Loaded query={start}>{(loaded) => <DraftForm {...props} {...loaded} />}</Loaded>;
 }
@@ -53,7 +53,7 @@ function DraftForm({ labels, intro, text, drafted, openBills, first }: DraftForm
         onChange={setBillId}
       />
     );
-  }, [listed, billId, today]);
+  }, [listed, billId, today, t]);
 
   function review({ bill: chosen, payments }: BillDetails, result: LiveResult | null, paidOn: string): ReactElement {
     const money = (cents: number): string => formatMoney(cents, chosen.currency);

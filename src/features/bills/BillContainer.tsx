@@ -2,13 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
-import { showToast } from '../../components/Toasts';
 import { toastProblem, useAction } from '../../components/useAction';
+import { useAnswering } from '../../components/useAnswering';
 import { useBill } from '../../context/queries';
 import { useServices } from '../../context/Services';
-import { formatDay } from '../../i18n/format';
 import type { BillDetails } from '../../services/billDetail';
-import { createNextBill } from '../../services/bills';
+import { createNextBill } from '../../services/series';
+import { announce } from '../announce';
+import { nextBillNote } from '../payments/announcePayment';
 import type { RouteProps } from '../routes';
 import { BillGone } from './BillGone';
 import { BillScreen } from './BillScreen';
@@ -24,12 +25,13 @@ export function BillContainer({
   const { ports, today } = useServices();
   const query = useBill(id);
   const action = useAction(toastProblem);
+  const answering = useAnswering();
   const deleteBill = useDeleteBill();
   const [deleted, setDeleted] = useState(false);
 
   async function createNext(): Promise<void> {
-    const next = await createNextBill(ports, id);
-    showToast({ text: t('bill.nextDue', { day: formatDay(next.dueDate, today) }) });
+    const done = await answering((answers) => createNextBill(ports, id, answers));
+    if (done) announce(ports, done, nextBillNote(done));
   }
 
   async function remove(details: BillDetails): Promise<void> {

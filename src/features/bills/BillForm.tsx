@@ -12,7 +12,9 @@ import { Inline } from '../../components/layout';
 import { useServices } from '../../context/Services';
 import { billFormSchema, type BillFormValues, type BillInput } from '../../domain/bill/billForm';
 import { decimalText } from '../../domain/money/amounts';
-import { RECURRENCES, REMINDER_MODES, type Category } from '../../domain/records';
+import { REMINDER_MODES, type Category } from '../../domain/records';
+import { USUAL_RECURRENCES } from '../../domain/series/repeat';
+import { formatRecurrence } from '../../i18n/recurrence';
 
 export type BillControl = Control<BillFormValues, unknown, BillInput>;
 
@@ -68,7 +70,7 @@ export function BillForm({
         name="recurrence"
         label={t('bill.recurrence')}
         hint={recurrence === 'none' ? undefined : t('bill.recurrenceHint')}
-        options={optionsOf(RECURRENCES, (value) => t(`recurrence.${value}`))}
+        options={optionsOf(USUAL_RECURRENCES, (value) => formatRecurrence(value))}
       />
       <FormText control={control} name="company" optional label={t('bill.company')} autoCapitalize="words" />
       <FormText control={control} name="notes" optional multiline label={t('bill.notes')} />

@@ -1,19 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { useConfirm } from '../../components/Confirm';
 import type { FormFlow } from '../../components/FormScreen';
 import { Loaded } from '../../components/states';
-import { showToast } from '../../components/Toasts';
+import { useAnswering } from '../../components/useAnswering';
 import { useSnapshot } from '../../context/queries';
 import { useServices } from '../../context/Services';
 import type { BillInput } from '../../domain/bill/billForm';
 import type { Bill } from '../../domain/records';
-import { formatMoney } from '../../i18n/format';
 import { loadBill } from '../../services/billDetail';
 import { addBill, editBill } from '../../services/bills';
 import { askToRemind } from '../../services/reminders';
-import { nextBillNote } from '../payments/announcePayment';
 import type { RouteProps } from '../routes';
 import { BillForm } from './BillForm';
 import { billFormValues, loadBillFormContext } from './billFormValues';
@@ -23,38 +20,22 @@ import { useDeleteBill } from './useDeleteBill';
 export function BillFormContainer({ route, navigation }: RouteProps<'BillForm'>): ReactElement {
   const { t } = useTranslation();
   const { ports } = useServices();
-  const confirm = useConfirm();
+  const answering = useAnswering();
   const deleteBill = useDeleteBill();
   const [id] = useState(() => route.params?.id ?? ports.newId());
   const start = useSnapshot(async (_, today) => ({
     context: await loadBillFormContext(ports, today),
-    details: route.params ? await loadBill(ports, id, today) : undefined,
+    details: route.params ? await loadBill(ports, id) : undefined,
   }));
 
   async function add(input: BillInput, flow: FormFlow): Promise<void> {
-    await addBill(ports, id, input);
+    if (!(await answering((answers) => addBill(ports, id, input, answers)))) return;
     flow.finish(() => navigation.replace('Bill', { id }));
     void askToRemind(ports);
   }
 
-  async function edit({ currency, paidAmount }: Bill, input: BillInput, flow: FormFlow): Promise<void> {
-    if (input.currency !== currency && paidAmount > 0) {
-      const message = t('bill.currencyMessage', {
-        before: formatMoney(paidAmount, currency),
-        after: formatMoney(paidAmount, input.currency),
-      });
-      if (
-        !(await confirm({
-          title: t('bill.currencyTitle', { currency: input.currency }),
-          message,
-          confirm: t('bill.currencyConfirm'),
-        }))
-      )
-        return;
-    }
-    const note = nextBillNote(ports, await editBill(ports, id, input));
-    flow.finish(navigation.goBack);
-    if (note) showToast({ text: note });
+  async function edit(_: Bill, input: BillInput, flow: FormFlow): Promise<void> {
+    if (await answering((answers) => editBill(ports, id, input, answers))) flow.finish(navigation.goBack);
   }
 
   return (

@@ -10,7 +10,8 @@ import { StatusChip } from '../../components/StatusChip';
 import { Heading, Txt } from '../../components/Txt';
 import { balanceOf } from '../../domain/bill/balance';
 import type { Bill, Day } from '../../domain/records';
-import { formatBillTiming, formatDay, formatMoney, formatOffset, formatUncreated, sentence } from '../../i18n/format';
+import { formatBillTiming, formatDay, formatMoney, formatOffset, sentence } from '../../i18n/format';
+import { formatRecurrence } from '../../i18n/recurrence';
 import type { BillDetails } from '../../services/billDetail';
 import { PayButtons } from '../payments/PayButtons';
 import { Timeline, type TimelineEvents } from '../payments/Timeline';
@@ -34,7 +35,8 @@ export function BillScreen({
   ...events
 }: BillScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { bill, category, earlier, later, canCreateNext, uncreated } = details;
+  const { bill, category, earlier, later, series } = details;
+  const canCreateNext = series !== null && !later;
   const neighbour = (other: Bill | null, side: 'earlier' | 'later'): ReactElement | null =>
     other && (
       <LinkRow
@@ -66,7 +68,6 @@ export function BillScreen({
           <Button kind="danger" icon="trash-2" label={t('actions.delete')} onPress={onDelete} style={layout.share} />
         </Inline>
       </Stack>
-      {uncreated.count > 0 && <Notice tone="soon" text={formatUncreated(uncreated)} detail={t('bill.uncreatedHint')} />}
       <Timeline details={details} today={today} {...events} />
       {(earlier || later || canCreateNext) && (
         <Section title={t('bill.series')}>
@@ -82,7 +83,7 @@ export function BillScreen({
           <FactRow label={t('bill.dueDate')} value={formatDay(bill.dueDate)} />
           {category && <FactRow label={t('bill.category')} value={category.name} />}
           {bill.company !== null && <FactRow label={t('bill.company')} value={bill.company} />}
-          <FactRow label={t('bill.recurrence')} value={t(`recurrence.${bill.recurrence}`)} />
+          <FactRow label={t('bill.recurrence')} value={formatRecurrence(bill.recurrence)} />
           <FactRow label={t('bill.reminders')} value={reminders} />
           {bill.notes !== null && <FactRow label={t('bill.notes')} value={bill.notes} />}
         </RowGroup>

@@ -13,10 +13,12 @@ import { Sheet } from '../../components/sheet/Sheet';
 import { useServices } from '../../context/Services';
 import { monthOf } from '../../domain/calendar/days';
 import { decimalText } from '../../domain/money/amounts';
-import { RECURRENCES, STATUSES, type Category, type Cents } from '../../domain/records';
+import { STATUSES, type Category, type Cents } from '../../domain/records';
 import { readAmountRange } from '../../domain/search/filterForm';
 import { DUE_WINDOWS, type BillFilter } from '../../domain/search/filters';
+import { USUAL_RECURRENCES } from '../../domain/series/repeat';
 import { describeProblem } from '../../i18n/problems';
+import { formatRecurrence } from '../../i18n/recurrence';
 import { t } from '../../i18n/t';
 
 interface FilterSheetProps {
@@ -111,7 +113,9 @@ export function FilterSheet({ initial, categories, onApply, onClose }: FilterShe
       />
       <OneOf
         label={t('bill.recurrence')}
-        options={optionsOf([undefined, ...RECURRENCES], (value) => (value ? t(`recurrence.${value}`) : t('list.any')))}
+        options={optionsOf([undefined, ...USUAL_RECURRENCES], (value) =>
+          value ? formatRecurrence(value) : t('list.any'),
+        )}
         value={filter.recurrence}
         onChange={(recurrence) => set({ recurrence })}
       />

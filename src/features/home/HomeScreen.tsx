@@ -10,7 +10,7 @@ import { Heading, Txt } from '../../components/Txt';
 import type { Palette } from '../../design/tokens';
 import { monthOf } from '../../domain/calendar/days';
 import type { BillFilter } from '../../domain/search/filters';
-import { formatMonth, formatTotals, formatUncreated } from '../../i18n/format';
+import { formatMonth, formatTotals } from '../../i18n/format';
 import type { HomeOverview, HomeSection, SectionName } from '../../services/home';
 import { NoBills } from '../bills/NoBills';
 import { NextUp } from './NextUp';
@@ -46,9 +46,6 @@ export function HomeScreen(props: HomeScreenProps): ReactElement {
         </Inline>
       </Stack>
       <NextUp overview={overview} onOpenBill={onOpenBill} />
-      {overview.uncreated.count > 0 && (
-        <Notice tone="soon" text={formatUncreated(overview.uncreated)} detail={t('bill.uncreatedHint')} />
-      )}
       {overview.sections.map((section) => (
         <BillSection key={section.name} section={section} {...props} />
       ))}

@@ -3,11 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/layout';
-import { toastProblem, useAction } from '../../components/useAction';
-import { useServices } from '../../context/Services';
 import type { Bill } from '../../domain/records';
-import { markPaidInFull } from '../../services/payments';
-import { announcePayment } from './announcePayment';
+import { usePayBill } from './usePayBill';
 
 interface PayButtonsProps {
   bill: Bill;
@@ -17,16 +14,8 @@ interface PayButtonsProps {
 /** Both stay in place once the bill is paid, so that nothing else moves under a finger. */
 export function PayButtons({ bill, onPaid }: PayButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const { ports } = useServices();
   const navigation = useNavigation();
-  const action = useAction(toastProblem);
-
-  async function markPaid(): Promise<void> {
-    const saved = await markPaidInFull(ports, bill.id);
-    if (!saved) return;
-    onPaid?.(saved.after);
-    announcePayment(ports, saved);
-  }
+  const pay = usePayBill(onPaid);
 
   return (
     <Stack gap={8}>
@@ -34,7 +23,7 @@ export function PayButtons({ bill, onPaid }: PayButtonsProps): ReactElement {
         icon="check"
         label={t('payment.markPaid')}
         disabled={bill.status === 'paid'}
-        onPress={() => action.run(markPaid)}
+        onPress={() => pay(bill, 'balance')}
       />
       <Button
         kind="tonal"

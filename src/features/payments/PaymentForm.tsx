@@ -3,14 +3,13 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Bar } from '../../components/Bar';
-import { useConfirm } from '../../components/Confirm';
 import { FormCalendar, FormSelect, FormText, FormToggle } from '../../components/fields/bound';
 import { optionsOf } from '../../components/fields/SelectField';
 import { useValidatedForm } from '../../components/fields/useValidatedForm';
 import { FormScreen, useFormFlow, type FormFlow, type FormLabels } from '../../components/FormScreen';
 import { Card } from '../../components/layout';
-import { showToast } from '../../components/Toasts';
 import { Txt } from '../../components/Txt';
+import { useAnswering } from '../../components/useAnswering';
 import { useServices } from '../../context/Services';
 import type { Balance } from '../../domain/bill/balance';
 import { paymentFormSchema, type PaymentFormValues, type PaymentInput } from '../../domain/bill/paymentForm';
@@ -20,6 +19,7 @@ import { formatMoney } from '../../i18n/format';
 import { t } from '../../i18n/t';
 import { editPayment, recordPayment } from '../../services/payments';
 import type { ReceiptChanges } from '../../services/receipts';
+import { announce } from '../announce';
 import { announcePayment, nextBillNote } from './announcePayment';
 import { liveResult, type LiveResult } from './paymentFormValues';
 import { ReceiptsField } from './ReceiptsField';
@@ -56,7 +56,7 @@ export function PaymentForm({
   const { ports, today } = useServices();
   const { grouping } = ports.locale;
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const answering = useAnswering();
   const [id] = useState(() => editing?.payment.id ?? ports.newId());
   const [receipts, setReceipts] = useState<ReceiptChanges>({ added: [], removedIds: [] });
   const storedDay = editing?.payment.paidOn;
@@ -66,25 +66,14 @@ export function PaymentForm({
   const [amount, isFinal, paidOn] = useWatch({ control, name: ['amount', 'isFinal', 'paidOn'] });
   const result = bill && liveResult(bill, editing?.payment, { amount, isFinal }, grouping, today);
 
-  async function save(input: PaymentInput, overpaymentConfirmed = false): Promise<void> {
+  async function save(input: PaymentInput): Promise<void> {
     if (!bill) throw new Refusal('ai.draft.billMissing');
-    const saved = await (editing ? editPayment : recordPayment)(ports, {
-      id,
-      billId: bill.id,
-      input,
-      receipts,
-      overpaymentConfirmed,
-    });
-    if (saved.outcome === 'overpays') {
-      const message = t('payment.overpayMessage', { amount: formatMoney(saved.by, bill.currency) });
-      if (await confirm({ title: t('payment.overpayTitle'), message, confirm: t('payment.overpayConfirm') }))
-        await save(input, true);
-      return;
-    }
+    const request = { id, billId: bill.id, input, receipts };
+    const done = await answering((answers) => (editing ? editPayment : recordPayment)(ports, request, answers));
+    if (!done) return;
     flow.finish(navigation.goBack);
-    if (saved.outcome !== 'saved') return;
-    if (editing) showToast({ text: `${t('payment.updated')} ${nextBillNote(ports, saved)}`.trim() });
-    else announcePayment(ports, saved);
+    if (editing) announce(ports, done, `${t('payment.updated')} ${nextBillNote(done)}`.trim());
+    else announcePayment(ports, done);
   }
 
   return (

@@ -27,7 +27,7 @@ export function PaymentFormContainer({
   const { t } = useTranslation();
   const { ports, today } = useServices();
   const confirm = useConfirm();
-  const start = useSnapshot(() => loadBill(ports, billId, today));
+  const start = useSnapshot(() => loadBill(ports, billId));
 
   async function remove(payment: Payment, { currency }: Bill, flow: FormFlow): Promise<void> {
     const message = t('payment.deleteMessage', { amount: formatMoney(payment.amount, currency) });

@@ -11,7 +11,7 @@ import { toastProblem, useAction } from '../../components/useAction';
 import { useServices } from '../../context/Services';
 import { GUTTER } from '../../design/tokens';
 import { PDF } from '../../domain/receipts';
-import { deleteReceipt } from '../../services/receipts';
+import { deleteReceipt } from '../../services/payments';
 import type { RouteProps } from '../routes';
 import { useReceiptUri } from './Thumbnail';
 

@@ -1,9 +1,8 @@
-import { decimalText, readAmount, type GroupingMark } from '../../domain/money/amounts';
-import type { PaymentFormValues } from '../../domain/bill/paymentForm';
-import type { Bill, Cents, Day, Payment, PaymentFields } from '../../domain/records';
 import { balanceAfter, type Balance } from '../../domain/bill/balance';
+import type { PaymentFormValues } from '../../domain/bill/paymentForm';
+import { decimalText, readAmount, type GroupingMark } from '../../domain/money/amounts';
+import type { Bill, Cents, Day, Payment, PaymentFields } from '../../domain/records';
 import type { BillDetails } from '../../services/billDetail';
-import { usualMethod } from '../../services/payments';
 
 /** What the form starts with: a stored payment, a draft or nothing, with defaults for the rest. */
 export function paymentFormValues(
@@ -16,7 +15,7 @@ export function paymentFormValues(
   return {
     amount: amount ? decimalText(amount, decimalMark) : '',
     paidOn: payment.paidOn ?? today,
-    method: payment.method ?? usualMethod(details?.payments ?? []),
+    method: payment.method ?? details?.usualMethod ?? 'other',
     reference: payment.reference ?? '',
     notes: payment.notes ?? '',
     isFinal: false,

@@ -4,13 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
 import { toastProblem } from '../../components/useAction';
-import { useRecords, useSettings } from '../../context/queries';
+import { useSettings } from '../../context/queries';
 import { useServices } from '../../context/Services';
 import type { Settings } from '../../domain/records';
 import { describeError } from '../../i18n/problems';
-import { bestEffort } from '../../log/log';
-import { openSystemSettings } from '../../native/systemSettings';
-import { askToRemind } from '../../services/reminders';
 import { updateSettings } from '../../services/settings';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -19,7 +16,6 @@ export function SettingsContainer(): ReactElement {
   const { ports } = useServices();
   const navigation = useNavigation();
   const query = useSettings();
-  const permission = useRecords(['permission'], () => ports.reminders.permissionStatus()).data;
   // Shown ahead of the save, so that a second quick tap builds on the first.
   const [ahead, setAhead] = useState<Partial<Settings>>({});
 
@@ -41,10 +37,7 @@ export function SettingsContainer(): ReactElement {
         {(settings) => (
           <SettingsScreen
             settings={{ ...settings, ...ahead }}
-            permission={permission}
             onChange={(changes) => void save(changes)}
-            onAllow={() => void askToRemind(ports)}
-            onSystemSettings={() => void bestEffort('open system settings', openSystemSettings)}
             onOpen={(page) => navigation.navigate(page)}
           />
         )}

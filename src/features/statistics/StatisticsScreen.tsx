@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Inline, RowGroup, Section } from '../../components/layout';
 import { MonthStepper } from '../../components/MonthStepper';
-import { Notice } from '../../components/Notice';
 import { PressRow, Tile } from '../../components/Row';
 import { Scroll } from '../../components/Screen';
 import { Txt } from '../../components/Txt';
 import { usePalette } from '../../design/theme';
 import type { Day, Month } from '../../domain/records';
-import { formatDay, formatEstimate, formatMoney, formatMonthName } from '../../i18n/format';
-import { t } from '../../i18n/t';
+import { formatDay, formatMoney } from '../../i18n/format';
 import type { Statistics } from '../../services/statistics';
 import { METHOD_ICONS } from '../payments/methodIcons';
 import { CurrencyFigures } from './CurrencyFigures';
@@ -22,19 +20,6 @@ interface StatisticsScreenProps {
   onOpenBill: (id: string) => void;
 }
 
-function uncreatedLines({ uncreated, month }: Statistics): string {
-  return (['overdue', 'upcoming', 'month'] as const)
-    .filter((span) => uncreated[span].count > 0)
-    .map((span) =>
-      t('statistics.uncreatedLine', {
-        when: span === 'month' ? formatMonthName(month) : t(`statistics.uncreated.${span}`),
-        count: uncreated[span].count,
-        amount: formatEstimate(uncreated[span].totals),
-      }),
-    )
-    .join('\n');
-}
-
 export function StatisticsScreen({
   statistics,
   month,
@@ -45,7 +30,6 @@ export function StatisticsScreen({
   const { t } = useTranslation();
   const palette = usePalette();
   const { currencies, categories, recent } = statistics;
-  const uncreated = uncreatedLines(statistics);
 
   const rows = recent.map(({ payment, bill }) => {
     const amount = formatMoney(payment.amount, bill.currency);
@@ -85,7 +69,6 @@ export function StatisticsScreen({
           titled={currencies.length > 1}
         />
       ))}
-      {uncreated !== '' && <Notice tone="soon" text={t('statistics.uncreatedTitle')} detail={uncreated} />}
       <Section title={t('statistics.recent')}>
         {rows.length > 0 ? (
           <RowGroup>{rows}</RowGroup>

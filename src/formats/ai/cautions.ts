@@ -1,9 +1,11 @@
 import { daysBetween } from '../../domain/calendar/days';
 import { readAmount, type GroupingMark } from '../../domain/money/amounts';
 import type { Bill, Cents, Day, Payment } from '../../domain/records';
-import { SAME_PERIOD_DAYS } from '../../domain/recurrence';
 import { fold } from '../../domain/text';
 import type { DraftedBill } from './draft';
+
+/** A bill of the same title due this near may be the same bill. */
+export const SAME_PERIOD_DAYS = 10;
 
 const LIKE_PAYMENT_DAYS = 3;
 

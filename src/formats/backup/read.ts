@@ -1,23 +1,40 @@
 import { z } from 'zod/v3';
 import { tallyPayments, withBalance } from '../../domain/bill/balance';
+import { checkInstalments } from '../../domain/bill/instalments';
+import { dayOfMonth, FIRST_DAY } from '../../domain/calendar/days';
 import { categoryNamed } from '../../domain/categories';
 import { groupBy } from '../../domain/collections';
 import { BUILT_IN_CATEGORIES } from '../../domain/defaults';
+import {
+  BILL_FIELDS,
+  CATEGORY_FIELDS,
+  PAYDAY_FIELDS,
+  PAYMENT_FIELDS,
+  SERIES_FIELDS,
+  SETTINGS_FIELDS,
+} from '../../domain/fieldTables';
 import { problem, Refusal, type Problem } from '../../domain/problems';
-import type { Day, Household } from '../../domain/records';
-import { problemOfIssue } from '../../domain/schemas';
+import type {
+  Bill,
+  BillFacts,
+  Category,
+  Day,
+  Household,
+  Payday,
+  Payment,
+  Series,
+  SeriesFacts,
+  Settings,
+} from '../../domain/records';
+import { withLinks, withProgress } from '../../domain/series/periods';
+import { seriesFromChains } from '../../domain/series/upgrade';
 import { excerpt, nameKey } from '../../domain/text';
 import { checkRowCount } from '../files';
-import { badValue, readBills, readPayments } from './records';
-import { backupSchema, type Backup } from './schema';
+import { badValue, readList, readRecord } from './records';
+import { HEAD_FIELDS, type Backup } from './schema';
 import { BACKUP_VERSION } from './write';
 
-const envelope = z.object({
-  version: z.union([z.number(), z.string()]),
-  bills: z.unknown(),
-  payments: z.unknown(),
-  categories: z.unknown(),
-});
+const envelope = z.object({ version: z.union([z.number(), z.string()]) }).passthrough();
 
 function parseJson(text: string, name: string): unknown {
   const start = text.trimStart().slice(0, 1000);
@@ -39,30 +56,65 @@ function uniqueValues(values: string[], complain: (value: string) => Problem): S
   return seen;
 }
 
-function checkLinks({ bills, payments, categories }: Backup): void {
-  const idsOf = (list: 'bills' | 'payments' | 'categories', records: { id: string }[]): Set<string> =>
+function checkLinks({ bills, payments, categories, series, paydays }: Backup): void {
+  const idsOf = (list: string, records: { id: string }[]): Set<string> =>
     uniqueValues(
       records.map(({ id }) => id),
       (id) => problem('backup.duplicateId', { list, id }),
     );
   const billIds = idsOf('bills', bills);
   const categoryIds = idsOf('categories', categories);
+  const seriesIds = idsOf('series', series);
   idsOf('payments', payments);
+  idsOf('paydays', paydays);
   uniqueValues(
     categories.map(({ name }) => nameKey(name)),
     (name) => problem('backup.duplicateCategory', { name }),
   );
-  uniqueValues(
-    bills.flatMap(({ nextBillId }) => nextBillId ?? []),
-    (id) => problem('backup.sharedSuccessor', { id }),
-  );
 
-  for (const { id, title, categoryId, nextBillId } of bills) {
+  for (const { title, categoryId } of [...bills, ...series]) {
     if (!categoryIds.has(categoryId)) throw new Refusal('backup.missingCategory', { title });
-    if (nextBillId === id) throw new Refusal('backup.ownSuccessor', { title });
   }
+  const periods = new Set<string>();
+  bills.forEach((bill, index) => {
+    const { title, seriesId, period } = bill;
+    const parts = checkInstalments(bill.instalments, bill);
+    if (!parts.ok) throw badValue(['bills', index, 'instalments'], parts.problem);
+    if (seriesId === null && period === null) return;
+    if (seriesId === null || period === null || !seriesIds.has(seriesId))
+      throw new Refusal('backup.missingSeries', { title });
+    if (periods.size === periods.add(period + seriesId).size)
+      throw new Refusal('backup.sharedPeriod', { title, period: { day: period } });
+  });
   const orphan = payments.find(({ billId }) => !billIds.has(billId));
   if (orphan) throw new Refusal('backup.missingBill', { id: orphan.id, billId: orphan.billId });
+}
+
+function withBalances<Facts extends BillFacts>(
+  bills: readonly Facts[],
+  payments: readonly Payment[],
+  today: Day,
+): (Facts & Bill)[] {
+  const byBill = groupBy(payments, ({ billId }) => billId);
+  return bills.map((bill) => withBalance(bill, tallyPayments(byBill.get(bill.id) ?? []), today));
+}
+
+/** A backup without a list of series is from version 1.0. */
+function readBillsAndSeries(file: Record<string, unknown>, payments: Payment[]): Pick<Backup, 'bills' | 'series'> {
+  if (file.series !== undefined)
+    return {
+      bills: readList<Bill, BillFacts>(file, 'bills', BILL_FIELDS),
+      series: readList<Series, SeriesFacts>(file, 'series', SERIES_FIELDS),
+    };
+  const chained = readList<Bill & { seriesDay: number | null }>(file, 'bills', {
+    ...BILL_FIELDS,
+    seriesDay: { kind: 'count', most: 31, absent: null },
+  });
+  return seriesFromChains(
+    withBalances(chained, payments, FIRST_DAY).map((bill) =>
+      Object.assign(bill, { seriesDay: bill.seriesDay ?? dayOfMonth(bill.dueDate) }),
+    ),
+  );
 }
 
 /** Checks the whole file, and refuses it with the first cause found. */
@@ -70,17 +122,21 @@ export function readBackup(text: string, name: string): Backup {
   const json = parseJson(text, name);
   const outer = envelope.safeParse(json);
   if (!outer.success) throw new Refusal('backup.notBackup', { name });
-  const { version, ...lists } = outer.data;
+  const file = outer.data;
+  const { version } = file;
   if (version !== BACKUP_VERSION)
     throw new Refusal('backup.unknownVersion', { version: excerpt(JSON.stringify(version)) });
-  for (const list of Object.values(lists)) if (Array.isArray(list)) checkRowCount(name, list.length);
+  for (const list of Object.values(file)) if (Array.isArray(list)) checkRowCount(name, list.length);
 
-  const parsed = backupSchema.safeParse(json);
-  if (!parsed.success) {
-    const [issue] = parsed.error.issues;
-    throw badValue(issue?.path ?? [], issue ? problemOfIssue(issue) : problem('input.invalid'));
-  }
-  const backup = { ...parsed.data, bills: readBills(parsed.data.bills), payments: readPayments(parsed.data.payments) };
+  const payments = readList<Payment>(file, 'payments', PAYMENT_FIELDS);
+  const backup: Backup = {
+    ...readRecord(file, [], HEAD_FIELDS),
+    ...readBillsAndSeries(file, payments),
+    payments,
+    categories: readList<Category>(file, 'categories', CATEGORY_FIELDS),
+    paydays: file.paydays === undefined ? [] : readList<Payday>(file, 'paydays', PAYDAY_FIELDS),
+    settings: readRecord<Settings>(file.settings, ['settings'], SETTINGS_FIELDS),
+  };
   const missing = BUILT_IN_CATEGORIES.filter(
     ({ id, name: builtIn }) =>
       !backup.categories.some((category) => category.id === id) && !categoryNamed(backup.categories, builtIn),
@@ -91,12 +147,7 @@ export function readBackup(text: string, name: string): Backup {
 }
 
 /** The backup's records as of today. Derived values are worked out again, and no bill is created. */
-export function householdOf({ bills, payments, categories, settings }: Backup, today: Day): Household {
-  const byBill = groupBy(payments, ({ billId }) => billId);
-  return {
-    bills: bills.map((bill) => withBalance(bill, tallyPayments(byBill.get(bill.id) ?? []), today)),
-    payments,
-    categories,
-    settings,
-  };
+export function householdOf({ exportedAt: _, ...backup }: Backup, today: Day): Household {
+  const bills = withBalances(withLinks(backup.bills), backup.payments, today);
+  return { ...backup, bills, series: withProgress(backup.series, bills) };
 }

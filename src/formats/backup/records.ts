@@ -1,108 +1,77 @@
-import { dayOfMonth } from '../../domain/calendar/days';
-import {
-  methodOf,
-  readCompany,
-  readCurrency,
-  readId,
-  readNotes,
-  readReference,
-  readStoredDay,
-  readTitle,
-  type Reader,
-} from '../../domain/fields';
+import { inDateOrder } from '../../domain/bill/instalments';
+import { isDay } from '../../domain/calendar/days';
+import { readStoredDay } from '../../domain/fields';
+import { fieldNames, type FieldRule, type FieldTable } from '../../domain/fieldTables';
+import { LIMITS } from '../../domain/limits';
 import { readMajorUnits } from '../../domain/money/amounts';
-import { accepted, declined, Refusal, type Problem, type Reading } from '../../domain/problems';
-import { RECURRENCES, REMINDER_MODES, type BillFacts, type Instant, type Payment } from '../../domain/records';
+import { accepted, declined, problem, Refusal, type Problem, type Reading } from '../../domain/problems';
+import type { Instalment } from '../../domain/records';
 import { offsetsField } from '../../domain/schemas';
 
-// Bills and payments go straight through the field rules: on a phone's engine, zod takes seconds over a long history.
+// Records go straight through the field tables: on a phone's engine, zod takes seconds over a long history.
 
-export function badValue(path: readonly (string | number)[], problem: Problem): Refusal {
+type Path = readonly (string | number)[];
+
+export function badValue(path: Path, cause: Problem): Refusal {
   const where = path.map((step) => (typeof step === 'number' ? `#${step + 1}` : step)).join(' › ');
-  return new Refusal('backup.badField', { where, problem });
+  return new Refusal('backup.badField', { where, problem: cause });
 }
 
-export function readInstant(text: string): Reading<Instant> {
-  const time = /^\d{4}-\d\d-\d\d/.test(text) ? Date.parse(text) : NaN;
-  if (Number.isNaN(time)) return declined('input.instantInvalid');
-  return accepted(text.length === 24 && text.endsWith('Z') ? text : new Date(time).toISOString());
+const INVALID = declined('input.invalid');
+const PART_FIELDS: FieldTable<Instalment> = { day: { kind: 'text', read: readStoredDay }, amount: { kind: 'amount' } };
+
+function readItems(kind: 'offsets' | 'days' | 'instalments', items: unknown[], path: Path): Reading<unknown> {
+  if (kind === 'days')
+    return items.every((day) => typeof day === 'string' && isDay(day)) ? accepted([...new Set(items)].sort()) : INVALID;
+  if (kind === 'offsets') {
+    const days = items.length <= LIMITS.reminderOffsetDays + 1 && offsetsField.safeParse(items).data;
+    return days ? accepted(days) : INVALID;
+  }
+  if (items.length > LIMITS.instalments) return declined('rules.tooManyParts', { limit: LIMITS.instalments });
+  return accepted(inDateOrder(items.map((part, index) => readRecord(part, [...path, index], PART_FIELDS))));
 }
 
-type Rule<T> = (value: unknown) => Reading<T>;
-
-function text<T>(read: Reader<T>): Rule<T> {
-  return (value) => (typeof value === 'string' ? read(value) : declined('backup.expected', { what: 'text' }));
+function readValue(rule: FieldRule<unknown>, value: unknown, path: Path, key: string): Reading<unknown> {
+  if (value === undefined || value === null) return rule.absent === undefined ? INVALID : accepted(rule.absent);
+  switch (rule.kind) {
+    case 'text':
+      return typeof value === 'string' ? rule.read(value) : INVALID;
+    case 'amount':
+      return typeof value === 'number' ? readMajorUnits(value) : INVALID;
+    case 'flag':
+      return typeof value === 'boolean' ? accepted(value) : INVALID;
+    case 'count':
+      return typeof value === 'number' && Number.isInteger(value) && value >= (rule.least ?? 1) && value <= rule.most
+        ? accepted(value)
+        : INVALID;
+    default:
+      if (!Array.isArray(value)) return INVALID;
+      return value.length === 0 ? accepted(value) : readItems(rule.kind, value, [...path, key]);
+  }
 }
 
-function orNull<T>(rule: Rule<T>): Rule<T | null> {
-  return (value) => (value === undefined || value === null ? accepted(null) : rule(value));
+function storedFields<Row>(table: FieldTable<Row>): (keyof Row & string)[] {
+  return fieldNames(table).filter((key) => !table[key].derived);
 }
 
-function oneOf<T>(values: readonly T[]): Rule<T> {
-  return (value) =>
-    values.includes(value as T) ? accepted(value as T) : declined('backup.expected', { what: values.join(', ') });
+/** Reads the table's fields and drops any other. Derived ones are left out, to be worked out again. */
+export function readRecord<Row>(given: unknown, path: Path, table: FieldTable<Row>, keys = storedFields(table)): Row {
+  const record: Record<string, unknown> = {};
+  for (const key of keys) {
+    const reading = readValue(table[key], (given as Record<string, unknown> | null | undefined)?.[key], path, key);
+    if (!reading.ok) throw badValue([...path, key], reading.problem);
+    record[key] = reading.value;
+  }
+  return record as Row;
 }
 
-const id = text(readId);
-const day = text(readStoredDay);
-const instant = text(readInstant);
-const notes = orNull(text(readNotes));
-const amount: Rule<number> = (value) =>
-  typeof value === 'number' ? readMajorUnits(value) : declined('backup.expected', { what: 'a number' });
-
-const offsets: Rule<number[]> = (value) => {
-  if (Array.isArray(value) && value.length === 0) return accepted([]);
-  const days = offsetsField.safeParse(value).data;
-  return days ? accepted(days) : declined('backup.expected', { what: 'a list of days' });
-};
-
-/** Reads the named fields of each record and drops any other, derived values included. */
-function listReader<T>(name: string, rules: { [Key in keyof T]: Rule<T[Key]> }): (list: readonly unknown[]) => T[] {
-  const keys = Object.keys(rules) as (keyof T & string)[];
-  return (list) =>
-    list.map((given, index) => {
-      const record = {} as T;
-      for (const key of keys) {
-        const reading = rules[key]((given as Partial<Record<string, unknown>> | null)?.[key]);
-        if (!reading.ok) throw badValue([name, index, key], reading.problem);
-        record[key] = reading.value;
-      }
-      return record;
-    });
+export function readList<Row extends Facts, Facts = Row>(
+  file: Record<string, unknown>,
+  name: string,
+  table: FieldTable<Row>,
+): Facts[] {
+  const list = file[name];
+  if (!Array.isArray(list)) throw badValue([name], problem('input.invalid'));
+  const keys = storedFields(table);
+  return list.map((given, index) => readRecord(given, [name, index], table, keys));
 }
-
-const readBillFields = listReader<Omit<BillFacts, 'seriesDay'> & { seriesDay: number | null }>('bills', {
-  id,
-  title: text(readTitle),
-  amount,
-  currency: text(readCurrency),
-  dueDate: day,
-  categoryId: id,
-  company: orNull(text(readCompany)),
-  notes,
-  recurrence: oneOf(RECURRENCES),
-  seriesId: orNull(id),
-  seriesDay: orNull(oneOf(Array.from({ length: 31 }, (_, index) => index + 1))),
-  nextBillId: orNull(id),
-  reminderMode: oneOf(REMINDER_MODES),
-  reminderOffsets: offsets,
-  createdAt: instant,
-  updatedAt: instant,
-});
-
-export function readBills(list: readonly unknown[]): BillFacts[] {
-  return readBillFields(list).map((bill) =>
-    Object.assign(bill, { seriesDay: bill.seriesDay ?? dayOfMonth(bill.dueDate) }),
-  );
-}
-
-export const readPayments = listReader<Payment>('payments', {
-  id,
-  billId: id,
-  amount,
-  paidOn: day,
-  method: text((typed) => accepted(methodOf(typed))),
-  reference: orNull(text(readReference)),
-  notes,
-  createdAt: instant,
-});

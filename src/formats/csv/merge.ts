@@ -10,9 +10,9 @@ import {
   readReference,
   readTitle,
 } from '../../domain/fields';
+import { newBill, newPayment } from '../../domain/newRecords';
 import { accepted, problem } from '../../domain/problems';
 import type { BillFacts, BillFields, Household, Payment, Stamp } from '../../domain/records';
-import { editedBillFacts, newBillFacts } from '../../domain/recurrence';
 import { excerpt, fold } from '../../domain/text';
 import { currencyFromSigns } from './amounts';
 import { skip, valueOf, type RowCells } from './rows';
@@ -99,11 +99,14 @@ export function startMerge(stored: Household, stamp: Stamp, leaveOutDuplicates: 
       categoryId: old && category === undefined ? old.categoryId : merge.categories.idOf(category ?? otherName),
     };
     if (old) {
-      if (differs<BillFacts>(old, fields)) merge.bills.set(old.id, editedBillFacts(old, fields, stamp));
+      if (differs<BillFacts>(old, fields)) merge.bills.set(old.id, { ...old, ...fields, updatedAt: stamp.at });
       if (old.paidAmount > 0 && old.currency !== fields.currency) merge.currencyChanges += 1;
     } else {
       const id = row.id ?? stamp.newId();
-      merge.bills.set(id, newBillFacts(id, { ...fields, reminderMode: 'global', reminderOffsets: [] }, stamp));
+      merge.bills.set(
+        id,
+        newBill(id, { ...fields, icon: null, autopay: false, reminderMode: 'global', reminderOffsets: [] }, stamp),
+      );
     }
     merge.billTally[old ? 'updated' : 'created'] += 1;
   }
@@ -131,7 +134,7 @@ export function startMerge(stored: Household, stamp: Stamp, leaveOutDuplicates: 
 
     if (!old || differs(old, fields)) {
       const id = row.id ?? stamp.newId();
-      merge.payments.set(id, { id, ...fields, createdAt: old?.createdAt ?? stamp.at });
+      merge.payments.set(id, old ? { ...old, ...fields } : newPayment(id, billId, fields, stamp));
     }
     merge.paymentTally[old ? 'updated' : 'created'] += 1;
   }

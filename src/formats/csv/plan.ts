@@ -1,10 +1,11 @@
+import { tallyPayments, withBalance } from '../../domain/bill/balance';
 import { groupBy } from '../../domain/collections';
 import type { GroupingMark } from '../../domain/money/amounts';
-import type { Bill, Category, Day, Household, Stamp, Payment } from '../../domain/records';
-import { earnsSuccessor, nextDueDate } from '../../domain/recurrence';
-import { tallyPayments, withBalance } from '../../domain/bill/balance';
+import { newSeries, NO_TERMS } from '../../domain/newRecords';
+import type { Bill, Category, Day, Household, Payment, Series, SeriesFacts, Stamp } from '../../domain/records';
+import { withProgress } from '../../domain/series/periods';
+import { scheduleFrom } from '../../domain/series/schedule';
 import { dateColumn, type DateOrder, type DateQuestion } from './dates';
-import { addSuccessors, linkSeries } from './linkSeries';
 import { startMerge, type Merge } from './merge';
 import { cellsOf, dateColumnOf, eachRow, type SkippedRow } from './rows';
 import type { CsvTable } from './table';
@@ -30,7 +31,7 @@ export interface ImportPlan {
   kind: 'plan';
   report: ImportReport;
   /** Only what is new or different. */
-  writes: { categories: Category[]; bills: Bill[]; payments: Payment[] };
+  writes: { categories: Category[]; series: Series[]; bills: Bill[]; payments: Payment[] };
 }
 
 export interface ImportQuestion extends DateQuestion {
@@ -79,9 +80,16 @@ export function planImport(
 
   const before = new Map(stored.bills.map((bill) => [bill.id, bill]));
   const bills = deriveBills(merge, before, stamp);
-  const newlyPaid = [...bills.values()].filter((bill) => earnsSuccessor(before.get(bill.id) ?? null, bill));
-  const latest = linkSeries(bills, new Set(newlyPaid.map(({ id }) => id)));
-  if (choices.createNextBills) addSuccessors(bills, latest, stamp);
+  const series: SeriesFacts[] = [];
+  for (const bill of bills.values()) {
+    if (bill.recurrence === 'none' || bill.seriesId !== null) continue;
+    const seriesId = stamp.newId();
+    series.push({
+      ...newSeries(seriesId, bill, scheduleFrom(bill.dueDate, bill.recurrence), NO_TERMS, stamp),
+      unreviewed: true,
+    });
+    bills.set(bill.id, { ...bill, seriesId, period: bill.dueDate });
+  }
 
   const storedPayments = new Set(stored.payments);
   const { billTally, paymentTally, duplicates, currencyChanges, categories } = merge;
@@ -96,10 +104,11 @@ export function planImport(
       skipped: skipped.flat(),
       ignoredColumns: [...new Set(tables.flatMap(({ ignoredColumns }) => ignoredColumns))],
       newCategories: categories.created.map(({ name }) => name),
-      nextBills: latest.map((bill) => ({ title: bill.title, dueDate: nextDueDate(bill) })),
+      nextBills: [],
     },
     writes: {
       categories: categories.created,
+      series: withProgress(series, [...bills.values()]),
       bills: [...bills.values()].filter((bill) => bill !== before.get(bill.id)),
       payments: [...merge.payments.values()].filter((payment) => !storedPayments.has(payment)),
     },

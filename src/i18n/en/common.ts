@@ -15,7 +15,7 @@ export const common = {
     dismiss: 'Dismiss',
     openSettings: 'Open system settings',
   },
-  tabs: { Home: 'Home', Bills: 'Bills', Statistics: 'Statistics', Settings: 'Settings' },
+  tabs: { Home: 'Home', Bills: 'Bills', Calendar: 'Calendar', Statistics: 'Statistics', Settings: 'Settings' },
   loading: 'Loading',
   optional: 'optional',
   counts: {

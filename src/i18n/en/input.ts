@@ -1,5 +1,6 @@
 export const input = {
   input: {
+    oneOf: 'Expected one of: {{values}}.',
     invalid: 'This value is missing or not valid.',
     amountMissing: 'Enter an amount.',
     amountUnreadable: 'Enter the amount in figures, such as 84.20.',

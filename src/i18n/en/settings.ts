@@ -1,5 +1,9 @@
 export const settings = {
   settings: {
+    paydays: 'Paydays',
+    paydaysHint: 'See what you need before the next one',
+    lock: 'App lock',
+    lockHint: 'Face, fingerprint or passcode',
     general: 'General',
     currency: 'Default currency',
     currencyHint: 'For new bills. Existing bills keep theirs.',

@@ -1,8 +1,9 @@
+import type { SqlDriver } from '../database';
+
 const DAY = `GLOB '[0-9][0-9][0-9][0-9]-[01][0-9]-[0-3][0-9]'`;
 
-/** Entry N takes a database from version N to N + 1. A released entry is never edited. */
-export const MIGRATIONS: readonly string[] = [
-  `
+export function createRecords(sql: SqlDriver): Promise<void> {
+  return sql.exec(`
   CREATE TABLE categories (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL CHECK (name <> ''),
@@ -103,5 +104,5 @@ export const MIGRATIONS: readonly string[] = [
     taken_at TEXT NOT NULL,
     backup TEXT NOT NULL
   ) STRICT;
-  `,
-];
+  `);
+}

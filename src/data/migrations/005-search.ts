@@ -1,0 +1,1 @@
+export async function widenSearch(): Promise<void> {}

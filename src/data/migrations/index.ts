@@ -1,0 +1,19 @@
+import type { SqlDriver } from '../database';
+import { createRecords } from './001-records';
+import { addSeries } from './002-series';
+import { addRestorePoints } from './003-restore-points';
+import { widenReminders } from './004-reminders';
+import { widenSearch } from './005-search';
+import { indexPayments } from './006-payment-index';
+
+export type Migration = (sql: SqlDriver) => Promise<void>;
+
+/** Entry N takes a database from version N to N + 1. A released entry is never edited. */
+export const MIGRATIONS: readonly Migration[] = [
+  createRecords,
+  addSeries,
+  addRestorePoints,
+  widenReminders,
+  widenSearch,
+  indexPayments,
+];

@@ -1,0 +1,3 @@
+export function DuesContainer(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LogContainer(): null {
+  return null;
+}

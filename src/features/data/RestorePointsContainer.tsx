@@ -1,0 +1,3 @@
+export function RestorePointsContainer(): null {
+  return null;
+}

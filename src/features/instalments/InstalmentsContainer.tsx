@@ -1,0 +1,3 @@
+export function InstalmentsContainer(): null {
+  return null;
+}

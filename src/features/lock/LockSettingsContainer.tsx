@@ -1,0 +1,3 @@
+export function LockSettingsContainer(): null {
+  return null;
+}

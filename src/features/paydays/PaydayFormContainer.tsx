@@ -1,0 +1,3 @@
+export function PaydayFormContainer(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PaydaysContainer(): null {
+  return null;
+}

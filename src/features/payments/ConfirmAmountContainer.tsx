@@ -1,0 +1,3 @@
+export function ConfirmAmountContainer(): null {
+  return null;
+}

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { toastProblem, useAction } from '../../components/useAction';
+import { useServices } from '../../context/Services';
+import type { PayExtent } from '../../domain/ledger/paying';
+import type { Bill } from '../../domain/records';
+import { payBills } from '../../services/payments';
+import { announcePayment } from './announcePayment';
+
+/** Pays a bill with one tap, and offers Undo. An estimate asks for its real amount first. */
+export function usePayBill(onPaid?: (paid: Bill) => void): (bill: Bill, extent: PayExtent) => void {
+  const { ports } = useServices();
+  const navigation = useNavigation();
+  const action = useAction(toastProblem);
+
+  return (bill, extent) => {
+    if (bill.isEstimate && bill.instalments.length === 0)
+      return navigation.navigate('PaymentForm', { billId: bill.id, inFull: true });
+    action.run(async () => {
+      const done = await payBills(ports, [bill.id], { extent, shown: [bill] });
+      const paid = done.changes.bills.after.find(({ id }) => id === bill.id);
+      if (paid) onPaid?.(paid);
+      announcePayment(ports, done);
+    });
+  };
+}

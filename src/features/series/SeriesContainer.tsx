@@ -1,0 +1,3 @@
+export function SeriesContainer(): null {
+  return null;
+}

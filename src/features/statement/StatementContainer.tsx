@@ -1,0 +1,3 @@
+export function StatementContainer(): null {
+  return null;
+}

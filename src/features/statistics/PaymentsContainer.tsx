@@ -1,0 +1,3 @@
+export function PaymentsContainer(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export const billForm = {} as const;

@@ -1,0 +1,25 @@
+export type SqlValue = string | number | null;
+
+/** Values are always bound, never written into the statement. */
+export interface Sql {
+  run(statement: string, params?: readonly SqlValue[]): Promise<void>;
+  all<Row>(statement: string, params?: readonly SqlValue[]): Promise<Row[]>;
+}
+
+/** One connection to SQLite. */
+export interface SqlDriver extends Sql {
+  /** Runs several statements that take no values. */
+  exec(script: string): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface DatabaseFile {
+  open(): Promise<SqlDriver>;
+  /** Recognises a failure to open that is no fault of the file. */
+  obstacle(error: unknown): 'openElsewhere' | 'noStorage' | null;
+  /** The raw files, read without SQLite. */
+  contents(): Promise<{ name: string; bytes: Uint8Array<ArrayBuffer> }[]>;
+  /** Moves the files out of the way, whole, so that a new database can take their name. */
+  setAside(): Promise<void>;
+  removeSetAside(): Promise<void>;
+}

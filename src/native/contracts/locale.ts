@@ -1,0 +1,8 @@
+import type { GroupingMark } from '../../domain/money/amounts';
+
+export interface DeviceLocale {
+  tag: string;
+  currency: string;
+  decimalMark: ',' | '.';
+  grouping: GroupingMark;
+}
