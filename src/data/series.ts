@@ -1,3 +1,4 @@
+import { pick } from '../domain/collections';
 import { SERIES_FIELDS } from '../domain/fieldTables';
 import type { Bill, Day, Series } from '../domain/records';
 import { selectBills } from './bills';
@@ -18,6 +19,14 @@ export function findSeries(sql: Sql, ids: readonly string[]): Promise<Series[]> 
 /** Running series whose next bill is made on or before that day. */
 export function seriesReaching(sql: Sql, day: Day): Promise<Series[]> {
   return selectSeries(sql, 'WHERE create_on <= ? AND NOT unreviewed', [day]);
+}
+
+export type RunningTitle = Pick<Series, 'id' | 'title' | 'amount' | 'currency'>;
+
+const selectTitles = selector<RunningTitle>('series', pick(SERIES_FIELDS, ['id', 'title', 'amount', 'currency']));
+
+export function runningTitles(sql: Sql): Promise<RunningTitle[]> {
+  return selectTitles(sql, 'WHERE create_on IS NOT NULL GROUP BY title');
 }
 
 export function unreviewedSeries(sql: Sql): Promise<Series[]> {

@@ -31,6 +31,7 @@ export function colorForCategory(existingCount: number): string {
 }
 
 export const REMINDER_OFFSETS = [0, 1, 3, 7] as const;
+export const OWN_REMINDER_OFFSETS = [...REMINDER_OFFSETS, 14, 30] as const;
 
 export function defaultSettings(currency: string): Settings {
   return {

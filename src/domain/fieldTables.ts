@@ -26,14 +26,13 @@ import {
   type Payday,
   type Payment,
   type Recurrence,
-  type Repeat,
   type Schedule,
   type ScheduledReminder,
   type Series,
   type Settings,
 } from './records';
-import { asRepeat } from './series/repeat';
-import { cleanText, excerpt } from './text';
+import { readRepeat } from './series/repeat';
+import { cleanText } from './text';
 
 export type FieldKind<T> =
   | { kind: 'text'; read: Reader<T> }
@@ -65,11 +64,6 @@ function optional<T>(read: Reader<T>): { kind: 'text'; read: Reader<T>; absent: 
 function matching(pattern: RegExp, tidy: (typed: string) => string = cleanText): Reader<string> {
   return (typed) => (pattern.test(typed) ? accepted(tidy(typed)) : declined('input.invalid'));
 }
-
-const readRepeat: Reader<Repeat> = (typed) => {
-  const repeat = asRepeat(typed);
-  return repeat ? accepted(repeat) : declined('input.recurrenceUnknown', { typed: excerpt(typed) });
-};
 
 const ID = text(readId);
 const DAY = text(readStoredDay);

@@ -24,6 +24,10 @@ void i18n
     interpolation: { escape: (value) => String(value).replaceAll('{{', BRACES) },
   });
 
+export function currentLanguage(): string {
+  return i18n.language;
+}
+
 const plain = new Map<string, string>();
 /** For a key that is known only at run time. */
 export const translate = i18n.t as (key: string, values?: object) => string;

@@ -1,48 +1,62 @@
 import { z } from 'zod/v3';
-import { readCategoryName, readCompany, readCurrency, readEnteredDay, readNotes, readTitle } from '../fields';
+import { readCategoryName, readEnteredDay } from '../fields';
 import { BILL_FIELDS } from '../fieldTables';
-import { type BillEntry } from '../ledger/editing';
+import type { BillEntry } from '../ledger/editing';
+import { LIMITS } from '../limits';
 import { readAmount, type GroupingMark } from '../money/amounts';
-import { NO_TERMS } from '../newRecords';
-import { problem } from '../problems';
-import { REMINDER_MODES, type ReminderMode } from '../records';
-import { field, offsetsField } from '../schemas';
+import { accepted, declined, type Reading } from '../problems';
+import type { ReminderMode } from '../records';
 
-/** A bill as typed. */
-export interface BillFormValues {
-  title: string;
-  amount: string;
-  currency: string;
-  dueDate: string;
-  category: string;
-  company: string;
-  notes: string;
-  recurrence: string;
-  reminderMode: ReminderMode;
-  reminderOffsets: number[];
-}
+export const ENDINGS = ['never', 'date', 'count'] as const;
 
 /** A checked bill. Its category goes by name, so that a new one is created only when the bill is saved. */
 export type BillInput = Omit<BillEntry, 'categoryId'> & { category: string };
 
+/** A bill as typed. */
+export type BillFormValues = {
+  [Key in keyof BillInput]: BillInput[Key] extends boolean | number[] | ReminderMode ? BillInput[Key] : string;
+} & { ends: (typeof ENDINGS)[number] };
+
+function readBillCount(typed: string): Reading<number> {
+  const count = /^\s*\d{1,9}\s*$/.test(typed) ? Number(typed) : 0;
+  return count >= 1 && count <= LIMITS.seriesBills
+    ? accepted(count)
+    : declined('billForm.countInvalid', { limit: LIMITS.seriesBills });
+}
+
+/** Fields that are out of sight, such as the end of a bill that does not repeat, are not checked. */
+function readFields(
+  typed: BillFormValues,
+  grouping: GroupingMark,
+): { [Key in keyof BillInput]: Reading<BillInput[Key]> } {
+  const repeats = typed.recurrence !== 'none';
+  const offsets = typed.reminderMode === 'custom' ? typed.reminderOffsets : undefined;
+  return {
+    title: BILL_FIELDS.title.read(typed.title),
+    amount: readAmount(typed.amount, grouping),
+    currency: BILL_FIELDS.currency.read(typed.currency),
+    dueDate: readEnteredDay(typed.dueDate),
+    recurrence: BILL_FIELDS.recurrence.read(typed.recurrence),
+    endDate: repeats && typed.ends === 'date' ? readEnteredDay(typed.endDate) : accepted(null),
+    endCount: repeats && typed.ends === 'count' ? readBillCount(typed.endCount) : accepted(null),
+    autopay: accepted(typed.autopay),
+    amountVaries: accepted(repeats && typed.amountVaries),
+    category: readCategoryName(typed.category),
+    icon: BILL_FIELDS.icon.read(typed.icon),
+    company: BILL_FIELDS.company.read(typed.company),
+    notes: BILL_FIELDS.notes.read(typed.notes),
+    reminderMode: accepted(typed.reminderMode),
+    reminderOffsets: offsets?.length === 0 ? declined('input.offsetsMissing') : accepted(offsets ?? []),
+  };
+}
+
 export function billFormSchema(grouping: GroupingMark): z.ZodType<BillInput, z.ZodTypeDef, BillFormValues> {
-  return z
-    .object({
-      title: field(readTitle),
-      amount: field((text) => readAmount(text, grouping)),
-      currency: field(readCurrency),
-      dueDate: field(readEnteredDay),
-      category: field(readCategoryName),
-      company: field(readCompany),
-      notes: field(readNotes),
-      recurrence: field(BILL_FIELDS.recurrence.read),
-      reminderMode: z.enum(REMINDER_MODES),
-      reminderOffsets: offsetsField,
-    })
-    .refine((bill) => bill.reminderMode !== 'custom' || bill.reminderOffsets.length > 0, {
-      path: ['reminderOffsets'],
-      params: problem('input.offsetsMissing'),
-    })
-    .transform((bill) => ({ ...bill, ...NO_TERMS, icon: null, autopay: false }))
-    .transform((bill) => (bill.reminderMode === 'custom' ? bill : { ...bill, reminderOffsets: [] }));
+  return z.custom<BillFormValues>().transform((typed, context) => {
+    const input: Record<string, unknown> = {};
+    for (const [name, reading] of Object.entries(readFields(typed, grouping))) {
+      if (reading.ok) input[name] = reading.value;
+      else context.addIssue({ code: 'custom', path: [name], params: reading.problem });
+    }
+    return input as BillInput;
+  });
 }

@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits';
+import { accepted, declined, type Reading } from '../problems';
 import type { Repeat, RepeatUnit } from '../records';
 
 /** A recurrence taken apart. */
@@ -45,6 +46,14 @@ const SPELLING = /^(?:weekly|monthly|yearly|every \d{1,3} (?:day|week|month|year
 /** Reads the app's own spelling, and no other. */
 export function asRepeat(text: string): Repeat | null {
   return SPELLING.test(text) ? repeatOf(ruleOf(text as Repeat)) : null;
+}
+
+export function readRepeat(text: string): Reading<Repeat> {
+  const repeat = asRepeat(text);
+  if (repeat) return accepted(repeat);
+  return text.startsWith('monthly on')
+    ? declined('recurrence.daysInvalid', { limit: LATEST_FIRST_DAY })
+    : declined('recurrence.everyInvalid', { limit: LIMITS.repeatEvery });
 }
 
 const TIMES_A_YEAR = { days: 365, weeks: 52, months: 12, years: 1 };

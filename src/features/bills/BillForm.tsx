@@ -1,29 +1,37 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { bindToForm, FormCalendar, FormOffsets, FormOneOf, FormSelect, FormText } from '../../components/fields/bound';
-import { type ValueProps } from '../../components/fields/Field';
-import { CURRENCY_OPTIONS, optionsOf, SelectField } from '../../components/fields/SelectField';
-import { TextField } from '../../components/fields/TextField';
+import { Button } from '../../components/Button';
+import { FormCalendar, FormSelect, FormText } from '../../components/fields/bound';
+import { CURRENCY_OPTIONS } from '../../components/fields/SelectField';
 import { useValidatedForm } from '../../components/fields/useValidatedForm';
 import { FormScreen, useFormFlow, type FormFlow, type FormLabels } from '../../components/FormScreen';
 import { Inline } from '../../components/layout';
 import { useServices } from '../../context/Services';
 import { billFormSchema, type BillFormValues, type BillInput } from '../../domain/bill/billForm';
 import { decimalText } from '../../domain/money/amounts';
-import { REMINDER_MODES, type Category } from '../../domain/records';
-import { USUAL_RECURRENCES } from '../../domain/series/repeat';
-import { formatRecurrence } from '../../i18n/recurrence';
+import type { Category } from '../../domain/records';
+import type { BillControl, StoredBill } from './billFormValues';
+import { FormCategory } from './CategoryField';
+import { CommonBills } from './CommonBills';
+import { RareFields } from './RareFields';
+import { RunningSeriesNotice } from './RunningSeriesNotice';
+import { ScheduleFields } from './ScheduleFields';
+import { TitleAndIcon } from './TitleAndIcon';
+import { useGuesses } from './useGuesses';
 
-export type BillControl = Control<BillFormValues, unknown, BillInput>;
+export type { BillControl };
 
 interface BillFormProps {
   labels: FormLabels;
   initial: BillFormValues;
   categories: Category[];
-  autoFocus?: boolean;
+  /** The bill being edited, as it is now. Fields that the user has not touched follow it. */
+  stored?: StoredBill;
   onSubmit: (input: BillInput, flow: FormFlow) => Promise<void>;
+  /** Turns on quick entry: common bills, a guessed category and "Save and add another". */
+  onAddAnother?: (input: BillInput) => Promise<void>;
+  onValues?: (values: BillFormValues) => void;
   header?: (control: BillControl) => ReactNode;
   footer?: (flow: FormFlow) => ReactNode;
 }
@@ -33,86 +41,83 @@ export function BillForm({
   labels,
   initial,
   categories,
-  autoFocus,
+  stored,
   onSubmit,
+  onAddAnother,
+  onValues,
   header,
   footer,
 }: BillFormProps): ReactElement {
   const { t } = useTranslation();
   const { grouping, decimalMark } = useServices().ports.locale;
-  const schema = useMemo(() => billFormSchema(grouping), [grouping]);
-  const { control, handleSubmit, formState } = useValidatedForm(schema, initial);
+  const form = useValidatedForm(
+    useMemo(() => billFormSchema(grouping), [grouping]),
+    initial,
+  );
+  const { control, handleSubmit, formState, subscribe, resetField, getValues } = form;
   const flow = useFormFlow(formState.isDirty);
-  const [reminderMode, recurrence] = useWatch({ control, name: ['reminderMode', 'recurrence'] });
+  const isQuick = onAddAnother !== undefined;
+  const guesses = useGuesses(form, categories, isQuick);
+
+  useEffect(
+    () => onValues && subscribe({ formState: { values: true }, callback: ({ values }) => onValues(values) }),
+    [subscribe, onValues],
+  );
+  useEffect(() => {
+    for (const name of stored ? (Object.keys(initial) as (keyof BillFormValues)[]) : []) {
+      const shown = formState.defaultValues?.[name];
+      if (initial[name] !== shown && getValues(name) === shown) resetField(name, { defaultValue: initial[name] });
+    }
+  });
 
   return (
     <FormScreen labels={labels} flow={flow} onSave={handleSubmit((input) => onSubmit(input, flow))}>
       {header?.(control)}
-      <FormText control={control} name="title" label={t('bill.title')} autoFocus={autoFocus} />
+      {isQuick && <CommonBills onPick={guesses.onCommonBill} />}
+      <TitleAndIcon
+        control={control}
+        categories={categories}
+        autoFocus={isQuick}
+        onNext={() => form.setFocus('amount')}
+      />
+      {isQuick && <RunningSeriesNotice control={control} />}
       <Inline wrap style={styles.pair}>
         <View style={styles.amount}>
           <FormText
             control={control}
             name="amount"
-            label={t('bill.amount')}
+            label={t('billForm.amount')}
+            hint={stored?.bill.isEstimate ? t('billForm.estimateHint') : undefined}
             inputMode="decimal"
             placeholder={decimalText(0, decimalMark)}
           />
         </View>
         <View style={styles.currency}>
-          <FormSelect control={control} name="currency" label={t('bill.currency')} options={CURRENCY_OPTIONS} />
+          <FormSelect control={control} name="currency" label={t('billForm.currency')} options={CURRENCY_OPTIONS} />
         </View>
       </Inline>
-      <FormCalendar control={control} name="dueDate" mode="date" label={t('bill.dueDate')} />
-      <FormCategory control={control} name="category" categories={categories} />
-      <FormOneOf
+      <FormCalendar
         control={control}
-        name="recurrence"
-        label={t('bill.recurrence')}
-        hint={recurrence === 'none' ? undefined : t('bill.recurrenceHint')}
-        options={optionsOf(USUAL_RECURRENCES, (value) => formatRecurrence(value))}
+        name="dueDate"
+        mode="date"
+        label={t('billForm.dueDate')}
+        hint={stored?.bill.instalments.length ? t('billForm.instalmentHint') : undefined}
       />
-      <FormText control={control} name="company" optional label={t('bill.company')} autoCapitalize="words" />
-      <FormText control={control} name="notes" optional multiline label={t('bill.notes')} />
-      <FormOneOf
-        control={control}
-        name="reminderMode"
-        label={t('bill.reminders')}
-        options={optionsOf(REMINDER_MODES, (value) => t(`reminderMode.${value}`))}
-      />
-      {reminderMode === 'custom' && <FormOffsets control={control} name="reminderOffsets" label={t('bill.remindOn')} />}
+      <ScheduleFields control={control} stored={stored} />
+      <FormCategory control={control} name="category" categories={categories} onChosen={guesses.onCategoryChosen} />
+      <RareFields control={control} initial={initial} />
+      {isQuick && (
+        <Button
+          kind="tonal"
+          icon="plus"
+          label={t('billForm.addAnother')}
+          onPress={() => flow.run(handleSubmit(onAddAnother))}
+        />
+      )}
       {footer?.(flow)}
     </FormScreen>
   );
 }
-
-/** No category has an empty name, so that value can stand for "add new". */
-const ADD_NEW = '';
-
-function CategoryField({
-  categories,
-  ...name
-}: ValueProps<string> & { error?: string; categories: Category[] }): ReactElement {
-  const { t } = useTranslation();
-  const names = categories.map((category) => category.name);
-  const [adding, setAdding] = useState(!names.includes(name.value));
-  return (
-    <>
-      <SelectField
-        label={t('bill.category')}
-        options={optionsOf([...names, ADD_NEW], (value) => value || t('bill.addCategory'))}
-        value={adding ? ADD_NEW : name.value}
-        onChange={(value) => {
-          setAdding(value === ADD_NEW);
-          name.onChange(value);
-        }}
-      />
-      {adding && <TextField {...name} label={t('bill.newCategory')} autoCapitalize="words" />}
-    </>
-  );
-}
-
-const FormCategory = bindToForm(CategoryField);
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },

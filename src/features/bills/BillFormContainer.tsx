@@ -2,62 +2,115 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import type { FormFlow } from '../../components/FormScreen';
+import { Notice } from '../../components/Notice';
 import { Loaded } from '../../components/states';
 import { useAnswering } from '../../components/useAnswering';
-import { useSnapshot } from '../../context/queries';
+import { useBill, useSnapshot } from '../../context/queries';
 import { useServices } from '../../context/Services';
 import type { BillInput } from '../../domain/bill/billForm';
-import type { Bill } from '../../domain/records';
-import { loadBill } from '../../services/billDetail';
+import { formatMoney } from '../../i18n/format';
+import type { Done } from '../../services/act';
+import { loadBill, type BillDetails } from '../../services/billDetail';
 import { addBill, editBill } from '../../services/bills';
 import { askToRemind } from '../../services/reminders';
+import { announce } from '../announce';
 import type { RouteProps } from '../routes';
 import { BillForm } from './BillForm';
-import { billFormValues, loadBillFormContext } from './billFormValues';
+import { billFormValues, loadBillFormContext, storedBillValues, type BillFormContext } from './billFormValues';
 import { BillGone } from './BillGone';
 import { useDeleteBill } from './useDeleteBill';
 
-export function BillFormContainer({ route, navigation }: RouteProps<'BillForm'>): ReactElement {
+type FormProps = Pick<RouteProps<'BillForm'>, 'navigation'> & { context: BillFormContext };
+
+function AddBill({ navigation, context }: FormProps): ReactElement {
+  const { t } = useTranslation();
+  const { ports, today } = useServices();
+  const answering = useAnswering();
+  const [{ id, start }, setBlank] = useState(() => ({ id: ports.newId(), start: context }));
+
+  async function add(input: BillInput): Promise<Done | null> {
+    const done = await answering((answers) => addBill(ports, id, input, answers));
+    if (done) void askToRemind(ports);
+    return done;
+  }
+
+  async function addAnother(input: BillInput): Promise<void> {
+    const done = await add(input);
+    if (!done) return;
+    announce(ports, done, t('billForm.added', { title: input.title }));
+    setBlank({ id: ports.newId(), start: await loadBillFormContext(ports, today) });
+  }
+
+  return (
+    <BillForm
+      key={id}
+      labels={{ title: t('billForm.add') }}
+      initial={billFormValues({}, start)}
+      categories={start.categories}
+      onAddAnother={addAnother}
+      onSubmit={async (input, flow) => {
+        if (await add(input)) flow.finish(() => navigation.replace('Bill', { id }));
+      }}
+    />
+  );
+}
+
+function EditBill({ navigation, context, opened }: FormProps & { opened: BillDetails }): ReactElement {
   const { t } = useTranslation();
   const { ports } = useServices();
   const answering = useAnswering();
   const deleteBill = useDeleteBill();
-  const [id] = useState(() => route.params?.id ?? ports.newId());
-  const start = useSnapshot(async (_, today) => ({
-    context: await loadBillFormContext(ports, today),
-    details: route.params ? await loadBill(ports, id) : undefined,
-  }));
+  const live = useBill(opened.bill.id);
+  const details = (live.isFetchedAfterMount && live.data) || opened;
+  const { bill } = details;
 
-  async function add(input: BillInput, flow: FormFlow): Promise<void> {
-    if (!(await answering((answers) => addBill(ports, id, input, answers)))) return;
-    flow.finish(() => navigation.replace('Bill', { id }));
-    void askToRemind(ports);
+  async function save(input: BillInput, flow: FormFlow): Promise<void> {
+    const done = await answering((answers) => editBill(ports, bill.id, input, answers, bill));
+    if (!done) return;
+    flow.finish(navigation.goBack);
+    announce(ports, done, t('billForm.saved', { title: input.title }));
   }
 
-  async function edit(_: Bill, input: BillInput, flow: FormFlow): Promise<void> {
-    if (await answering((answers) => editBill(ports, id, input, answers))) flow.finish(navigation.goBack);
-  }
+  const figures = {
+    paid: formatMoney(bill.paidAmount, bill.currency),
+    amount: formatMoney(bill.amount, bill.currency),
+  };
+  return (
+    <BillForm
+      labels={{ title: t('billForm.edit') }}
+      initial={storedBillValues(details, context)}
+      categories={context.categories}
+      stored={details}
+      onSubmit={save}
+      header={() =>
+        bill.paidAmount !== opened.bill.paidAmount && (
+          <Notice tone="soon" isAlert text={t('billForm.changed', figures)} />
+        )
+      }
+      footer={(flow) => (
+        <Button
+          kind="danger"
+          icon="trash-2"
+          label={t('billForm.delete')}
+          onPress={() => flow.run(async () => (await deleteBill(details)) && flow.finish(navigation.popToTop))}
+        />
+      )}
+    />
+  );
+}
 
+export function BillFormContainer({ route: { params }, navigation }: RouteProps<'BillForm'>): ReactElement {
+  const start = useSnapshot((ports, today) =>
+    Promise.all([loadBillFormContext(ports, today), params && loadBill(ports, params.id)]),
+  );
   return (
     <Loaded query={start}>
-      {({ context, details }) => {
-        if (details === null) return <BillGone />;
-        const common = { initial: billFormValues(details?.bill ?? {}, context), categories: context.categories };
-        if (!details) return <BillForm {...common} labels={{ title: t('bill.add') }} autoFocus onSubmit={add} />;
-        return (
-          <BillForm
-            {...common}
-            labels={{ title: t('bill.edit') }}
-            onSubmit={(input, flow) => edit(details.bill, input, flow)}
-            footer={(flow) => (
-              <Button
-                kind="danger"
-                icon="trash-2"
-                label={t('bill.delete')}
-                onPress={() => flow.run(async () => (await deleteBill(details)) && flow.finish(navigation.popToTop))}
-              />
-            )}
-          />
+      {([context, opened]) => {
+        if (opened === null) return <BillGone />;
+        return opened ? (
+          <EditBill navigation={navigation} context={context} opened={opened} />
+        ) : (
+          <AddBill navigation={navigation} context={context} />
         );
       }}
     </Loaded>

@@ -1,10 +1,18 @@
-import type { DraftedBill } from '../../formats/ai/draft';
-import type { BillFormValues } from '../../domain/bill/billForm';
+import { type Control } from 'react-hook-form';
+import type { BillFormValues, BillInput } from '../../domain/bill/billForm';
 import { categoryNamed, fallbackCategoryName } from '../../domain/categories';
+import { entryOf, type BillEntry } from '../../domain/ledger/editing';
 import { decimalText } from '../../domain/money/amounts';
-import type { BillFields, Category, Day, Settings } from '../../domain/records';
+import type { Bill, Category, Day, Series, Settings } from '../../domain/records';
 import type { Ports } from '../../services/ports';
 import { loadCategories, loadSettings } from '../../services/settings';
+
+export type BillControl = Control<BillFormValues, unknown, BillInput>;
+
+export interface StoredBill {
+  bill: Bill;
+  series: Series | null;
+}
 
 export interface BillFormContext {
   settings: Settings;
@@ -24,7 +32,7 @@ export async function loadBillFormContext(ports: Ports, today: Day): Promise<Bil
 
 /** What the form starts with: a stored bill, a draft or nothing, with defaults for the rest. */
 export function billFormValues(
-  bill: Partial<BillFields & DraftedBill>,
+  bill: Partial<BillEntry & BillInput>,
   { settings, categories, today, decimalMark }: BillFormContext,
 ): BillFormValues {
   const stored = bill.category
@@ -39,7 +47,17 @@ export function billFormValues(
     company: bill.company ?? '',
     notes: bill.notes ?? '',
     recurrence: bill.recurrence ?? 'none',
+    ends: bill.endDate ? 'date' : bill.endCount ? 'count' : 'never',
+    endDate: bill.endDate ?? '',
+    endCount: String(bill.endCount ?? ''),
+    autopay: bill.autopay ?? false,
+    amountVaries: bill.amountVaries ?? false,
+    icon: bill.icon ?? '',
     reminderMode: bill.reminderMode ?? 'global',
     reminderOffsets: bill.reminderMode === 'custom' ? (bill.reminderOffsets ?? []) : settings.reminderOffsets,
   };
+}
+
+export function storedBillValues({ bill, series }: StoredBill, context: BillFormContext): BillFormValues {
+  return billFormValues(entryOf(bill, series), context);
 }

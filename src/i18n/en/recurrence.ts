@@ -1,6 +1,15 @@
 export const recurrence = {
   recurrence: {
     none: 'None',
+    custom: 'Custom',
+    every: 'Repeat every',
+    unit: 'Counted in',
+    units: { days: 'Days', weeks: 'Weeks', months: 'Months', years: 'Years', twice: 'Twice a month' },
+    firstDay: 'First day',
+    secondDay: 'Second day',
+    next: 'Then {{dates}}',
+    everyInvalid: 'Repeat every 1 to {{limit}} days, weeks, months or years.',
+    daysInvalid: 'Enter two different days of the month, the first no later than {{limit}}. 31 is the last day.',
     quarterly: 'Quarterly',
     twiceOn: 'Monthly on days {{first}} and {{second}}',
     days_one: 'Daily',

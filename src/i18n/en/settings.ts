@@ -23,6 +23,16 @@ export const settings = {
     name: 'Name',
     color: 'Colour',
     builtInTag: 'Built in',
+    names: {
+      rent: 'Rent',
+      utilities: 'Utilities',
+      phone: 'Phone',
+      internet: 'Internet',
+      insurance: 'Insurance',
+      medical: 'Medical',
+      subscriptions: 'Subscriptions',
+      other: 'Other',
+    },
     colors: {
       green: 'Green',
       amber: 'Amber',
