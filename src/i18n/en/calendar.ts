@@ -1,1 +1,25 @@
-export const calendar = {} as const;
+export const calendar = {
+  dues: {
+    about: 'about {{amount}}',
+    left: '{{amount}} left',
+    partPaid: '{{amount}} paid',
+    part: 'Instalment {{part}} of {{parts}}',
+    expected: 'Expected',
+    expectedOn: 'Expected {{day}}',
+    autopay: 'Autopay',
+    pay: 'Pay',
+    payName: 'Pay {{title}}, {{amount}}, due {{day}}',
+    paidName: 'Paid {{title}}, {{amount}}, due {{day}}',
+    none: 'No bills here',
+    noneOpen: 'Nothing is left to pay here',
+    shares: {
+      paid: 'Paid',
+      left: 'Left to pay',
+      overdue: 'Overdue',
+      byAutopay: 'By autopay',
+      byHand: 'By you',
+    },
+    ofItExpected: '{{amount}} of it is expected, with no bill yet.',
+    ofItEstimated: '{{amount}} of it is an estimate.',
+  },
+} as const;

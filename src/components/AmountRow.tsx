@@ -1,0 +1,113 @@
+import type { ReactElement, ReactNode } from 'react';
+import { PixelRatio, Pressable, View } from 'react-native';
+import { themedStyles, usePalette } from '../design/theme';
+import { RADIUS, TOUCH, type Tone } from '../design/tokens';
+import { scaled } from '../design/typography';
+import { Icon, type IconName } from './Icon';
+import { Inline, layout } from './layout';
+import { PressRow } from './Row';
+import { InBar, Txt } from './Txt';
+
+/** What a row says about an amount. */
+export interface RowWords {
+  title: string;
+  amount: string;
+  /** The amount as it is read out, where the figure alone would not say what it is. */
+  spokenAmount: string;
+  /** When it is due, or what became of it. The only part in colour. */
+  state: string;
+  tone: Tone;
+  icon?: IconName;
+  details: string[];
+}
+
+export interface RowAction {
+  label: string;
+  name: string;
+  /** Shows a tick, and keeps its size and place. */
+  isDone?: boolean;
+  /** For what is seldom needed. */
+  isQuiet?: boolean;
+  onPress: () => void;
+}
+
+interface AmountRowProps extends RowWords {
+  leading: ReactNode;
+  onPress: () => void;
+  action?: RowAction;
+}
+
+/** A row that opens its record, with at most one button beside it. */
+export function AmountRow({ leading, onPress, action, ...words }: AmountRowProps): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const { title, amount, spokenAmount, state, tone, icon, details } = words;
+  const row = (
+    <PressRow name={[title, spokenAmount, state, ...details].join(', ')} onPress={onPress} leading={leading}>
+      <Inline spread gap={8}>
+        <Txt variant="strong" numberOfLines={2}>
+          {title}
+        </Txt>
+        <Txt variant="money">{amount}</Txt>
+      </Inline>
+      <Txt variant="caption" color="muted">
+        {icon && <Icon name={icon} color={palette[tone]} size={12} />}
+        <Txt variant="caption" color={tone}>
+          {icon ? ` ${state}` : state}
+        </Txt>
+        {details.map((detail) => ` · ${detail}`).join('')}
+      </Txt>
+    </PressRow>
+  );
+  if (!action) return row;
+  return (
+    <View style={styles.pair}>
+      <View style={styles.main}>{row}</View>
+      <ActionPill {...action} />
+    </View>
+  );
+}
+
+function ActionPill({ label, name, isDone, isQuiet, onPress }: RowAction): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <Pressable
+      role="button"
+      aria-label={name}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.action, pressed && layout.pressed]}
+    >
+      <View style={[styles.pill, isQuiet && styles.quiet, isDone && styles.done]}>
+        <InBar>
+          <Txt variant="label" color={isQuiet ? 'text' : 'primary'} style={[layout.centered, isDone && styles.unseen]}>
+            {label}
+          </Txt>
+        </InBar>
+        {isDone && <Icon name="check" color={palette.onPrimary} size={18} style={styles.tick} />}
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  // With less room than this for its words, as with large text, the button goes under them.
+  main: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(205 * PixelRatio.getFontScale()), minWidth: 0 },
+  action: { minHeight: TOUCH, justifyContent: 'center', marginLeft: -4, paddingRight: 12, paddingVertical: 8 },
+  pill: {
+    minWidth: TOUCH,
+    maxWidth: scaled(88, 1.25),
+    minHeight: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: RADIUS.control,
+    backgroundColor: palette.primaryTint,
+  },
+  quiet: { backgroundColor: palette.fill },
+  done: { backgroundColor: palette.primary },
+  unseen: { opacity: 0 },
+  tick: { position: 'absolute' },
+}));
