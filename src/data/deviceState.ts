@@ -7,13 +7,11 @@ export interface DeviceState {
   changedSince: Instant | null;
   /** False on a fresh install and after an erase, whatever the keychain still holds. */
   hasApiKey: boolean;
-  safetyCopyAt: Instant | null;
 }
 
 export async function readDeviceState(sql: Sql): Promise<DeviceState> {
   const [row] = await sql.all<Omit<DeviceState, 'hasApiKey'> & { hasApiKey: number }>(
-    `SELECT last_backup_at AS lastBackupAt, changed_since AS changedSince, has_api_key AS hasApiKey,
-       (SELECT taken_at FROM safety_copy) AS safetyCopyAt FROM device_state`,
+    `SELECT last_backup_at AS lastBackupAt, changed_since AS changedSince, has_api_key AS hasApiKey FROM device_state`,
   );
   if (!row) throw new Error('The device state row is missing');
   return { ...row, hasApiKey: row.hasApiKey === 1 };
@@ -31,16 +29,7 @@ export function noteApiKey(sql: Sql, stored: boolean): Promise<void> {
   return sql.run('UPDATE device_state SET has_api_key = ?', [Number(stored)]);
 }
 
-export function putSafetyCopy(sql: Sql, at: Instant, backup: string): Promise<void> {
-  return sql.run('INSERT OR REPLACE INTO safety_copy (id, taken_at, backup) VALUES (1, ?, ?)', [at, backup]);
-}
-
-export async function readSafetyCopy(sql: Sql): Promise<string | undefined> {
-  const [row] = await sql.all<{ backup: string }>('SELECT backup FROM safety_copy');
-  return row?.backup;
-}
-
 export async function resetDeviceState(sql: Sql): Promise<void> {
-  await sql.run('DELETE FROM safety_copy');
+  for (const table of ['kept_receipts', 'restore_point_parts', 'restore_points']) await sql.run(`DELETE FROM ${table}`);
   await sql.run('INSERT OR REPLACE INTO device_state (id) VALUES (1)');
 }

@@ -8,7 +8,22 @@ export interface PickedFile {
   bytes(): Promise<Uint8Array>;
 }
 
-export function checkFileSize({ name, sizeBytes }: Omit<PickedFile, 'bytes'>): void {
+/** A file on its way out of the app. It is written in pieces, so that a large one is never whole in memory. */
+export interface OutgoingFile {
+  name: string;
+  mimeType: string;
+  write(append: (bytes: Uint8Array) => void): Promise<void>;
+}
+
+export function outgoingFile(name: string, mimeType: string, content: string | Uint8Array): OutgoingFile {
+  return {
+    name,
+    mimeType,
+    write: async (append) => append(typeof content === 'string' ? new TextEncoder().encode(content) : content),
+  };
+}
+
+export function checkFileSize({ name, sizeBytes }: Pick<PickedFile, 'name' | 'sizeBytes'>): void {
   if (sizeBytes > LIMITS.fileBytes) throw new Refusal('files.tooLarge', { name, limit: inMegabytes(LIMITS.fileBytes) });
 }
 

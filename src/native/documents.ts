@@ -1,12 +1,61 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { Documents } from './contracts/documents';
+import { outgoingFile, type OutgoingFile } from '../formats/files';
+import { bestEffort } from '../log/log';
+import type { Delivery, Documents } from './contracts/documents';
+import { fillFile } from './writeFile';
 
 const EXPORTS = 'exports';
 /** The cache folders that Expo's pickers and image encoder write to. */
 const PICKED = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 const DAY_MS = 86_400_000;
+
+async function writeAll(files: readonly OutgoingFile[], create: (file: OutgoingFile) => File): Promise<void> {
+  const begun: File[] = [];
+  try {
+    for (const file of files) {
+      const target = create(file);
+      begun.push(target);
+      await fillFile(target, file.write);
+    }
+  } catch (error) {
+    for (const file of begun) await bestEffort('remove an unfinished export', async () => file.delete());
+    throw error;
+  }
+}
+
+/** A name that nothing in the folder has, so that an earlier export is never written over. */
+function freeName(folder: Directory, name: string): string {
+  // Android's folders see to this themselves.
+  if (folder.uri.startsWith('content:')) return name;
+  let free = name;
+  for (let copy = 1; new File(folder, free).exists; copy += 1) free = name.replace(/(\.\w+)?$/, ` (${copy})$&`);
+  return free;
+}
+
+async function saveToFolder(files: readonly OutgoingFile[]): Promise<Delivery> {
+  const folder = await Directory.pickDirectoryAsync().catch((error: unknown) => {
+    if (/cancelled/i.test(String(error))) return null;
+    throw error;
+  });
+  if (!folder) return 'cancelled';
+  // Straight into the folder, which may have room when the phone has none.
+  await writeAll(files, ({ name, mimeType }) => folder.createFile(freeName(folder, name), mimeType));
+  return 'saved';
+}
+
+async function share(files: readonly OutgoingFile[]): Promise<Delivery> {
+  // Removed at the next launch, since the receiving app may read them after the sheet closes.
+  const copyOf = (name: string): File => new File(Paths.cache, EXPORTS, name);
+  await writeAll(files, ({ name }) => {
+    const copy = copyOf(name);
+    copy.create({ intermediates: true, overwrite: true });
+    return copy;
+  });
+  for (const { name, mimeType } of files) await shareAsync(copyOf(name).uri, { mimeType, dialogTitle: name });
+  return 'unknown';
+}
 
 export const documents: Documents = {
   async pick({ multiple }) {
@@ -18,14 +67,9 @@ export const documents: Documents = {
       bytes: () => new File(uri).bytes(),
     }));
   },
-  async share(name, mimeType, bytes) {
-    // Removed at the next launch, since the receiving app may read it after the sheet closes.
-    const file = new File(Paths.cache, EXPORTS, name);
-    file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
-    await shareAsync(file.uri, { mimeType, dialogTitle: name });
-    return 'unknown';
-  },
+  canShare: true,
+  send: (files, destination) => (destination === 'folder' ? saveToFolder(files) : share(files)),
+  share: (name, mimeType, bytes) => share([outgoingFile(name, mimeType, bytes)]),
   async clearTemporary(which) {
     for (const name of [EXPORTS, ...PICKED]) {
       const folder = new Directory(Paths.cache, name);

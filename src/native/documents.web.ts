@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { outgoingFile } from '../formats/files';
 import type { Documents } from './contracts/documents';
 import { download } from './download.web';
 
@@ -12,9 +13,21 @@ export const documents: Documents = {
         : [];
     });
   },
-  async share(name, mimeType, bytes) {
-    download(name, new Blob([bytes], { type: mimeType }));
+  canShare: false,
+  async send(files) {
+    const whole: File[] = [];
+    for (const { name, mimeType, write } of files) {
+      // The browser keeps a blob outside the page's memory, and on disk when it is large.
+      const pieces: Blob[] = [];
+      await write((bytes) => pieces.push(new Blob([bytes as Uint8Array<ArrayBuffer>])));
+      const file = new File(pieces, name, { type: mimeType });
+      // A blob that found no room fails only when it is read.
+      await file.slice(-1).arrayBuffer();
+      whole.push(file);
+    }
+    for (const file of whole) download(file.name, file);
     return 'saved';
   },
+  share: (name, mimeType, bytes) => documents.send([outgoingFile(name, mimeType, bytes)], 'folder'),
   clearTemporary: async () => undefined,
 };

@@ -1,30 +1,20 @@
-import { allAttachments, putAttachments } from '../data/attachments';
-import {
-  noteBackup,
-  putSafetyCopy,
-  readDeviceState,
-  readSafetyCopy,
-  resetDeviceState,
-  type DeviceState,
-} from '../data/deviceState';
-import { countRecords, putRecords, readHousehold, removeAllRecords, type RecordCounts } from '../data/household';
+import { allAttachments } from '../data/attachments';
+import { noteBackup, readDeviceState, resetDeviceState, type DeviceState } from '../data/deviceState';
+import { countRecords, readHousehold, removeAllRecords, type RecordCounts } from '../data/household';
 import { seed } from '../data/open';
-import { putPaydays } from '../data/paydays';
-import { noteCaughtUp } from '../data/series';
-import { putSettings } from '../data/settings';
+import { takeRestorePoint } from '../data/restorePoints';
 import { Refusal } from '../domain/problems';
 import type { Attachment } from '../domain/records';
-import { householdOf, readBackup } from '../formats/backup/read';
+import { readBackup } from '../formats/backup/read';
 import type { Backup } from '../formats/backup/schema';
 import { writeBackup } from '../formats/backup/write';
 import { checkFileSize, checkRowCount, decodeUtf8, type PickedFile } from '../formats/files';
-import { t } from '../i18n/t';
 import { bestEffort } from '../log/log';
-import type { ShareResult } from '../native/contracts/documents';
+import type { Delivery } from '../native/contracts/documents';
 import { catchUp } from './catchUp';
 import { tidyUp } from './housekeeping';
-import { change, rowProgress, stampNow, transact, yieldToScreen, type OnProgress, type Ports } from './ports';
-import { discardReceiptFiles } from './receipts';
+import { change, stampNow, transact, yieldToScreen, type OnProgress, type Ports } from './ports';
+import { receiptsOnDevice, replaceRecords } from './restore';
 
 export type DataStatus = DeviceState & RecordCounts;
 
@@ -33,7 +23,7 @@ export function loadDataStatus(ports: Ports): Promise<DataStatus> {
 }
 
 /** Hands the file to the user. It counts as a backup only once `confirmBackupSaved` is called. */
-export async function createBackup(ports: Ports, onProgress?: OnProgress): Promise<ShareResult> {
+export async function createBackup(ports: Ports, onProgress?: OnProgress): Promise<Delivery> {
   const { at, today } = stampNow(ports);
   const name = `bills-backup-${today}.json`;
   onProgress?.(0.1);
@@ -59,10 +49,6 @@ export async function readBackupFile(file: PickedFile): Promise<Backup> {
   return readBackup(text, file.name);
 }
 
-export async function readSafetyBackup(ports: Ports): Promise<Backup> {
-  return readBackup((await ports.db.read(readSafetyCopy)) ?? '', t('backup.safetyCopyName'));
-}
-
 function splitReceipts(attachments: Attachment[], { payments }: Backup): { kept: Attachment[]; lost: Attachment[] } {
   const surviving = new Set(attachments.length > 0 ? payments.map(({ id }) => id) : []);
   return {
@@ -78,26 +64,13 @@ export function previewRestore(ports: Ports, backup: Backup): Promise<RecordCoun
   }));
 }
 
-/** Takes the safety copy and replaces everything in one transaction. The API key is left alone. */
+/** Takes a restore point and replaces everything in one transaction. The API key is left alone. */
 export async function restoreBackup(ports: Ports, backup: Backup, onProgress?: OnProgress): Promise<void> {
-  const lostReceipts = await change(ports, async (sql, { at, today }) => {
-    onProgress?.(0.05);
-    const replaced = await readHousehold(sql);
-    // A second restore after an empty one must not push out the only copy that has any bills.
-    if (replaced.bills.length > 0 || (await readDeviceState(sql)).safetyCopyAt === null) {
-      await putSafetyCopy(sql, at, writeBackup(replaced, at));
-    }
-    const { kept, lost } = splitReceipts(await allAttachments(sql), backup);
-    await removeAllRecords(sql);
-    const household = householdOf(backup, today);
-    await putRecords(sql, household, rowProgress(onProgress, household.bills.length + household.payments.length, 0.3));
-    await putAttachments(sql, kept);
-    await putPaydays(sql, household.paydays);
-    await noteCaughtUp(sql, household.caughtUpOn);
-    await putSettings(sql, household.settings);
-    return lost;
+  await change(ports, async (sql, { at, today }) => {
+    const receipts = await receiptsOnDevice(sql, backup);
+    await takeRestorePoint(sql, 'restore', at);
+    await replaceRecords(sql, backup, receipts, today, onProgress);
   });
-  await discardReceiptFiles(ports, lostReceipts);
   await catchUp(ports);
 }
 

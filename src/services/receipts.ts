@@ -1,4 +1,5 @@
 import { allAttachments, findAttachments } from '../data/attachments';
+import { displacedFileNames } from '../data/keptReceipts';
 import { type Ledger } from '../domain/ledger/ledger';
 import { checkReceipt, checkReceiptCount, receiptFileName, type PickedReceipt } from '../domain/receipts';
 import type { Attachment } from '../domain/records';
@@ -74,7 +75,9 @@ export async function withReceiptChanges<T>(
 /** Removes files that no receipt refers to. It holds the queue, so it cannot meet a save half-way. */
 export function sweepReceiptFiles(ports: Ports): Promise<void> {
   return ports.db.read(async (sql) => {
-    const inUse = new Set((await allAttachments(sql)).map(({ localUri }) => localUri));
+    const inUse = new Set(
+      (await allAttachments(sql)).map(({ localUri }) => localUri).concat(await displacedFileNames(sql)),
+    );
     for (const name of await ports.receipts.list()) if (!inUse.has(name)) await ports.receipts.remove(name);
   });
 }

@@ -30,6 +30,15 @@ export function fakeDevice(before = () => undefined) {
         device.shared.push(fileOf(name, bytes));
         return 'saved';
       },
+      async send(files) {
+        for (const { name, write } of files) {
+          const pieces = [];
+          await write((bytes) => pieces.push(bytes));
+          before('send file');
+          device.shared.push(fileOf(name, new Uint8Array(Buffer.concat(pieces))));
+        }
+        return 'saved';
+      },
       clearTemporary: async () => before('clear temporary files'),
     },
     keychain: {

@@ -17,7 +17,7 @@ interface DataScreenProps {
 
 export function DataScreen({ status, busy, onAction, onImport }: DataScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { bills, payments, lastBackupAt, safetyCopyAt } = status;
+  const { bills, payments, lastBackupAt } = status;
   const runs = (action: DataAction): { disabled: boolean; onPress: () => void } => ({
     disabled: busy,
     onPress: () => onAction(action),
@@ -39,14 +39,6 @@ export function DataScreen({ status, busy, onAction, onImport }: DataScreenProps
             caption={t('backup.restoreHint')}
             {...runs('restore')}
           />
-          {safetyCopyAt && (
-            <LinkRow
-              icon="life-buoy"
-              title={t('backup.safetyCopy')}
-              caption={t('backup.safetyCopyHint', { day: formatInstantDay(safetyCopyAt) })}
-              {...runs('restoreSafetyCopy')}
-            />
-          )}
         </RowGroup>
       </Section>
       <Section title={t('data.csvSection')}>

@@ -12,7 +12,6 @@ import {
   loadDataStatus,
   previewRestore,
   readBackupFile,
-  readSafetyBackup,
   restoreBackup,
 } from '../../services/backup';
 import { exportCsv } from '../../services/csv';
@@ -21,7 +20,7 @@ import { askToRemind } from '../../services/reminders';
 /** Resolves to what to tell the user, or to null if they backed out. */
 type Action = () => Promise<string | null>;
 
-export type DataAction = 'backUp' | 'restore' | 'restoreSafetyCopy' | 'export' | 'erase';
+export type DataAction = 'backUp' | 'restore' | 'export' | 'erase';
 
 export function useDataActions({ during }: Stepper): Record<DataAction, Action> {
   const { t } = useTranslation();
@@ -65,7 +64,6 @@ export function useDataActions({ during }: Stepper): Record<DataAction, Action> 
       const [file] = await ports.documents.pick({ multiple: false });
       return file ? restoreFrom(() => readBackupFile(file)) : null;
     },
-    restoreSafetyCopy: () => restoreFrom(() => readSafetyBackup(ports)),
     async export() {
       await during(t('csv.exporting'), () => exportCsv(ports));
       return t('csv.exported');

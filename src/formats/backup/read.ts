@@ -31,7 +31,7 @@ import { seriesFromChains } from '../../domain/series/upgrade';
 import { excerpt, nameKey } from '../../domain/text';
 import { checkRowCount } from '../files';
 import { badValue, readList, readRecord } from './records';
-import { HEAD_FIELDS, type Backup } from './schema';
+import { HEAD_FIELDS, type Backup, type Records } from './schema';
 import { BACKUP_VERSION } from './write';
 
 const envelope = z.object({ version: z.union([z.number(), z.string()]) }).passthrough();
@@ -147,7 +147,7 @@ export function readBackup(text: string, name: string): Backup {
 }
 
 /** The backup's records as of today. Derived values are worked out again, and no bill is created. */
-export function householdOf({ exportedAt: _, ...backup }: Backup, today: Day): Household {
+export function householdOf(backup: Records, today: Day): Household {
   const bills = withBalances(withLinks(backup.bills), backup.payments, today);
   return { ...backup, bills, series: withProgress(backup.series, bills) };
 }

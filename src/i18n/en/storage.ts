@@ -8,6 +8,12 @@ export const storage = {
     empty: '“{{name}}” is empty.',
     tooLarge: '“{{name}}” is larger than the limit of {{limit}} MB.',
     tooManyRows: '“{{name}}” has more than the limit of {{limit, number}} rows.',
+    whereTitle: 'Where should it go?',
+    saveToFolder: 'Save to a folder',
+    share: 'Share',
+  },
+  points: {
+    gone: 'That restore point is no longer kept, so nothing was changed.',
   },
   data: {
     title: 'Data',

@@ -1,12 +1,18 @@
-import type { PickedFile } from '../../formats/files';
+import type { OutgoingFile, PickedFile } from '../../formats/files';
 
-/** A phone's share sheet does not say whether the file was saved. */
-export type ShareResult = 'saved' | 'unknown';
+export type Destination = 'folder' | 'share';
+
+/** A phone's share sheet does not say whether the file went anywhere, so its result is unknown. */
+export type Delivery = 'saved' | 'unknown' | 'cancelled';
 
 export interface Documents {
   /** Empty when the user cancels. */
   pick(options: { multiple: boolean }): Promise<PickedFile[]>;
-  share(name: string, mimeType: string, bytes: Uint8Array<ArrayBuffer>): Promise<ShareResult>;
+  /** False in a browser, which only downloads. */
+  canShare: boolean;
+  /** Writes every file whole, or leaves none behind and rejects. */
+  send(files: readonly OutgoingFile[], destination: Destination): Promise<Delivery>;
+  share(name: string, mimeType: string, bytes: Uint8Array<ArrayBuffer>): Promise<Delivery>;
   /** Removes copies made for sharing and picking. */
   clearTemporary(which: 'stale' | 'all'): Promise<void>;
 }
