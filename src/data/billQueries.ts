@@ -1,6 +1,6 @@
 import { addDays, monthSpan } from '../domain/calendar/days';
-import { RECENTLY_PAID_DAYS, type BillFilter, type SearchWords } from '../domain/search/filters';
 import type { Bill, Day } from '../domain/records';
+import { RECENTLY_PAID_DAYS, type BillFilter, type SearchWords } from '../domain/search/filters';
 import type { CategorySums, CurrencyTotal } from '../domain/statistics';
 import { IN_DUE_ORDER, IS_OPEN, selectBills } from './bills';
 import type { Sql, SqlValue } from './database';
@@ -26,6 +26,8 @@ export function selection(filter: BillFilter, today: Day, words: SearchWords = [
   if (minAmount !== undefined) add('amount >= ?', minAmount);
   if (maxAmount !== undefined) add('amount <= ?', maxAmount);
   if (recurrence !== undefined) add('recurrence = ?', recurrence);
+  if (filter.currency !== undefined) add('currency = ?', filter.currency);
+  if (filter.seriesId !== undefined) add('series_id = ?', filter.seriesId);
   if (filter.partialOnly) add(`${IS_OPEN} AND paid_amount > 0`);
   if (dueWindow === 'overdue') add(`${IS_OPEN} AND status = 'overdue'`);
   else if (dueWindow !== undefined) add(`${IS_OPEN} AND due_date BETWEEN ? AND ?`, today, addDays(today, dueWindow));

@@ -12,7 +12,10 @@ export interface BillFilter {
   month?: Month;
   minAmount?: Cents;
   maxAmount?: Cents;
-  recurrence?: Recurrence;
+  /** "custom" is any schedule without a name of its own. */
+  recurrence?: Recurrence | 'custom';
+  currency?: string;
+  seriesId?: string;
   /** Some but not all of it is paid, overdue or not. */
   partialOnly?: boolean;
   /** Open bills that are overdue, or due from today to that many days on, both included. */
@@ -35,15 +38,24 @@ export function selectsEveryBill({ filter, words }: { filter: BillFilter; words:
   return words.length + activeFilterCount(filter) === 0;
 }
 
+/** Text as search compares it: without case, accents or hyphens. */
+export function searchForm(text: string): string {
+  return fold(text).replace(/[-\u00ad\u2010-\u2013\u2212]/g, '');
+}
+
 const MOST_WORDS = 12;
 
 export function searchWords(typed: string): SearchWords {
-  return [...new Set(fold(typed).split(/[\s\0]+/))]
+  return [...new Set(searchForm(typed).split(/[\s\0]+/))]
     .filter(Boolean)
     .slice(0, MOST_WORDS)
     .map((word) => [word]);
 }
 
 export function searchableText(bill: { title: string; company: string | null; notes: string | null }): string {
-  return fold(`${bill.title}\n${bill.company ?? ''}\n${bill.notes ?? ''}`);
+  return searchForm(`${bill.title}\n${bill.company ?? ''}\n${bill.notes ?? ''}`);
+}
+
+export function searchableReference({ reference }: { reference: string | null }): string | null {
+  return reference && searchForm(reference);
 }
