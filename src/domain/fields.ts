@@ -4,14 +4,18 @@ import { isCurrency } from './money/currencies';
 import { accepted, declined, type ProblemCode, type Reading } from './problems';
 import type { Day, Instant, Method, Recurrence } from './records';
 import { asRepeat } from './series/repeat';
-import { cleanText, excerpt, letters, longerThan } from './text';
+import { cleanText, excerpt, isVisible, letters, longerThan, westernDigits } from './text';
 
 export type Reader<T> = (text: string) => Reading<T>;
 
-function requiredText(limit: number, missing: ProblemCode): Reader<string> {
+function requiredText(
+  limit: number,
+  missing: ProblemCode,
+  isGiven: (text: string) => boolean = Boolean,
+): Reader<string> {
   return (typed) => {
     const text = cleanText(typed);
-    if (!text) return declined(missing);
+    if (!isGiven(text)) return declined(missing);
     return longerThan(text, limit) ? declined('input.tooLong', { limit }) : accepted(text);
   };
 }
@@ -25,12 +29,22 @@ function optionalText(limit: number): Reader<string | null> {
 
 // Each field's rule, shared by forms, CSV, backups and AI drafts.
 export const readId = requiredText(LIMITS.id, 'input.idMissing');
-export const readTitle = requiredText(LIMITS.title, 'input.titleMissing');
-export const readCategoryName = requiredText(LIMITS.categoryName, 'input.categoryMissing');
+export const readTitle = requiredText(LIMITS.title, 'input.titleMissing', isVisible);
+export const readCategoryName = requiredText(LIMITS.categoryName, 'input.categoryMissing', isVisible);
 export const readCompany = optionalText(LIMITS.company);
 export const readReference = optionalText(LIMITS.reference);
 export const readNotes = optionalText(LIMITS.notes);
 export const readIcon = optionalText(LIMITS.icon);
+
+// Version 1 took names that show nothing, and what it stored must still open.
+export const readStoredTitle = requiredText(LIMITS.title, 'input.titleMissing');
+export const readStoredCategoryName = requiredText(LIMITS.categoryName, 'input.categoryMissing');
+
+export function readWholeNumber(typed: string, least: number, most: number): Reading<number> {
+  const digits = westernDigits(typed.trim().slice(0, 20));
+  const value = /^\d{1,9}$/.test(digits) ? Number(digits) : NaN;
+  return value >= least && value <= most ? accepted(value) : declined('input.wholeNumber', { least, most });
+}
 
 export function readInstant(text: string): Reading<Instant> {
   const time = /^\d{4}-\d\d-\d\d/.test(text) ? Date.parse(text) : NaN;

@@ -18,6 +18,19 @@ export function readWith<In, T>(raw: z.ZodType<In>, read: (value: In) => Reading
   });
 }
 
+/** For a form in which one field's rule depends on another's value, as an amount's does on the currency. */
+export function dependingOn<Values, Checked>(
+  build: (typed: Values) => z.ZodType<Checked, z.ZodTypeDef, unknown>,
+): z.ZodType<Checked, z.ZodTypeDef, Values> {
+  return z.custom<Values>().transform((typed, context) => {
+    const result = build(typed).safeParse(typed);
+    if (result.success) return result.data;
+    for (const issue of result.error.issues)
+      context.addIssue({ code: 'custom', path: issue.path, params: problemOfIssue(issue) });
+    return z.NEVER;
+  });
+}
+
 export function problemOfIssue(issue: z.ZodIssueOptionalMessage): Problem {
   return issue.code === 'custom' && issue.params ? (issue.params as Problem) : problem('input.invalid');
 }

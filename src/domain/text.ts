@@ -24,6 +24,23 @@ export function cleanText(text: string): string {
     .trim();
 }
 
+/** Spaces, controls, zero-width and filler characters, marks with nothing to sit on, and the blank Braille cell. */
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u0300-\u036f\u2800\ufffc]/u;
+
+export function isVisible(text: string): boolean {
+  return VISIBLE.test(text);
+}
+
+/** The digits of any script as 0 to 9. Unicode lays out each script's in a run that starts at its zero. */
+export function westernDigits(text: string): string {
+  return text.replace(/(?![0-9])\p{Nd}/gu, (digit) => {
+    const code = digit.codePointAt(0) ?? 0;
+    let zero = code;
+    while (/\p{Nd}/u.test(String.fromCodePoint(zero - 1))) zero -= 1;
+    return String((code - zero) % 10);
+  });
+}
+
 /** Counts code points, as SQLite does, so an emoji is one character. */
 export function longerThan(text: string, limit: number): boolean {
   return text.length > limit && (text.length > 2 * limit || [...text].length > limit);

@@ -29,6 +29,18 @@ describe('readAmount', () => {
     ['45 kr.', 4500],
     ['Rs. 50', 5000],
     ['R$ 9,90', 990],
+    ['45.-', 4500],
+    ['45,-', 4500],
+    ['Fr. 45.–', 4500],
+    ['1.250,-- €', 125000],
+    ['45:- kr', 4500],
+    ['Rs. 450/-', 45000],
+    ['₨ ४५०/-', 45000],
+    ['৪৫০.৫০', 45050],
+    ['๑๒๓', 12300],
+    ['۱۲٬۳۴۵٫۶', 1234560],
+    ['$45 CAD', 4500],
+    [`${' '.repeat(100)}45`, 4500],
     ['0.01', 1],
     ['9999999.99', 999999999],
   ])('reads %s in any locale', (text, value) => {
@@ -57,6 +69,13 @@ describe('readAmount', () => {
     ['1.2.3', /in figures/],
     ['1,25.00', /in figures/],
     ['5%', /in figures/],
+    ['5²', /in figures/],
+    ['1½', /in figures/],
+    ['45.-5', /in figures/],
+    ['4/-5', /in figures/],
+    ['$20 EUR', /in figures/],
+    ['−45.-', /greater than 0/],
+    ['-४५', /greater than 0/],
     ['1+2', /in figures/],
     ['.', /in figures/],
   ])('refuses "%s"', (text, problem) => {
@@ -73,6 +92,35 @@ describe('readAmount', () => {
     ]) {
       expect(describeProblem(readAmount(text, grouping).problem)).toMatch(/could be thousands or three decimal places/);
     }
+  });
+
+  it('never takes a lone mark as thousands in a currency with three decimals', () => {
+    for (const reading of [
+      readAmount('1,250', ',', { currency: 'KWD' }),
+      readAmount('1.250', '.', { currency: 'TND' }),
+      readAmount('BHD 1,250', ','),
+    ]) {
+      expect(describeProblem(reading.problem)).toMatch(/could be thousands or three decimal places/);
+    }
+    expect(readAmount('1,250.50', ',', { currency: 'KWD' }).value).toBe(125050);
+  });
+
+  it('refuses a currency other than the bill’s', () => {
+    expect(describeProblem(readAmount('20 EUR', ',', { currency: 'USD' }).problem)).toMatch(/in USD, not “EUR”/);
+    expect(describeProblem(readAmount('$20', ',', { currency: 'EUR' }).problem)).toMatch(/in EUR, not “\$”/);
+    for (const text of ['20', '$20', 'CA$20', '20 cad'])
+      expect(readAmount(text, ',', { currency: 'CAD' }).value).toBe(2000);
+  });
+
+  it('reads the digits of every script', () => {
+    for (const numberingSystem of Intl.supportedValuesOf('numberingSystem').filter((name) => name !== 'hanidec')) {
+      const digits = new Intl.NumberFormat('en', { numberingSystem, useGrouping: false });
+      expect(readAmount(`${digits.format(9876503)}.${digits.format(21)}`, ',').value, numberingSystem).toBe(987650321);
+    }
+  });
+
+  it.each(['-', '(', '1', ' 1', '1,', 'a.', '٣'])('refuses 200,000 of "%s"', (unit) => {
+    expect(describeProblem(readAmount(unit.repeat(200_000), ',').problem)).toMatch(/in figures/);
   });
 
   it('reads back every amount as the app and other locales write it', () => {

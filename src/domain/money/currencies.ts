@@ -15,6 +15,13 @@ export function isCurrency(code: string): boolean {
   return KNOWN.has(code);
 }
 
+const THREE_DECIMALS = new Set<string | undefined>(['BHD', 'IQD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND']);
+
+/** In these, "1.250" is as likely one and a quarter as it is thousands. */
+export function hasThreeDecimals(code: string | undefined): boolean {
+  return THREE_DECIMALS.has(code);
+}
+
 // Most national codes start with their country's code; these regions use a shared or foreign one.
 const SHARED: Record<string, string> = {
   EUR: 'AD AT AX BE BG BL CY DE EE ES FI FR GF GP GR HR IE IT LT LU LV MC ME MF MQ MT NL PM PT RE SI SK SM VA XK YT',
@@ -41,7 +48,7 @@ export function currencyOfRegion(region: string | null): string {
 
 const SIGNS = new Map(
   Object.entries({
-    $: 'USD CAD AUD NZD SGD HKD TWD MXN ARS CLP COP UYU DOP BRL BBD BMD BSD BZD FJD GYD JMD KYD NAD TTD XCD',
+    $: 'USD CAD AUD NZD SGD HKD TWD MXN ARS CLP COP UYU DOP BRL BBD BMD BSD BZD FJD GYD JMD KYD NAD TTD XCD BND CUP LRD SBD SRD',
     '£': 'GBP EGP GIP FKP SHP',
     '¥': 'JPY CNY',
     '€': 'EUR',
@@ -86,6 +93,10 @@ const SIGNS = new Map(
     rp: 'IDR',
     rm: 'MYR',
     r: 'ZAR',
+    tl: 'TRY',
+    ksh: 'KES',
+    kd: 'KWD',
+    '৳': 'BDT',
     лв: 'BGN',
     руб: 'RUB BYN',
     грн: 'UAH',

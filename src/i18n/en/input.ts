@@ -9,6 +9,8 @@ export const input = {
     amountTooLarge: 'The amount must be less than 10,000,000.',
     amountAmbiguous:
       '“{{typed}}” could be thousands or three decimal places. Write {{whole}}, or use at most 2 decimal places.',
+    amountCurrency: 'This amount must be in {{currency}}, not “{{sign}}”. Nothing is converted.',
+    wholeNumber: 'Enter a whole number from {{least, number}} to {{most, number}}.',
     minAboveMax: 'The minimum is above the maximum.',
     titleMissing: 'Enter a title.',
     categoryMissing: 'Enter a category name.',
