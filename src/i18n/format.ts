@@ -32,6 +32,12 @@ export function formatMoney(cents: Cents, currency: string): string {
   return (cents % 100 === 0 ? formats.whole : formats.fraction).format(majorUnits(cents));
 }
 
+/** "about $96.40" for an estimate. */
+export function formatAmount(cents: Cents, { currency, isEstimate }: Pick<Bill, 'currency' | 'isEstimate'>): string {
+  const amount = formatMoney(cents, currency);
+  return isEstimate ? t('about', { amount }) : amount;
+}
+
 /** Side by side, never added. With no totals, zero in `currency`. */
 export function formatTotals(totals: readonly Money[], currency: string): string[] {
   return (totals.length > 0 ? totals : [{ amount: 0, currency }]).map((total) =>
@@ -42,6 +48,10 @@ export function formatTotals(totals: readonly Money[], currency: string): string
 const DATE_STYLES = {
   day: { year: 'numeric', month: 'short', day: 'numeric' },
   shortDay: { month: 'short', day: 'numeric' },
+  fullDay: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
+  shortFullDay: { weekday: 'long', month: 'long', day: 'numeric' },
+  weekday: { weekday: 'short' },
+  shortMonth: { year: 'numeric', month: 'short' },
   month: { year: 'numeric', month: 'long' },
   monthName: { month: 'long' },
   time: { hour: 'numeric', minute: '2-digit' },
@@ -58,9 +68,22 @@ function formatAs(style: DateStyle, day: Day, minutes = 0): string {
   return format.format((dayNumber(day) * 1440 + minutes) * 60_000);
 }
 
+function isSameYear(day: Day, today: Day | undefined): boolean {
+  return day.slice(0, 4) === today?.slice(0, 4);
+}
+
 /** Leaves out the year when it is that of `today`. */
 export function formatDay(day: Day, today?: Day): string {
-  return formatAs(day.slice(0, 4) === today?.slice(0, 4) ? 'shortDay' : 'day', day);
+  return formatAs(isSameYear(day, today) ? 'shortDay' : 'day', day);
+}
+
+/** "Thursday, January 7", with the year unless it is that of `today`. */
+export function formatFullDay(day: Day, today: Day): string {
+  return formatAs(isSameYear(day, today) ? 'shortFullDay' : 'fullDay', day);
+}
+
+export function formatWeekday(day: Day): string {
+  return formatAs('weekday', day);
 }
 
 export function formatInstantDay(instant: Instant): string {
@@ -69,6 +92,10 @@ export function formatInstantDay(instant: Instant): string {
 
 export function formatMonth(month: Month): string {
   return formatAs('month', `${month}-01`);
+}
+
+export function formatShortMonth(month: Month): string {
+  return formatAs('shortMonth', `${month}-01`);
 }
 
 export function formatMonthName(month: Month): string {

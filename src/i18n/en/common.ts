@@ -1,6 +1,7 @@
 export const common = {
   appName: 'Household Bills',
   and: ' and ',
+  about: 'about {{amount}}',
   actions: {
     save: 'Save',
     cancel: 'Cancel',
