@@ -6,6 +6,7 @@ import { LinkRow } from '../../components/Row';
 import { Scroll } from '../../components/Screen';
 import type { Settings } from '../../domain/records';
 import { DeniedBanner, ReminderSettings } from '../reminders/ReminderSettings';
+import { DisplaySettings } from './DisplaySettings';
 
 const DUE_SOON_CHOICES = [1, 3, 5, 7, 10, 14, 21, 30, 60];
 
@@ -62,6 +63,7 @@ export function SettingsScreen({ settings, onChange, onOpen }: SettingsScreenPro
       <ReminderSettings settings={settings} onChange={onChange} />
       <Section title={t('settings.general')}>
         <Card gap={16}>
+          <DisplaySettings />
           <SelectField
             label={t('settings.dueSoon')}
             hint={t('settings.dueSoonHint')}

@@ -4,6 +4,8 @@ export const settings = {
     paydaysHint: 'See what you need before the next one',
     lock: 'App lock',
     lockHint: 'Face, fingerprint or passcode',
+    appearance: 'Appearance',
+    appearances: { system: 'System', light: 'Light', dark: 'Dark' },
     general: 'General',
     currency: 'Default currency',
     currencyHint: 'For new bills. Existing bills keep theirs.',

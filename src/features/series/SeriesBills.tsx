@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Inline } from '../../components/layout';
+import { PressRow } from '../../components/Row';
+import { StatusChip } from '../../components/StatusChip';
+import { Txt } from '../../components/Txt';
+import { useServices } from '../../context/Services';
+import { balanceOf } from '../../domain/bill/balance';
+import type { Bill } from '../../domain/records';
+import { formatDay } from '../../i18n/format';
+import { amountText, GrowingSection } from './DateRows';
+
+/** Newest first, and by date, since they all have the series' title. */
+export function SeriesBills({ bills }: { bills: readonly Bill[] }): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useServices();
+  const navigation = useNavigation();
+  return (
+    <GrowingSection
+      title={t('series.bills')}
+      items={[...bills].reverse()}
+      atFirst={6}
+      row={(bill) => {
+        const { status } = balanceOf(bill, bill.paidAmount, today);
+        const [day, amount] = [formatDay(bill.dueDate, today), amountText(bill, bill.isEstimate)];
+        return (
+          <PressRow
+            key={bill.id}
+            name={`${day}, ${amount}, ${t(`status.${status}`)}`}
+            leading={null}
+            onPress={() => navigation.navigate('Bill', { id: bill.id })}
+          >
+            <Inline spread>
+              <Inline wrap gap={8} style={{ flexShrink: 1 }}>
+                <Txt variant="strong">{day}</Txt>
+                <StatusChip status={status} />
+              </Inline>
+              <Txt variant="money">{amount}</Txt>
+            </Inline>
+          </PressRow>
+        );
+      }}
+    />
+  );
+}
