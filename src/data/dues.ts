@@ -9,6 +9,9 @@ import { seriesReaching } from './series';
 export interface DueQuery extends DayRange {
   /** Leaves out what is paid, and so never reads paid history. */
   openOnly?: boolean;
+  currency?: string;
+  categoryId?: string;
+  seriesId?: string;
 }
 
 export interface DueReader {
@@ -24,20 +27,44 @@ const KEYS: Record<DueGrouping, string> = {
   category: 'category_id',
 };
 
-function plainBills({ openOnly }: DueQuery): string {
-  return `WHERE due_date BETWEEN ? AND ? AND NOT ${HAS_PLAN} ${openOnly ? `AND ${IS_OPEN}` : ''}`;
+function plainBills({ from, to, openOnly, currency, categoryId, seriesId }: DueQuery): {
+  where: string;
+  params: string[];
+} {
+  const given = Object.entries({ currency, category_id: categoryId, series_id: seriesId }).filter(
+    (entry): entry is [string, string] => entry[1] !== undefined,
+  );
+  // The + keeps SQLite on the index of due dates.
+  const terms = [
+    'due_date BETWEEN ? AND ?',
+    `NOT ${HAS_PLAN}`,
+    ...(openOnly ? [IS_OPEN] : []),
+    ...given.map(([column]) => `+${column} = ?`),
+  ];
+  return { where: `WHERE ${terms.join(' AND ')}`, params: [from, to, ...given.map(([, value]) => value)] };
+}
+
+function wanted(dues: Due[], { openOnly, currency, categoryId, seriesId }: DueQuery): Due[] {
+  return dues.filter(
+    (due) =>
+      (!openOnly || due.remaining > 0) &&
+      (currency === undefined || currency === due.source.currency) &&
+      (categoryId === undefined || categoryId === due.source.categoryId) &&
+      (seriesId === undefined || seriesId === (due.isExpected ? due.source.id : due.source.seriesId)),
+  );
 }
 
 /** A plain bill is its own due, so SQL can add up any number of them without handing them over. */
 async function sumPlainBills(sql: Sql, query: DueQuery, by: DueGrouping, today: Day): Promise<DueTotal[]> {
+  const { where, params } = plainBills(query);
   const [row] = await sql.all<{ list: string }>(
     `SELECT json_group_array(json(total)) AS list FROM (SELECT json_object(
        'key', ${KEYS[by]}, 'currency', currency, 'count', count(*), 'amount', sum(amount),
        'openCount', sum(remaining > 0), 'remaining', sum(remaining),
        'byAutopay', sum(remaining * (autopay AND due_date >= ? AND autopaid = '[]')),
        'estimated', sum(remaining * is_estimate), 'expectedCount', 0, 'expected', 0
-     ) AS total FROM bills ${plainBills(query)} GROUP BY ${KEYS[by]}, currency)`,
-    [today, query.from, query.to],
+     ) AS total FROM bills ${where} GROUP BY ${KEYS[by]}, currency)`,
+    [today, ...params],
   );
   return JSON.parse(row?.list ?? '[]') as DueTotal[];
 }
@@ -50,13 +77,12 @@ export function dueReader(sql: Sql, span: DueQuery, today: Day): DueReader {
     selectBills(sql, plans, [Number(!span.openOnly), span.from]),
     seriesReaching(sql, span.to),
   ]);
-  const wanted = (dues: Due[], { openOnly }: DueQuery): Due[] =>
-    openOnly ? dues.filter(({ remaining }) => remaining > 0) : dues;
 
   return {
     async list(query, limit) {
+      const { where, params } = plainBills(query);
       const [plain, [bills, series]] = await Promise.all([
-        selectBills(sql, `${plainBills(query)} ${IN_DUE_ORDER} LIMIT ?`, [query.from, query.to, limit ?? -1]),
+        selectBills(sql, `${where} ${IN_DUE_ORDER} LIMIT ?`, [...params, limit ?? -1]),
         loading,
       ]);
       return wanted(duesBetween({ bills: [...plain, ...bills], series }, query, today, limit), query)

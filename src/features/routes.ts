@@ -23,7 +23,7 @@ export type Routes = {
   Instalments: { billId: string };
   Series: { id: string };
   /** The dues behind a total. */
-  Dues: DayRange & { title: string; openOnly?: boolean; currency?: string; categoryId?: string };
+  Dues: DayRange & { title: string; openOnly?: boolean; currency?: string; categoryId?: string; seriesId?: string };
   Payments: { filter: PaymentFilter } | undefined;
   Statement: { billId: string } | { seriesId: string } | { filter: PaymentFilter };
   Paydays: undefined;

@@ -31,6 +31,8 @@ interface BillFormProps {
   onSubmit: (input: BillInput, flow: FormFlow) => Promise<void>;
   /** Turns on quick entry: common bills, a guessed category and "Save and add another". */
   onAddAnother?: (input: BillInput) => Promise<void>;
+  /** `initial` already holds typing that is not saved. */
+  isEdited?: boolean;
   onValues?: (values: BillFormValues) => void;
   header?: (control: BillControl) => ReactNode;
   footer?: (flow: FormFlow) => ReactNode;
@@ -44,6 +46,7 @@ export function BillForm({
   stored,
   onSubmit,
   onAddAnother,
+  isEdited = false,
   onValues,
   header,
   footer,
@@ -55,7 +58,7 @@ export function BillForm({
     initial,
   );
   const { control, handleSubmit, formState, subscribe, resetField, getValues } = form;
-  const flow = useFormFlow(formState.isDirty);
+  const flow = useFormFlow(formState.isDirty || isEdited);
   const isQuick = onAddAnother !== undefined;
   const guesses = useGuesses(form, categories, isQuick);
 

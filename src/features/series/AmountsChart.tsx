@@ -34,7 +34,8 @@ export function AmountsChart({ details: { series, bills, coming } }: { details: 
     label: index % labelEvery === 0 ? formatDay(day, today) : undefined,
   }));
   const amounts = points.map(({ amount }) => amount);
-  const [least, most] = [Math.min(...amounts), Math.max(...amounts)].map((amount) => formatMoney(amount, currency));
+  const least = formatMoney(Math.min(...amounts), currency);
+  const most = formatMoney(Math.max(...amounts), currency);
   return (
     <Section title={t('series.amounts')}>
       <Card>

@@ -6,6 +6,7 @@ import { CategoryTile, LinkRow } from '../../components/Row';
 import { Screen, Scroll } from '../../components/Screen';
 import { Loaded } from '../../components/states';
 import { useCategories } from '../../context/queries';
+import { categoryLabel } from '../../i18n/categories';
 import type { RouteProps } from '../routes';
 
 export function CategoriesContainer({ navigation }: RouteProps<'Categories'>): ReactElement {
@@ -26,7 +27,7 @@ export function CategoriesContainer({ navigation }: RouteProps<'Categories'>): R
                 <LinkRow
                   key={category.id}
                   icon={<CategoryTile category={category} />}
-                  title={category.name}
+                  title={categoryLabel(category)}
                   caption={category.builtIn ? t('categories.builtInTag') : undefined}
                   onPress={() => navigation.navigate('CategoryForm', { id: category.id })}
                 />

@@ -16,6 +16,7 @@ import { CATEGORY_COLORS, colorForCategory, OTHER_CATEGORY_ID } from '../../doma
 import { readCategoryName } from '../../domain/fields';
 import { Refusal } from '../../domain/problems';
 import type { Category } from '../../domain/records';
+import { categoryLabel } from '../../i18n/categories';
 import { describeProblem } from '../../i18n/problems';
 import { countCategoryBills, deleteCategory, loadCategories, saveCategory } from '../../services/settings';
 import type { RouteProps } from '../routes';
@@ -43,7 +44,9 @@ function CategoryForm({
   const confirm = useConfirm();
   const stored = categories.find((category) => category.id === id);
   const others = categories.filter((category) => category !== stored);
-  const initial = stored ?? { name: '', color: colorForCategory(categories.length) };
+  const initial = stored
+    ? { ...stored, name: categoryLabel(stored) }
+    : { name: '', color: colorForCategory(categories.length) };
   const [name, setName] = useState(initial.name);
   const [color, setColor] = useState(initial.color);
   const [error, setError] = useState<string>();
@@ -52,7 +55,7 @@ function CategoryForm({
   const flow = useFormFlow(name !== initial.name || color !== initial.color);
 
   async function save(): Promise<void> {
-    const reading = readCategoryName(name);
+    const reading = readCategoryName(stored && name === initial.name ? stored.name : name);
     if (!reading.ok) return setError(describeProblem(reading.problem));
     try {
       await saveCategory(ports, { id, name: reading.value, color });
@@ -66,7 +69,7 @@ function CategoryForm({
   async function remove(to: Category): Promise<void> {
     const message =
       billCount > 0
-        ? t('categories.deleteMoves', { bills: t('counts.bills', { count: billCount }), name: to.name })
+        ? t('categories.deleteMoves', { bills: t('counts.bills', { count: billCount }), name: categoryLabel(to) })
         : t('categories.deleteEmpty');
     if (
       !(await confirm({
@@ -103,7 +106,7 @@ function CategoryForm({
           {billCount > 0 && (
             <SelectField
               label={t('categories.moveTo')}
-              options={others.map((other) => ({ value: other.id, label: other.name }))}
+              options={others.map((other) => ({ value: other.id, label: categoryLabel(other) }))}
               value={heir.id}
               onChange={setHeirId}
             />
