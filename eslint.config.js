@@ -1,6 +1,7 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
+const missing = require('./test/hermes/missing.json');
 
 // What each folder under src/ may import. Problem codes are typed by the message keys.
 const LAYERS = {
@@ -34,6 +35,15 @@ const NETWORK_MEMBERS = [
 const NETWORK_MODULES = '^(axios|expo/fetch|(node:)?(https?|net))($|/)';
 const NO_NETWORK_IMPORTS = { regex: NETWORK_MODULES, message: NETWORK };
 const NO_PLATFORM_IMPORTS = { regex: '^(react|expo|@expo|@react)', message: 'This layer is plain TypeScript.' };
+
+const HERMES = 'Hermes lacks this on at least one platform.';
+const NOT_ON_HERMES = [
+  ...Object.entries(missing.statics).flatMap(([object, properties]) =>
+    properties.map((property) => ({ object, property })),
+  ),
+  ...Object.values(missing.methods).flatMap((properties) => properties.map((property) => ({ property }))),
+].map((builtIn) => ({ ...builtIn, message: HERMES }));
+const OPTIONS_NOT_ON_HERMES = { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message: HERMES };
 
 const SOURCE = ['App.tsx', 'index.ts', 'src/**/*.{ts,tsx}'];
 const TESTS = ['**/*.test.{ts,tsx}'];
@@ -77,6 +87,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-console': 'error',
+      'no-restricted-properties': ['error', ...NOT_ON_HERMES],
       'no-restricted-imports': ['error', { patterns: [NO_NETWORK_IMPORTS] }],
     },
   },
@@ -91,11 +102,13 @@ module.exports = defineConfig([
       ],
       'no-restricted-properties': [
         'error',
+        ...NOT_ON_HERMES,
         ...NETWORK_MEMBERS.map((property) => ({ property, message: NETWORK })),
         { object: 'Alert', property: 'alert', message: 'It does nothing in a browser: use useConfirm.' },
       ],
       'no-restricted-syntax': [
         'error',
+        OPTIONS_NOT_ON_HERMES,
         {
           selector: `:matches(ImportExpression, CallExpression[callee.name="require"]) > Literal[value=/^(axios|expo.fetch)/]`,
           message: NETWORK,

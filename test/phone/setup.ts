@@ -44,15 +44,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 // What Hermes lacks.
-for (const name of [
-  'PluralRules',
-  'RelativeTimeFormat',
-  'supportedValuesOf',
-  'DisplayNames',
-  'ListFormat',
-  'Locale',
-  'Segmenter',
-])
-  delete Intl[name];
-delete Intl.NumberFormat.prototype.formatToParts;
-for (const name of ['toSorted', 'toReversed']) delete Array.prototype[name];
+const { statics, methods } = require('../hermes/missing.json');
+for (const [owner, names] of Object.entries(statics)) for (const name of names) delete globalThis[owner][name];
+for (const [owner, names] of Object.entries(methods))
+  for (const name of names) delete (globalThis[owner] ?? Intl[owner]).prototype[name];

@@ -3,7 +3,15 @@ import { disk, File } from './fileSystem';
 
 export const user = {
   reset: () =>
-    Object.assign(user, { keychain: new Map(), picks: {}, shared: [], cameraAllowed: true, interruptedPhoto: false }),
+    Object.assign(user, {
+      keychain: new Map(),
+      picks: {},
+      photos: {},
+      inCamera: null,
+      shared: [],
+      cameraAllowed: true,
+      interruptedPhoto: false,
+    }),
 };
 
 function cached(folder, name, content) {
@@ -39,7 +47,17 @@ export const documentPicker = {
 
 export const imagePicker = {
   requestCameraPermissionsAsync: async () => ({ granted: user.cameraAllowed }),
-  launchCameraAsync: async () => photo(),
+  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
+  async launchCameraAsync() {
+    await user.inCamera?.();
+    return photo();
+  },
+  launchImageLibraryAsync: async ({ selectionLimit }) => ({
+    canceled: false,
+    assets: Object.entries(user.photos)
+      .slice(0, selectionLimit || undefined)
+      .map(([fileName, content]) => ({ ...cached('ImagePicker', fileName, content), fileName })),
+  }),
   getPendingResultAsync: async () => (user.interruptedPhoto ? photo() : null),
 };
 
