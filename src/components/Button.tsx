@@ -52,7 +52,7 @@ export function Button({
         !fill && !edge && styles.bare,
         colors,
         pressed && layout.pressed,
-        disabled && styles.disabled,
+        disabled && layout.disabled,
         style,
       ]}
     >
@@ -103,6 +103,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   bare: { paddingHorizontal: 8 },
-  disabled: { opacity: 0.45 },
   icon: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
 });

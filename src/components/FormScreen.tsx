@@ -1,9 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { useConfirm } from './Confirm';
+import { FirstError } from './fields/FirstError';
 import { layout } from './layout';
 import { Notice } from './Notice';
 import { Frame, Pinned, Scroll } from './Screen';
@@ -60,13 +61,15 @@ interface FormScreenProps {
 export function FormScreen({ labels, flow, onSave, children }: FormScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [tries, setTries] = useState(0);
+  const save = (): void => flow.run(() => onSave().then(() => setTries((count) => count + 1)));
   const bar = (
     <View style={styles.bar}>
       <Button kind="band" label={labels.cancel ?? t('actions.cancel')} onPress={navigation.goBack} />
       <Heading level={1} variant="strong" color="onBand" numberOfLines={1} style={[layout.grow, layout.centered]}>
         {labels.title}
       </Heading>
-      <Button kind="band" label={labels.save ?? t('actions.save')} onPress={() => flow.run(onSave)} />
+      <Button kind="band" label={labels.save ?? t('actions.save')} onPress={save} />
     </View>
   );
   return (
@@ -76,7 +79,9 @@ export function FormScreen({ labels, flow, onSave, children }: FormScreenProps):
           <Notice tone="overdue" isAlert text={flow.problem} />
         </Pinned>
       )}
-      <Scroll>{children}</Scroll>
+      <Scroll>
+        <FirstError tries={tries}>{children}</FirstError>
+      </Scroll>
     </Frame>
   );
 }

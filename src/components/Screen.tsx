@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,8 @@ import { themedStyles } from '../design/theme';
 import { GUTTER } from '../design/tokens';
 import { IconButton } from './Button';
 import { Inline, layout } from './layout';
+import { RevealContext, revealIn, type Reveal } from './reveal';
+import { ToastRoom } from './ToastRoom';
 import { Heading, InBar } from './Txt';
 
 /** The page, under the green band that holds `bar`. */
@@ -28,7 +30,8 @@ export function Frame({ bar, children }: { bar: ReactNode; children: ReactNode }
         behavior="padding"
         style={[layout.fill, sides]}
       >
-        {children}
+        <View style={layout.fill}>{children}</View>
+        <ToastRoom />
       </KeyboardAvoidingView>
     </View>
   );
@@ -63,20 +66,23 @@ export function Pinned({ children }: { children: ReactNode }): ReactElement {
   return <View style={[layout.capped, useStyles().pinned]}>{children}</View>;
 }
 
-/** Room under the content for a toast, so that the last control can always be scrolled clear of it. */
-const TOAST_ROOM = 96;
-
 export function Scroll({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const paddingBottom = useSafeAreaInsets().bottom + TOAST_ROOM;
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const reveal = useCallback<Reveal>((views) => void revealIn(scroll.current, content.current, views), []);
+  const paddingBottom = useSafeAreaInsets().bottom + 2 * GUTTER;
   return (
     <ScrollView
+      ref={scroll}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
-      contentContainerStyle={[layout.capped, styles.content, { paddingBottom }]}
+      contentContainerStyle={styles.tall}
     >
-      {children}
+      <View ref={content} collapsable={false} style={[layout.capped, styles.tall, styles.content, { paddingBottom }]}>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
     </ScrollView>
   );
 }
@@ -87,5 +93,6 @@ const useStyles = themedStyles((palette) => ({
   bar: { minHeight: 60, paddingHorizontal: 8 },
   tabTitle: { paddingLeft: 8 },
   pinned: { padding: GUTTER, paddingBottom: 4 },
-  content: { flexGrow: 1, padding: GUTTER, gap: 20 },
+  tall: { flexGrow: 1 },
+  content: { padding: GUTTER, gap: 20 },
 }));

@@ -1,26 +1,39 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { themedStyles } from '../design/theme';
 import { CONTENT_WIDTH, GUTTER, RADIUS } from '../design/tokens';
 import { describeError } from '../i18n/problems';
+import { logFailure } from '../log/log';
 import { Button, IconButton } from './Button';
 import { Inline, layout } from './layout';
+import { spendTap } from './taps/TapGuard';
+import { ToastSeat } from './ToastRoom';
 import { InBar, Txt } from './Txt';
 
 interface Message {
   text: string;
   isProblem?: boolean;
   undo?: () => Promise<void>;
+  /** Called once, when Undo is no longer offered and is not running. */
+  onUndoPassed?: () => void;
 }
 
 let shown = 0;
+let onUndoPassed: Message['onUndoPassed'];
+
+function withdrawUndo(): void {
+  onUndoPassed?.();
+  onUndoPassed = undefined;
+}
 
 export function showToast(message: Message): void {
+  withdrawUndo();
+  onUndoPassed = message.onUndoPassed;
+  spendTap();
   const visibilityTime = message.undo || message.isProblem ? 10_000 : 4000;
-  Toast.show({ type: 'message', props: { ...message, serial: (shown += 1) }, visibilityTime });
+  Toast.show({ type: 'message', props: { ...message, serial: (shown += 1) }, visibilityTime, onHide: withdrawUndo });
   AccessibilityInfo.announceForAccessibility(message.text);
 }
 
@@ -28,29 +41,30 @@ export function hideToast(): void {
   Toast.hide();
 }
 
-/** Undo sleeps this long, in case it appeared under a finger that is still tapping. */
-const UNDO_DELAY_MS = 400;
+async function takeUndo(message: Message): Promise<void> {
+  onUndoPassed = undefined;
+  hideToast();
+  try {
+    await message.undo?.();
+  } catch (error) {
+    logFailure('undo', error);
+    showToast({ text: describeError(error), isProblem: true });
+  }
+  message.onUndoPassed?.();
+}
 
-function Bubble({ text, isProblem, undo }: Message): ReactElement {
+function Bubble(message: Message): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [awake, setAwake] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setAwake(true), UNDO_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  function onUndo(): void {
-    hideToast();
-    undo?.().catch((error: unknown) => showToast({ text: describeError(error), isProblem: true }));
-  }
-
+  const { text, isProblem, undo } = message;
   return (
     <Inline gap={0} role={isProblem ? 'alert' : 'status'} style={[styles.bubble, isProblem && styles.problem]}>
-      <Txt variant="label" numberOfLines={5} color={isProblem ? 'overdue' : 'text'} style={[layout.grow, styles.text]}>
-        {text}
-      </Txt>
-      <InBar>{undo && <Button kind="text" label={t('actions.undo')} disabled={!awake} onPress={onUndo} />}</InBar>
+      <InBar>
+        <Txt variant="label" color={isProblem ? 'overdue' : 'text'} style={[layout.grow, styles.text]}>
+          {text}
+        </Txt>
+        {undo && <Button kind="text" label={t('actions.undo')} onPress={() => void takeUndo(message)} />}
+      </InBar>
       <IconButton icon="x" name={t('actions.dismiss')} color="text" onPress={hideToast} />
     </Inline>
   );
@@ -58,22 +72,18 @@ function Bubble({ text, isProblem, undo }: Message): ReactElement {
 
 const CONFIG: ToastConfig = {
   message: ({ isVisible, props: { serial, ...message } }: ToastConfigParams<Message & { serial: number }>) =>
-    isVisible && <Bubble key={serial} {...message} />,
+    isVisible && (
+      <ToastSeat>
+        <Bubble key={serial} {...message} />
+      </ToastSeat>
+    ),
 };
 
-const ABOVE_TAB_BAR = 80;
 // Sliding in would cross the tab bar and swallow a tap on it.
 const IN_PLACE = { type: 'timing', duration: 0 } as const;
 
 export function Toasts(): ReactElement {
-  return (
-    <Toast
-      config={CONFIG}
-      position="bottom"
-      animationConfig={IN_PLACE}
-      bottomOffset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR}
-    />
-  );
+  return <Toast config={CONFIG} position="bottom" animationConfig={IN_PLACE} bottomOffset={0} />;
 }
 
 const useStyles = themedStyles((palette) => ({
@@ -85,7 +95,6 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.primary,
     backgroundColor: palette.primaryTint,
-    boxShadow: '0 4px 16px #00000033',
   },
   problem: { borderColor: palette.overdue, backgroundColor: palette.overdueTint },
   text: { marginVertical: 10 },

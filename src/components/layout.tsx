@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { stylesByKey, themedStyles } from '../design/theme';
 import { CONTENT_WIDTH, GUTTER, RADIUS } from '../design/tokens';
@@ -14,6 +14,7 @@ export const layout = StyleSheet.create({
   /** Keeps its layout, but cannot be seen, touched or reached by the Tab key. */
   covered: Platform.OS === 'web' ? ({ visibility: 'hidden' } as ViewStyle) : { opacity: 0, pointerEvents: 'none' },
   pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
   /** Keeps to the far side of a row, on a line of its own too. */
   trailing: { marginLeft: 'auto' },
   centered: { textAlign: 'center' },
@@ -23,6 +24,7 @@ const gapOf = stylesByKey((gap: number) => ({ rowGap: gap, columnGap: gap }));
 
 interface StackProps extends ViewProps {
   gap?: number;
+  ref?: Ref<View>;
 }
 
 export function Stack({ gap = 12, style, ...rest }: StackProps): ReactElement {

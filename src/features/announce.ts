@@ -2,7 +2,7 @@ import { showToast } from '../components/Toasts';
 import { t } from '../i18n/t';
 import { changedNothing, type Done } from '../services/act';
 import type { Ports } from '../services/ports';
-import { undo } from '../services/undo';
+import { letUndoPass, undo } from '../services/undo';
 
 /** Says what an action did, and offers Undo. */
 export function announce(ports: Ports, done: Done, text: string): void {
@@ -13,5 +13,6 @@ export function announce(ports: Ports, done: Done, text: string): void {
       await undo(ports, done);
       showToast({ text: t('questions.undone') });
     },
+    onUndoPassed: () => void letUndoPass(ports, done),
   });
 }

@@ -11,7 +11,7 @@ import { Field, type FieldProps, type ValueProps } from './Field';
 /** The value is YYYY-MM-DD for a date, HH:mm for a time. */
 export type CalendarFieldProps = FieldProps & ValueProps<string> & { mode: 'date' | 'time' };
 
-export function CalendarField({ mode, value, onChange, focusRef: _, ...field }: CalendarFieldProps): ReactElement {
+export function CalendarField({ mode, value, onChange, ...field }: CalendarFieldProps): ReactElement {
   const palette = usePalette();
   const [expanded, setExpanded] = useState(false);
   const isDate = mode === 'date';
@@ -27,9 +27,10 @@ export function CalendarField({ mode, value, onChange, focusRef: _, ...field }: 
         icon={isDate ? 'calendar' : 'clock'}
         invalid={Boolean(field.error)}
         expanded={expanded}
+        disabled={field.disabled}
         onPress={() => setExpanded(!expanded)}
       />
-      {expanded && (
+      {expanded && !field.disabled && (
         <DateTimePicker
           mode={mode}
           value={moment}

@@ -3,6 +3,7 @@ import { usePalette } from '../../design/theme';
 import { RADIUS, TOUCH } from '../../design/tokens';
 import { TYPE } from '../../design/typography';
 import { LIMITS } from '../../domain/limits';
+import { layout } from '../layout';
 import type { CalendarFieldProps } from './CalendarField';
 import { Field } from './Field';
 
@@ -19,6 +20,7 @@ export function CalendarField({ mode, value, onChange, focusRef, ...field }: Cal
     outlineColor: palette.primary,
     background: palette.card,
     color: palette.text,
+    ...(field.disabled && layout.disabled),
   };
   return (
     <Field {...field}>
@@ -29,6 +31,7 @@ export function CalendarField({ mode, value, onChange, focusRef, ...field }: Cal
         aria-invalid={Boolean(field.error)}
         max={mode === 'date' ? LIMITS.latestEntryDay : undefined}
         value={value}
+        disabled={field.disabled}
         onChange={(event) => onChange(event.target.value)}
         style={style}
       />

@@ -12,11 +12,20 @@ interface DisclosureProps {
   icon: IconName;
   invalid: boolean;
   expanded: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
 /** Looks like a text field, and opens one of the system's pickers. */
-export function Disclosure({ label, shown, icon, invalid, expanded, onPress }: DisclosureProps): ReactElement {
+export function Disclosure({
+  label,
+  shown,
+  icon,
+  invalid,
+  expanded,
+  disabled,
+  onPress,
+}: DisclosureProps): ReactElement {
   const field = useFieldStyles();
   const palette = usePalette();
   return (
@@ -25,11 +34,18 @@ export function Disclosure({ label, shown, icon, invalid, expanded, onPress }: D
       aria-label={label}
       aria-valuetext={shown}
       aria-expanded={expanded}
+      disabled={disabled}
       onPress={() => {
         Keyboard.dismiss();
         onPress();
       }}
-      style={({ pressed }) => [field.box, styles.row, invalid && field.invalid, pressed && layout.pressed]}
+      style={({ pressed }) => [
+        field.box,
+        styles.row,
+        invalid && field.invalid,
+        pressed && layout.pressed,
+        disabled && layout.disabled,
+      ]}
     >
       <Txt style={layout.grow}>{shown}</Txt>
       <Icon name={icon} color={palette.muted} />

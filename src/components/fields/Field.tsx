@@ -1,11 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useImperativeHandle, type ReactElement, type ReactNode } from 'react';
 import type { RefCallBack } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { themedStyles } from '../../design/theme';
 import { RADIUS, TOUCH } from '../../design/tokens';
 import { TYPE } from '../../design/typography';
 import { Stack } from '../layout';
 import { Txt } from '../Txt';
+import { useErrorSpot } from './FirstError';
 
 export interface FieldProps {
   /** Shown above the control, and its accessible name. */
@@ -13,6 +15,8 @@ export interface FieldProps {
   optional?: boolean;
   hint?: string;
   error?: string;
+  /** Dims the control. The hint should say why. */
+  disabled?: boolean;
 }
 
 export interface ValueProps<T> {
@@ -22,24 +26,42 @@ export interface ValueProps<T> {
   focusRef?: RefCallBack;
 }
 
-export function Field({ label, optional, hint, error, children }: FieldProps & { children: ReactNode }): ReactElement {
+export function FieldNote({ hint, error }: Pick<FieldProps, 'hint' | 'error'>): ReactNode {
+  if (error) {
+    return (
+      <Txt variant="label" color="overdue" role="alert" aria-live="polite">
+        {error}
+      </Txt>
+    );
+  }
+  return hint ? (
+    <Txt variant="caption" color="muted">
+      {hint}
+    </Txt>
+  ) : null;
+}
+
+export function Field({
+  label,
+  optional,
+  hint,
+  error,
+  disabled,
+  focusRef,
+  children,
+}: FieldProps & { focusRef?: RefCallBack; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const spot = useErrorSpot(error);
+  // A field with nothing to type in stops the form from opening the keyboard on a later error.
+  useImperativeHandle(focusRef, () => ({ focus: () => Keyboard.dismiss() }), []);
   return (
-    <Stack gap={6}>
-      <Txt variant="label">
+    <Stack ref={spot} gap={6}>
+      <Txt variant="label" color={disabled ? 'muted' : 'text'}>
         {label}
         {optional && <Txt variant="caption" color="muted">{` (${t('optional')})`}</Txt>}
       </Txt>
       {children}
-      {error ? (
-        <Txt variant="label" color="overdue" role="alert" aria-live="polite">
-          {error}
-        </Txt>
-      ) : hint ? (
-        <Txt variant="caption" color="muted">
-          {hint}
-        </Txt>
-      ) : null}
+      <FieldNote hint={hint} error={error} />
     </Stack>
   );
 }

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
 import { usePalette } from '../../design/theme';
 import { CURRENCIES } from '../../domain/money/currencies';
 import { Icon } from '../Icon';
+import { layout } from '../layout';
 import { Disclosure } from './Disclosure';
 import { Field, useFieldStyles, type FieldProps, type ValueProps } from './Field';
 
@@ -24,7 +25,6 @@ export function SelectField<T extends string>({
   value,
   onChange,
   options,
-  focusRef: _,
   ...field
 }: SelectFieldProps<T>): ReactElement {
   const box = useFieldStyles();
@@ -37,6 +37,7 @@ export function SelectField<T extends string>({
       aria-label={field.label}
       accessibilityLabel={field.label}
       selectedValue={value}
+      enabled={!field.disabled}
       onValueChange={(picked) => onChange(picked)}
       dropdownIconColor={palette.muted}
       itemStyle={{ color: palette.text }}
@@ -59,15 +60,21 @@ export function SelectField<T extends string>({
           icon={expanded ? 'chevron-up' : 'chevron-down'}
           invalid={Boolean(invalid)}
           expanded={expanded}
+          disabled={field.disabled}
           onPress={() => setExpanded(!expanded)}
         />
-        {expanded && picker}
+        {expanded && !field.disabled && picker}
       </Field>
     );
   }
   return (
     <Field {...field}>
-      <View style={Platform.OS === 'android' ? [box.box, styles.flush, invalid] : styles.centred}>
+      <View
+        style={[
+          Platform.OS === 'android' ? [box.box, styles.flush, invalid] : styles.centred,
+          field.disabled && layout.disabled,
+        ]}
+      >
         {picker}
         {Platform.OS === 'web' && (
           <View style={styles.arrow}>

@@ -1,6 +1,7 @@
 import { createContext, useContext, type ComponentType, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '../../design/theme';
+import { layout } from '../layout';
 import { Field, useFieldStyles, type FieldProps, type ValueProps } from './Field';
 
 export type InputComponent = ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
@@ -15,6 +16,7 @@ export function TextField({
   optional,
   hint,
   error,
+  disabled,
   onChange,
   focusRef,
   ...input
@@ -23,15 +25,23 @@ export function TextField({
   const palette = usePalette();
   const { Input } = useContext(InputContext);
   return (
-    <Field label={label} optional={optional} hint={hint} error={error}>
+    <Field label={label} optional={optional} hint={hint} error={error} disabled={disabled}>
       <Input
         ref={focusRef}
         aria-label={label}
         aria-invalid={Boolean(error)}
         autoComplete="off"
+        aria-disabled={disabled}
+        readOnly={disabled}
         onChangeText={onChange}
         placeholderTextColor={palette.muted}
-        style={[styles.box, styles.text, input.multiline && styles.multiline, Boolean(error) && styles.invalid]}
+        style={[
+          styles.box,
+          styles.text,
+          input.multiline && styles.multiline,
+          Boolean(error) && styles.invalid,
+          disabled && layout.disabled,
+        ]}
         {...input}
       />
     </Field>

@@ -4,30 +4,39 @@ import { Switch } from 'react-native-paper';
 import { TOUCH } from '../../design/tokens';
 import { layout, Stack } from '../layout';
 import { Txt } from '../Txt';
-import type { FieldProps, ValueProps } from './Field';
+import { FieldNote, type FieldProps, type ValueProps } from './Field';
+import { useErrorSpot } from './FirstError';
 
 /** A switch whose whole row can be tapped. */
-export function Toggle({ label, hint, value, onChange }: FieldProps & ValueProps<boolean>): ReactElement {
+export function Toggle({
+  label,
+  hint,
+  error,
+  disabled,
+  value,
+  onChange,
+}: FieldProps & ValueProps<boolean>): ReactElement {
+  const spot = useErrorSpot(error);
   return (
-    <View style={styles.row}>
+    <View ref={spot} style={styles.row}>
       <Pressable
         accessible={false}
         tabIndex={-1}
+        disabled={disabled}
         onPress={() => onChange(!value)}
         style={({ pressed }) => [layout.grow, styles.text, pressed && layout.pressed]}
       >
         <Stack gap={2}>
-          <Txt variant="strong">{label}</Txt>
-          {hint ? (
-            <Txt variant="caption" color="muted">
-              {hint}
-            </Txt>
-          ) : null}
+          <Txt variant="strong" color={disabled ? 'muted' : 'text'}>
+            {label}
+          </Txt>
+          <FieldNote hint={hint} error={error} />
         </Stack>
       </Pressable>
       <Switch
         aria-label={label}
         value={value}
+        disabled={disabled}
         onValueChange={onChange}
         style={Platform.OS === 'web' && styles.webSize}
       />
