@@ -4,6 +4,7 @@ import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-n
 import { Dialog } from 'react-native-paper';
 import { themedStyles } from '../design/theme';
 import { Button } from './Button';
+import { useIsCovered } from './covered';
 import { Heading, Txt } from './Txt';
 
 export interface Question {
@@ -50,6 +51,7 @@ function Layer({
   onRequestClose: () => void;
   children: ReactNode;
 }): ReactElement {
+  const covered = useIsCovered();
   // iOS can drop a Modal that opens while a file picker or share sheet is still closing.
   if (Platform.OS === 'ios') {
     return (
@@ -59,7 +61,14 @@ function Layer({
     );
   }
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={name} onRequestClose={onRequestClose}>
+    <Modal
+      visible={!covered}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={name}
+      onRequestClose={onRequestClose}
+    >
       {children}
     </Modal>
   );

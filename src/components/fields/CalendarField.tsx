@@ -1,9 +1,9 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { usePalette } from '../../design/theme';
 import { atLocalTime, dayOf, isDay } from '../../domain/calendar/days';
+import { timeOf } from '../../domain/calendar/zone';
 import { formatDay, formatTime } from '../../i18n/format';
 import { Disclosure } from './Disclosure';
 import { Field, type FieldProps, type ValueProps } from './Field';
@@ -40,7 +40,7 @@ export function CalendarField({ mode, value, onChange, ...field }: CalendarField
           onValueChange={(_event, picked) => {
             // Android's dialog has closed by now; the iOS picker reports every turn and stays.
             if (Platform.OS === 'android') setExpanded(false);
-            onChange(isDate ? dayOf(picked) : dayjs(picked).format('HH:mm'));
+            onChange(isDate ? dayOf(picked) : timeOf(picked));
           }}
         />
       )}
