@@ -1,0 +1,73 @@
+import type { Method, Recurrence, RepeatUnit } from '../../../domain/records';
+
+/** Words and phrases, separated by commas. Case, accents, spaces and punctuation make no difference. */
+export type List = string;
+
+/** What a heading can say about its column. */
+export type Heading =
+  | 'id'
+  | 'billId'
+  | 'paymentId'
+  | 'title'
+  /** The title if nothing better is there, and otherwise notes. */
+  | 'description'
+  | 'amount'
+  /** The amount if nothing better is there. */
+  | 'sum'
+  | 'currency'
+  | 'dueDate'
+  /** The due date if nothing better is there, and otherwise the date paid. */
+  | 'paymentDate'
+  | 'date'
+  | 'startDate'
+  /** The due date if nothing better is there. */
+  | 'expiry'
+  | 'month'
+  | 'year'
+  | 'category'
+  | 'type'
+  | 'company'
+  | 'notes'
+  | 'recurrence'
+  | 'paid'
+  | 'status'
+  | 'amountPaid'
+  | 'paidOn'
+  | 'method'
+  | 'reference'
+  | 'autopay'
+  | 'endDate'
+  | 'endCount'
+  | 'active'
+  | 'inactive';
+
+/** "Active" says nothing about whether a bill is paid. */
+export type RowStatus = 'paid' | 'unpaid' | 'active' | 'inactive';
+
+/** Everything that the import knows of one language. */
+export interface Language {
+  /** A dayjs locale, for the names of months and weekdays. */
+  calendar: Pick<ILocale, 'months' | 'monthsShort' | 'weekdays'>;
+  /** What a shared currency sign means in a sheet with these headings. */
+  currency?: string;
+  /** The best of each list comes first. */
+  headings: Partial<Record<Heading, List>>;
+  /** A heading with one of these in it is about something else: "Date created", "Late fee". */
+  unrelated: List;
+  recurrences: Partial<Record<Recurrence, List>>;
+  units: Record<RepeatUnit, List>;
+  numbers: Record<number, List>;
+  /** What may stand around a count and its unit. */
+  every: List;
+  /** What may stand around a day of the month. */
+  aroundDay: List;
+  and: List;
+  lastDay: List;
+  answers: Record<'yes' | 'no', List>;
+  statuses: Record<RowStatus, List>;
+  methods: Record<Exclude<Method, 'other'>, List>;
+  automatic: List;
+  income: List;
+  total: List;
+  estimate: List;
+}
