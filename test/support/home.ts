@@ -1,6 +1,8 @@
 import { allBills, findBill } from '../../src/data/bills';
+import { dueReader } from '../../src/data/dues';
 import { readHousehold } from '../../src/data/household';
 import { openDatabase } from '../../src/data/open';
+import { findPayment, paymentsOf } from '../../src/data/payments';
 import { allSeries } from '../../src/data/series';
 import { atLocalTime } from '../../src/domain/calendar/days';
 import { entryOf } from '../../src/domain/ledger/editing';
@@ -71,8 +73,24 @@ export async function openHome({ today = '2027-01-06', time = '10:00', bytes, be
       isFinal: false,
       ...fields,
     }),
-    pay: (billId, amount, { id = ports.newId(), receipts, surplus, ...fields } = {}) =>
-      recordPayment(ports, { id, billId, receipts, input: home.paymentInput(amount, fields) }, { surplus }),
+    /** Resolves to the outcome, with the payment and the bill as they then are. */
+    async pay(billId, amount, { id = ports.newId(), receipts, surplus, ...fields } = {}) {
+      const outcome = await recordPayment(
+        ports,
+        { id, billId, receipts, input: home.paymentInput(amount, fields) },
+        { surplus },
+      );
+      if (outcome.question) return outcome;
+      return {
+        ...outcome,
+        payment: await ports.db.read((sql) => findPayment(sql, id)),
+        after: await home.bill(billId),
+      };
+    },
+    payments: (billId) => ports.db.read((sql) => paymentsOf(sql, billId)),
+    /** Totals of the open dues in a range. */
+    owed: (from, to) =>
+      ports.db.read((sql) => dueReader(sql, { from, to }, home.today()).totals({ from, to, openOnly: true })),
     async travelTo(day, at = '10:00') {
       ports.clock = atLocalTime(day, at);
       return catchUp(ports);
