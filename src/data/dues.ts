@@ -9,6 +9,8 @@ import { seriesReaching } from './series';
 export interface DueQuery extends DayRange {
   /** Leaves out what is paid, and so never reads paid history. */
   openOnly?: boolean;
+  /** Leaves out expected periods. */
+  storedOnly?: boolean;
   currency?: string;
   categoryId?: string;
   seriesId?: string;
@@ -44,10 +46,11 @@ function plainBills({ from, to, openOnly, currency, categoryId, seriesId }: DueQ
   return { where: `WHERE ${terms.join(' AND ')}`, params: [from, to, ...given.map(([, value]) => value)] };
 }
 
-function wanted(dues: Due[], { openOnly, currency, categoryId, seriesId }: DueQuery): Due[] {
+function wanted(dues: Due[], { openOnly, storedOnly, currency, categoryId, seriesId }: DueQuery): Due[] {
   return dues.filter(
     (due) =>
       (!openOnly || due.remaining > 0) &&
+      !(storedOnly && due.isExpected) &&
       (currency === undefined || currency === due.source.currency) &&
       (categoryId === undefined || categoryId === due.source.categoryId) &&
       (seriesId === undefined || seriesId === (due.isExpected ? due.source.id : due.source.seriesId)),

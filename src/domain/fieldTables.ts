@@ -2,7 +2,6 @@ import { defaultSettings } from './defaults';
 import {
   methodOf,
   oneOf,
-  readCategoryName,
   readCompany,
   readCurrency,
   readIcon,
@@ -10,8 +9,9 @@ import {
   readInstant,
   readNotes,
   readReference,
+  readStoredCategoryName,
   readStoredDay,
-  readTitle,
+  readStoredTitle,
   type Reader,
 } from './fields';
 import { LIMITS } from './limits';
@@ -75,7 +75,7 @@ const SETTING = { ...text(matching(/^[^]{0,2000}$/)), absent: '' };
 const DEFAULTS = defaultSettings('');
 
 export const TEMPLATE_FIELDS = {
-  title: text(readTitle),
+  title: text(readStoredTitle),
   amount: AMOUNT,
   currency: CURRENCY,
   categoryId: ID,
@@ -161,7 +161,7 @@ export const REMINDER_FIELDS = {
 
 export const PAYDAY_FIELDS = {
   id: ID,
-  name: text(readTitle),
+  name: text(readStoredTitle),
   amount: { ...AMOUNT, absent: null },
   currency: CURRENCY,
   ...SCHEDULE_FIELDS,
@@ -169,7 +169,7 @@ export const PAYDAY_FIELDS = {
 
 export const CATEGORY_FIELDS = {
   id: ID,
-  name: text(readCategoryName),
+  name: text(readStoredCategoryName),
   color: text(matching(/^#([0-9a-f]{3}){1,2}$/i, (hex) => (hex.length === 4 ? hex.replace(/\w/g, '$&$&') : hex))),
   builtIn: { kind: 'flag' },
 } satisfies FieldTable<Category>;

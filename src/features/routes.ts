@@ -23,7 +23,14 @@ export type Routes = {
   Instalments: { billId: string };
   Series: { id: string };
   /** The dues behind a total. */
-  Dues: DayRange & { title: string; openOnly?: boolean; currency?: string; categoryId?: string; seriesId?: string };
+  Dues: DayRange & {
+    title: string;
+    openOnly?: boolean;
+    storedOnly?: boolean;
+    currency?: string;
+    categoryId?: string;
+    seriesId?: string;
+  };
   Payments: { filter: PaymentFilter } | undefined;
   Statement: { billId: string } | { seriesId: string } | { filter: PaymentFilter };
   Paydays: undefined;
@@ -36,7 +43,7 @@ export type Routes = {
   AiSettings: undefined;
   Categories: undefined;
   CategoryForm: { id: string } | undefined;
-  Data: undefined;
+  Data: { start: 'archive' } | undefined;
   Privacy: undefined;
 };
 

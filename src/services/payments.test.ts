@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { openHome } from '../../test/support/home';
 import { balanceOf, runningBalances } from '../domain/bill/balance';
+import { changedNothing } from './act';
 import { loadBill } from './billDetail';
 import { deleteBill } from './bills';
 import { deletePayment, editPayment, payBills } from './payments';
@@ -67,8 +68,8 @@ describe('paid, remaining and progress', () => {
           billId,
           input: home.paymentInput(15000, { notes: 'Rounded up' }),
         })
-      ).outcome,
-    ).toBe('saved');
+      ).changes.payments.after,
+    ).toMatchObject([{ notes: 'Rounded up' }]);
   });
 
   it('gives the balance after each payment in date order, newest first', async () => {
@@ -85,11 +86,11 @@ describe('paid, remaining and progress', () => {
   });
 
   it('settles a bill copied as 84.20 and really 71.05 in one step', async () => {
-    const { after, successor } = await home.pay(await home.add({ amount: 8420, recurrence: 'monthly' }), 7105, {
+    const { after } = await home.pay(await home.add({ amount: 8420, recurrence: 'monthly' }), 7105, {
       isFinal: true,
     });
     expect(after).toMatchObject({ amount: 7105, status: 'paid' });
-    expect(successor.bill.amount).toBe(7105);
+    expect((await home.bill(after.nextBillId)).amount).toBe(8420);
   });
 
   it('raises the amount for a larger final payment, but not past the limit', async () => {
@@ -110,7 +111,7 @@ describe('a double tap', () => {
   it('saves one bill and one payment', async () => {
     await Promise.all([home.add({ id: 'b' }), home.add({ id: 'b' })]);
     const results = await Promise.all([home.pay('b', 5000, { id: 'p' }), home.pay('b', 5000, { id: 'p' })]);
-    expect(results.map(({ outcome }) => outcome)).toEqual(['saved', 'alreadySaved']);
+    expect(results.map(changedNothing)).toEqual([false, true]);
     expect(await home.bills()).toMatchObject([{ paidAmount: 5000 }]);
   });
 

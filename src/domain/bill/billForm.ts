@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { readCategoryName, readEnteredDay } from '../fields';
+import { readCategoryName, readEnteredDay, readTitle, readWholeNumber } from '../fields';
 import { BILL_FIELDS } from '../fieldTables';
 import type { BillEntry } from '../ledger/editing';
 import { LIMITS } from '../limits';
@@ -17,11 +17,8 @@ export type BillFormValues = {
   [Key in keyof BillInput]: BillInput[Key] extends boolean | number[] | ReminderMode ? BillInput[Key] : string;
 } & { ends: (typeof ENDINGS)[number] };
 
-function readBillCount(typed: string): Reading<number> {
-  const count = /^\s*\d{1,9}\s*$/.test(typed) ? Number(typed) : 0;
-  return count >= 1 && count <= LIMITS.seriesBills
-    ? accepted(count)
-    : declined('billForm.countInvalid', { limit: LIMITS.seriesBills });
+export function readBillCount(typed: string): Reading<number> {
+  return readWholeNumber(typed, 1, LIMITS.seriesBills);
 }
 
 /** Fields that are out of sight, such as the end of a bill that does not repeat, are not checked. */
@@ -32,8 +29,8 @@ function readFields(
   const repeats = typed.recurrence !== 'none';
   const offsets = typed.reminderMode === 'custom' ? typed.reminderOffsets : undefined;
   return {
-    title: BILL_FIELDS.title.read(typed.title),
-    amount: readAmount(typed.amount, grouping),
+    title: readTitle(typed.title),
+    amount: readAmount(typed.amount, grouping, { currency: typed.currency }),
     currency: BILL_FIELDS.currency.read(typed.currency),
     dueDate: readEnteredDay(typed.dueDate),
     recurrence: BILL_FIELDS.recurrence.read(typed.recurrence),

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import type { Day, Month } from '../records';
+import { clockReading, momentOf } from './zone';
 
-const FORMAT = 'YYYY-MM-DD';
 const DAY_MS = 86_400_000;
 
 /** No stored day lies outside these two. */
@@ -36,12 +36,12 @@ export function isDay(text: string): boolean {
 
 /** The day on the device's own calendar. */
 export function dayOf(moment: Date): Day {
-  return dayjs(moment).format(FORMAT);
+  return clockReading(moment).slice(0, 10);
 }
 
 /** That time on the device's own clock, whatever daylight saving does that day. */
 export function atLocalTime(day: Day, time: string): Date {
-  return new Date(...parts(day), Number(time.slice(0, 2)), Number(time.slice(3, 5)));
+  return momentOf(`${day}T${time}`);
 }
 
 export function dayOfMonth(day: Day): number {

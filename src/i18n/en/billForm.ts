@@ -18,7 +18,6 @@ export const billForm = {
     endDate: 'Last date',
     endCount: 'Number of bills',
     endCountHint: 'Counted from the first bill of the series.',
-    countInvalid: 'Enter a whole number from 1 to {{limit, number}}.',
     autopay: 'Autopay',
     autopayHint: 'Your bank or card pays it. It is recorded as paid once its due day is over.',
     varies: 'Amount varies',
