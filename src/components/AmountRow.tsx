@@ -24,8 +24,6 @@ export interface RowWords {
 export interface RowAction {
   label: string;
   name: string;
-  /** Shows a tick, and keeps its size and place. */
-  isDone?: boolean;
   /** For what is seldom needed. */
   isQuiet?: boolean;
   onPress: () => void;
@@ -37,13 +35,14 @@ interface AmountRowProps extends RowWords {
   action?: RowAction;
 }
 
-/** A row that opens its record, with at most one button beside it. */
-export function AmountRow({ leading, onPress, action, ...words }: AmountRowProps): ReactElement {
-  const styles = useStyles();
+export function rowName({ title, spokenAmount, state, details }: RowWords): string {
+  return [title, spokenAmount, state, ...details].join(', ');
+}
+
+export function AmountLines({ title, amount, state, tone, icon, details }: RowWords): ReactElement {
   const palette = usePalette();
-  const { title, amount, spokenAmount, state, tone, icon, details } = words;
-  const row = (
-    <PressRow name={[title, spokenAmount, state, ...details].join(', ')} onPress={onPress} leading={leading}>
+  return (
+    <>
       <Inline spread gap={8}>
         <Txt variant="strong" numberOfLines={2}>
           {title}
@@ -57,6 +56,16 @@ export function AmountRow({ leading, onPress, action, ...words }: AmountRowProps
         </Txt>
         {details.map((detail) => ` · ${detail}`).join('')}
       </Txt>
+    </>
+  );
+}
+
+/** A row that opens its record, with at most one button beside it. */
+export function AmountRow({ leading, onPress, action, ...words }: AmountRowProps): ReactElement {
+  const styles = useStyles();
+  const row = (
+    <PressRow name={rowName(words)} onPress={onPress} leading={leading}>
+      <AmountLines {...words} />
     </PressRow>
   );
   if (!action) return row;
@@ -68,9 +77,8 @@ export function AmountRow({ leading, onPress, action, ...words }: AmountRowProps
   );
 }
 
-function ActionPill({ label, name, isDone, isQuiet, onPress }: RowAction): ReactElement {
+function ActionPill({ label, name, isQuiet, onPress }: RowAction): ReactElement {
   const styles = useStyles();
-  const palette = usePalette();
   return (
     <Pressable
       role="button"
@@ -78,13 +86,12 @@ function ActionPill({ label, name, isDone, isQuiet, onPress }: RowAction): React
       onPress={() => onPress()}
       style={({ pressed }) => [styles.action, pressed && layout.pressed]}
     >
-      <View style={[styles.pill, isQuiet && styles.quiet, isDone && styles.done]}>
+      <View style={[styles.pill, isQuiet && styles.quiet]}>
         <InBar>
-          <Txt variant="label" color={isQuiet ? 'text' : 'primary'} style={[layout.centered, isDone && styles.unseen]}>
+          <Txt variant="label" color={isQuiet ? 'text' : 'primary'} style={layout.centered}>
             {label}
           </Txt>
         </InBar>
-        {isDone && <Icon name="check" color={palette.onPrimary} size={18} style={styles.tick} />}
       </View>
     </Pressable>
   );
@@ -107,7 +114,4 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.primaryTint,
   },
   quiet: { backgroundColor: palette.fill },
-  done: { backgroundColor: palette.primary },
-  unseen: { opacity: 0 },
-  tick: { position: 'absolute' },
 }));

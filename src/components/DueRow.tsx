@@ -2,32 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { amountDueNow, type Due } from '../domain/dues/dues';
 import type { Bill, Category, Day } from '../domain/records';
-import { formatDay } from '../i18n/format';
+import { formatAmount, formatDay } from '../i18n/format';
 import { t } from '../i18n/t';
 import { AmountRow, type RowAction } from './AmountRow';
 import { BillTile } from './BillTile';
-import { dueWords, formatFigure } from './dueWords';
+import { dueWords } from './dueWords';
 
-export interface Paying {
-  /** Pays what is due now on that bill. */
-  pay: (bill: Bill) => void;
-  /** The ids of what was dealt with a moment ago, and is still in its old place. */
-  justDone: ReadonlySet<string>;
+/** Pays what is due now on that bill. */
+export type OnPay = (bill: Bill, extent: 'due') => void;
+
+/** What a pay button pays, to fill in its name. */
+export function payWords(bill: Bill, today: Day): { title: string; amount: string; day: string } {
+  return {
+    title: bill.title,
+    amount: formatAmount(amountDueNow(bill, today), bill),
+    day: formatDay(bill.dueDate, today),
+  };
 }
 
-export function payAction(bill: Bill, today: Day, { pay, justDone }: Paying): RowAction {
-  const isDone = justDone.has(bill.id);
-  const amount = formatFigure(amountDueNow(bill, today), bill.currency, bill.isEstimate);
-  return {
-    label: t('dues.pay'),
-    name: t(isDone ? 'dues.paidName' : 'dues.payName', {
-      title: bill.title,
-      amount,
-      day: formatDay(bill.dueDate, today),
-    }),
-    isDone,
-    onPress: () => pay(bill),
-  };
+export function payAction(bill: Bill, today: Day, onPay: OnPay): RowAction {
+  return { label: t('dues.pay'), name: t('dues.payName', payWords(bill, today)), onPress: () => onPay(bill, 'due') };
 }
 
 interface DueRowProps {
@@ -37,7 +31,7 @@ interface DueRowProps {
   /** Colours what has to be paid by hand within that many days. */
   dueSoonDays?: number;
   /** Adds a pay button to an open bill. */
-  paying?: Paying;
+  onPay?: OnPay;
 }
 
 /** A bill or an instalment, which opens its bill, or an expected period, which opens its series. */
@@ -46,7 +40,7 @@ export const DueRow = memo(function DueRow({
   category,
   today,
   dueSoonDays = 0,
-  paying,
+  onPay,
 }: DueRowProps): ReactElement {
   const navigation = useNavigation();
   // Payments cover instalments in order, so a button is offered only where it would pay the figure beside it.
@@ -60,7 +54,7 @@ export const DueRow = memo(function DueRow({
       {...dueWords(due, today, dueSoonDays)}
       leading={<BillTile bill={due.source} category={category} />}
       onPress={() => navigation.navigate(due.isExpected ? 'Series' : 'Bill', { id: due.source.id })}
-      action={paying && isPayable ? payAction(due.source, today, paying) : undefined}
+      action={onPay && isPayable ? payAction(due.source, today, onPay) : undefined}
     />
   );
 });

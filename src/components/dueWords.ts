@@ -1,14 +1,9 @@
 import { daysBetween } from '../domain/calendar/days';
 import type { Due } from '../domain/dues/dues';
-import type { Cents, Day } from '../domain/records';
-import { formatBillTiming, formatDay, formatMoney, sentence } from '../i18n/format';
+import type { Day } from '../domain/records';
+import { formatAmount, formatBillTiming, formatDay, formatMoney, sentence } from '../i18n/format';
 import { t } from '../i18n/t';
 import type { RowWords } from './AmountRow';
-
-export function formatFigure(cents: Cents, currency: string, isEstimate: boolean): string {
-  const amount = formatMoney(cents, currency);
-  return isEstimate ? t('dues.about', { amount }) : amount;
-}
 
 /** Goes by the date, since a stored status is out of date when catch-up could not write. */
 function stateOf(due: Due, today: Day, dueSoonDays: number): Pick<RowWords, 'state' | 'tone' | 'icon'> {
@@ -33,7 +28,10 @@ function detailsOf(due: Due, today: Day): string[] {
 }
 
 export function dueWords(due: Due, today: Day, dueSoonDays: number): RowWords {
-  const amount = formatFigure(due.remaining || due.amount, due.source.currency, due.isEstimate);
+  const amount = formatAmount(due.remaining || due.amount, {
+    currency: due.source.currency,
+    isEstimate: due.isEstimate,
+  });
   return {
     title: due.source.title,
     amount,

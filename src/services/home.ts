@@ -1,74 +1,55 @@
-import { firstBills, latestPaidBills, selection, sumBills } from '../data/billQueries';
-import { listCategories } from '../data/categories';
 import { readDeviceState } from '../data/deviceState';
 import { hasBills } from '../data/household';
-import { readSettings } from '../data/settings';
-import { dayOf, daysBetween, monthOf } from '../domain/calendar/days';
-import type { Bill, Category, Day, Settings } from '../domain/records';
-import { OPEN_STATUSES, type BillFilter } from '../domain/search/filters';
-import type { CurrencyTotal } from '../domain/statistics';
+import { listPaydays, paydayOfferAnswered } from '../data/paydays';
+import { dayOf, daysBetween } from '../domain/calendar/days';
+import type { Day } from '../domain/records';
+import { latestCatchUp } from './catchUp';
+import { Places } from './homeSections/places';
+import { FIRST_LIMITS, readSettled, type Settled } from './homeSections/settled';
+import { readUrgent, type Urgent } from './homeSections/urgent';
+import { loadPrematurePayments } from './payments';
 import type { Ports } from './ports';
+import { readRowContext, type RowContext } from './rowContext';
 
-const ROWS_PER_SECTION = 3;
 const BACKUP_PROMPT_DAYS = 30;
 
-export type SectionName = 'overdue' | 'dueSoon' | 'partial' | 'recentlyPaid';
-
-export interface HomeSection {
-  name: SectionName;
-  /** Selects the same bills in the list. */
-  filter: BillFilter;
-  count: number;
-  totals: CurrencyTotal[];
-  bills: Bill[];
-}
-
-export interface HomeOverview {
-  today: Day;
-  settings: Settings;
-  categories: Category[];
+export interface HomeOverview extends RowContext, Urgent, Settled {
   isEmpty: boolean;
-  leftThisMonth: CurrencyTotal[];
-  nextUp: Bill | null;
-  sections: HomeSection[];
+  offersPaydays: boolean;
   needsBackup: boolean;
+  catchUpFailed: boolean;
+  /** Some series wait for their review, so what they may owe is in no figure yet. */
+  awaitsReview: boolean;
+  /** Automatic payments that a clock set back has left in the future. */
+  prematureCount: number;
 }
 
-export function loadHome(ports: Ports, today: Day): Promise<HomeOverview> {
+export async function loadHome(ports: Ports, today: Day, limits = FIRST_LIMITS): Promise<HomeOverview> {
+  const premature = await loadPrematurePayments(ports);
   return ports.db.read(async (sql) => {
-    async function section(name: SectionName, filter: BillFilter): Promise<HomeSection> {
-      const chosen = selection(filter, today);
-      const [totals, bills] = await Promise.all([
-        sumBills(sql, chosen, filter.recentlyPaid ? 'paid_amount' : 'remaining'),
-        (filter.recentlyPaid ? latestPaidBills : firstBills)(sql, chosen, ROWS_PER_SECTION),
-      ]);
-      return { name, filter, totals, bills, count: totals.reduce((sum, total) => sum + total.count, 0) };
-    }
-
     // Asked all at once, since each answer is a trip to another thread.
-    const reading = readSettings(sql);
-    const [settings, { changedSince }, categories, any, [nextUp = null], leftThisMonth, ...sections] =
-      await Promise.all([
-        reading,
-        readDeviceState(sql),
-        listCategories(sql),
-        hasBills(sql),
-        firstBills(sql, selection({ statuses: OPEN_STATUSES }, today), 1),
-        sumBills(sql, selection({ month: monthOf(today), statuses: OPEN_STATUSES }, today), 'remaining'),
-        section('overdue', { dueWindow: 'overdue' }),
-        reading.then(({ dueSoonDays }) => section('dueSoon', { dueWindow: dueSoonDays })),
-        section('partial', { partialOnly: true }),
-        section('recentlyPaid', { recentlyPaid: true }),
-      ]);
+    const [context, paydays, offerAnswered, { changedSince }, any] = await Promise.all([
+      readRowContext(sql, today),
+      listPaydays(sql),
+      paydayOfferAnswered.read(sql),
+      readDeviceState(sql),
+      hasBills(sql),
+    ]);
+    const places = new Places(today);
+    const urgent = await readUrgent(sql, context, paydays, places);
+    const settled = await readSettled(sql, today, limits, places);
+    const caughtUp = latestCatchUp(ports);
     return {
-      today,
-      settings,
-      categories,
-      nextUp,
-      leftThisMonth,
-      sections,
+      ...context,
+      ...urgent,
+      ...settled,
+      sections: [...urgent.sections, ...settled.sections],
       isEmpty: !any,
+      offersPaydays: paydays.length === 0 && !offerAnswered,
       needsBackup: changedSince !== null && daysBetween(dayOf(new Date(changedSince)), today) >= BACKUP_PROMPT_DAYS,
+      catchUpFailed: caughtUp?.failed ?? false,
+      awaitsReview: caughtUp?.needsReview ?? false,
+      prematureCount: premature.length,
     };
   });
 }

@@ -4,7 +4,7 @@ import { todayOf } from '../../src/services/ports';
 /** What Home shows, for tests. */
 export function overviewShortcuts(ports) {
   const home = {
-    overview: () => loadHome(ports, todayOf(ports)),
+    overview: (limits) => loadHome(ports, todayOf(ports), limits),
     section: async (name) => (await home.overview()).sections.find((section) => section.name === name),
   };
   return home;

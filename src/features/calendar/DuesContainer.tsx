@@ -11,11 +11,12 @@ import { EmptyState, Loaded } from '../../components/states';
 import { useDues } from '../../context/calendar';
 import { themedStyles } from '../../design/theme';
 import { GUTTER, RADIUS } from '../../design/tokens';
-import type { DuePage, RowContext } from '../../services/calendar';
+import type { DuePage } from '../../services/calendar';
+import type { RowContext } from '../../services/rowContext';
+import { usePayBill } from '../payments/usePayBill';
 import type { RouteProps } from '../routes';
 import { ListedDue } from './ListedDue';
 import { TotalFigures } from './TotalFigures';
-import { useSteadyRows } from './useSteadyRows';
 
 const FIRST_ROWS = 30;
 
@@ -25,25 +26,25 @@ export function DuesContainer({ route }: RouteProps<'Dues'>): ReactElement {
   return (
     <Screen title={title}>
       <Loaded query={useDues(query, limit)}>
-        {(page) => <DueList latest={page} openOnly={query.openOnly} onLimit={setLimit} />}
+        {(page) => <DueList page={page} openOnly={query.openOnly} onLimit={setLimit} />}
       </Loaded>
     </Screen>
   );
 }
 
 interface DueListProps {
-  latest: DuePage & RowContext;
+  page: DuePage & RowContext;
   openOnly: boolean | undefined;
   onLimit: (rows: number) => void;
 }
 
-function DueList({ latest, openOnly, onLimit }: DueListProps): ReactElement {
+function DueList({ page, openOnly, onLimit }: DueListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { divider } = useCardStyles();
   const frame = useRef<View>(null);
   const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
-  const [page, paying] = useSteadyRows(latest);
+  const pay = usePayBill();
   const { dues, count, totals } = page;
   if (count === 0) {
     return (
@@ -72,7 +73,7 @@ function DueList({ latest, openOnly, onLimit }: DueListProps): ReactElement {
         renderItem={({ item, index }) => (
           <View testID={LIST_ROW} style={[styles.row, index === 0 && styles.first, index === count - 1 && styles.last]}>
             {index > 0 && <View style={divider} />}
-            <ListedDue due={item} context={page} paying={paying} />
+            <ListedDue due={item} context={page} onPay={pay} />
           </View>
         )}
       />

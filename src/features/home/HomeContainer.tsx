@@ -1,18 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
-import { useRecords } from '../../context/queries';
-import { loadHome } from '../../services/home';
+import { useHome } from '../../context/home';
+import { FIRST_LIMITS } from '../../services/homeSections/settled';
 import { HomeScreen } from './HomeScreen';
+
+const MORE_ROWS = 30;
 
 export function HomeContainer({ onAiEntry }: { onAiEntry: () => void }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const home = useRecords(['home'], loadHome);
-  const openBill = useCallback((id: string) => navigation.navigate('Bill', { id }), [navigation]);
+  const [limits, setLimits] = useState(FIRST_LIMITS);
+  const home = useHome(limits);
   const aiButton = home.data?.settings.aiEnabled && (
     <Button kind="band" icon="message-square" label={t('ai.title')} onPress={onAiEntry} />
   );
@@ -23,10 +23,7 @@ export function HomeContainer({ onAiEntry }: { onAiEntry: () => void }): ReactEl
         {(overview) => (
           <HomeScreen
             overview={overview}
-            onOpenBill={openBill}
-            onAddBill={() => navigation.navigate('BillForm')}
-            onOpenData={() => navigation.navigate('Data')}
-            onSeeAll={(filter) => navigation.navigate('Tabs', { screen: 'Bills', params: { filter: { ...filter } } })}
+            onMore={(list) => setLimits({ ...limits, [list]: limits[list] + MORE_ROWS })}
           />
         )}
       </Loaded>

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Card, Inline, layout, Stack } from '../../components/layout';
+import { InBar, Txt } from '../../components/Txt';
+import { themedStyles, usePalette } from '../../design/theme';
+import { RADIUS } from '../../design/tokens';
+import { daysBetween, FIRST_DAY } from '../../domain/calendar/days';
+import type { Needed } from '../../domain/paydays/outlook';
+import { formatDay, formatMoney } from '../../i18n/format';
+import type { HomeOverview } from '../../services/home';
+import { Shares } from '../calendar/TotalFigures';
+import { PaydayOffer } from './notices';
+import { RunningChart } from './RunningChart';
+
+/** Answers "how much do I need?", once for each currency. */
+export function Headline({ overview }: { overview: HomeOverview }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { outlook, today, settings, awaitsReview } = overview;
+  const [first, ...others] = outlook.needed;
+  const title = t(outlook.payday ? 'home.beforePayday' : 'home.leftToPay');
+  const daysToGo = daysBetween(today, outlook.until) + 1;
+  return (
+    <Stack>
+      <Card role="region" aria-label={title}>
+        <Inline spread style={styles.top}>
+          <View style={styles.figure}>
+            <Txt variant="strong" role="heading" aria-level={2}>
+              {title}
+            </Txt>
+            {first ? (
+              <Figure needed={first} title={title} overview={overview} />
+            ) : (
+              <>
+                <Txt variant="amount" color="primary">
+                  {formatMoney(0, settings.currency)}
+                </Txt>
+                {!awaitsReview && (
+                  <Txt variant="caption" color="muted">
+                    {t('home.nothingDue', { day: formatDay(outlook.until, today) })}
+                  </Txt>
+                )}
+              </>
+            )}
+          </View>
+          <View accessible style={styles.countdown}>
+            <InBar>
+              <Txt variant="figure" color="primary">
+                {daysToGo}
+              </Txt>
+              <Txt variant="caption" color="muted">
+                {t('home.daysToGo', { count: daysToGo })}
+              </Txt>
+            </InBar>
+          </View>
+        </Inline>
+        {awaitsReview && <Txt variant="caption">{t('home.awaitsReview')}</Txt>}
+        {first && <NeededShares needed={first} />}
+        {outlook.running && <RunningChart running={outlook.running} horizon={outlook} today={today} />}
+        {others.map((needed) => (
+          <Stack key={needed.currency} gap={8} style={styles.other}>
+            <Figure needed={needed} title={title} overview={overview} />
+            <NeededShares needed={needed} />
+          </Stack>
+        ))}
+      </Card>
+      {overview.offersPaydays && <PaydayOffer />}
+    </Stack>
+  );
+}
+
+function Figure({ needed, title, overview }: { needed: Needed; title: string; overview: HomeOverview }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const palette = usePalette();
+  const { currency, remaining, count } = needed;
+  const to = overview.outlook.until;
+  const amount = formatMoney(remaining, currency);
+  const caption = t('home.dueBy', { count, day: formatDay(to, overview.today) });
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${title}: ${amount}, ${caption}`}
+      onPress={() => navigation.navigate('Dues', { title, from: FIRST_DAY, to, currency, openOnly: true })}
+      style={({ pressed }) => pressed && layout.pressed}
+    >
+      <Txt variant="amount" color={needed.overdue > 0 ? 'text' : 'primary'}>
+        {amount}
+      </Txt>
+      <Inline gap={2}>
+        <Txt variant="caption" color="muted">
+          {caption}
+        </Txt>
+        <Icon name="chevron-right" color={palette.muted} size={14} />
+      </Inline>
+    </Pressable>
+  );
+}
+
+function NeededShares({ needed }: { needed: Needed }): ReactElement {
+  const { remaining, overdue, byAutopay } = needed;
+  return <Shares total={needed} shares={{ overdue, byHand: remaining - overdue - byAutopay, byAutopay }} />;
+}
+
+const useStyles = themedStyles((palette) => ({
+  top: { alignItems: 'flex-start', rowGap: 8 },
+  figure: { maxWidth: '100%' },
+  countdown: {
+    alignItems: 'center',
+    paddingHorizontal: 10,
+    paddingVertical: 8,
+    borderRadius: RADIUS.control,
+    backgroundColor: palette.fill,
+  },
+  other: { paddingTop: 12, borderTopWidth: 1, borderTopColor: palette.border },
+}));

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { AmountRow, type RowAction, type RowWords } from '../../components/AmountRow';
+import { BillTile } from '../../components/BillTile';
+import { payAction, payWords, type OnPay } from '../../components/DueRow';
+import { dueWords } from '../../components/dueWords';
+import { addDays, FIRST_DAY } from '../../domain/calendar/days';
+import { sumOf } from '../../domain/collections';
+import type { Due } from '../../domain/dues/dues';
+import type { Bill, Payment } from '../../domain/records';
+import { formatAmount, formatDay } from '../../i18n/format';
+import { t } from '../../i18n/t';
+import type { HomeOverview } from '../../services/home';
+import { seriesIdOf } from '../../services/homeSections/places';
+import type { RowContext } from '../../services/rowContext';
+import { categoryOf, ListedDue } from '../calendar/ListedDue';
+
+export interface OpenRowsProps {
+  overview: HomeOverview;
+  onPay: OnPay;
+}
+
+/** Dues that share a place, of one bill or one series, go by the first one's date. */
+export function sharedWords(first: Due, dues: readonly Due[], { today, settings }: RowContext): RowWords {
+  const words = dueWords(first, today, settings.dueSoonDays);
+  if (dues.length === 1) return words;
+  const amount = formatAmount(
+    sumOf(dues, ({ remaining }) => remaining),
+    { currency: first.source.currency, isEstimate: dues.some(({ isEstimate }) => isEstimate) },
+  );
+  const count = t(areInstalments(dues) ? 'home.instalments' : 'counts.bills', { count: dues.length });
+  return { ...words, amount, spokenAmount: t('dues.left', { amount }), details: [count] };
+}
+
+function areInstalments(dues: readonly Due[]): boolean {
+  return dues.every(({ isExpected, source }) => !isExpected && source.id === dues[0]?.source.id);
+}
+
+export function OpenRow({ dues, overview, onPay }: OpenRowsProps & { dues: Due[] }): ReactElement | null {
+  const navigation = useNavigation();
+  const [first] = dues;
+  if (!first) return null;
+  if (dues.length === 1) return <ListedDue due={first} context={overview} onPay={onPay} />;
+
+  const { today } = overview;
+  const { id, title, currency } = first.source;
+  const seriesId = areInstalments(dues) ? null : seriesIdOf(first);
+  const actionOn = (bill: Bill): RowAction => ({
+    ...payAction(bill, today, onPay),
+    ...(seriesId && { label: t('home.payOldest'), name: t('home.payOldestName', payWords(bill, today)) }),
+  });
+  return (
+    <AmountRow
+      {...sharedWords(first, dues, overview)}
+      leading={<BillTile bill={first.source} category={categoryOf(first.source, overview)} />}
+      onPress={() =>
+        seriesId
+          ? navigation.navigate('Dues', {
+              title,
+              seriesId,
+              currency,
+              from: FIRST_DAY,
+              to: addDays(today, -1),
+              openOnly: true,
+            })
+          : navigation.navigate('Bill', { id })
+      }
+      action={first.isExpected ? undefined : actionOn(first.source)}
+    />
+  );
+}
+
+interface PaidRowProps {
+  bill: Bill;
+  /** Shown in place of all that was paid on the bill. */
+  payment?: Payment;
+  overview: HomeOverview;
+  action?: RowAction;
+}
+
+export function PaidRow({ bill, payment, overview, action }: PaidRowProps): ReactElement {
+  const navigation = useNavigation();
+  const amount = formatAmount(payment?.amount ?? bill.paidAmount, bill);
+  const day = formatDay(payment?.paidOn ?? bill.lastPaidOn ?? bill.dueDate, overview.today);
+  return (
+    <AmountRow
+      title={bill.title}
+      amount={amount}
+      spokenAmount={amount}
+      state={t('home.paidOn', { day })}
+      tone="primary"
+      icon="check-circle"
+      details={[]}
+      leading={<BillTile bill={bill} category={categoryOf(bill, overview)} />}
+      onPress={() => navigation.navigate('Bill', { id: bill.id })}
+      action={action}
+    />
+  );
+}

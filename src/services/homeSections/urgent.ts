@@ -1,0 +1,94 @@
+import { openBillsDueFrom } from '../../data/bills';
+import type { Sql } from '../../data/database';
+import { dueReader, type DueQuery, type DueReader } from '../../data/dues';
+import { openPlans } from '../../data/home';
+import { addDays, FIRST_DAY, laterOf, type DayRange } from '../../domain/calendar/days';
+import { sumOf } from '../../domain/collections';
+import { duesOfBill, type Due } from '../../domain/dues/dues';
+import type { DueTotal } from '../../domain/dues/totals';
+import { horizonOf, outlookOf, totalsUntil, type Outlook } from '../../domain/paydays/outlook';
+import type { Bill, Day, Payday } from '../../domain/records';
+import { type RowContext } from '../rowContext';
+import { bySeries, Places, seriesIdOf } from './places';
+import { type HomeSection } from './section';
+
+const URGENT_ROWS = 6;
+/** Rows are chosen from this many dues, which leaves room for those that share one. */
+const DUES_READ = 40;
+
+export interface Urgent {
+  outlook: Outlook;
+  nextUp: Bill | null;
+  sections: HomeSection[];
+}
+
+function openDuesIn(bill: Bill, { from, to }: DayRange, today: Day): number {
+  return duesOfBill(bill, today).filter(({ day, remaining }) => remaining > 0 && day >= from && day <= to).length;
+}
+
+/** A series' overdue bills share a row, however many of them lie beyond the dues that were read. */
+async function overdueRows(reader: DueReader, late: DueQuery, first: Due[], places: Places): Promise<Due[][]> {
+  const groups = await Promise.all(
+    bySeries(places.free(first))
+      .slice(0, URGENT_ROWS)
+      .map((dues) => {
+        const seriesId = dues[0] && seriesIdOf(dues[0]);
+        return seriesId && first.length === DUES_READ ? reader.list({ ...late, seriesId }) : dues;
+      }),
+  );
+  return groups.map((dues) => places.takeRow(dues));
+}
+
+/** The headline, Next up, Overdue and what is due soon. */
+export async function readUrgent(
+  sql: Sql,
+  { today, settings }: RowContext,
+  paydays: Payday[],
+  places: Places,
+): Promise<Urgent> {
+  const horizon = horizonOf(paydays, today);
+  const late = { from: FIRST_DAY, to: addDays(today, -1), openOnly: true };
+  const soon = { from: today, to: addDays(today, settings.dueSoonDays), openOnly: true };
+  const coming = { ...soon, to: [horizon.until, horizon.chartUntil].reduce(laterOf, soon.to) };
+  const reader = dueReader(sql, { ...coming, from: FIRST_DAY }, today);
+  const [lateTotals, comingByDay, lateDues, soonDues, plans, [firstOpen]] = await Promise.all([
+    reader.totals(late),
+    reader.totals(coming, 'day'),
+    reader.list(late, DUES_READ),
+    reader.list(soon, DUES_READ),
+    openPlans(sql),
+    openBillsDueFrom(sql, FIRST_DAY, 1),
+  ]);
+
+  function figures(range: DayRange, totals: DueTotal[]): Omit<HomeSection, 'name' | 'filter' | 'rows'> {
+    const dueCount = sumOf(totals, ({ count }) => count);
+    return {
+      dueCount,
+      count: dueCount - sumOf(plans, (bill) => Math.max(openDuesIn(bill, range, today) - 1, 0)),
+      totals: totals.map(({ currency, remaining }) => ({ currency, amount: remaining })),
+      shownAbove: places.count((bill) => openDuesIn(bill, range, today) > 0),
+    };
+  }
+
+  // What autopay will take needs nothing done, so an urgent bill that is paid by hand goes before it.
+  const byHand = [...lateDues, ...soonDues].flatMap((due) => (due.isExpected || due.byAutopay ? [] : due.source));
+  const [nextUp = null] = places.takeBills(byHand.concat(firstOpen ?? []), 1);
+  const sections: HomeSection[] = [
+    {
+      name: 'overdue',
+      filter: { dueWindow: 'overdue' },
+      ...figures(late, lateTotals),
+      rows: await overdueRows(reader, late, lateDues, places),
+    },
+    {
+      name: 'dueSoon',
+      filter: { dueWindow: settings.dueSoonDays },
+      ...figures(soon, totalsUntil(comingByDay, soon.to)),
+      rows: places
+        .free(soonDues)
+        .slice(0, URGENT_ROWS)
+        .map((due) => places.takeRow([due])),
+    },
+  ];
+  return { nextUp, sections, outlook: outlookOf(horizon, lateTotals, comingByDay, settings.currency) };
+}
