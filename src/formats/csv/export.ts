@@ -1,22 +1,71 @@
+import { isDay } from '../../domain/calendar/days';
+import { LIMITS } from '../../domain/limits';
 import { decimalText } from '../../domain/money/amounts';
-import type { Bill, Category, Payment } from '../../domain/records';
-import { BILL_COLUMNS, PAYMENT_COLUMNS } from './columns';
-import { writeCsv } from './syntax';
+import type { Bill, Category, Day, Household, Payment } from '../../domain/records';
+import { outgoingFile, type OutgoingFile } from '../files';
+import { escaped } from './escaping';
+import { csvLine } from './syntax';
+
+export const EXPORTED_COLUMNS = {
+  bills: ['id', 'title', 'amount', 'currency', 'dueDate', 'category', 'company', 'notes', 'recurrence'],
+  payments: ['id', 'billId', 'amount', 'paidOn', 'method', 'reference', 'notes'],
+} as const;
+
+export type FileKind = keyof typeof EXPORTED_COLUMNS;
+
+/** These are the app's own spellings, which import reads in whatever form a spreadsheet gives them. */
+const UNESCAPED = new Set(['currency', 'dueDate', 'recurrence', 'paidOn', 'method']);
+
+function cellOf(column: string, value: string | number | null | undefined): string {
+  if (typeof value === 'number') return decimalText(value);
+  return !value || UNESCAPED.has(column) ? (value ?? '') : escaped(value);
+}
+
+function fileText(kind: FileKind, rows: readonly string[][]): string {
+  return `\ufeff${csvLine(EXPORTED_COLUMNS[kind])}${rows.map(csvLine).join('')}`;
+}
 
 export function billsCsv(bills: readonly Bill[], categories: readonly Category[]): string {
   const names = new Map(categories.map(({ id, name }) => [id, name]));
   const rows = bills.map((bill) =>
-    BILL_COLUMNS.map((column) => {
-      if (column === 'amount') return decimalText(bill.amount);
-      return (column === 'category' ? names.get(bill.categoryId) : bill[column]) ?? '';
-    }),
+    EXPORTED_COLUMNS.bills.map((column) =>
+      cellOf(column, column === 'category' ? names.get(bill.categoryId) : bill[column]),
+    ),
   );
-  return writeCsv([BILL_COLUMNS, ...rows]);
+  return fileText('bills', rows);
 }
 
 export function paymentsCsv(payments: readonly Payment[]): string {
-  const rows = payments.map((payment) =>
-    PAYMENT_COLUMNS.map((column) => (column === 'amount' ? decimalText(payment.amount) : (payment[column] ?? ''))),
+  const rows = payments.map((payment) => EXPORTED_COLUMNS.payments.map((column) => cellOf(column, payment[column])));
+  return fileText('payments', rows);
+}
+
+/** Halves the records until each part is within what import reads. */
+function inParts<T>(records: readonly T[], write: (part: readonly T[]) => string): Uint8Array<ArrayBuffer>[] {
+  const bytes = records.length <= LIMITS.fileRows ? new TextEncoder().encode(write(records)) : null;
+  if (bytes && bytes.length <= LIMITS.fileBytes) return [bytes];
+  const half = records.length >> 1;
+  return [...inParts(records.slice(0, half), write), ...inParts(records.slice(half), write)];
+}
+
+/** The bills file and the payments file, or more of each where one would be past a limit. */
+export function csvExports(
+  { bills, payments, categories }: Pick<Household, 'bills' | 'payments' | 'categories'>,
+  today: Day,
+): OutgoingFile[] {
+  const contents = {
+    bills: inParts(bills, (part) => billsCsv(part, categories)),
+    payments: inParts(payments, paymentsCsv),
+  };
+  return Object.entries(contents).flatMap(([kind, parts]) =>
+    parts.map((bytes, index) =>
+      outgoingFile(`${kind}-${today}${parts.length > 1 ? `-part-${index + 1}` : ''}.csv`, 'text/csv', bytes),
+    ),
   );
-  return writeCsv([PAYMENT_COLUMNS, ...rows]);
+}
+
+/** The day of an export that has kept the start of its name. */
+export function exportDayOf(name: string): Day | null {
+  const [, day = ''] = /^(?:bills|payments)-(.{10})/.exec(name) ?? [];
+  return isDay(day) ? day : null;
 }

@@ -3,6 +3,10 @@ import type { Language } from './language';
 
 export const de: Language = {
   calendar,
+  otherMonths: [
+    ['Jänner', 'Feber', 'Maerz'],
+    ['Jan', 'Feb', 'Mrz'],
+  ],
   headings: {
     title: 'Titel, Bezeichnung, Rechnung, Abo, Abonnement, Vertrag, Posten, Ausgabe, Ausgaben, Dienst',
     description: 'Beschreibung, Verwendungszweck, Zweck, Was, Wofür, Position',

@@ -47,7 +47,9 @@ export type RowStatus = 'paid' | 'unpaid' | 'active' | 'inactive';
 /** Everything that the import knows of one language. */
 export interface Language {
   /** A dayjs locale, for the names of months and weekdays. */
-  calendar: Pick<ILocale, 'months' | 'monthsShort' | 'weekdays'>;
+  calendar: Pick<ILocale, 'months' | 'monthsShort' | 'weekdays' | 'weekdaysMin'>;
+  /** More spellings, each list counted from January. */
+  otherMonths?: string[][];
   /** What a shared currency sign means in a sheet with these headings. */
   currency?: string;
   /** The best of each list comes first. */
