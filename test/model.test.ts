@@ -1,193 +1,245 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { dueReader } from '../src/data/dues';
 import { balanceOf } from '../src/domain/bill/balance';
-import { deleteBill } from '../src/services/bills';
-import { deletePayment, editPayment, markPaidInFull } from '../src/services/payments';
-import { undoPayment } from '../src/services/undo';
-import { openHome } from './support/home';
+import { Refusal } from '../src/domain/problems';
+import { withProgress } from '../src/domain/series/periods';
+import { addBill, deleteBill, setInstalments } from '../src/services/bills';
+import { deletePayment, payBills } from '../src/services/payments';
+import { bringBack, createNextBill, pauseUntil, setSeriesEnd, skipBills, skipPeriod } from '../src/services/series';
+import { undo } from '../src/services/undo';
+import { BILL, openHome } from './support/home';
+import { dueOf, Model, paidOf, partsOf, Refused, REPEATS, shifted } from './support/model';
 
-// The spec's rules, written again in BigInt and UTC, with none of the app's code.
-
-const DAY = 86_400_000;
-const dayAt = (offset) => new Date(Date.UTC(2027, 0, 1) + offset * DAY).toISOString().slice(0, 10);
-const paidOf = (bill) => [...bill.payments.values()].reduce((sum, amount) => sum + amount, 0n);
-const isDone = (bill) => paidOf(bill) >= bill.amount && bill.recurrence !== 'none';
-
-function dueIn(due, months, day) {
-  const [year, month] = due.split('-').map(Number);
-  const length = new Date(Date.UTC(year, month + months, 0)).getUTCDate();
-  return new Date(Date.UTC(year, month - 1 + months, Math.min(day, length))).toISOString().slice(0, 10);
-}
-
-class Model {
-  bills = new Map();
-  today = dayAt(5);
-
-  /** Applies `mutate`, then the rule for successors. Only the id of a new bill is taken from the app. */
-  change(bill, mutate, nextIdInApp) {
-    const wasDone = isDone(bill);
-    mutate();
-    if (wasDone || !isDone(bill) || bill.next) return;
-    const due = dueIn(bill.due, bill.recurrence === 'yearly' ? 12 : 1, bill.day);
-    const all = [...this.bills.values()];
-    const gap = (other) => Math.abs(Date.parse(other.due) - Date.parse(due)) / DAY;
-    const [twin] = all
-      .filter(
-        (other) =>
-          other.title === bill.title &&
-          other.recurrence === bill.recurrence &&
-          gap(other) <= 10 &&
-          !all.some(({ next }) => next === other.id),
-      )
-      .sort((a, b) => gap(a) - gap(b) || a.due.localeCompare(b.due) || a.id.localeCompare(b.id));
-    bill.next = twin?.id ?? nextIdInApp;
-    if (!twin) this.bills.set(bill.next, { ...bill, id: bill.next, due, next: null, payments: new Map() });
-    else if (twin.due === dueIn(twin.due, 0, bill.day)) twin.day = Math.max(twin.day, bill.day);
-  }
-
-  view(bill) {
-    const [amount, paid] = [bill.amount, paidOf(bill)];
-    const nearest = ((paid * 1000n) / amount) % 10n >= 5n ? (paid * 100n) / amount + 1n : (paid * 100n) / amount;
-    return {
-      id: bill.id,
-      dueDate: bill.due,
-      nextBillId: bill.next,
+/** Each takes the step's random values, and gives what the app does and what the model does. */
+const ACTIONS = {
+  wait: ({ home, model, days }) => [
+    () => home.travelTo(shifted(home.today(), Math.abs(days))),
+    () => model.wait(Math.abs(days)),
+  ],
+  pay: ({ home, model, bill, id, amount, isFinal, answers: { surplus } }) => [
+    () => home.pay(id, amount, { isFinal, surplus }),
+    () => model.pay(bill, amount, { isFinal, surplus }),
+  ],
+  payOff: ({ ports, model, bill, id }) => [
+    () => payBills(ports, [id]),
+    () => bill.amount > paidOf(bill) && model.pay(bill, bill.amount - paidOf(bill), {}),
+  ],
+  deletePayment({ ports, model, bill, payments, pick }) {
+    const payment = bill.payments[pick % bill.payments.length];
+    const twins = payments.filter((each) => describePayment(each) === describeModelPayment(payment ?? {}));
+    return twins.length === 1 && [() => deletePayment(ports, twins[0].id), () => model.deletePayment(bill, payment)];
+  },
+  reprice: ({ home, model, bill, id, amount, answers }) =>
+    amount !== bill.amount && [
+      () => home.edit(id, { amount }, answers),
+      () =>
+        model.asking(answers, () => {
+          if (reachesLater(model, bill, answers)) model.repriceLater(bill, amount);
+          model.reprice(bill, amount);
+        }),
+    ],
+  move: ({ home, model, bill, id, day, answers }) =>
+    day !== dueOf(bill) && [
+      () => home.edit(id, { dueDate: day }, answers),
+      () =>
+        model.asking(answers, () => {
+          model.move(bill, day);
+          if (reachesLater(model, bill, answers) && day !== bill.period)
+            model.restart(bill, day, model.repeat, answers);
+        }),
+    ],
+  reschedule: ({ home, model, bill, id, repeat, answers }) =>
+    repeat !== model.repeat && [
+      () => home.edit(id, { recurrence: repeat }, answers),
+      () => model.asking(answers, () => model.restart(bill, bill.period, repeat, answers)),
+    ],
+  split({ ports, model, bill, id, day, answers }) {
+    const third = Math.floor(bill.amount / 3);
+    const parts = [third, third, bill.amount - 2 * third].map((amount, index) => ({
+      day: shifted(day, 20 * index),
       amount,
-      paid,
-      remaining: paid > amount ? 0n : amount - paid,
-      progress: paid >= amount ? 100n : paid === 0n ? 0n : nearest < 1n ? 1n : nearest > 99n ? 99n : nearest,
-      status: paid >= amount ? 'paid' : bill.due < this.today ? 'overdue' : paid > 0n ? 'partial' : 'unpaid',
+    }));
+    return [
+      () => setInstalments(ports, id, parts, answers),
+      () => model.asking(answers, () => (bill.parts = structuredClone(parts))),
+    ];
+  },
+  end({ ports, model, seriesId, day, pick, answers }) {
+    const [endDate, endCount] = [pick % 3 === 0 ? day : null, pick % 3 === 1 ? 1 + (pick % 7) : null];
+    return [
+      () => setSeriesEnd(ports, seriesId, { endDate, endCount }, answers),
+      () => model.asking(answers, () => model.end(endDate, endCount, answers)),
+    ];
+  },
+  skip: ({ ports, model, bill, id }) => [() => skipBills(ports, [id]), () => model.skip(bill)],
+  skipExpected({ ports, model, seriesId, pick }) {
+    const period = model.expected('9', 3)[pick % 3];
+    return period && [() => skipPeriod(ports, seriesId, period), () => model.skips.push(period)];
+  },
+  pause: ({ ports, model, seriesId, day }) => [() => pauseUntil(ports, seriesId, day), () => model.pause(day)],
+  bringBack({ ports, model, seriesId, pick, answers }) {
+    const period = model.skips[pick % model.skips.length];
+    return (
+      period && [
+        () => bringBack(ports, seriesId, [period], answers),
+        () => model.asking(answers, () => model.bringBack(period)),
+      ]
+    );
+  },
+  delete: ({ ports, model, bill, id }) => [() => deleteBill(ports, id), () => model.delete(bill)],
+  createNext: ({ ports, model, latestId, answers }) => [
+    () => createNextBill(ports, latestId, answers),
+    () => model.asking(answers, () => model.createNext(answers)),
+  ],
+};
+
+const reachesLater = (model, bill, { scope }) => scope === 'later' && (model.next() || bill !== model.bills.at(-1));
+const describePayment = ({ amount, paidOn, automatic, replacedAmount }) =>
+  `${amount} ${paidOn} ${automatic} ${replacedAmount}`;
+const describeModelPayment = ({ amount, day, automatic, replaced = null }) =>
+  `${amount} ${day} ${automatic} ${replaced}`;
+
+function modelView(model, horizon) {
+  const bills = model.bills.map((bill) => {
+    const paid = paidOf(bill);
+    const nearest = Number((BigInt(paid) * 1000n) / BigInt(bill.amount) + 5n);
+    return {
+      period: bill.period,
+      dueDate: dueOf(bill),
+      amount: bill.amount,
+      remaining: Math.max(bill.amount - paid, 0),
+      progress: paid >= bill.amount ? 100 : paid === 0 ? 0 : Math.min(99, Math.max(1, Math.floor(nearest / 10))),
+      status: paid >= bill.amount ? 'paid' : dueOf(bill) < model.today ? 'overdue' : paid > 0 ? 'partial' : 'unpaid',
+      payments: bill.payments.map(describeModelPayment).sort(),
     };
-  }
+  });
+  const expected = model.expected(horizon).map((day) => ({ day, amount: model.amount, open: model.amount }));
+  const dues = [...model.bills.flatMap(partsOf), ...expected].filter(({ day }) => day <= horizon);
+  return {
+    bills,
+    dues: dues.map(({ day, amount, open }) => `${day} ${amount} ${open}`).sort(),
+    owed: dues.reduce((sum, { open }) => sum + open, 0),
+  };
 }
 
-const amount = fc.oneof(
-  fc.constantFrom(1010, 2020, 3030),
-  fc.integer({ min: 1, max: 4000 }),
-  fc.integer({ min: 1, max: 20_000_000 }),
-);
-const fields = {
-  amount,
-  dueDate: fc.oneof(fc.constantFrom(30, 58, 89), fc.integer({ min: 0, max: 95 })).map(dayAt),
-  recurrence: fc.constantFrom('monthly', 'monthly', 'yearly', 'none'),
-};
-const step = (type, more, weight = 1) => ({
-  weight,
-  arbitrary: fc.record({ type: fc.constant(type), pick: fc.nat(50), ...more }),
-});
-const steps = fc.array(
-  fc.oneof(
-    step('add', { title: fc.constantFrom('Rent', 'Power'), ...fields }, 2),
-    step('pay', { amount, isFinal: fc.boolean() }, 3),
-    step('payInFull', {}, 2),
-    step('undo', {}, 2),
-    step('editBill', { changes: fc.record(fields, { requiredKeys: [] }) }, 2),
-    step('editPayment', { amount }),
-    step('deletePayment'),
-    step('deleteBill'),
-    step('clock', { day: fc.integer({ min: 0, max: 150 }).map(dayAt) }),
-  ),
-  { minLength: 10, maxLength: 40, size: 'max' },
-);
+async function appView(home, { bills, payments }, horizon) {
+  const range = { from: '2020-01-01', to: horizon };
+  const [dues, totals] = await home.ports.db.read((sql) => {
+    const reader = dueReader(sql, range, home.today());
+    return Promise.all([reader.list(range), reader.totals(range)]);
+  });
+  return {
+    bills: bills.map((bill) => ({
+      period: bill.period,
+      dueDate: bill.dueDate,
+      amount: bill.amount,
+      remaining: bill.remaining,
+      progress: balanceOf(bill, bill.paidAmount, home.today()).progress,
+      status: bill.status,
+      payments: payments
+        .filter(({ billId }) => billId === bill.id)
+        .map(describePayment)
+        .sort(),
+    })),
+    dues: dues.map(({ day, amount, remaining }) => `${day} ${amount} ${remaining}`).sort(),
+    owed: totals[0]?.remaining ?? 0,
+  };
+}
 
-it('stores what an independent model derives, after any sequence of actions', async () => {
-  const seen = { created: 0, linked: 0, undone: 0 };
-  await fc.assert(
-    fc.asyncProperty(steps, async (sequence) => {
-      const home = await openHome();
-      const { ports } = home;
-      let model = new Model();
-      let undoable = null;
-
-      for (const { type, pick, ...given } of sequence) {
-        const bill = [...model.bills.values()][pick % model.bills.size];
-        const paymentId = bill && [...bill.payments.keys()][pick % bill.payments.size];
-        const earlier = structuredClone(model.bills);
-        const last = undoable;
-        if (type !== 'clock') undoable = null;
-
-        if (type === 'add') {
-          const id = await home.add(given);
-          model.bills.set(id, {
-            id,
-            ...given,
-            amount: BigInt(given.amount),
-            due: given.dueDate,
-            day: Number(given.dueDate.slice(8)),
-            next: null,
-            payments: new Map(),
-          });
-        } else if (type === 'clock') {
-          await home.travelTo((model.today = given.day));
-        } else if (type === 'undo' && last) {
-          await undoPayment(ports, last.saved);
-          model = Object.assign(model, { bills: last.earlier });
-          seen.undone += 1;
-        } else if (bill && (type === 'pay' || type === 'payInFull')) {
-          const paid = type === 'pay' ? BigInt(given.amount) : bill.amount - paidOf(bill);
-          const saved = await (type === 'pay'
-            ? home.pay(bill.id, given.amount, { isFinal: given.isFinal, overpaymentConfirmed: true })
-            : markPaidInFull(ports, bill.id));
-          expect(saved !== null).toBe(paid > 0n);
-          if (!saved) continue;
-          model.change(
-            bill,
-            () => (bill.payments.set(saved.payment.id, paid), given.isFinal && (bill.amount = paidOf(bill))),
-            saved.after.nextBillId,
-          );
-          if (saved.successor) seen[saved.successor.joined.length > 0 ? 'linked' : 'created'] += 1;
-          undoable = { saved, earlier };
-        } else if (bill && type === 'editBill') {
-          const { amount: cents = bill.amount, dueDate: due = bill.due, recurrence = bill.recurrence } = given.changes;
-          const { after } = await home.edit(bill.id, given.changes);
-          model.change(
-            bill,
-            () =>
-              Object.assign(bill, {
-                amount: BigInt(cents),
-                recurrence,
-                due,
-                day: due === bill.due ? bill.day : Number(due.slice(8)),
-              }),
-            after.nextBillId,
-          );
-        } else if (paymentId && type === 'editPayment') {
-          const { after } = await editPayment(ports, {
-            id: paymentId,
-            billId: bill.id,
-            input: home.paymentInput(given.amount),
-            overpaymentConfirmed: true,
-          });
-          model.change(bill, () => bill.payments.set(paymentId, BigInt(given.amount)), after.nextBillId);
-        } else if (paymentId && type === 'deletePayment') {
-          await deletePayment(ports, paymentId);
-          bill.payments.delete(paymentId);
-        } else if (bill && type === 'deleteBill') {
-          await deleteBill(ports, bill.id);
-          model.bills.delete(bill.id);
-        }
-
-        const { bills, payments } = await home.household();
-        const byId = (a, b) => a.id.localeCompare(b.id);
-        const stored = bills.map((each) => ({
-          id: each.id,
-          dueDate: each.dueDate,
-          nextBillId: each.nextBillId,
-          status: each.status,
-          amount: BigInt(each.amount),
-          paid: BigInt(each.paidAmount),
-          remaining: BigInt(each.remaining),
-          progress: BigInt(balanceOf(each, each.paidAmount, home.today()).progress),
-        }));
-        expect(stored.sort(byId)).toEqual([...model.bills.values()].map((each) => model.view(each)).sort(byId));
-        expect(payments).toHaveLength([...model.bills.values()].reduce((count, each) => count + each.payments.size, 0));
-        const successors = bills.flatMap(({ nextBillId }) => nextBillId ?? []);
-        expect(new Set(successors).size).toBe(successors.length);
-      }
-      home.sqlite.close();
-    }),
-    { numRuns: 150 },
+async function expectAgreement(home, model) {
+  const stored = await home.household();
+  stored.bills.sort((a, b) => a.period.localeCompare(b.period));
+  const horizon = shifted(model.today, 200);
+  expect(await appView(home, stored, horizon)).toEqual(modelView(model, horizon));
+  expect(stored.bills.map(({ nextBillId }) => nextBillId)).toEqual(
+    stored.bills.map((_, index) => stored.bills[index + 1]?.id ?? null),
   );
-  // The sequences must reach the cases that matter.
-  for (const count of Object.values(seen)) expect(count).toBeGreaterThan(5);
+  // What each write kept up step by step is what a restore would work out from the whole history.
+  expect(stored.series).toEqual(withProgress(stored.series, stored.bills));
+  return stored;
+}
+
+/** Resolves to the app's outcome, or to null when both refuse. */
+async function inBoth([inApp, inModel]) {
+  const outcome = await inApp().catch((error) => (error instanceof Refusal ? null : Promise.reject(error)));
+  if (outcome) inModel();
+  else expect(inModel).toThrow(Refused);
+  expect(outcome?.question).toBeUndefined();
+  return outcome;
+}
+
+const steps = fc.record({
+  action: fc.constantFrom('wait', 'wait', 'pay', ...Object.keys(ACTIONS)),
+  pick: fc.nat(1000),
+  days: fc.integer({ min: -70, max: 100 }),
+  amount: fc.oneof(fc.constantFrom(3000, 9000), fc.integer({ min: 3, max: 40_000 })),
+  repeat: fc.constantFrom(...REPEATS),
+  isFinal: fc.boolean(),
+  thenUndo: fc.constantFrom(false, false, false, false, true),
+  answers: fc.record({
+    scope: fc.constantFrom('this', 'later'),
+    passed: fc.constantFrom('owed', 'next'),
+    surplus: fc.constantFrom('overpay', 'later'),
+    alreadyPaid: fc.boolean(),
+    removal: fc.constant(true),
+  }),
+});
+
+it('stores what an independent model derives day by day, after any actions and absences', async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      steps,
+      fc.boolean(),
+      fc.array(steps, { maxLength: 30, size: 'max' }),
+      async (first, autopay, later) => {
+        const home = await openHome({ today: '2027-01-29' });
+        const { ports } = home;
+        const anchor = shifted(home.today(), first.days);
+        const terms = { amount: first.amount, autopay, endDate: null, endCount: first.pick % 4 === 1 ? 6 : null };
+        let model = new Model({
+          ...terms,
+          today: home.today(),
+          anchor,
+          repeat: first.repeat,
+          monthDay: Number(anchor.slice(8)),
+        });
+        const begun = await inBoth([
+          () =>
+            addBill(ports, 'first', { ...BILL, ...terms, dueDate: anchor, recurrence: first.repeat }, first.answers),
+          () => model.asking(first.answers, () => model.begin(first.answers)),
+        ]);
+        if (!begun) return;
+        model.catchUp();
+
+        for (const step of later) {
+          const { bills, payments, series } = await expectAgreement(home, model);
+          if (bills.length === 0) return;
+          ports.clock = new Date(ports.clock.getTime() + 1000);
+          // Mostly the last few, where the rules are.
+          const index = Math.max(bills.length - 1 - (step.pick % (step.pick % 5 ? 3 : 50)), 0);
+          const { id } = bills[index];
+          const before = new Model(model);
+          const both = ACTIONS[step.action]({
+            ...step,
+            home,
+            ports,
+            model,
+            id,
+            bill: model.bills[index],
+            seriesId: series[0].id,
+            latestId: bills.at(-1).id,
+            day: shifted(model.today, step.days),
+            payments: payments.filter(({ billId }) => billId === id),
+          });
+          const outcome = both && (await inBoth(both));
+          if (outcome?.changes && step.thenUndo) await undo(ports, outcome);
+          if (!outcome || (outcome.changes && step.thenUndo)) model = before;
+          model.catchUp();
+        }
+        await expectAgreement(home, model);
+      },
+    ),
+    { numRuns: Number(process.env.RUNS ?? 80) },
+  );
 });
