@@ -3,7 +3,7 @@ import { duesBetween, inDueOrder, type Due } from '../domain/dues/dues';
 import { mergeTotals, totalDues, type DueGrouping, type DueTotal } from '../domain/dues/totals';
 import type { Day } from '../domain/records';
 import { HAS_PLAN, IN_DUE_ORDER, IS_OPEN, selectBills } from './bills';
-import type { Sql } from './database';
+import type { Sql, SqlValue } from './database';
 import { seriesReaching } from './series';
 
 export interface DueQuery extends DayRange {
@@ -58,7 +58,13 @@ function wanted(dues: Due[], { openOnly, storedOnly, currency, categoryId, serie
 }
 
 /** A plain bill is its own due, so SQL can add up any number of them without handing them over. */
-async function sumPlainBills(sql: Sql, query: DueQuery, by: DueGrouping, today: Day): Promise<DueTotal[]> {
+export async function sumPlainBills(
+  sql: Sql,
+  query: DueQuery,
+  by: DueGrouping,
+  today: Day,
+  only: { test: string; params: readonly SqlValue[] } = { test: 'true', params: [] },
+): Promise<DueTotal[]> {
   const { where, params } = plainBills(query);
   const [row] = await sql.all<{ list: string }>(
     `SELECT json_group_array(json(total)) AS list FROM (SELECT json_object(
@@ -66,8 +72,8 @@ async function sumPlainBills(sql: Sql, query: DueQuery, by: DueGrouping, today: 
        'openCount', sum(remaining > 0), 'remaining', sum(remaining),
        'byAutopay', sum(remaining * (autopay AND due_date >= ? AND autopaid = '[]')),
        'estimated', sum(remaining * is_estimate), 'expectedCount', 0, 'expected', 0
-     ) AS total FROM bills ${where} GROUP BY ${KEYS[by]}, currency)`,
-    [today, ...params],
+     ) AS total FROM bills ${where} AND ${only.test} GROUP BY ${KEYS[by]}, currency)`,
+    [today, ...params, ...only.params],
   );
   return JSON.parse(row?.list ?? '[]') as DueTotal[];
 }

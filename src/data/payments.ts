@@ -1,12 +1,13 @@
 import { PAYMENT_FIELDS } from '../domain/fieldTables';
 import type { Day, Payment } from '../domain/records';
+import { searchableReference } from '../domain/search/filters';
 import type { Sql } from './database';
 import { selector, upserter } from './table';
 
 const NEWEST_FIRST = 'ORDER BY paid_on DESC, created_at DESC, rowid DESC';
 
 export const selectPayments = selector<Payment>('payments', PAYMENT_FIELDS);
-export const putPayments = upserter<Payment>('payments', PAYMENT_FIELDS);
+export const putPayments = upserter<Payment>('payments', PAYMENT_FIELDS, { searchText: searchableReference });
 
 export async function findPayment(sql: Sql, id: string): Promise<Payment | null> {
   return (await selectPayments(sql, 'WHERE id = ?', [id]))[0] ?? null;

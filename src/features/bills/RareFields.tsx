@@ -2,16 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { bindToForm, FormOneOf, FormText } from '../../components/fields/bound';
-import { ManyOf } from '../../components/fields/choices';
+import { FormOffsets, FormOneOf, FormText } from '../../components/fields/bound';
 import { optionsOf } from '../../components/fields/SelectField';
 import type { BillFormValues } from '../../domain/bill/billForm';
 import { OWN_REMINDER_OFFSETS } from '../../domain/defaults';
 import { REMINDER_MODES } from '../../domain/records';
-import { formatOffset } from '../../i18n/format';
 import type { BillControl } from './billFormValues';
-
-const FormDays = bindToForm(ManyOf<number>);
 
 /** Folded away until asked for, unless one of them is in use. */
 export function RareFields({ control, initial }: { control: BillControl; initial: BillFormValues }): ReactElement {
@@ -20,7 +16,6 @@ export function RareFields({ control, initial }: { control: BillControl; initial
   const reminderMode = useWatch({ control, name: 'reminderMode' });
   if (!open) return <Button kind="text" icon="chevron-down" label={t('billForm.more')} onPress={() => setOpen(true)} />;
 
-  const days = [...new Set([...OWN_REMINDER_OFFSETS, ...initial.reminderOffsets])].sort((a, b) => a - b);
   return (
     <>
       <FormText control={control} name="company" optional label={t('billForm.company')} autoCapitalize="words" />
@@ -32,11 +27,11 @@ export function RareFields({ control, initial }: { control: BillControl; initial
         options={optionsOf(REMINDER_MODES, (value) => t(`reminderMode.${value}`))}
       />
       {reminderMode === 'custom' && (
-        <FormDays
+        <FormOffsets
           control={control}
           name="reminderOffsets"
           label={t('billForm.remindOn')}
-          options={optionsOf(days, formatOffset)}
+          offered={OWN_REMINDER_OFFSETS}
         />
       )}
     </>

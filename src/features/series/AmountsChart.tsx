@@ -5,9 +5,8 @@ import { Legend } from '../../components/charts/Legend';
 import { Card, Section } from '../../components/layout';
 import { Txt } from '../../components/Txt';
 import { useServices } from '../../context/Services';
-import { formatDay, formatMoney } from '../../i18n/format';
+import { formatAmount, formatDay, formatMoney } from '../../i18n/format';
 import type { SeriesDetails } from '../../services/seriesDetail';
-import { amountText } from './DateRows';
 
 const PAST_COLUMNS = 12;
 const COMING_COLUMNS = 3;
@@ -30,7 +29,7 @@ export function AmountsChart({ details: { series, bills, coming } }: { details: 
     key,
     amount,
     hatched: unsure ? amount : 0,
-    name: `${formatDay(day)}: ${amountText({ amount, currency }, unsure)}`,
+    name: `${formatDay(day)}: ${formatAmount(amount, { currency, isEstimate: unsure })}`,
     label: index % labelEvery === 0 ? formatDay(day, today) : undefined,
   }));
   const amounts = points.map(({ amount }) => amount);

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useServices } from '../../context/Services';
 import { periodOf } from '../../domain/series/periods';
-import { formatDay } from '../../i18n/format';
+import { formatAmount, formatDay } from '../../i18n/format';
 import { skipPeriod } from '../../services/series';
 import type { SeriesDetails } from '../../services/seriesDetail';
-import { amountText, DateRow, GrowingSection } from './DateRows';
+import { DateRow, GrowingSection } from './DateRows';
 import { useSeriesAction } from './useSeriesAction';
 
 /** Every date that can still be skipped: unpaid bills from today on, and then the expected periods. */
@@ -17,11 +17,11 @@ export function ComingDates({ details: { series, bills, coming } }: { details: S
   const dates = [
     ...bills
       .filter(({ dueDate, paidAmount }) => dueDate >= today && paidAmount === 0)
-      .map((bill) => ({ period: periodOf(bill), day: bill.dueDate, caption: amountText(bill, bill.isEstimate) })),
+      .map((bill) => ({ period: periodOf(bill), day: bill.dueDate, caption: formatAmount(bill.amount, bill) })),
     ...coming.map(({ day, isEstimate }) => ({
       period: day,
       day,
-      caption: `${amountText(series, isEstimate)} · ${t('series.expected')}`,
+      caption: `${formatAmount(series.amount, { ...series, isEstimate })} · ${t('series.expected')}`,
     })),
   ];
   return (

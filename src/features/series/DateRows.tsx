@@ -5,14 +5,6 @@ import { Button } from '../../components/Button';
 import { Inline, RowGroup, Section, Stack } from '../../components/layout';
 import { Txt } from '../../components/Txt';
 import { GUTTER } from '../../design/tokens';
-import type { Money } from '../../domain/money/amounts';
-import { formatMoney } from '../../i18n/format';
-import { t } from '../../i18n/t';
-
-export function amountText({ amount, currency }: Money, isEstimate: boolean): string {
-  const money = formatMoney(amount, currency);
-  return isEstimate ? t('series.about', { amount: money }) : money;
-}
 
 /** A date with the one thing that can be done to it. */
 export function DateRow({

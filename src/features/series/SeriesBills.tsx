@@ -8,8 +8,8 @@ import { Txt } from '../../components/Txt';
 import { useServices } from '../../context/Services';
 import { balanceOf } from '../../domain/bill/balance';
 import type { Bill } from '../../domain/records';
-import { formatDay } from '../../i18n/format';
-import { amountText, GrowingSection } from './DateRows';
+import { formatAmount, formatDay } from '../../i18n/format';
+import { GrowingSection } from './DateRows';
 
 /** Newest first, and by date, since they all have the series' title. */
 export function SeriesBills({ bills }: { bills: readonly Bill[] }): ReactElement {
@@ -23,7 +23,7 @@ export function SeriesBills({ bills }: { bills: readonly Bill[] }): ReactElement
       atFirst={6}
       row={(bill) => {
         const { status } = balanceOf(bill, bill.paidAmount, today);
-        const [day, amount] = [formatDay(bill.dueDate, today), amountText(bill, bill.isEstimate)];
+        const [day, amount] = [formatDay(bill.dueDate, today), formatAmount(bill.amount, bill)];
         return (
           <PressRow
             key={bill.id}

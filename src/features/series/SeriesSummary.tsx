@@ -6,10 +6,9 @@ import { Chip } from '../../components/StatusChip';
 import { Heading, Txt } from '../../components/Txt';
 import { useServices } from '../../context/Services';
 import { isRunning } from '../../domain/series/periods';
-import { formatDay, formatMoney } from '../../i18n/format';
+import { formatAmount, formatDay, formatMoney } from '../../i18n/format';
 import { formatRecurrence } from '../../i18n/recurrence';
 import type { SeriesDetails } from '../../services/seriesDetail';
-import { amountText } from './DateRows';
 
 export function SeriesSummary({ details: { series, category, year } }: { details: SeriesDetails }): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +27,7 @@ export function SeriesSummary({ details: { series, category, year } }: { details
         <BillTile bill={series} category={category} />
         <Stack gap={0} style={layout.grow}>
           <Heading variant="title">{series.title}</Heading>
-          <Txt color="muted">{`${formatRecurrence(series.recurrence)} · ${amountText(series, series.amountVaries)}`}</Txt>
+          <Txt color="muted">{`${formatRecurrence(series.recurrence)} · ${formatAmount(series.amount, { ...series, isEstimate: series.amountVaries })}`}</Txt>
         </Stack>
       </Inline>
       {(series.autopay || series.amountVaries || ending !== false) && (

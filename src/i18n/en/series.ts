@@ -1,7 +1,6 @@
 export const series = {
   series: {
     title: 'Series',
-    about: 'about {{amount}}',
     autopay: 'Autopay',
     varies: 'Amount varies',
     ended: 'Ended',
