@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../design/theme';
 import { RADIUS } from '../../design/tokens';
-import { layout } from '../layout';
 import { InBar, Txt } from '../Txt';
 import { Columns, type Column } from './Columns';
 
@@ -57,27 +56,36 @@ export function ColumnChart({ name, height = 120, onSelect, ...drawn }: ColumnCh
   );
 }
 
+/** A label wider than this many columns would hang too far over the chart's edge, and is set flush with it. */
+const MOST_CENTRED = 3;
+
 function Axis({ columns }: { columns: readonly Column[] }): ReactElement {
+  const count = columns.length;
   const places = columns.flatMap(({ label }, index) => (label ? [index] : []));
-  const room = Math.min(columns.length, ...places.slice(1).map((place, at) => place - (places[at] ?? 0)));
-  const slot = 100 / columns.length;
+  const room = Math.min(count, ...places.slice(1).map((place, at) => place - (places[at] ?? 0)));
+  const boxes = places.map((place) => {
+    const [start, end] = [place + (1 - room) / 2, place + (1 + room) / 2];
+    if (room > MOST_CENTRED && place === 0) return { place, start: 0, end, textAlign: 'left' } as const;
+    if (room > MOST_CENTRED && place === count - 1) return { place, start, end: count, textAlign: 'right' } as const;
+    return { place, start, end, textAlign: 'center' } as const;
+  });
+  const across = (span: number): `${number}%` => `${(100 * span) / count}%`;
   return (
     <View style={[styles.row, styles.axis]}>
       <InBar>
-        {places.map((place, at) => {
-          const previousEnd = at === 0 ? 0 : (places[at - 1] ?? 0) + (1 + room) / 2;
-          const gap = place + (1 - room) / 2 - previousEnd;
-          return (
-            <Txt
-              key={place}
-              variant="caption"
-              color="muted"
-              style={[layout.centered, styles.label, { width: `${room * slot}%`, marginLeft: `${gap * slot}%` }]}
-            >
-              {columns[place]?.label}
-            </Txt>
-          );
-        })}
+        {boxes.map(({ place, start, end, textAlign }, at) => (
+          <Txt
+            key={place}
+            variant="caption"
+            color="muted"
+            style={[
+              styles.label,
+              { textAlign, width: across(end - start), marginLeft: across(start - (boxes[at - 1]?.end ?? 0)) },
+            ]}
+          >
+            {columns[place]?.label}
+          </Txt>
+        ))}
       </InBar>
     </View>
   );

@@ -1,3 +1,98 @@
-export function PaymentsContainer(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/CardList';
+import { optionsOf } from '../../components/fields/SelectField';
+import { Stack } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { EmptyState } from '../../components/states';
+import { useServices } from '../../context/Services';
+import { useCategoriesById, usePayments, type CategoriesById } from '../../context/statistics';
+import {
+  ALL_TIME,
+  PAYMENT_GROUPINGS,
+  selectsEveryPayment,
+  type PaymentFilter,
+} from '../../domain/search/paymentFilter';
+import { yearOf, yearSpan } from '../../domain/statistics/months';
+import type { RouteProps } from '../routes';
+import { PaymentControls } from './PaymentControls';
+import { PaymentRow } from './PaymentRow';
+import { PaymentShares, TotalPaid } from './PaymentTotals';
+
+const VIEWS = ['list', ...PAYMENT_GROUPINGS] as const;
+
+export function PaymentsContainer({ route, navigation }: RouteProps<'Payments'>): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useServices();
+  const [filter, setFilter] = useState<PaymentFilter>(route.params?.filter ?? yearSpan(yearOf(today)));
+  const categories = useCategoriesById();
+  const openStatement = (): void => navigation.navigate('Statement', { filter });
+  return (
+    <Screen
+      title={t('paymentList.title')}
+      action={<Button kind="band" label={t('statement.title')} onPress={openStatement} />}
+    >
+      {categories && <PaymentList filter={filter} categories={categories} onFilter={setFilter} />}
+    </Screen>
+  );
 }
+
+interface PaymentListProps {
+  filter: PaymentFilter;
+  categories: CategoriesById;
+  onFilter: (filter: PaymentFilter) => void;
+}
+
+function PaymentList({ filter, categories, onFilter }: PaymentListProps): ReactElement {
+  const { t } = useTranslation();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('list');
+  const { data: lines, fetchNextPage, hasNextPage } = usePayments(filter);
+  const isEmpty = lines?.length === 0;
+
+  function narrow(narrower: PaymentFilter): void {
+    onFilter(narrower);
+    setView('list');
+  }
+
+  const header = (
+    <Stack style={styles.header}>
+      <PaymentControls filter={filter} categories={categories} onChange={onFilter} />
+      {isEmpty ? (
+        <EmptyState icon="list" title={t('paymentList.none')} text={t('paymentList.noneHint')}>
+          {!selectsEveryPayment(filter) && (
+            <Button label={t('paymentList.showAll')} onPress={() => onFilter(ALL_TIME)} />
+          )}
+        </EmptyState>
+      ) : (
+        lines && (
+          <>
+            <TotalPaid filter={filter} />
+            <Segments
+              label={t('paymentList.view')}
+              options={optionsOf(VIEWS, (each) => t(`paymentList.views.${each}`))}
+              value={view}
+              onChange={setView}
+            />
+            {view !== 'list' && <PaymentShares filter={filter} by={view} categories={categories} onOpen={narrow} />}
+          </>
+        )
+      )}
+    </Stack>
+  );
+
+  return (
+    <CardList
+      header={header}
+      rows={view === 'list' ? (lines ?? []) : []}
+      keyOf={({ id }) => id}
+      onEndReached={view === 'list' && hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined}
+    >
+      {(line) => <PaymentRow line={line} />}
+    </CardList>
+  );
+}
+
+const styles = StyleSheet.create({ header: { marginTop: 8, marginBottom: 12 } });

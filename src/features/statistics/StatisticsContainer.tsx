@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
-import { useRecords } from '../../context/queries';
 import { useServices } from '../../context/Services';
+import { useCategoriesById, useStatistics } from '../../context/statistics';
 import { monthOf } from '../../domain/calendar/days';
 import type { Month } from '../../domain/records';
-import { loadStatistics } from '../../services/statistics';
+import { yearOf, yearSpan } from '../../domain/statistics/months';
 import { NoBills } from '../bills/NoBills';
 import { StatisticsScreen } from './StatisticsScreen';
 
@@ -17,22 +18,24 @@ export function StatisticsContainer(): ReactElement {
   const { today } = useServices();
   const [chosen, setChosen] = useState<Month>();
   const month = chosen ?? monthOf(today);
-  const query = useRecords(['statistics', month], (ports) => loadStatistics(ports, month, today));
+  const categories = useCategoriesById();
+  const query = useStatistics(month);
+  const openPayments = (): void => navigation.navigate('Payments', { filter: yearSpan(yearOf(month)) });
 
   return (
-    <Screen isTab title={t('tabs.Statistics')}>
+    <Screen
+      isTab
+      title={t('tabs.Statistics')}
+      action={<Button kind="band" icon="list" label={t('paymentList.title')} onPress={openPayments} />}
+    >
       <Loaded query={query}>
         {(statistics) =>
           statistics.isEmpty ? (
             <NoBills text={t('statistics.empty')} onAddBill={() => navigation.navigate('BillForm')} />
           ) : (
-            <StatisticsScreen
-              statistics={statistics}
-              month={month}
-              today={today}
-              onMonth={setChosen}
-              onOpenBill={(id) => navigation.navigate('Bill', { id })}
-            />
+            categories && (
+              <StatisticsScreen statistics={statistics} categories={categories} chosen={month} onMonth={setChosen} />
+            )
           )
         }
       </Loaded>

@@ -1,85 +1,82 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Inline, RowGroup, Section } from '../../components/layout';
+import { optionsOf, SelectField } from '../../components/fields/SelectField';
+import { Stack } from '../../components/layout';
 import { MonthStepper } from '../../components/MonthStepper';
-import { PressRow, Tile } from '../../components/Row';
 import { Scroll } from '../../components/Screen';
-import { Txt } from '../../components/Txt';
-import { usePalette } from '../../design/theme';
-import type { Day, Month } from '../../domain/records';
-import { formatDay, formatMoney } from '../../i18n/format';
+import { Segments } from '../../components/Segments';
+import type { CategoriesById } from '../../context/statistics';
+import type { Month } from '../../domain/records';
+import type { CurrencyStatistics } from '../../domain/statistics/byCurrency';
+import { yearOf } from '../../domain/statistics/months';
 import type { Statistics } from '../../services/statistics';
-import { METHOD_ICONS } from '../payments/methodIcons';
-import { CurrencyFigures } from './CurrencyFigures';
+import { CategoryBreakdown } from './CategoryBreakdown';
+import { FigureCards, OverdueElsewhere } from './FigureCards';
+import { MonthCard } from './MonthCard';
+import { PriceRises } from './PriceRises';
+import { RecentPayments } from './RecentPayments';
+import { YearFigures } from './YearFigures';
+
+const MOST_SEGMENTS = 4;
 
 interface StatisticsScreenProps {
   statistics: Statistics;
-  month: Month;
-  today: Day;
+  categories: CategoriesById;
+  /** Ahead of the figures' own month while they load. */
+  chosen: Month;
   onMonth: (month: Month) => void;
-  onOpenBill: (id: string) => void;
 }
 
-export function StatisticsScreen({
-  statistics,
-  month,
-  today,
-  onMonth,
-  onOpenBill,
-}: StatisticsScreenProps): ReactElement {
+export function StatisticsScreen({ chosen, ...shown }: StatisticsScreenProps): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
-  const { currencies, categories, recent } = statistics;
-
-  const rows = recent.map(({ payment, bill }) => {
-    const amount = formatMoney(payment.amount, bill.currency);
-    const caption = `${formatDay(payment.paidOn, today)} · ${t(`method.${payment.method}`)}`;
-    return (
-      <PressRow
-        key={payment.id}
-        name={`${bill.title}, ${amount}, ${caption}`}
-        onPress={() => onOpenBill(bill.id)}
-        leading={<Tile icon={METHOD_ICONS[payment.method]} color={palette.primary} />}
-      >
-        <Inline spread gap={8}>
-          <Txt variant="strong" numberOfLines={2}>
-            {bill.title}
-          </Txt>
-          <Txt variant="money" color="primary">
-            {amount}
-          </Txt>
-        </Inline>
-        <Txt variant="caption" color="muted">
-          {caption}
-        </Txt>
-      </PressRow>
-    );
-  });
+  const [wanted, setWanted] = useState<string>();
+  const { currencies } = shown.statistics;
+  const figures = currencies.find(({ currency }) => currency === wanted) ?? currencies[0];
+  const codes = currencies.map(({ currency }) => currency);
+  const CurrencyChoice = codes.length > MOST_SEGMENTS ? SelectField<string> : Segments<string>;
 
   return (
     <Scroll>
-      <RowGroup>
-        <MonthStepper month={month} onChange={onMonth} />
-      </RowGroup>
-      {currencies.map((figures) => (
-        <CurrencyFigures
-          key={figures.currency}
-          figures={figures}
-          categories={categories}
-          titled={currencies.length > 1}
-        />
-      ))}
-      <Section title={t('statistics.recent')}>
-        {rows.length > 0 ? (
-          <RowGroup>{rows}</RowGroup>
-        ) : (
-          <Card>
-            <Txt variant="caption" color="muted">
-              {t('statistics.noPayments')}
-            </Txt>
-          </Card>
+      <Stack gap={8} style={{ marginTop: -8 }}>
+        <MonthStepper month={chosen} onChange={shown.onMonth} />
+        {figures && codes.length > 1 && (
+          <CurrencyChoice
+            label={t('statistics.currency')}
+            options={optionsOf(codes, String)}
+            value={figures.currency}
+            onChange={setWanted}
+          />
         )}
-      </Section>
+        {figures && <Figures {...shown} figures={figures} />}
+      </Stack>
     </Scroll>
   );
 }
+
+const Figures = memo(function Figures({
+  statistics: { month, currencies },
+  figures,
+  categories,
+  onMonth,
+}: Omit<StatisticsScreenProps, 'chosen'> & { figures: CurrencyStatistics }): ReactElement {
+  const { currency } = figures;
+  // What lies below the first screenful follows a frame later, and so do the queries that read paid history.
+  const later = useDeferredValue<CurrencyStatistics | null>(figures, null);
+  return (
+    <Stack gap={24}>
+      <Stack role="region" aria-label={currency}>
+        <MonthCard figures={figures} categories={categories} onMonth={onMonth} />
+        <FigureCards figures={figures} month={month} />
+        <OverdueElsewhere totals={currencies.filter((each) => each !== figures).map(({ overdue }) => overdue)} />
+      </Stack>
+      {later && (
+        <>
+          <CategoryBreakdown figures={later} categories={categories} />
+          <PriceRises currency={later.currency} categories={categories} />
+          <YearFigures year={yearOf(later.total.key)} total={later.year} categories={categories} />
+          <RecentPayments />
+        </>
+      )}
+    </Stack>
+  );
+});

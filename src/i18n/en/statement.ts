@@ -1,1 +1,1 @@
-export const statement = {} as const;
+export const statement = { statement: { title: 'Statement' } } as const;

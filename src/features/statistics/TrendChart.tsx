@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ColumnChart, type Column } from '../../components/charts/ColumnChart';
+import { Legend, type LegendEntry } from '../../components/charts/Legend';
+import { Stack } from '../../components/layout';
+import type { DueTotal } from '../../domain/dues/totals';
+import type { Month } from '../../domain/records';
+import { averageMonth } from '../../domain/statistics/months';
+import { formatMoney, formatMonth, formatShortMonth } from '../../i18n/format';
+import { t } from '../../i18n/t';
+
+const MONTHS_PER_LABEL = 6;
+
+function columnOf({ key, amount, expected, currency }: DueTotal, index: number): Column {
+  const words = { month: formatMonth(key), amount: formatMoney(amount, currency) };
+  return {
+    key,
+    amount,
+    hatched: expected,
+    name:
+      expected > 0
+        ? t('statistics.columnExpected', { ...words, expected: formatMoney(expected, currency) })
+        : t('statistics.column', words),
+    label: index % MONTHS_PER_LABEL === 0 ? formatShortMonth(key) : undefined,
+  };
+}
+
+interface TrendChartProps {
+  months: DueTotal[];
+  chosen: Month;
+  onMonth: (month: Month) => void;
+}
+
+export function TrendChart({ months, chosen, onMonth }: TrendChartProps): ReactElement {
+  const { t } = useTranslation();
+  const average = averageMonth(months);
+  const entries: LegendEntry[] = [];
+  if (months.some(({ amount, expected }) => amount > expected))
+    entries.push({ label: t('statistics.billed'), mark: 'solid' });
+  if (months.some(({ expected }) => expected > 0)) entries.push({ label: t('statistics.expected'), mark: 'hatched' });
+  if (average) {
+    entries.push({
+      label: t('statistics.average', { amount: formatMoney(average.amount, average.currency) }),
+      mark: 'level',
+    });
+  }
+  return (
+    <Stack gap={8}>
+      <ColumnChart
+        name={t('statistics.trend')}
+        columns={months.map(columnOf)}
+        selectedKey={chosen}
+        level={average?.amount}
+        onSelect={onMonth}
+      />
+      <Legend entries={entries} />
+    </Stack>
+  );
+}
