@@ -16,6 +16,7 @@ const ICONS: Record<Tone, IconName> = {
 
 interface NoticeProps {
   tone: Tone;
+  icon?: IconName;
   text: string;
   detail?: string;
   /** Read out as soon as it appears. */
@@ -23,7 +24,7 @@ interface NoticeProps {
   action?: { label: string; onPress: () => void };
 }
 
-export function Notice({ tone, text, detail, isAlert, action }: NoticeProps): ReactElement {
+export function Notice({ tone, icon = ICONS[tone], text, detail, isAlert, action }: NoticeProps): ReactElement {
   const palette = usePalette();
   useEffect(() => {
     if (isAlert) AccessibilityInfo.announceForAccessibility(text);
@@ -36,7 +37,7 @@ export function Notice({ tone, text, detail, isAlert, action }: NoticeProps): Re
       style={[styles.notice, { backgroundColor: tintOf(palette, tone) }]}
     >
       <View style={styles.icon}>
-        <Icon name={ICONS[tone]} color={palette[tone]} size={16} />
+        <Icon name={icon} color={palette[tone]} size={16} />
       </View>
       <Stack gap={2} style={layout.grow}>
         <Txt variant={tone === 'muted' && !detail ? 'caption' : 'label'} color={tone === 'muted' ? 'text' : tone}>

@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { GUTTER } from '../design/tokens';
 
@@ -9,6 +9,21 @@ export const RevealContext = createContext<Reveal>(() => undefined);
 /** Scrolls the page, if it must, to show the topmost of some views. */
 export function useReveal(): Reveal {
   return useContext(RevealContext);
+}
+
+/** Long enough for the toast that comes with a new row to have taken its room. */
+const SETTLE_MS = 150;
+
+/** A ref for a row that is brought into sight when it is new. */
+export function useRevealOnce(isNew: boolean): RefObject<View | null> {
+  const reveal = useReveal();
+  const ref = useRef<View>(null);
+  useEffect(() => {
+    if (!isNew) return;
+    const timer = setTimeout(() => ref.current && reveal([ref.current]), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [isNew, reveal]);
+  return ref;
 }
 
 function edgesOf(view: Pick<View, 'measureInWindow'>): Promise<{ top: number; bottom: number }> {

@@ -72,6 +72,7 @@ describe('the payment form', () => {
       reference: '',
       notes: '',
       isFinal: false,
+      alsoLater: false,
     });
 
   it('allows tomorrow and no later', () => {

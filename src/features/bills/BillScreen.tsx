@@ -1,127 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Bar } from '../../components/Bar';
+import { BillTile } from '../../components/BillTile';
 import { Button } from '../../components/Button';
-import { Card, Inline, layout, RowGroup, Section, Stack } from '../../components/layout';
-import { Notice } from '../../components/Notice';
-import { CategoryTile, FactRow, LinkRow } from '../../components/Row';
+import { Inline, layout, RowGroup, Section, Stack } from '../../components/layout';
+import { FactRow, LinkRow } from '../../components/Row';
 import { Scroll } from '../../components/Screen';
-import { StatusChip } from '../../components/StatusChip';
 import { Heading, Txt } from '../../components/Txt';
-import { balanceOf } from '../../domain/bill/balance';
-import type { Bill, Day } from '../../domain/records';
-import { formatBillTiming, formatDay, formatMoney, formatOffset, sentence } from '../../i18n/format';
+import { useServices } from '../../context/Services';
+import { overdueAmount } from '../../domain/dues/dues';
+import { categoryLabel } from '../../i18n/categories';
+import { formatBillTiming, formatDay, formatOffset, sentence } from '../../i18n/format';
 import { formatRecurrence } from '../../i18n/recurrence';
 import type { BillDetails } from '../../services/billDetail';
+import { PlanSection } from '../instalments/PlanSection';
 import { PayButtons } from '../payments/PayButtons';
-import { Timeline, type TimelineEvents } from '../payments/Timeline';
+import { Timeline } from '../payments/Timeline';
+import { BalanceCard } from './BalanceCard';
+import { SeriesSection } from './SeriesSection';
 
-interface BillScreenProps extends TimelineEvents {
+interface BillScreenProps {
   details: BillDetails;
-  today: Day;
-  onEdit: () => void;
+  onSkip: () => void;
   onDelete: () => void;
-  onCreateNext: () => void;
-  onOpenBill: (id: string) => void;
 }
 
-export function BillScreen({
-  details,
-  today,
-  onEdit,
-  onDelete,
-  onCreateNext,
-  onOpenBill,
-  ...events
-}: BillScreenProps): ReactElement {
+export function BillScreen({ details, onSkip, onDelete }: BillScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { bill, category, earlier, later, series } = details;
-  const canCreateNext = series !== null && !later;
-  const neighbour = (other: Bill | null, side: 'earlier' | 'later'): ReactElement | null =>
-    other && (
-      <LinkRow
-        icon={side === 'earlier' ? 'corner-up-left' : 'corner-down-right'}
-        title={t(`bill.${side}`)}
-        caption={`${sentence(t('due.on', { day: formatDay(other.dueDate) }))} · ${t(`status.${other.status}`)}`}
-        onPress={() => onOpenBill(other.id)}
-      />
-    );
-  const reminders =
-    bill.reminderMode === 'custom'
-      ? bill.reminderOffsets.map(formatOffset).join(', ')
-      : t(`reminderMode.${bill.reminderMode}`);
+  const { today } = useServices();
+  const navigation = useNavigation();
+  const { bill, category } = details;
+  const hasPlan = bill.instalments.length > 0;
+  const openPlan = (): void => navigation.navigate('Instalments', { billId: bill.id });
 
   return (
     <Scroll>
       <Inline>
-        <CategoryTile category={category} />
+        <BillTile bill={bill} category={category} />
         <Stack gap={0} style={layout.grow}>
           <Heading variant={bill.title.length > 24 ? 'section' : 'title'}>{bill.title}</Heading>
-          <Txt color={bill.status === 'overdue' ? 'overdue' : 'muted'}>{sentence(formatBillTiming(bill, today))}</Txt>
+          <Txt color={overdueAmount(bill, today) > 0 ? 'overdue' : 'muted'}>
+            {sentence(formatBillTiming(bill, today))}
+          </Txt>
         </Stack>
       </Inline>
-      <Balance bill={bill} today={today} />
-      <Stack gap={8}>
-        <PayButtons bill={bill} />
-        <Inline wrap gap={8}>
-          <Button kind="outlined" icon="edit-2" label={t('actions.edit')} onPress={onEdit} style={layout.share} />
-          <Button kind="danger" icon="trash-2" label={t('actions.delete')} onPress={onDelete} style={layout.share} />
-        </Inline>
-      </Stack>
-      <Timeline details={details} today={today} {...events} />
-      {(earlier || later || canCreateNext) && (
-        <Section title={t('bill.series')}>
-          <RowGroup>
-            {neighbour(earlier, 'earlier')}
-            {neighbour(later, 'later')}
-            {canCreateNext && <LinkRow icon="plus" title={t('bill.createNext')} onPress={onCreateNext} />}
-          </RowGroup>
-        </Section>
-      )}
-      <Section title={t('bill.details')}>
-        <RowGroup>
-          <FactRow label={t('bill.dueDate')} value={formatDay(bill.dueDate)} />
-          {category && <FactRow label={t('bill.category')} value={category.name} />}
-          {bill.company !== null && <FactRow label={t('bill.company')} value={bill.company} />}
-          <FactRow label={t('bill.recurrence')} value={formatRecurrence(bill.recurrence)} />
-          <FactRow label={t('bill.reminders')} value={reminders} />
-          {bill.notes !== null && <FactRow label={t('bill.notes')} value={bill.notes} />}
-        </RowGroup>
-      </Section>
+      <BalanceCard
+        bill={bill}
+        today={today}
+        onConfirmAmount={() => navigation.navigate('ConfirmAmount', { billId: bill.id })}
+      />
+      <PayButtons bill={bill} />
+      <Timeline details={details} />
+      {hasPlan && <PlanSection bill={bill} today={today} />}
+      <RowGroup>
+        {bill.remaining > 0 && (
+          <LinkRow icon="layers" title={t(hasPlan ? 'plan.change' : 'plan.start')} onPress={openPlan} />
+        )}
+        <LinkRow
+          icon="printer"
+          title={t('bill.statement')}
+          onPress={() => navigation.navigate('Statement', { billId: bill.id })}
+        />
+      </RowGroup>
+      <SeriesSection details={details} onSkip={onSkip} />
+      <Facts details={details} />
+      <Button kind="danger" icon="trash-2" label={t('actions.delete')} onPress={onDelete} />
     </Scroll>
   );
 }
 
-function Balance({ bill, today }: { bill: Bill; today: Day }): ReactElement {
+function Facts({ details: { bill, category } }: { details: BillDetails }): ReactElement {
   const { t } = useTranslation();
-  const { remaining, paidAmount, overpaid, progress, status } = balanceOf(bill, bill.paidAmount, today);
-  const money = (cents: number): string => formatMoney(cents, bill.currency);
+  const reminders =
+    bill.reminderMode === 'custom'
+      ? bill.reminderOffsets.map(formatOffset).join(', ')
+      : t(`reminderMode.${bill.reminderMode}`);
   return (
-    <Card>
-      <Figure isMain label={t('bill.remaining')} value={money(remaining)} />
-      <Inline wrap>
-        <Figure label={t('bill.amount')} value={money(bill.amount)} />
-        <Figure label={t('bill.paid')} value={money(paidAmount)} />
-      </Inline>
-      <Bar name={t('bill.progress')} percent={progress} />
-      <Inline spread>
-        <StatusChip status={status} />
-        <Txt variant="label" color="muted">
-          {t('bill.percentPaid', { percent: progress })}
-        </Txt>
-      </Inline>
-      {overpaid > 0 && <Notice tone="soon" text={t('bill.overpaid', { amount: money(overpaid) })} />}
-    </Card>
-  );
-}
-
-function Figure({ label, value, isMain }: { label: string; value: string; isMain?: boolean }): ReactElement {
-  return (
-    <Stack gap={0} accessible role="group" aria-label={`${label}: ${value}`} style={!isMain && layout.share}>
-      <Txt variant="caption" color="muted">
-        {label}
-      </Txt>
-      <Txt variant={isMain ? 'amount' : 'money'}>{value}</Txt>
-    </Stack>
+    <Section title={t('bill.details')}>
+      <RowGroup>
+        <FactRow label={t('bill.dueDate')} value={formatDay(bill.dueDate)} />
+        {category && <FactRow label={t('bill.category')} value={categoryLabel(category)} />}
+        {bill.company !== null && <FactRow label={t('bill.company')} value={bill.company} />}
+        <FactRow label={t('bill.recurrence')} value={formatRecurrence(bill.recurrence)} />
+        <FactRow label={t('bill.reminders')} value={reminders} />
+        {bill.notes !== null && <FactRow label={t('bill.notes')} value={bill.notes} />}
+      </RowGroup>
+    </Section>
   );
 }

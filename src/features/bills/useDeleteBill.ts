@@ -1,28 +1,51 @@
-import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../components/Confirm';
-import { showToast } from '../../components/Toasts';
+import { useChoice, type Choice } from '../../components/Confirm';
 import { useServices } from '../../context/Services';
+import type { Bill } from '../../domain/records';
+import { formatDay } from '../../i18n/format';
+import { t } from '../../i18n/t';
 import type { BillDetails } from '../../services/billDetail';
 import { deleteBill } from '../../services/bills';
+import type { Ports } from '../../services/ports';
+import { skipBills } from '../../services/series';
+import { announce } from '../announce';
 
-/** Asks, then deletes. Resolves to whether the bill is gone. */
-export function useDeleteBill(): (details: BillDetails) => Promise<boolean> {
-  const { t } = useTranslation();
-  const { ports } = useServices();
-  const confirm = useConfirm();
+/** The title alone does not tell one rent from another. */
+export function titleAndDay({ title, dueDate }: Bill): { title: string; day: string } {
+  return { title, day: formatDay(dueDate) };
+}
 
-  return async ({ bill, payments, later }) => {
-    const message = [
-      payments.length > 0 && t('bill.deletePayments', { count: payments.length }),
-      bill.recurrence !== 'none' && !later && t('bill.deleteEndsSeries'),
-      t('bill.deleteMessage'),
+export async function skipBill(ports: Ports, bill: Bill): Promise<void> {
+  announce(ports, await skipBills(ports, [bill.id]), t('bill.skipped', titleAndDay(bill)));
+}
+
+function deleteQuestion({ bill, series, payments, later }: BillDetails): Choice<'delete' | 'skip'> {
+  const canSkipInstead = series && !later && payments.length === 0;
+  return {
+    title: t('bill.deleteTitle', titleAndDay(bill)),
+    message: [
+      payments.length > 0 ? t('bill.deletePayments', { count: payments.length }) : t('bill.deleteUnpaid'),
+      series && t(later ? 'bill.deleteLeavesSkip' : 'bill.deleteEndsSeries'),
+      canSkipInstead && t('bill.deleteOrSkip'),
     ]
       .filter(Boolean)
-      .join(' ');
-    const title = t('bill.deleteTitle', { title: bill.title });
-    if (!(await confirm({ title, message, confirm: t('actions.delete'), destructive: true }))) return false;
-    await deleteBill(ports, bill.id);
-    showToast({ text: t('bill.deleted', { title: bill.title }) });
-    return true;
+      .join(' '),
+    options: [
+      ...(canSkipInstead ? [{ label: t('bill.skip'), value: 'skip' as const }] : []),
+      { label: t('actions.delete'), value: 'delete', destructive: true },
+    ],
+  };
+}
+
+/** Asks, then deletes or skips. Resolves to whether the bill is gone. */
+export function useDeleteBill(): (details: BillDetails) => Promise<boolean> {
+  const { ports } = useServices();
+  const choose = useChoice();
+
+  return async (details) => {
+    const { bill } = details;
+    const answer = await choose(deleteQuestion(details));
+    if (answer === 'skip') await skipBill(ports, bill);
+    if (answer === 'delete') announce(ports, await deleteBill(ports, bill.id), t('bill.deleted', titleAndDay(bill)));
+    return answer !== null;
   };
 }

@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/layout';
+import { useServices } from '../../context/Services';
+import { amountDueNow } from '../../domain/dues/dues';
 import type { Bill } from '../../domain/records';
+import { formatDay, formatMoney } from '../../i18n/format';
 import { usePayBill } from './usePayBill';
 
 interface PayButtonsProps {
@@ -11,18 +14,31 @@ interface PayButtonsProps {
   onPaid?: (paid: Bill) => void;
 }
 
-/** Both stay in place once the bill is paid, so that nothing else moves under a finger. */
+/** The main button pays the balance or, with instalments, what is due of it. */
 export function PayButtons({ bill, onPaid }: PayButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const { today } = useServices();
   const navigation = useNavigation();
   const pay = usePayBill(onPaid);
+  const paysPart = bill.instalments.length > 0 && bill.remaining > 0;
 
   return (
     <Stack gap={8}>
+      {paysPart && (
+        <Button
+          icon="check"
+          label={t(bill.dueDate > today ? 'plan.payNext' : 'plan.payDue', {
+            amount: formatMoney(amountDueNow(bill, today), bill.currency),
+            day: formatDay(bill.dueDate, today),
+          })}
+          onPress={() => pay(bill, 'due')}
+        />
+      )}
       <Button
-        icon="check"
+        kind={paysPart ? 'outlined' : 'filled'}
+        icon={paysPart ? 'check-circle' : 'check'}
         label={t('payment.markPaid')}
-        disabled={bill.status === 'paid'}
+        disabled={bill.remaining === 0}
         onPress={() => pay(bill, 'balance')}
       />
       <Button

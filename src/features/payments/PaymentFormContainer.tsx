@@ -3,65 +3,66 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/Confirm';
 import type { FormFlow } from '../../components/FormScreen';
-import { Stack } from '../../components/layout';
-import { Loaded } from '../../components/states';
-import { showToast } from '../../components/Toasts';
-import { Heading, Txt } from '../../components/Txt';
-import { useSnapshot } from '../../context/queries';
+import { Notice } from '../../components/Notice';
 import { useServices } from '../../context/Services';
 import type { Bill, Payment } from '../../domain/records';
-import { formatBillTiming, formatMoney } from '../../i18n/format';
-import { loadBill } from '../../services/billDetail';
+import { formatDay, formatMoney } from '../../i18n/format';
 import { deletePayment } from '../../services/payments';
+import { announce } from '../announce';
+import { BillCaption } from '../bills/BillCaption';
 import { BillGone } from '../bills/BillGone';
+import { titleAndDay } from '../bills/useDeleteBill';
+import { WithBill } from '../bills/WithBill';
 import type { RouteProps } from '../routes';
 import { PaymentForm } from './PaymentForm';
 import { paymentFormValues } from './paymentFormValues';
 
-export function PaymentFormContainer({
-  route: {
-    params: { billId, paymentId },
-  },
-  navigation,
-}: RouteProps<'PaymentForm'>): ReactElement {
+export function PaymentFormContainer({ route, navigation }: RouteProps<'PaymentForm'>): ReactElement {
   const { t } = useTranslation();
   const { ports, today } = useServices();
+  const { billId, paymentId, inFull = false } = route.params;
   const confirm = useConfirm();
-  const start = useSnapshot(() => loadBill(ports, billId));
 
-  async function remove(payment: Payment, { currency }: Bill, flow: FormFlow): Promise<void> {
-    const message = t('payment.deleteMessage', { amount: formatMoney(payment.amount, currency) });
+  async function remove({ id, amount, paidOn, replacedAmount }: Payment, bill: Bill, flow: FormFlow): Promise<void> {
+    const money = (cents: number): string => formatMoney(cents, bill.currency);
+    const message = [
+      t('payment.deleteMessage', { ...titleAndDay(bill), amount: money(amount), paidOn: formatDay(paidOn) }),
+      ...(replacedAmount === null ? [] : [t('payment.deleteFinal', { amount: money(replacedAmount) })]),
+    ].join(' ');
     if (!(await confirm({ title: t('payment.deleteTitle'), message, confirm: t('actions.delete'), destructive: true })))
       return;
-    await deletePayment(ports, payment.id);
+    const done = await deletePayment(ports, id);
     flow.finish(navigation.goBack);
-    showToast({ text: t('payment.deleted') });
+    announce(ports, done, t('payment.deleted'));
   }
 
   return (
-    <Loaded query={start}>
-      {(details) => {
-        if (!details) return <BillGone />;
-        const { bill } = details;
-        const payment = details.payments.find(({ id }) => id === paymentId);
+    <WithBill id={billId}>
+      {({ bill, payments, attachments }, opened) => {
+        // Once it is deleted, the form goes on showing it while it slides away.
+        const payment = [...payments, ...opened.payments].find(({ id }) => id === paymentId);
         if (paymentId !== undefined && !payment) return <BillGone text={t('payment.gone')} />;
+        const initial = paymentFormValues(payment ?? {}, opened, today, ports.locale.decimalMark);
         return (
           <PaymentForm
-            labels={{ title: t(payment ? 'payment.edit' : 'payment.record') }}
+            labels={{ title: t(payment ? 'payment.edit' : inFull ? 'payment.markPaid' : 'payment.record') }}
             bill={bill}
-            initial={paymentFormValues(payment ?? {}, details, today, ports.locale.decimalMark)}
-            editing={
-              payment && {
-                payment,
-                attachments: details.attachments.filter((receipt) => receipt.paymentId === payment.id),
-              }
-            }
+            initial={{ ...initial, isFinal: initial.isFinal || inFull }}
+            editing={payment && { payment, attachments: attachments.filter((each) => each.paymentId === paymentId) }}
             autoFocus={!payment}
             header={() => (
-              <Stack gap={0}>
-                <Heading>{bill.title}</Heading>
-                <Txt color="muted">{`${t('bill.left', { amount: formatMoney(bill.remaining, bill.currency) })} · ${formatBillTiming(bill, today)}`}</Txt>
-              </Stack>
+              <>
+                <BillCaption bill={bill} />
+                {inFull && (
+                  <Notice
+                    tone="muted"
+                    text={t(bill.paidAmount > 0 ? 'estimate.askRest' : 'estimate.ask', {
+                      paid: formatMoney(bill.paidAmount, bill.currency),
+                    })}
+                  />
+                )}
+                {payment?.automatic && <Notice tone="muted" icon="refresh-cw" text={t('payment.automaticEdit')} />}
+              </>
             )}
             footer={(flow) =>
               payment && (
@@ -76,6 +77,6 @@ export function PaymentFormContainer({
           />
         );
       }}
-    </Loaded>
+    </WithBill>
   );
 }

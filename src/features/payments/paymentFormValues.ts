@@ -1,24 +1,27 @@
 import { balanceAfter, type Balance } from '../../domain/bill/balance';
 import type { PaymentFormValues } from '../../domain/bill/paymentForm';
 import { decimalText, readAmount, type GroupingMark } from '../../domain/money/amounts';
-import type { Bill, Cents, Day, Payment, PaymentFields } from '../../domain/records';
+import type { Bill, Cents, Day, Payment } from '../../domain/records';
 import type { BillDetails } from '../../services/billDetail';
 
 /** What the form starts with: a stored payment, a draft or nothing, with defaults for the rest. */
 export function paymentFormValues(
-  payment: Partial<PaymentFields>,
+  payment: Partial<Payment>,
   details: BillDetails | null,
   today: Day,
   decimalMark: string,
 ): PaymentFormValues {
   const amount = payment.amount ?? details?.bill.remaining;
+  // Correcting what settled an estimate gives the real amount, and not a new debt.
+  const settledEstimate = payment.id !== undefined && details?.bill.isEstimate === true && details.bill.remaining === 0;
   return {
     amount: amount ? decimalText(amount, decimalMark) : '',
     paidOn: payment.paidOn ?? today,
     method: payment.method ?? details?.usualMethod ?? 'other',
     reference: payment.reference ?? '',
     notes: payment.notes ?? '',
-    isFinal: false,
+    isFinal: Boolean(payment.replacedAmount) || settledEstimate,
+    alsoLater: Boolean(payment.replacedSeriesAmount),
   };
 }
 
@@ -27,6 +30,9 @@ export interface LiveResult {
   after: Balance;
   /** True when the amount differs from the balance, so that "final amount" would change the bill. */
   canBeFinal: boolean;
+  isFinal: boolean;
+  /** The bill's amount unless this payment is the final one. */
+  billAmount: Cents;
 }
 
 /** Null until the typed amount can be read. */
@@ -37,8 +43,11 @@ export function liveResult(
   grouping: GroupingMark,
   today: Day,
 ): LiveResult | null {
-  const amount = readAmount(typed.amount, grouping);
+  const amount = readAmount(typed.amount, grouping, bill);
   if (!amount.ok) return null;
-  const after = balanceAfter(bill, bill.paidAmount - (editing?.amount ?? 0), amount.value, typed.isFinal, today);
-  return { amount: amount.value, after, canBeFinal: after.paidAmount !== bill.amount };
+  const billAmount = editing?.replacedAmount ?? bill.amount;
+  const paidByOthers = Math.max(bill.paidAmount - (editing?.amount ?? 0), 0);
+  const after = balanceAfter({ ...bill, amount: billAmount }, paidByOthers, amount.value, typed.isFinal, today);
+  const canBeFinal = after.paidAmount !== billAmount;
+  return { amount: amount.value, after, canBeFinal, isFinal: canBeFinal && typed.isFinal, billAmount };
 }

@@ -13,7 +13,7 @@ export function usePayBill(onPaid?: (paid: Bill) => void): (bill: Bill, extent: 
   const action = useAction(toastProblem);
 
   return (bill, extent) => {
-    if (bill.isEstimate && bill.instalments.length === 0)
+    if (bill.isEstimate && (extent === 'balance' || bill.instalments.length === 0))
       return navigation.navigate('PaymentForm', { billId: bill.id, inFull: true });
     action.run(async () => {
       const done = await payBills(ports, [bill.id], { extent, shown: [bill] });
