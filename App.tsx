@@ -2,22 +2,29 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './src/components/Confirm';
+import { TapGuard } from './src/components/taps/TapGuard';
 import { Toasts } from './src/components/Toasts';
+import { useDisplay } from './src/context/display';
 import { QueryProvider } from './src/context/QueryProvider';
 import { Themed } from './src/design/Themed';
+import { LockGate } from './src/features/lock/LockGate';
 import { Root } from './src/navigation/Root';
 
 export default function App(): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <Themed>
+      <Themed appearance={useDisplay().appearance}>
         <StatusBar style="light" />
-        <QueryProvider>
-          <ConfirmProvider>
-            <Root />
-          </ConfirmProvider>
-        </QueryProvider>
-        <Toasts />
+        <TapGuard>
+          <LockGate>
+            <QueryProvider>
+              <ConfirmProvider>
+                <Root />
+              </ConfirmProvider>
+            </QueryProvider>
+            <Toasts />
+          </LockGate>
+        </TapGuard>
       </Themed>
     </SafeAreaProvider>
   );

@@ -7,6 +7,8 @@ import { catchUp } from '../services/catchUp';
 import { tidyUp } from '../services/housekeeping';
 import { todayOf, type Ports } from '../services/ports';
 import { syncReminders } from '../services/reminders';
+import { followTimeZone } from '../services/timeZone';
+import { useLock } from './lock';
 
 const Context = createContext<{ ports: Ports; today: Day } | null>(null);
 
@@ -21,10 +23,11 @@ const LONGEST_WAIT_MS = 60_000;
 /** Lets the screens' own queries go first. */
 const BACKGROUND_DELAY_MS = 100;
 
-/** Calls `onDay` at local midnight and on return to the foreground, after catch-up. Returns how to stop. */
+/** Calls `onDay` at local midnight, in a new time zone and on return to the foreground, after catch-up. Returns how to stop. */
 function followClock(ports: Ports, onDay: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   async function refresh(): Promise<void> {
+    followTimeZone();
     await catchUp(ports);
     onDay();
     ports.changes.announce();
@@ -33,8 +36,9 @@ function followClock(ports: Ports, onDay: () => void): () => void {
     const untilMidnight = atLocalTime(addDays(day, 1), '00:00').getTime() - ports.now().getTime();
     timer = setTimeout(
       () => {
+        const hasTravelled = followTimeZone();
         const now = todayOf(ports);
-        if (now !== day) void refresh();
+        if (hasTravelled || now !== day) void refresh();
         watch(now);
       },
       Math.min(untilMidnight, LONGEST_WAIT_MS),
@@ -70,9 +74,11 @@ function followChanges(ports: Ports, client: QueryClient): () => void {
 /** Gives screens the services and today's date. `ports` is undefined while the database is opening. */
 export function ServicesProvider({ ports, children }: { ports: Ports | undefined; children: ReactNode }): ReactElement {
   const client = useQueryClient();
+  const lock = useLock();
   const [laterDay, setLaterDay] = useState<Day>();
   const value = useMemo(() => (ports ? { ports, today: laterDay ?? todayOf(ports) } : null), [ports, laterDay]);
   useEffect(() => ports && followClock(ports, () => setLaterDay(todayOf(ports))), [ports]);
+  useEffect(() => ports && lock.follow(ports), [ports, lock]);
   useEffect(() => ports && followChanges(ports, client), [ports, client]);
 
   return <Context value={value}>{children}</Context>;

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { sheetCode } from '../components/sheet/Sheet';
 import { usePalette } from '../design/theme';
+import { ReminderResponses } from '../features/reminders/ReminderResponses';
 import type { Routes } from '../features/routes';
 import type { ReminderScheduler } from '../native/contracts/reminders';
 import { later } from './later';
@@ -38,10 +39,6 @@ export function Navigator({ reminders }: { reminders: ReminderScheduler | undefi
   );
 
   useEffect(() => {
-    if (ready) return reminders?.onTap((id) => navigation.navigate('Bill', { id }));
-  }, [ready, reminders, navigation]);
-
-  useEffect(() => {
     if (!reminders) return;
     const timer = setTimeout(() => {
       later.preload();
@@ -61,6 +58,7 @@ export function Navigator({ reminders }: { reminders: ReminderScheduler | undefi
       onReady={() => setReady(true)}
     >
       <Screens />
+      {Platform.OS !== 'web' && ready && reminders && <ReminderResponses />}
     </NavigationContainer>
   );
 }

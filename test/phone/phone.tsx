@@ -1,16 +1,26 @@
 import { act, cleanupAsync, fireEvent, renderAsync, screen, waitFor, within } from '@testing-library/react-native';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { AppState, Platform } from 'react-native';
 import App from '../../App';
 import { aiClient } from '../../src/api/aiClient';
 import { atLocalTime } from '../../src/domain/calendar/days';
+import { keepTimeIn } from '../../src/domain/calendar/zone';
+import { followTimeZone } from '../../src/native/timeZone';
 import { rowsOf } from '../support/sqlite';
 import { user } from './os/dialogs';
 import { disk } from './os/fileSystem';
 import { system } from './os/notifications';
+import { owner } from './os/security';
 import { engine } from './os/sqlite';
 
-export { aiClient, disk, engine, system, user };
+export { aiClient, disk, engine, owner, system, user };
+
+const presenceListeners = new Set();
+
+/** Changes the system's time zone. As on Hermes, `Date` goes on in the old one. */
+export function travel(timeZone) {
+  getCalendars.mockReturnValue([{ timeZone, firstWeekday: 1 }]);
+}
 
 beforeEach(() => {
   jest.useFakeTimers({
@@ -20,17 +30,24 @@ beforeEach(() => {
   getLocales.mockReturnValue([
     { languageTag: 'en-US', currencyCode: 'USD', regionCode: 'US', decimalSeparator: '.', digitGroupingSeparator: ',' },
   ]);
+  travel('America/Los_Angeles');
+  followTimeZone();
+  keepTimeIn(null);
+  owner.reset();
   disk.clear();
   system.reset();
   user.reset();
   engine.failing = null;
   aiClient.requests.length = 0;
-  AppState.addEventListener.mockClear();
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockImplementation((event, listener) => {
+    if (event === 'change') presenceListeners.add(listener);
+    return { remove: () => presenceListeners.delete(listener) };
+  });
 });
 
 afterEach(async () => {
-  await cleanupAsync();
-  engine.quit();
+  await quit();
   jest.useRealTimers();
 });
 
@@ -47,18 +64,33 @@ export async function wait(ms = 300) {
   expect(strayText(screen.toJSON())).toEqual([]);
 }
 
-export async function launch() {
+export async function quit() {
   await cleanupAsync();
   engine.quit();
+}
+
+export async function launch() {
+  await quit();
+  AppState.currentState = 'active';
   await renderAsync(<App />);
   await screen.findAllByRole('heading', {}, { timeout: 30_000 });
   await wait(600);
 }
 
+export function setPresence(state) {
+  AppState.currentState = state;
+  for (const listener of [...presenceListeners]) listener(state);
+}
+
+/** Timers stand still meanwhile. iOS passes through "inactive". */
+export async function leaveApp(minutes = 0) {
+  if (Platform.OS === 'ios') await act(async () => setPresence('inactive'));
+  await act(async () => setPresence('background'));
+  jest.setSystemTime(Date.now() + minutes * 60_000);
+}
+
 export async function returnToApp() {
-  await act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener('active')),
-  );
+  await act(async () => setPresence('active'));
   await wait();
 }
 

@@ -12,7 +12,9 @@ jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => undefined) 
 jest.mock('expo-haptics', () => ({ notificationAsync: async () => undefined, NotificationFeedbackType: {} }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
-jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
+jest.mock('expo-local-authentication', () => require('./os/security').localAuthentication);
+jest.mock('expo-screen-capture', () => require('./os/security').screenCapture);
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('../../src/api/aiClient', () => ({ aiClient: require('../support/device').stubAiClient() }));
 
@@ -24,6 +26,9 @@ jest.mock('expo', () => {
     requireOptionalNativeModule: (name) => (isIos && name === 'NoCloudBackup' ? { exclude } : null),
   };
 });
+
+const { Platform } = require('react-native');
+if (Platform.OS === 'android') Object.defineProperty(Platform, 'Version', { value: 35 });
 
 // The libraries' own mocks of their native halves.
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));

@@ -4,9 +4,11 @@ export function fakeScheduler() {
   const fake = {
     permission: 'granted',
     held: [],
+    showing: [],
     calls: [],
     async schedule(billId, fireAt, message) {
       fake.calls.push(['schedule', billId]);
+      fake.held = fake.held.filter((reminder) => reminder.fireAt !== fireAt.toISOString());
       fake.held.push({ osNotificationId: `os-${(made += 1)}`, billId, fireAt: fireAt.toISOString(), ...message });
     },
     async cancel(billId) {
@@ -19,7 +21,11 @@ export function fakeScheduler() {
       fake.permission = 'granted';
     },
     pending: async () => [...fake.held],
-    onTap: () => () => undefined,
+    delivered: async () => [...fake.showing],
+    async dismiss(id) {
+      fake.showing = fake.showing.filter(({ osNotificationId }) => osNotificationId !== id);
+    },
+    onResponse: () => () => undefined,
   };
   return fake;
 }

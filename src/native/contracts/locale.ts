@@ -5,4 +5,6 @@ export interface DeviceLocale {
   currency: string;
   decimalMark: ',' | '.';
   grouping: GroupingMark;
+  /** 0 is Sunday. */
+  firstWeekday: number;
 }

@@ -28,7 +28,7 @@ function cached(folder, name, content) {
 
 const photo = () => ({
   canceled: false,
-  assets: [{ uri: cached('ImagePicker', 'shot.jpg', 'pixels+GPS').uri, mimeType: 'image/jpeg' }],
+  assets: [{ uri: cached('ImagePicker', `shot-${Date.now()}.jpg`, 'pixels+GPS').uri, mimeType: 'image/jpeg' }],
 });
 
 export const secureStore = {

@@ -5,25 +5,55 @@ export const AndroidImportance = { HIGH: 6 };
 export const IosAuthorizationStatus = { NOT_DETERMINED: 0, DENIED: 1, AUTHORIZED: 2, PROVISIONAL: 3 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
+const DEFAULT_ACTION = 'expo.modules.notifications.actions.DEFAULT';
+
 const channels = new Set();
+const categories = new Map();
 const listeners = new Set();
-let made = 0;
+
+const without = (requests, id) => requests.filter(({ identifier }) => identifier !== id);
 
 export const system = {
   reset: () =>
     Object.assign(system, {
+      /** What the library lists. On Android that is its own store, and the alarms are kept apart from it. */
       pending: [],
+      alarms: new Set(),
+      showing: [],
       permission: 'unasked',
       userAllows: true,
       prompts: 0,
       failWhen: null,
       lastResponse: null,
     }),
-  tap(request) {
-    system.lastResponse = { notification: { request } };
-    for (const listener of listeners) listener(system.lastResponse);
+  forceStop() {
+    if (Platform.OS === 'android') system.alarms.clear();
+  },
+  /** Fires every alarm whose time has come. */
+  deliver() {
+    for (const request of system.pending) {
+      if (request.trigger.date > Date.now() || !system.alarms.delete(request.identifier)) continue;
+      system.pending = without(system.pending, request.identifier);
+      system.showing.push(request);
+    }
+    return system.showing.sort((a, b) => a.trigger.date - b.trigger.date);
+  },
+  buttonsOf: ({ content }) => categories.get(content.categoryIdentifier) ?? [],
+  tap(request, title) {
+    const button = system.buttonsOf(request).find(({ buttonTitle }) => buttonTitle === title);
+    if (title && !button) throw new Error(`The reminder has no button named ${title}`);
+    if (!button || Platform.OS === 'ios') system.showing = without(system.showing, request.identifier);
+    // A killed app hears only of buttons that open it.
+    if (button && listeners.size === 0 && !button.options.opensAppToForeground) return;
+    const response = { actionIdentifier: button?.identifier ?? DEFAULT_ACTION, notification: { request } };
+    system.lastResponse = response;
+    for (const listener of listeners) listener(response);
   },
 };
+
+export async function setNotificationCategoryAsync(id, actions) {
+  categories.set(id, actions);
+}
 
 export function setNotificationHandler(handler) {
   system.handler = handler;
@@ -55,13 +85,14 @@ export async function requestPermissionsAsync() {
   return getPermissionsAsync();
 }
 
-export async function scheduleNotificationAsync({ content, trigger }) {
+export async function scheduleNotificationAsync({ identifier, content, trigger }) {
   if (system.failWhen?.(content)) throw new Error('Failed to schedule the notification');
   if (trigger.type !== 'date' || trigger.date <= Date.now())
     throw new Error('The trigger must be a date in the future');
   if (Platform.OS === 'android' && !channels.has(trigger.channelId)) throw new Error('Unknown channel');
+  system.pending = without(system.pending, identifier);
   if (system.pending.length >= 64) throw new Error('Too many pending notifications');
-  const identifier = `notification-${(made += 1)}`;
+  system.alarms.add(identifier);
   system.pending.push({ identifier, content: JSON.parse(JSON.stringify(content)), trigger });
   return identifier;
 }
@@ -69,7 +100,14 @@ export async function scheduleNotificationAsync({ content, trigger }) {
 export const getAllScheduledNotificationsAsync = async () => [...system.pending];
 
 export async function cancelScheduledNotificationAsync(id) {
-  system.pending = system.pending.filter(({ identifier }) => identifier !== id);
+  system.pending = without(system.pending, id);
+  system.alarms.delete(id);
+}
+
+export const getPresentedNotificationsAsync = async () => system.showing.map((request) => ({ request }));
+
+export async function dismissNotificationAsync(id) {
+  system.showing = without(system.showing, id);
 }
 
 export const getLastNotificationResponse = () => system.lastResponse;

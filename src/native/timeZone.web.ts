@@ -1,0 +1,4 @@
+/** A browser's `Date` follows the system by itself. */
+export function followTimeZone(): boolean {
+  return false;
+}

@@ -1,0 +1,1 @@
+export { followTimeZone } from '../native/timeZone';
