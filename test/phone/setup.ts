@@ -16,7 +16,7 @@ jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jes
 jest.mock('expo-local-authentication', () => require('./os/security').localAuthentication);
 jest.mock('expo-screen-capture', () => require('./os/security').screenCapture);
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('../../src/api/aiClient', () => ({ aiClient: require('../support/device').stubAiClient() }));
+jest.mock('../../src/api/aiClient', () => ({ aiClient: require('../support/aiClient').stubAiClient() }));
 
 jest.mock('expo', () => {
   const exclude = jest.fn();
