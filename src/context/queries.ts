@@ -1,5 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { keepPreviousData, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type RefetchOptions,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useId } from 'react';
 import type { Category, Day, Settings } from '../domain/records';
 import { loadBill, type BillDetails } from '../services/billDetail';
@@ -9,25 +18,59 @@ import { useServices } from './Services';
 
 type Load<T> = (ports: Ports, today: Day, signal: AbortSignal) => Promise<T>;
 
+/** Asked when needed, so that a change of screen does not render the one being left. */
+function useInSight(): (query: { state: { data: unknown } }) => boolean {
+  const navigation = useNavigation();
+  return ({ state }) => state.data === undefined || navigation.isFocused();
+}
+
+function useCatchUpOnFocus(
+  queryKey: readonly unknown[],
+  refetch: (options: RefetchOptions) => unknown,
+  enabled = true,
+): void {
+  const navigation = useNavigation();
+  const client = useQueryClient();
+  const catchUp = useEffectEvent(() => {
+    const state = client.getQueryState(queryKey);
+    if (enabled && (state?.status !== 'success' || state.isInvalidated)) void refetch({ cancelRefetch: false });
+  });
+  useEffect(() => navigation.addListener('focus', () => catchUp()), [navigation]);
+}
+
 /** Loaded again after every change. A screen that is out of sight keeps what it has until it is shown. */
 export function useRecords<T>(key: readonly unknown[], load: Load<T>, enabled = true): UseQueryResult<T> {
   const { ports, today } = useServices();
-  const navigation = useNavigation();
-  const client = useQueryClient();
+  const inSight = useInSight();
   const queryKey = [...key, today];
   const query = useQuery({
     queryKey,
     queryFn: ({ signal }) => load(ports, today, signal),
     placeholderData: keepPreviousData,
-    // Asked when needed, so that a change of screen does not render the one being left.
-    enabled: ({ state }) => enabled && (state.data === undefined || navigation.isFocused()),
+    enabled: (asked) => enabled && inSight(asked),
   });
+  useCatchUpOnFocus(queryKey, query.refetch, enabled);
+  return query;
+}
 
-  const catchUp = useEffectEvent(() => {
-    const state = client.getQueryState(queryKey);
-    if (enabled && (state?.status !== 'success' || state.isInvalidated)) void query.refetch({ cancelRefetch: false });
+/** `useRecords` for a long list. Each page says where the next one starts, or null at the end. */
+export function usePages<Page extends { next: unknown }>(
+  key: readonly unknown[],
+  load: (ports: Ports, today: Day, after: Page['next'] | null) => Promise<Page>,
+): UseInfiniteQueryResult<InfiniteData<Page>> {
+  const { ports, today } = useServices();
+  const queryKey = [...key, today];
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => load(ports, today, pageParam),
+    initialPageParam: null as unknown,
+    getNextPageParam: ({ next }: Page) => next,
+    placeholderData: keepPreviousData,
+    enabled: useInSight(),
+    // A list that is asked for again starts from a fresh first page, not from all that was once scrolled through.
+    gcTime: 0,
   });
-  useEffect(() => navigation.addListener('focus', () => catchUp()), [navigation]);
+  useCatchUpOnFocus(queryKey, query.refetch);
   return query;
 }
 

@@ -1,92 +1,107 @@
-import { addDays, monthSpan } from '../domain/calendar/days';
-import type { Bill, Day } from '../domain/records';
-import { RECENTLY_PAID_DAYS, type BillFilter, type SearchWords } from '../domain/search/filters';
-import type { CategorySums, CurrencyTotal } from '../domain/statistics';
+import { addDays, type DayRange } from '../domain/calendar/days';
+import type { Money } from '../domain/money/amounts';
+import type { Bill, Day, Status } from '../domain/records';
+import {
+  filterRange,
+  hasEnd,
+  isOpenOnly,
+  RECENTLY_PAID_DAYS,
+  type BillFilter,
+  type SearchTerm,
+} from '../domain/search/filters';
+import { USUAL_RECURRENCES } from '../domain/series/repeat';
 import { IN_DUE_ORDER, IS_OPEN, selectBills } from './bills';
 import type { Sql, SqlValue } from './database';
+import { LISTED } from './table';
 
+export const IS_PAID = `status = 'paid'`;
+
+/** What a row must meet, as SQL. */
 export interface Selection {
-  where: string;
-  params: SqlValue[];
+  test: string;
+  params: readonly SqlValue[];
 }
 
-export function selection(filter: BillFilter, today: Day, words: SearchWords = []): Selection {
-  const terms: string[] = [];
-  const params: SqlValue[] = [];
-  function add(term: string, ...values: SqlValue[]): void {
-    terms.push(term);
-    params.push(...values);
-  }
+export function term(test: string, ...params: SqlValue[]): Selection {
+  return { test, params };
+}
 
-  const { statuses = [], categoryId, month, minAmount, maxAmount, recurrence, dueWindow } = filter;
-  if (statuses.length > 0) add(`status IN (${statuses.map(() => '?').join(', ')})`, ...statuses);
-  if (statuses.length > 0 && !statuses.includes('paid')) add(IS_OPEN);
-  if (categoryId !== undefined) add('category_id = ?', categoryId);
-  if (month !== undefined) add('due_date BETWEEN ? AND ?', monthSpan(month).from, monthSpan(month).to);
-  if (minAmount !== undefined) add('amount >= ?', minAmount);
-  if (maxAmount !== undefined) add('amount <= ?', maxAmount);
-  if (recurrence !== undefined) add('recurrence = ?', recurrence);
-  if (filter.currency !== undefined) add('currency = ?', filter.currency);
-  if (filter.seriesId !== undefined) add('series_id = ?', filter.seriesId);
-  if (filter.partialOnly) add(`${IS_OPEN} AND paid_amount > 0`);
-  if (dueWindow === 'overdue') add(`${IS_OPEN} AND status = 'overdue'`);
-  else if (dueWindow !== undefined) add(`${IS_OPEN} AND due_date BETWEEN ? AND ?`, today, addDays(today, dueWindow));
-  if (filter.recentlyPaid) add(`status = 'paid' AND last_paid_on >= ?`, addDays(today, -RECENTLY_PAID_DAYS));
+export function allOf(...given: (Selection | false | undefined)[]): Selection {
+  const terms = given.filter((each) => each !== false && each !== undefined);
+  return { test: terms.map(({ test }) => test).join(' AND ') || 'true', params: terms.flatMap(({ params }) => params) };
+}
+
+/** By the date, since a stored status is out of date when catch-up could not write. */
+function inStatuses(statuses: readonly Status[], today: Day): Selection {
+  if (statuses.every((status) => status === 'paid')) return term(IS_PAID);
+  const status = `CASE WHEN ${IS_PAID} THEN 'paid' WHEN due_date < ? THEN 'overdue'
+    WHEN paid_amount > 0 THEN 'partial' ELSE 'unpaid' END`;
+  return term(`${status} IN (${LISTED})`, today, JSON.stringify(statuses));
+}
+
+function matching(sought: SearchTerm): Selection {
+  if (typeof sought !== 'string') return term(`id IN (${LISTED})`, JSON.stringify(sought.billIds));
   // instr, unlike LIKE, gives no character a special meaning.
-  for (const spellings of words) add(`(${spellings.map(() => 'instr(search_text, ?)').join(' OR ')})`, ...spellings);
-
-  return { where: terms.length > 0 ? `WHERE ${terms.join(' AND ')}` : '', params };
+  const inReferences = 'SELECT bill_id FROM payments WHERE search_text IS NOT NULL AND instr(search_text, ?)';
+  return term(`(instr(search_text, ?) OR id IN (${inReferences}))`, sought, sought);
 }
 
-export async function countBills(sql: Sql, { where, params }: Selection): Promise<number> {
-  const [row] = await sql.all<{ count: number }>(`SELECT count(*) AS count FROM bills ${where}`, params);
+/** The filters that read the same on a bill and on a series. */
+export function templateTerms({ categoryId, currency, minAmount, maxAmount, recurrence }: BillFilter): Selection {
+  return allOf(
+    categoryId !== undefined && term('category_id = ?', categoryId),
+    currency !== undefined && term('currency = ?', currency),
+    minAmount !== undefined && term('amount >= ?', minAmount),
+    maxAmount !== undefined && term('amount <= ?', maxAmount),
+    recurrence === 'custom'
+      ? term(`recurrence NOT IN (${LISTED})`, JSON.stringify(USUAL_RECURRENCES))
+      : recurrence !== undefined && term('recurrence = ?', recurrence),
+  );
+}
+
+/** Everything but the filter's days, which a bill in instalments can meet with any of its parts. */
+export function billTerms(filter: BillFilter, today: Day, sought: readonly SearchTerm[] = []): Selection {
+  const { statuses = [], seriesId, partialOnly, recentlyPaid } = filter;
+  return allOf(
+    isOpenOnly(filter) && term(IS_OPEN),
+    statuses.length > 0 && inStatuses(statuses, today),
+    templateTerms(filter),
+    seriesId !== undefined && term('series_id = ?', seriesId),
+    partialOnly && term('paid_amount > 0'),
+    recentlyPaid && term(`${IS_PAID} AND last_paid_on >= ?`, addDays(today, -RECENTLY_PAID_DAYS)),
+    ...sought.map(matching),
+  );
+}
+
+export function dueWithin(range: DayRange): Selection | false {
+  return hasEnd(range) && term('due_date BETWEEN ? AND ?', range.from, range.to);
+}
+
+/** Goes by each bill's own due date. */
+export function selection(filter: BillFilter, today: Day, sought?: readonly SearchTerm[]): Selection {
+  return allOf(billTerms(filter, today, sought), dueWithin(filterRange(filter, today)));
+}
+
+export async function countBills(sql: Sql, { test, params }: Selection): Promise<number> {
+  const [row] = await sql.all<{ count: number }>(`SELECT count(*) AS count FROM bills WHERE ${test}`, params);
   return row?.count ?? 0;
 }
 
-export function firstBills(sql: Sql, { where, params }: Selection, limit: number): Promise<Bill[]> {
-  return selectBills(sql, `${where} ${IN_DUE_ORDER} LIMIT ?`, [...params, limit]);
+export function firstBills(sql: Sql, { test, params }: Selection, limit: number): Promise<Bill[]> {
+  return selectBills(sql, `WHERE ${test} ${IN_DUE_ORDER} LIMIT ?`, [...params, limit]);
 }
 
-export function latestPaidBills(sql: Sql, { where, params }: Selection, limit: number): Promise<Bill[]> {
-  return selectBills(sql, `${where} ORDER BY last_paid_on DESC, updated_at DESC LIMIT ?`, [...params, limit]);
-}
-
-/** That bill and those after it, in due order. */
-export function billsFrom(sql: Sql, { dueDate, title, id }: Bill, limit: number): Promise<Bill[]> {
-  return firstBills(sql, { where: 'WHERE (due_date, title, id) >= (?, ?, ?)', params: [dueDate, title, id] }, limit);
-}
-
-/** The bills just before that one, or the very last ones, in due order. */
-export async function billsBefore(sql: Sql, bill: Bill | undefined, limit: number): Promise<Bill[]> {
-  const where = bill ? 'WHERE (due_date, title, id) < (?, ?, ?)' : '';
-  const params = bill ? [bill.dueDate, bill.title, bill.id] : [];
-  return (
-    await selectBills(sql, `${where} ORDER BY due_date DESC, title DESC, id DESC LIMIT ?`, [...params, limit])
-  ).reverse();
+export function latestPaidBills(sql: Sql, { test, params }: Selection, limit: number): Promise<Bill[]> {
+  return selectBills(sql, `WHERE ${test} ORDER BY last_paid_on DESC, updated_at DESC LIMIT ?`, [...params, limit]);
 }
 
 export function sumBills(
   sql: Sql,
-  { where, params }: Selection,
+  { test, params }: Selection,
   column: 'remaining' | 'paid_amount',
-): Promise<CurrencyTotal[]> {
+): Promise<(Money & { count: number })[]> {
   return sql.all(
-    `SELECT currency, sum(${column}) AS amount, count(*) AS count FROM bills ${where} GROUP BY currency ORDER BY currency`,
+    `SELECT currency, sum(${column}) AS amount, count(*) AS count FROM bills WHERE ${test} GROUP BY currency ORDER BY currency`,
     params,
   );
-}
-
-export function sumByCategory(sql: Sql, { where, params }: Selection): Promise<CategorySums[]> {
-  return sql.all(
-    `SELECT currency, category_id AS categoryId, sum(amount) AS amount, sum(remaining) AS remaining,
-       count(*) AS count, sum(status = 'paid') AS paidCount
-     FROM bills ${where} GROUP BY 1, 2 ORDER BY 3 DESC, 2`,
-    params,
-  );
-}
-
-/** Each different searchable text once. Recurring bills repeat theirs. */
-export async function searchableTexts(sql: Sql): Promise<string[]> {
-  const [row] = await sql.all<{ texts: string }>('SELECT json_group_array(DISTINCT search_text) AS texts FROM bills');
-  return JSON.parse(row?.texts ?? '[]') as string[];
 }

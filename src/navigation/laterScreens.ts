@@ -4,7 +4,7 @@ export { AiSheet } from '../features/ai-entry/AiSheet';
 export { DraftContainer } from '../features/ai-entry/DraftContainer';
 export { BillContainer } from '../features/bills/BillContainer';
 export { BillFormContainer } from '../features/bills/BillFormContainer';
-export { BillListContainer } from '../features/bills/BillListContainer';
+export { BillListContainer } from '../features/list/BillListContainer';
 export { CalendarContainer } from '../features/calendar/CalendarContainer';
 export { DuesContainer } from '../features/calendar/DuesContainer';
 export { DataContainer } from '../features/data/DataContainer';

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal, View } from 'react-native';
+import { useIsCovered } from '../covered';
+import { layout } from '../layout';
 import { onDemand } from '../onDemand';
 
 export interface SheetProps {
@@ -17,6 +19,7 @@ const Panel = sheetCode.component((module) => module.SheetPanel);
 
 /** Open for as long as it is rendered. */
 export function Sheet(props: SheetProps): ReactElement {
+  const covered = useIsCovered();
   return (
     <Modal
       transparent
@@ -25,7 +28,10 @@ export function Sheet(props: SheetProps): ReactElement {
       aria-label={props.title}
       onRequestClose={props.onClose}
     >
-      <Panel {...props} />
+      {/* A Modal lies above the app lock. It stays mounted, so that typed text survives. */}
+      <View aria-hidden={covered} style={[layout.fill, covered && layout.covered]}>
+        <Panel {...props} />
+      </View>
     </Modal>
   );
 }

@@ -1,4 +1,5 @@
-import type { Cents, Month, Recurrence, Status } from '../records';
+import { addDays, earlierOf, FIRST_DAY, LAST_DAY, laterOf, monthSpan, type DayRange } from '../calendar/days';
+import type { Cents, Day, Month, Recurrence, Status } from '../records';
 import { fold } from '../text';
 
 export const DUE_WINDOWS = [7, 14, 30] as const;
@@ -23,20 +24,45 @@ export interface BillFilter {
   recentlyPaid?: boolean;
 }
 
-/** A bill matches when, for every word, its text holds one of that word's spellings. */
-export type SearchWords = string[][];
+export type FilterName = keyof BillFilter;
 
 export const OPEN_STATUSES: Status[] = ['unpaid', 'partial', 'overdue'];
 
-export function activeFilterCount(filter: BillFilter): number {
-  return Object.values(filter).filter((value) =>
-    Array.isArray(value) ? value.length > 0 : value !== undefined && value !== false,
-  ).length;
+export function activeFilters(filter: BillFilter): FilterName[] {
+  return (Object.keys(filter) as FilterName[]).filter((name) => {
+    const value = filter[name];
+    return Array.isArray(value) ? value.length > 0 : value !== undefined && value !== false;
+  });
 }
 
-export function selectsEveryBill({ filter, words }: { filter: BillFilter; words: SearchWords }): boolean {
-  return words.length + activeFilterCount(filter) === 0;
+export function isOverdueOnly({ dueWindow, statuses }: BillFilter): boolean {
+  return dueWindow === 'overdue' || statuses?.join() === 'overdue';
 }
+
+export function isOpenOnly({ dueWindow, partialOnly, statuses = [] }: BillFilter): boolean {
+  return dueWindow !== undefined || partialOnly === true || (statuses.length > 0 && !statuses.includes('paid'));
+}
+
+/** The days on which a due must fall. Without a date filter, that is every day. */
+export function filterRange(filter: BillFilter, today: Day): DayRange {
+  const ranges: DayRange[] = [];
+  if (filter.month !== undefined) ranges.push(monthSpan(filter.month));
+  if (isOverdueOnly(filter)) ranges.push({ from: FIRST_DAY, to: addDays(today, -1) });
+  if (typeof filter.dueWindow === 'number') ranges.push({ from: today, to: addDays(today, filter.dueWindow) });
+  return ranges.reduce(overlapOf, { from: FIRST_DAY, to: LAST_DAY });
+}
+
+/** Ends before it starts when the two share no day. */
+export function overlapOf(a: DayRange, b: DayRange): DayRange {
+  return { from: laterOf(a.from, b.from), to: earlierOf(a.to, b.to) };
+}
+
+export function hasEnd({ to }: DayRange): boolean {
+  return to < LAST_DAY;
+}
+
+/** A word that a bill's text must hold, or the bills that hold a spelling of it. A bill must match every term. */
+export type SearchTerm = string | { billIds: string[] };
 
 /** Text as search compares it: without case, accents or hyphens. */
 export function searchForm(text: string): string {
@@ -45,11 +71,8 @@ export function searchForm(text: string): string {
 
 const MOST_WORDS = 12;
 
-export function searchWords(typed: string): SearchWords {
-  return [...new Set(searchForm(typed).split(/[\s\0]+/))]
-    .filter(Boolean)
-    .slice(0, MOST_WORDS)
-    .map((word) => [word]);
+export function searchWords(typed: string): string[] {
+  return [...new Set(searchForm(typed).split(/[\s\0]+/))].filter(Boolean).slice(0, MOST_WORDS);
 }
 
 export function searchableText(bill: { title: string; company: string | null; notes: string | null }): string {

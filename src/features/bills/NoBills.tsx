@@ -22,14 +22,3 @@ export function NoBills({ text = t('home.empty'), onAddBill, children }: NoBills
     </Scroll>
   );
 }
-
-export function NoMatch({ onClear }: { onClear: () => void }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Scroll>
-      <EmptyState icon="search" title={t('list.noMatchTitle')} text={t('list.noMatch')}>
-        <Button kind="tonal" label={t('list.clearAll')} onPress={onClear} />
-      </EmptyState>
-    </Scroll>
-  );
-}

@@ -17,6 +17,7 @@ import { STATUSES, type Category, type Cents } from '../../domain/records';
 import { readAmountRange } from '../../domain/search/filterForm';
 import { DUE_WINDOWS, type BillFilter } from '../../domain/search/filters';
 import { USUAL_RECURRENCES } from '../../domain/series/repeat';
+import { categoryLabel } from '../../i18n/categories';
 import { describeProblem } from '../../i18n/problems';
 import { formatRecurrence } from '../../i18n/recurrence';
 import { t } from '../../i18n/t';
@@ -69,10 +70,10 @@ export function FilterSheet({ initial, categories, onApply, onClose }: FilterShe
         onChange={(statuses) => set({ statuses })}
       />
       <SelectField
-        label={t('bill.category')}
+        label={t('list.category')}
         options={[
           { value: '', label: t('list.anyCategory') },
-          ...categories.map(({ id, name }) => ({ value: id, label: name })),
+          ...categories.map((category) => ({ value: category.id, label: categoryLabel(category) })),
         ]}
         value={filter.categoryId ?? ''}
         onChange={(id) => set({ categoryId: id || undefined })}
@@ -91,13 +92,6 @@ export function FilterSheet({ initial, categories, onApply, onClose }: FilterShe
           value={filter.partialOnly ?? false}
           onChange={(partialOnly) => set({ partialOnly })}
         />
-        {initial.recentlyPaid && (
-          <Toggle
-            label={t('list.recentlyPaid')}
-            value={filter.recentlyPaid ?? false}
-            onChange={(recentlyPaid) => set({ recentlyPaid })}
-          />
-        )}
         <Toggle
           label={t('list.oneMonth')}
           value={filter.month !== undefined}
@@ -112,9 +106,9 @@ export function FilterSheet({ initial, categories, onApply, onClose }: FilterShe
         onChange={(dueWindow) => set({ dueWindow })}
       />
       <OneOf
-        label={t('bill.recurrence')}
-        options={optionsOf([undefined, ...USUAL_RECURRENCES], (value) =>
-          value ? formatRecurrence(value) : t('list.any'),
+        label={t('list.recurrence')}
+        options={optionsOf([undefined, ...USUAL_RECURRENCES, 'custom' as const], (value) =>
+          value === 'custom' ? t('list.custom') : value ? formatRecurrence(value) : t('list.any'),
         )}
         value={filter.recurrence}
         onChange={(recurrence) => set({ recurrence })}

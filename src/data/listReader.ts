@@ -1,0 +1,74 @@
+import { type DayRange } from '../domain/calendar/days';
+import { duesOfSeries, type BillDue } from '../domain/dues/dues';
+import { mergeTotals, totalDues, type DueTotal } from '../domain/dues/totals';
+import type { Day } from '../domain/records';
+import { filterRange, isOpenOnly, overlapOf, type BillFilter, type SearchTerm } from '../domain/search/filters';
+import { listBill, type ListedBill, type ListView } from '../domain/search/listing';
+import { allOf, billTerms, IS_PAID, templateTerms, term, type Selection } from './billQueries';
+import { IS_OPEN } from './bills';
+import type { Sql } from './database';
+import { sumPlainBills, type DueQuery } from './dues';
+import { billsInInstalments, seriesExpectedBy } from './listQueries';
+
+export interface ListScope {
+  view: ListView;
+  filter: BillFilter;
+  sought: readonly SearchTerm[];
+}
+
+export interface ListReader {
+  /** The bills, whatever their days. */
+  chosen: Selection;
+  range: DueQuery;
+  /** The bills in instalments. Their rows' days are in no index, so they are placed apart from the rest. */
+  plans: ListedBill[];
+  /** By month: the dues of stored bills on those days. */
+  stored(days: DayRange, openOnly?: boolean): Promise<DueTotal[]>;
+  /** By month: the periods that have no bill yet. `spans` are in order. */
+  expected(spans: readonly DayRange[]): Promise<DueTotal[]>;
+}
+
+/** An expected period has no payment, and no text of its own to search. */
+function expectsPeriods({ view, filter, sought }: ListScope): boolean {
+  return view !== 'paid' && sought.length === 0 && !filter.partialOnly && !filter.recentlyPaid;
+}
+
+/** Adds up the dues that a view, its filters and its search select. */
+export async function listReader(sql: Sql, scope: ListScope, today: Day): Promise<ListReader> {
+  const { view, filter, sought } = scope;
+  const { seriesId, statuses = [] } = filter;
+  const range = { ...filterRange(filter, today), openOnly: view === 'open' || isOpenOnly(filter) };
+  const chosen = allOf(
+    view === 'open' && term(IS_OPEN),
+    view === 'paid' && term(IS_PAID),
+    billTerms(filter, today, sought),
+  );
+  const plans = (await billsInInstalments(sql, chosen)).flatMap((bill) => listBill(bill, range, today) ?? []);
+
+  return {
+    chosen,
+    range,
+    plans,
+    async stored(days, openOnly = range.openOnly) {
+      const { from, to } = overlapOf(days, range);
+      const counts = ({ day, remaining }: BillDue): boolean => day >= from && day <= to && (!openOnly || remaining > 0);
+      const plain = await sumPlainBills(sql, { from, to, openOnly }, 'month', today, chosen);
+      return mergeTotals([
+        ...plain,
+        ...totalDues(
+          plans.flatMap(({ dues }) => dues.filter(counts)),
+          'month',
+        ),
+      ]);
+    },
+    async expected(spans) {
+      const last = spans.at(-1);
+      if (!last || !expectsPeriods(scope)) return [];
+      const wanted = allOf(templateTerms(filter), seriesId !== undefined && term('id = ?', seriesId));
+      const dues = (await seriesExpectedBy(sql, wanted, last.to))
+        .flatMap((series) => spans.flatMap((span) => duesOfSeries(series, overlapOf(span, range), today)))
+        .filter(({ day }) => statuses.length === 0 || statuses.includes(day < today ? 'overdue' : 'unpaid'));
+      return totalDues(dues, 'month');
+    },
+  };
+}

@@ -1,0 +1,141 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { CardCell } from '../../components/CardCell';
+import { layout, Stack } from '../../components/layout';
+import { restoreReadingOrder } from '../../components/readingOrder';
+import type { Listing } from '../../context/billList';
+import { useServices } from '../../context/Services';
+import { GUTTER } from '../../design/tokens';
+import type { Category, Settings } from '../../domain/records';
+import { activeFilters } from '../../domain/search/filters';
+import { formatMonth } from '../../i18n/format';
+import { BillRow } from './BillRow';
+import { FilterChips } from './FilterChips';
+import { Headline } from './Headline';
+import { listItems, type CellItem, type ListItem } from './listItems';
+import { GroupHeading, RestRow } from './MonthRows';
+import { NoRows } from './NoRows';
+import { SeriesRow } from './SeriesRow';
+import type { ListChoices } from './useListChoices';
+
+const DRAW_DISTANCE = 250;
+/** About a screenful at once, instead of two rows and a layout pass at a time. */
+const FIRST_PASS = { initialDrawBatchSize: 9 };
+/** FlashList would hold the old first row in place, and so hide a new one above it. */
+const NO_ANCHOR = { disabled: true };
+
+interface BillListProps extends Listing, Pick<ListChoices, 'setView' | 'setFilter' | 'clear'> {
+  categories: ReadonlyMap<string, Category>;
+  settings: Settings;
+  /** Null unless bills are being selected. */
+  selected: ReadonlySet<string> | null;
+  onToggle: (id: string) => void;
+}
+
+export const BillList = memo(function BillList(props: BillListProps): ReactElement {
+  const { request, pages, summary, isSearching, categories, settings, selected } = props;
+  const { t } = useTranslation();
+  const { today } = useServices();
+  const list = useRef<FlashListRef<ListItem>>(null);
+  const frame = useRef<View>(null);
+  const items = useMemo(() => listItems(pages, request), [pages, request]);
+  const name = JSON.stringify(request);
+  // Until it is scrolled or tabbed into, only the rows in sight are drawn, which keeps a keystroke cheap.
+  const [browsed, setBrowsed] = useState<string>();
+
+  // Another list starts at its top, and so does one with a new first bill. Any other change keeps the user's place.
+  const before = useRef({ name, items });
+  useLayoutEffect(() => {
+    const first = items.find(({ kind }) => kind !== 'month');
+    const isNew = first !== undefined && !before.current.items.some(({ key }) => key === first.key);
+    if (before.current.name !== name || isNew) list.current?.scrollToOffset({ offset: 0, animated: false });
+    before.current = { name, items };
+  }, [name, items]);
+
+  function cellOf(item: CellItem): ReactElement {
+    if (item.kind === 'rest') return <RestRow rest={item} today={today} />;
+    if (item.kind === 'series')
+      return <SeriesRow series={item.series} category={categories.get(item.series.categoryId)} today={today} />;
+    const { id, categoryId } = item.row.source;
+    return (
+      <BillRow
+        row={item.row}
+        category={categories.get(categoryId)}
+        today={today}
+        dueSoonDays={settings.dueSoonDays}
+        isSelected={selected?.has(id) ?? false}
+        onToggle={selected ? props.onToggle : undefined}
+      />
+    );
+  }
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    if (item.kind === 'ended') return <GroupHeading title={t('series.ended')} />;
+    if (item.kind === 'month')
+      return <GroupHeading title={formatMonth(item.month)} totals={item.totals} left={item.left} />;
+    return (
+      <CardCell first={item.first} last={item.last}>
+        {cellOf(item)}
+      </CardCell>
+    );
+  }
+
+  const { filter, words, forgiving, view } = request;
+  const count = t(view === 'recurring' ? 'list.seriesCount' : 'counts.bills', { count: summary.count });
+  const header = (
+    <Stack gap={6} style={[styles.header, items[0]?.kind === 'series' && styles.aboveCard]}>
+      {activeFilters(filter).length > 0 && (
+        <FilterChips filter={filter} category={categories.get(filter.categoryId ?? '')} onChange={props.setFilter} />
+      )}
+      <Headline
+        summary={summary}
+        count={
+          isSearching
+            ? t('list.searching')
+            : forgiving && summary.count > 0
+              ? t('list.nearMatches', { bills: count })
+              : count
+        }
+        isBrief={words.length > 0 || items.length === 0}
+        currency={filter.currency ?? settings.currency}
+        today={today}
+      />
+    </Stack>
+  );
+
+  return (
+    <View ref={frame} onFocus={() => setBrowsed(name)} style={[layout.fill, layout.capped]}>
+      <FlashList
+        ref={list}
+        data={items}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          isSearching ? null : <NoRows request={request} clear={props.clear} setView={props.setView} />
+        }
+        maintainVisibleContentPosition={NO_ANCHOR}
+        drawDistance={browsed === name ? DRAW_DISTANCE : 0}
+        maxItemsInRecyclePool={1}
+        overrideProps={FIRST_PASS}
+        keyboardShouldPersistTaps="handled"
+        // A browser takes every scroll for a drag, even the one that a new search causes.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        contentContainerStyle={styles.content}
+        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setBrowsed(name)}
+        onEndReached={props.loadMore}
+        onEndReachedThreshold={0.5}
+        onCommitLayoutEffect={() => restoreReadingOrder(frame.current)}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  header: { paddingTop: 4 },
+  aboveCard: { paddingBottom: GUTTER },
+});

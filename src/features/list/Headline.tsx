@@ -1,0 +1,148 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Inline, Stack } from '../../components/layout';
+import { Txt } from '../../components/Txt';
+import { stylesByKey, usePalette } from '../../design/theme';
+import type { Palette } from '../../design/tokens';
+import { monthOf } from '../../domain/calendar/days';
+import type { Money } from '../../domain/money/amounts';
+import type { Cents, Day } from '../../domain/records';
+import { formatMoney, formatMonthName } from '../../i18n/format';
+import { t } from '../../i18n/t';
+import type { ListSummary } from '../../services/listSummary';
+
+const COLORS = { paid: 'primary', overdue: 'overdue', byHand: 'soon', byAutopay: 'outline' } satisfies Record<
+  string,
+  keyof Palette
+>;
+
+type Share = keyof typeof COLORS;
+
+interface Figure extends Money {
+  shares: Partial<Record<Share, Cents>>;
+  note: string;
+}
+
+function figuresOf(summary: ListSummary): Figure[] {
+  switch (summary.kind) {
+    case 'paid':
+    case 'recentlyPaid':
+      return summary.totals.map((total) => ({ ...total, shares: {}, note: '' }));
+    case 'cost':
+      return summary.totals.map(({ currency, perMonth, perYear, byAutopay }) => ({
+        currency,
+        amount: perMonth,
+        shares: { byHand: perMonth - byAutopay, byAutopay },
+        note: t('list.yearlyCost', { amount: formatMoney(perYear, currency) }),
+      }));
+    default:
+      return summary.totals.map(({ currency, amount, remaining, overdue, byAutopay, expected, estimated }) => {
+        const paid = summary.kind === 'total' || summary.kind === 'thisMonth' ? amount - remaining : 0;
+        const doubts = [
+          expected > 0 && t('dues.ofItExpected', { amount: formatMoney(expected, currency) }),
+          estimated > 0 && t('dues.ofItEstimated', { amount: formatMoney(estimated, currency) }),
+        ];
+        return {
+          currency,
+          amount: paid + remaining,
+          shares: { paid, overdue, byHand: remaining - overdue - byAutopay, byAutopay },
+          note: doubts.filter(Boolean).join(' '),
+        };
+      });
+  }
+}
+
+/** A bar, and under it the same in words. */
+function Split({ shares, currency }: Figure): ReactElement | null {
+  const palette = usePalette();
+  const parts = (Object.entries(shares) as [Share, Cents][]).filter(([, cents]) => cents > 0);
+  if (parts.length < 2 && !(parts.length === 1 && shares.overdue)) return null;
+  return (
+    <>
+      <View aria-hidden style={styles.bar}>
+        {parts.map(([share, cents]) => (
+          <View key={share} style={[styles.part, fillOf(palette[COLORS[share]]), { flexGrow: cents }]} />
+        ))}
+      </View>
+      <Inline wrap style={styles.legend}>
+        {parts.map(([share, cents]) => {
+          const [label, amount] = [t(`dues.shares.${share}`), formatMoney(cents, currency)];
+          return (
+            <View key={share} accessible role="group" aria-label={`${label}: ${amount}`} style={styles.entry}>
+              <Inline gap={6}>
+                <View style={[styles.dot, fillOf(palette[COLORS[share]])]} />
+                <Txt variant="caption" color="muted">
+                  {label}
+                </Txt>
+              </Inline>
+              <Txt variant="money" color={share === 'overdue' ? 'overdue' : 'text'}>
+                {amount}
+              </Txt>
+            </View>
+          );
+        })}
+      </Inline>
+    </>
+  );
+}
+
+interface HeadlineProps {
+  summary: ListSummary;
+  /** How many rows there are, in words. */
+  count: string;
+  /** Leaves the room above the keyboard to the search results. */
+  isBrief: boolean;
+  /** That of the zero shown when there is no total. */
+  currency: string;
+  today: Day;
+}
+
+export function Headline({ summary, count, isBrief, currency, today }: HeadlineProps): ReactElement {
+  const { t } = useTranslation();
+  const label = t(`list.headline.${summary.kind}`, { month: formatMonthName(monthOf(today)) });
+  const given = figuresOf(summary);
+  const figures = given.length > 0 || isBrief ? given : [{ amount: 0, currency, shares: {}, note: '' }];
+  const amounts = figures.map((figure) => formatMoney(figure.amount, figure.currency));
+  return (
+    <Card gap={4} style={isBrief && styles.brief}>
+      <Inline spread gap={8} style={!isBrief && styles.countLast}>
+        <Txt variant="caption" color="muted" aria-live="polite">
+          {count}
+        </Txt>
+        <Txt variant="label" color="muted">
+          {!isBrief ? label : amounts.length > 0 && `${label}: ${amounts.join(' · ')}`}
+        </Txt>
+      </Inline>
+      {!isBrief && (
+        <Stack>
+          {figures.map((figure, index) => (
+            <Stack key={figure.currency} gap={10}>
+              <View accessible role="group" aria-label={`${label}: ${amounts[index]}`}>
+                <Txt variant={figures.length > 1 ? 'figure' : 'amount'}>{amounts[index]}</Txt>
+              </View>
+              <Split {...figure} />
+              {figure.note ? (
+                <Txt variant="caption" color="muted">
+                  {figure.note}
+                </Txt>
+              ) : null}
+            </Stack>
+          ))}
+        </Stack>
+      )}
+    </Card>
+  );
+}
+
+const fillOf = stylesByKey((backgroundColor: string) => ({ backgroundColor }));
+
+const styles = StyleSheet.create({
+  brief: { padding: 0, borderWidth: 0, borderRadius: 0, backgroundColor: 'transparent' },
+  countLast: { flexDirection: 'row-reverse', flexWrap: 'wrap-reverse' },
+  bar: { flexDirection: 'row', gap: 3, height: 8 },
+  part: { minWidth: 8, borderRadius: 4 },
+  legend: { columnGap: 20, rowGap: 8 },
+  entry: { maxWidth: '100%' },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+});

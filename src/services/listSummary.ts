@@ -1,0 +1,110 @@
+import { countBills, selection, sumBills, type Selection } from '../data/billQueries';
+import type { Sql } from '../data/database';
+import { seriesPrices } from '../data/listQueries';
+import { listReader, type ListReader, type ListScope } from '../data/listReader';
+import { monthOf } from '../domain/calendar/days';
+import { compareText, groupBy, sumOf } from '../domain/collections';
+import { mergeTotals, type DueTotal } from '../domain/dues/totals';
+import type { Money } from '../domain/money/amounts';
+import type { Cents, Day } from '../domain/records';
+import { activeFilters, filterRange, hasEnd, isOverdueOnly } from '../domain/search/filters';
+import { costOf, type Cost } from '../domain/search/listing';
+
+export interface DuesSummary {
+  kind: 'open' | 'overdue' | 'toPay' | 'total' | 'thisMonth';
+  totals: (DueTotal & { overdue: Cents })[];
+}
+
+export interface PaidSummary {
+  kind: 'paid' | 'recentlyPaid';
+  totals: Money[];
+}
+
+export interface CostSummary {
+  kind: 'cost';
+  totals: (Cost & { byAutopay: Cents })[];
+}
+
+/** The figure above the list, for each currency. `count` is of all its rows, loaded or not. */
+export type ListSummary = (DuesSummary | PaidSummary | CostSummary) & { count: number };
+
+export function isNarrowed({ filter, sought }: ListScope): boolean {
+  return activeFilters(filter).length + sought.length > 0;
+}
+
+/** A sum of all that was ever paid answers no question, and would take longer every year. */
+export function showsHistory(scope: ListScope): boolean {
+  return scope.view !== 'open' && !isNarrowed(scope);
+}
+
+async function withOverdue(reader: ListReader, months: DueTotal[], today: Day): Promise<DuesSummary['totals']> {
+  const month = monthOf(today);
+  const late = months.filter(({ key }) => key < month);
+  if (months.some(({ key, remaining }) => key === month && remaining > 0)) {
+    const passed = filterRange({ month, dueWindow: 'overdue' }, today);
+    const sums = await Promise.all([
+      reader.stored(passed, true),
+      reader.expected(hasEnd(reader.range) ? [passed] : []),
+    ]);
+    late.push(...sums.flat());
+  }
+  return mergeTotals(months, () => '').map((total) => ({
+    ...total,
+    overdue: sumOf(late, ({ currency, remaining }) => (currency === total.currency ? remaining : 0)),
+  }));
+}
+
+/** `stored` and `expected` are by month, and `stored` covers the whole list. */
+export async function summariseBills(
+  sql: Sql,
+  { view, filter, sought }: ListScope,
+  reader: ListReader,
+  { stored, expected }: { stored: DueTotal[]; expected: DueTotal[] },
+  today: Day,
+): Promise<ListSummary> {
+  const { range, plans } = reader;
+  const count = sumOf(stored, (total) => total.count) - sumOf(plans, ({ dues }) => dues.length - 1);
+  if (filter.recentlyPaid && count > 0)
+    return {
+      kind: 'recentlyPaid',
+      count,
+      totals: await sumBills(sql, selection(filter, today, sought), 'paid_amount'),
+    };
+  const totals = await withOverdue(reader, hasEnd(range) ? [...stored, ...expected] : stored, today);
+  if (view === 'paid') return { kind: 'paid', count, totals };
+  const kind = isOverdueOnly(filter) ? 'overdue' : !range.openOnly ? 'total' : hasEnd(range) ? 'toPay' : 'open';
+  return { kind, count, totals };
+}
+
+/** Paid opens with the last 30 days, and All with this month. */
+export async function summariseHistory(
+  sql: Sql,
+  scope: ListScope,
+  { chosen }: ListReader,
+  today: Day,
+): Promise<ListSummary> {
+  const count = await countBills(sql, chosen);
+  if (scope.view === 'paid')
+    return {
+      kind: 'recentlyPaid',
+      count,
+      totals: await sumBills(sql, selection({ recentlyPaid: true }, today), 'paid_amount'),
+    };
+  const month = await listReader(sql, { ...scope, filter: { month: monthOf(today) } }, today);
+  const sums = await Promise.all([month.stored(month.range), month.expected([month.range])]);
+  return { kind: 'thisMonth', count, totals: await withOverdue(month, sums.flat(), today) };
+}
+
+export async function summariseSeries(sql: Sql, chosen: Selection): Promise<ListSummary> {
+  const prices = await seriesPrices(sql, chosen);
+  const costs = prices
+    .filter(({ isRunning }) => isRunning)
+    .map((price) => ({ ...costOf(price), autopay: price.autopay }));
+  const totals = [...groupBy(costs, ({ currency }) => currency)].map(([currency, own]) => ({
+    currency,
+    perMonth: sumOf(own, ({ perMonth }) => perMonth),
+    perYear: sumOf(own, ({ perYear }) => perYear),
+    byAutopay: sumOf(own, ({ perMonth, autopay }) => perMonth * autopay),
+  }));
+  return { kind: 'cost', count: prices.length, totals: totals.sort((a, b) => compareText(a.currency, b.currency)) };
+}
