@@ -38,6 +38,7 @@ export class Driver {
   /** Ends on the new bill's own page. */
   async addBill({ title, amount, due, recurrence, ...rest }) {
     await this.tap('Add Bill');
+    if (rest.Company || rest.Notes) await this.tap('Company, notes and reminders');
     await this.fill({ Title: title, Amount: amount, 'Due date': due, ...rest });
     if (recurrence) await this.choose(recurrence);
     await this.tap('Save');
