@@ -70,7 +70,7 @@ const LINE = `json_object(
   'id', p.id, 'billId', p.bill_id, 'amount', p.amount, 'paidOn', p.paid_on, 'method', p.method,
   'reference', p.reference, 'automatic', json(iif(p.automatic, 'true', 'false')), 'createdAt', p.created_at,
   'sequence', p.rowid, 'title', b.title, 'company', b.company, 'currency', b.currency, 'categoryId', b.category_id,
-  'dueDate', b.due_date, 'isEstimate', json(iif(b.is_estimate, 'true', 'false')),
+  'isEstimate', json(iif(b.is_estimate, 'true', 'false')),
   'balance', b.amount - (
     SELECT sum(amount) FROM payments INDEXED BY payments_by_bill
     WHERE bill_id = b.id AND (paid_on, created_at, rowid) <= (p.paid_on, p.created_at, p.rowid)

@@ -37,7 +37,7 @@ export interface PaymentTotal extends Money {
 export interface PaymentLine
   extends
     Pick<Payment, 'id' | 'billId' | 'amount' | 'paidOn' | 'method' | 'reference' | 'automatic' | 'createdAt'>,
-    Pick<Bill, 'title' | 'company' | 'currency' | 'categoryId' | 'dueDate' | 'isEstimate'> {
+    Pick<Bill, 'title' | 'company' | 'currency' | 'categoryId' | 'isEstimate'> {
   /** The bill's amount less its payments up to this one. Negative once it is overpaid. */
   balance: Cents;
   /** Orders payments that were recorded in the same instant. */
