@@ -36,7 +36,7 @@ interface AmountRowProps extends RowWords {
 }
 
 export function rowName({ title, spokenAmount, state, details }: RowWords): string {
-  return [title, spokenAmount, state, ...details].join(', ');
+  return [title, spokenAmount, state, ...details].filter(Boolean).join(', ');
 }
 
 export function AmountLines({ title, amount, state, tone, icon, details }: RowWords): ReactElement {

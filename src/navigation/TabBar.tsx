@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text, View } from 'react-native';
+import { Pressable, Text, useWindowDimensions, View } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { Icon, type IconName } from '../components/Icon';
 import { Inline, layout } from '../components/layout';
@@ -18,17 +18,21 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Settings: 'sliders',
 };
 
+/** Below this width, labels and the add button are at their smallest. */
+const NARROW = 375;
+
 /** The add button sits in the bar, so that it never covers a bill. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
+  const isNarrow = useWindowDimensions().width < NARROW;
   return (
     <View
       role="navigation"
       style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <Inline gap={4} style={[layout.capped, styles.inner]}>
+      <Inline gap={isNarrow ? 1 : 4} style={[layout.capped, isNarrow ? styles.narrowInner : styles.inner]}>
         <Inline gap={0} role="tablist" style={layout.grow}>
           {state.routes.map((route, index) => {
             const name = route.name as keyof TabRoutes;
@@ -50,7 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                   numberOfLines={1}
                   adjustsFontSizeToFit
                   maxFontSizeMultiplier={1.3}
-                  style={[styles.label, { color }]}
+                  style={[styles.label, isNarrow && styles.narrowLabel, { color }]}
                 >
                   {t(`tabs.${name}`)}
                 </Text>
@@ -61,7 +65,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         <FAB
           mode="flat"
           animated={false}
-          customSize={52}
+          customSize={isNarrow ? 44 : 50}
           accessibilityLabel={t('bill.add')}
           icon={({ size }) => <Icon name="plus" color={palette.onPrimary} size={size} />}
           onPress={() => navigation.navigate('BillForm')}
@@ -74,10 +78,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const useStyles = themedStyles((palette) => ({
   bar: { backgroundColor: palette.card, borderTopWidth: 1, borderTopColor: palette.border },
-  inner: { paddingRight: 10 },
-  tab: { flex: 1, minHeight: 68, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  inner: { paddingLeft: 4, paddingRight: 8 },
+  narrowInner: { paddingLeft: 1, paddingRight: 4 },
+  // A tab is as wide as its label needs, and they share what is left, so that one long word fits beside short ones.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 44,
+    minHeight: 66,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+  },
   pill: {
-    width: 54,
+    width: 44,
     height: 30,
     alignItems: 'center',
     justifyContent: 'center',
@@ -85,7 +99,8 @@ const useStyles = themedStyles((palette) => ({
     overflow: 'hidden',
   },
   selected: { backgroundColor: palette.primaryTint },
-  // As in the system's own tab bars, labels barely grow with the text size: four must fit.
-  label: { ...TYPE.label, fontSize: 12, lineHeight: 16 },
+  // As in the system's own tab bars, labels barely grow with the text size: five must fit.
+  label: { ...TYPE.label, maxWidth: '100%', paddingHorizontal: 1, fontSize: 11, lineHeight: 16 },
+  narrowLabel: { fontSize: 10, letterSpacing: -0.3 },
   add: { borderRadius: RADIUS.card, backgroundColor: palette.primary },
 }));

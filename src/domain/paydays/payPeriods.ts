@@ -42,6 +42,7 @@ export function payPeriods(paydays: readonly Payday[], today: Day, count: number
 }
 
 export interface PayLeft {
+  names: string[];
   currency: string;
   pay: Cents;
   /** Below zero when the bills come to more. */
@@ -53,6 +54,11 @@ export function payLeft({ paydays }: PayPeriod, totals: readonly DueTotal[]): Pa
   if (paydays.some(({ amount }) => amount === null)) return [];
   return [...groupBy(paydays, ({ currency }) => currency)].map(([currency, own]) => {
     const pay = sumOf(own, ({ amount }) => amount ?? 0);
-    return { currency, pay, left: pay - (totals.find((total) => total.currency === currency)?.amount ?? 0) };
+    return {
+      names: own.map(({ name }) => name),
+      currency,
+      pay,
+      left: pay - (totals.find((total) => total.currency === currency)?.amount ?? 0),
+    };
   });
 }
