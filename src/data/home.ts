@@ -1,5 +1,5 @@
 import type { Money } from '../domain/money/amounts';
-import type { Bill } from '../domain/records';
+import type { Bill, Day } from '../domain/records';
 import { HAS_PLAN, IN_DUE_ORDER, IS_OPEN, selectBills } from './bills';
 import type { Sql } from './database';
 
@@ -9,6 +9,16 @@ export interface CountedMoney extends Money {
 
 export function openPlans(sql: Sql): Promise<Bill[]> {
   return selectBills(sql, `INDEXED BY bills_with_plan WHERE ${HAS_PLAN} AND ${IS_OPEN}`);
+}
+
+/** Years of daily arrears, and few enough to look through at once. */
+const ARREARS_READ = 2000;
+
+/** The oldest overdue bill of each series, and those outside any. */
+export function oldestArrears(sql: Sql, today: Day, limit: number): Promise<Bill[]> {
+  const overdue = `SELECT id, series_id, due_date FROM bills WHERE ${IS_OPEN} AND due_date < ? ${IN_DUE_ORDER} LIMIT ${ARREARS_READ}`;
+  const oldest = `SELECT id, min(due_date) FROM (${overdue}) GROUP BY series_id, iif(series_id IS NULL, id, '') ORDER BY 2 LIMIT ?`;
+  return selectBills(sql, `WHERE id IN (SELECT id FROM (${oldest})) ${IN_DUE_ORDER}`, [today, limit]);
 }
 
 export function sumUnseenPayments(sql: Sql): Promise<CountedMoney[]> {

@@ -1,7 +1,7 @@
 import { openBillsDueFrom } from '../../data/bills';
 import type { Sql } from '../../data/database';
-import { dueReader, type DueQuery, type DueReader } from '../../data/dues';
-import { openPlans } from '../../data/home';
+import { dueReader } from '../../data/dues';
+import { oldestArrears, openPlans } from '../../data/home';
 import { addDays, FIRST_DAY, laterOf, type DayRange } from '../../domain/calendar/days';
 import { sumOf } from '../../domain/collections';
 import { duesOfBill, type Due } from '../../domain/dues/dues';
@@ -9,7 +9,7 @@ import type { DueTotal } from '../../domain/dues/totals';
 import { horizonOf, outlookOf, totalsUntil, type Outlook } from '../../domain/paydays/outlook';
 import type { Bill, Day, Payday } from '../../domain/records';
 import { type RowContext } from '../rowContext';
-import { bySeries, Places, seriesIdOf } from './places';
+import { bySeries, duesNow, Places, seriesIdOf } from './places';
 import { type HomeSection } from './section';
 
 const URGENT_ROWS = 6;
@@ -24,19 +24,6 @@ export interface Urgent {
 
 function openDuesIn(bill: Bill, { from, to }: DayRange, today: Day): number {
   return duesOfBill(bill, today).filter(({ day, remaining }) => remaining > 0 && day >= from && day <= to).length;
-}
-
-/** A series' overdue bills share a row, however many of them lie beyond the dues that were read. */
-async function overdueRows(reader: DueReader, late: DueQuery, first: Due[], places: Places): Promise<Due[][]> {
-  const groups = await Promise.all(
-    bySeries(places.free(first))
-      .slice(0, URGENT_ROWS)
-      .map((dues) => {
-        const seriesId = dues[0] && seriesIdOf(dues[0]);
-        return seriesId && first.length === DUES_READ ? reader.list({ ...late, seriesId }) : dues;
-      }),
-  );
-  return groups.map((dues) => places.takeRow(dues));
 }
 
 /** The headline, Next up, Overdue and what is due soon. */
@@ -70,6 +57,19 @@ export async function readUrgent(
     };
   }
 
+  /** A series' overdue bills share a row, which holds them all and crowds no other out, however many they are. */
+  async function overdueGroups(): Promise<Due[][]> {
+    const firstGroups = (dues: Due[]): Due[][] => bySeries(places.free(dues)).slice(0, URGENT_ROWS);
+    if (lateDues.length < DUES_READ) return firstGroups(lateDues);
+    const oldest = await oldestArrears(sql, today, URGENT_ROWS + 1);
+    return Promise.all(
+      firstGroups([...lateDues, ...oldest.flatMap((bill) => duesNow(bill, today))]).map((dues) => {
+        const seriesId = dues[0] && seriesIdOf(dues[0]);
+        return seriesId ? reader.list({ ...late, seriesId, currency: dues[0]?.source.currency }) : dues;
+      }),
+    );
+  }
+
   // What autopay will take needs nothing done, so an urgent bill that is paid by hand goes before it.
   const byHand = [...lateDues, ...soonDues].flatMap((due) => (due.isExpected || due.byAutopay ? [] : due.source));
   const [nextUp = null] = places.takeBills(byHand.concat(firstOpen ?? []), 1);
@@ -78,7 +78,7 @@ export async function readUrgent(
       name: 'overdue',
       filter: { dueWindow: 'overdue' },
       ...figures(late, lateTotals),
-      rows: await overdueRows(reader, late, lateDues, places),
+      rows: (await overdueGroups()).map((dues) => places.takeRow(dues)),
     },
     {
       name: 'dueSoon',
