@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { PixelRatio, Pressable, View } from 'react-native';
+import { PixelRatio, Pressable, StyleSheet, View } from 'react-native';
 import { themedStyles, usePalette } from '../design/theme';
 import { RADIUS, TOUCH, type Tone } from '../design/tokens';
 import { scaled } from '../design/typography';
@@ -71,7 +71,7 @@ export function AmountRow({ leading, onPress, action, ...words }: AmountRowProps
   if (!action) return row;
   return (
     <View style={styles.pair}>
-      <View style={styles.main}>{row}</View>
+      <View style={roomForWords}>{row}</View>
       <ActionPill {...action} />
     </View>
   );
@@ -97,10 +97,13 @@ function ActionPill({ label, name, isQuiet, onPress }: RowAction): ReactElement 
   );
 }
 
+/** For words beside a button in a wrapping row. With less room than this, as with large text, the button goes under them. */
+export const { roomForWords } = StyleSheet.create({
+  roomForWords: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(190 * PixelRatio.getFontScale()), minWidth: 0 },
+});
+
 const useStyles = themedStyles((palette) => ({
   pair: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
-  // With less room than this for its words, as with large text, the button goes under them.
-  main: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(205 * PixelRatio.getFontScale()), minWidth: 0 },
   action: { minHeight: TOUCH, justifyContent: 'center', marginLeft: -4, paddingRight: 12, paddingVertical: 8 },
   pill: {
     minWidth: TOUCH,

@@ -54,7 +54,7 @@ export const DueRow = memo(function DueRow({
       {...dueWords(due, today, dueSoonDays)}
       leading={<BillTile bill={due.source} category={category} />}
       onPress={() => navigation.navigate(due.isExpected ? 'Series' : 'Bill', { id: due.source.id })}
-      action={onPay && isPayable ? payAction(due.source, today, onPay) : undefined}
+      action={onPay && isPayable ? { ...payAction(due.source, today, onPay), isQuiet: due.byAutopay } : undefined}
     />
   );
 });

@@ -1,16 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
+import { CardList } from '../../components/CardList';
 import { dueKey } from '../../components/DueRow';
-import { Card, layout, useCardStyles } from '../../components/layout';
-import { LIST_ROW, restoreReadingOrder } from '../../components/readingOrder';
+import { Card } from '../../components/layout';
 import { Screen, Scroll } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/states';
 import { useDues } from '../../context/calendar';
-import { themedStyles } from '../../design/theme';
-import { GUTTER, RADIUS } from '../../design/tokens';
+import { GUTTER } from '../../design/tokens';
 import type { DuePage } from '../../services/calendar';
 import type { RowContext } from '../../services/rowContext';
 import { usePayBill } from '../payments/usePayBill';
@@ -40,10 +37,6 @@ interface DueListProps {
 
 function DueList({ page, openOnly, onLimit }: DueListProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { divider } = useCardStyles();
-  const frame = useRef<View>(null);
-  const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
   const pay = usePayBill();
   const { dues, count, totals } = page;
   if (count === 0) {
@@ -55,41 +48,21 @@ function DueList({ page, openOnly, onLimit }: DueListProps): ReactElement {
   }
 
   return (
-    <View ref={frame} style={[layout.fill, layout.capped]}>
-      <FlashList
-        data={dues}
-        keyExtractor={dueKey}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
-        ListHeaderComponent={
-          <Card gap={16} style={styles.totals}>
-            {totals.map((total) => (
-              <TotalFigures key={total.currency} total={total} openOnly={openOnly} />
-            ))}
-          </Card>
-        }
-        onEndReached={dues.length < count ? () => onLimit(dues.length * 2) : undefined}
-        onEndReachedThreshold={1}
-        onCommitLayoutEffect={() => restoreReadingOrder(frame.current)}
-        renderItem={({ item, index }) => (
-          <View testID={LIST_ROW} style={[styles.row, index === 0 && styles.first, index === count - 1 && styles.last]}>
-            {index > 0 && <View style={divider} />}
-            <ListedDue due={item} context={page} onPay={pay} />
-          </View>
-        )}
-      />
-    </View>
+    <CardList
+      rows={dues}
+      keyOf={dueKey}
+      onEndReached={dues.length < count ? () => onLimit(dues.length * 2) : undefined}
+      header={
+        <Card gap={16} style={styles.totals}>
+          {totals.map((total) => (
+            <TotalFigures key={total.currency} total={total} openOnly={openOnly} />
+          ))}
+        </Card>
+      }
+    >
+      {(due) => <ListedDue due={due} context={page} onPay={pay} />}
+    </CardList>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  totals: { marginVertical: GUTTER },
-  row: {
-    backgroundColor: palette.card,
-    borderColor: palette.border,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    overflow: 'hidden',
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-}));
+const styles = StyleSheet.create({ totals: { marginVertical: GUTTER } });

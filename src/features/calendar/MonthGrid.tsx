@@ -66,6 +66,7 @@ export const MonthGrid = memo(function MonthGrid({ overview, onMove }: MonthGrid
         {...pressOnSpace(() => onMove({ month, day }))}
         style={({ pressed }) => [
           styles.cell,
+          count > 0 && styles.busy,
           marks.includes('payday') && styles.payday,
           marks.includes('overdue') && styles.overdue,
           isChosen && styles.chosen,
@@ -126,14 +127,15 @@ const useStyles = themedStyles((palette) => ({
   // The gap between days is a border in the card's colour, so that a tap on it still counts.
   cell: {
     flex: 1,
-    minHeight: 50,
+    minHeight: 48,
     alignItems: 'center',
-    paddingTop: 6,
-    paddingBottom: 17,
+    paddingTop: 5,
+    paddingBottom: 16,
     borderWidth: 2,
     borderColor: palette.card,
     borderRadius: RADIUS.control + 2,
   },
+  busy: { backgroundColor: palette.fill },
   payday: { backgroundColor: palette.primaryTint },
   overdue: { backgroundColor: palette.overdueTint },
   chosen: { backgroundColor: palette.primary, borderColor: palette.primary },

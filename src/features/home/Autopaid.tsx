@@ -43,11 +43,11 @@ export function Autopaid({ overview, onMore }: ListProps): ReactElement {
   function bounced({ payment: { id, amount, paidOn }, bill }: AutomaticPayment): RowAction {
     const words = { title: bill.title, amount: formatAmount(amount, bill), day: formatDay(paidOn, today) };
     return {
-      label: t('home.bounced'),
+      label: t('payment.bounce'),
       name: t('home.bouncedName', words),
       isQuiet: true,
       onPress: () =>
-        action.run(async () => announce(ports, await deletePayment(ports, id), t('home.bouncedDone', words))),
+        action.run(async () => announce(ports, await deletePayment(ports, id), t('payment.bounced', words))),
     };
   }
 

@@ -5,18 +5,35 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Card, Inline, layout, Stack } from '../../components/layout';
 import { InBar, Txt } from '../../components/Txt';
-import { themedStyles, usePalette } from '../../design/theme';
-import { RADIUS } from '../../design/tokens';
+import { PaletteContext, themedStyles, usePalette } from '../../design/theme';
+import { DARK, LIGHT, RADIUS, type Palette } from '../../design/tokens';
 import { daysBetween, FIRST_DAY } from '../../domain/calendar/days';
 import type { Needed } from '../../domain/paydays/outlook';
 import { formatDay, formatMoney } from '../../i18n/format';
 import type { HomeOverview } from '../../services/home';
 import { Shares } from '../calendar/TotalFigures';
-import { PaydayOffer } from './notices';
 import { RunningChart } from './RunningChart';
+
+/** The one card that is deep green in light and dark alike. */
+const ON_GREEN: Palette = {
+  ...DARK,
+  card: DARK.band,
+  fill: LIGHT.band,
+  border: LIGHT.band,
+  text: DARK.onBand,
+  muted: LIGHT.primaryTint,
+};
 
 /** Answers "how much do I need?", once for each currency. */
 export function Headline({ overview }: { overview: HomeOverview }): ReactElement {
+  return (
+    <PaletteContext value={ON_GREEN}>
+      <HeadlineCard overview={overview} />
+    </PaletteContext>
+  );
+}
+
+function HeadlineCard({ overview }: { overview: HomeOverview }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { outlook, today, settings, awaitsReview } = overview;
@@ -24,51 +41,44 @@ export function Headline({ overview }: { overview: HomeOverview }): ReactElement
   const title = t(outlook.payday ? 'home.beforePayday' : 'home.leftToPay');
   const daysToGo = daysBetween(today, outlook.until) + 1;
   return (
-    <Stack>
-      <Card role="region" aria-label={title}>
-        <Inline spread style={styles.top}>
-          <View style={styles.figure}>
-            <Txt variant="strong" role="heading" aria-level={2}>
-              {title}
-            </Txt>
-            {first ? (
-              <Figure needed={first} title={title} overview={overview} />
-            ) : (
-              <>
-                <Txt variant="amount" color="primary">
-                  {formatMoney(0, settings.currency)}
+    <Card role="region" aria-label={title}>
+      <Inline spread style={styles.top}>
+        <View style={styles.figure}>
+          <Txt variant="strong" color="primary" role="heading" aria-level={2}>
+            {title}
+          </Txt>
+          {first ? (
+            <Figure needed={first} title={title} overview={overview} />
+          ) : (
+            <>
+              <Txt variant="amount">{formatMoney(0, settings.currency)}</Txt>
+              {!awaitsReview && (
+                <Txt variant="caption" color="muted">
+                  {t('home.nothingDue', { day: formatDay(outlook.until, today) })}
                 </Txt>
-                {!awaitsReview && (
-                  <Txt variant="caption" color="muted">
-                    {t('home.nothingDue', { day: formatDay(outlook.until, today) })}
-                  </Txt>
-                )}
-              </>
-            )}
-          </View>
-          <View accessible style={styles.countdown}>
-            <InBar>
-              <Txt variant="figure" color="primary">
-                {daysToGo}
-              </Txt>
-              <Txt variant="caption" color="muted">
-                {t('home.daysToGo', { count: daysToGo })}
-              </Txt>
-            </InBar>
-          </View>
-        </Inline>
-        {awaitsReview && <Txt variant="caption">{t('home.awaitsReview')}</Txt>}
-        {first && <NeededShares needed={first} />}
-        {outlook.running && <RunningChart running={outlook.running} horizon={outlook} today={today} />}
-        {others.map((needed) => (
-          <Stack key={needed.currency} gap={8} style={styles.other}>
-            <Figure needed={needed} title={title} overview={overview} />
-            <NeededShares needed={needed} />
-          </Stack>
-        ))}
-      </Card>
-      {overview.offersPaydays && <PaydayOffer />}
-    </Stack>
+              )}
+            </>
+          )}
+        </View>
+        <View accessible style={styles.countdown}>
+          <InBar>
+            <Txt variant="figure">{daysToGo}</Txt>
+            <Txt variant="caption" color="muted">
+              {t('home.daysToGo', { count: daysToGo })}
+            </Txt>
+          </InBar>
+        </View>
+      </Inline>
+      {awaitsReview && <Txt variant="caption">{t('home.awaitsReview')}</Txt>}
+      {outlook.running && <RunningChart running={outlook.running} horizon={outlook} today={today} />}
+      {first && <NeededShares needed={first} />}
+      {others.map((needed) => (
+        <Stack key={needed.currency} gap={8} style={styles.other}>
+          <Figure needed={needed} title={title} overview={overview} />
+          <NeededShares needed={needed} />
+        </Stack>
+      ))}
+    </Card>
   );
 }
 
@@ -87,9 +97,7 @@ function Figure({ needed, title, overview }: { needed: Needed; title: string; ov
       onPress={() => navigation.navigate('Dues', { title, from: FIRST_DAY, to, currency, openOnly: true })}
       style={({ pressed }) => pressed && layout.pressed}
     >
-      <Txt variant="amount" color={needed.overdue > 0 ? 'text' : 'primary'}>
-        {amount}
-      </Txt>
+      <Txt variant="amount">{amount}</Txt>
       <Inline gap={2}>
         <Txt variant="caption" color="muted">
           {caption}

@@ -12,7 +12,7 @@ import { Autopaid, ToConfirm } from './Autopaid';
 import { BillSection } from './BillSection';
 import { Headline } from './Headline';
 import { NextUp } from './NextUp';
-import { BackupPrompt, CatchUpFailed, PrematurePayments } from './notices';
+import { BackupPrompt, CatchUpFailed, PaydayOffer, PrematurePayments } from './notices';
 
 interface HomeScreenProps {
   overview: HomeOverview;
@@ -37,9 +37,10 @@ export function HomeScreen({ overview, onMore }: HomeScreenProps): ReactElement 
       {overview.catchUpFailed && <CatchUpFailed />}
       {overview.prematureCount > 0 && <PrematurePayments count={overview.prematureCount} />}
       <Headline overview={overview} />
+      {overview.offersPaydays && <PaydayOffer />}
       {overview.autopaid.count > 0 && <Autopaid overview={overview} onMore={() => onMore('autopaid')} />}
       {overview.toConfirm.count > 0 && <ToConfirm overview={overview} onMore={() => onMore('toConfirm')} />}
-      {overview.nextUp && <NextUp overview={overview} bill={overview.nextUp} />}
+      {overview.nextUp && <NextUp overview={overview} bill={overview.nextUp} onPay={pay} />}
       {overview.sections.map((section) => (
         <BillSection key={section.name} overview={overview} section={section} onPay={pay} />
       ))}

@@ -5,19 +5,18 @@ import { Pressable, StyleSheet } from 'react-native';
 import { rowName } from '../../components/AmountRow';
 import { Bar } from '../../components/Bar';
 import { BillTile } from '../../components/BillTile';
+import { Button } from '../../components/Button';
 import { Card, Inline, layout, Section, Stack } from '../../components/layout';
 import { Chip } from '../../components/StatusChip';
 import { Txt } from '../../components/Txt';
 import { usePalette } from '../../design/theme';
 import { balanceOf } from '../../domain/bill/balance';
 import type { Bill } from '../../domain/records';
-import type { HomeOverview } from '../../services/home';
 import { duesNow } from '../../services/homeSections/places';
 import { categoryOf } from '../calendar/ListedDue';
-import { PayButtons } from '../payments/PayButtons';
-import { sharedWords } from './rows';
+import { sharedWords, type OpenRowsProps } from './rows';
 
-export function NextUp({ bill, overview }: { bill: Bill; overview: HomeOverview }): ReactElement | null {
+export function NextUp({ bill, overview, onPay }: OpenRowsProps & { bill: Bill }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const palette = usePalette();
@@ -60,10 +59,26 @@ export function NextUp({ bill, overview }: { bill: Bill; overview: HomeOverview 
             percent={balanceOf(bill, bill.paidAmount, overview.today).progress}
           />
         )}
-        <PayButtons bill={bill} />
+        <Inline wrap gap={8}>
+          {/* It pays the figure above it, which for instalments is not the whole balance. */}
+          <Button
+            label={bill.instalments.length > 0 ? t('home.payAmount', { amount }) : t('payment.markPaid')}
+            style={styles.button}
+            onPress={() => onPay(bill, 'due')}
+          />
+          <Button
+            kind="tonal"
+            label={t('payment.record')}
+            style={styles.button}
+            onPress={() => navigation.navigate('PaymentForm', { billId: bill.id })}
+          />
+        </Inline>
       </Card>
     </Section>
   );
 }
 
-const styles = StyleSheet.create({ summary: { flexDirection: 'row', alignItems: 'center', gap: 12 } });
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  button: { flexGrow: 1, paddingHorizontal: 8 },
+});

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { usePatternId } from '../../components/charts/Hatch';
+import { Hatch, usePatternId } from '../../components/charts/Hatch';
 import { Inline } from '../../components/layout';
 import { InBar, Txt } from '../../components/Txt';
 import { usePalette } from '../../design/theme';
@@ -12,7 +12,7 @@ import type { Horizon, RunningTotal } from '../../domain/paydays/outlook';
 import type { Cents, Day } from '../../domain/records';
 import { formatDay, formatMoney } from '../../i18n/format';
 
-const HEIGHT = 84;
+const HEIGHT = 96;
 /** Room for the dots at the edges. */
 const INSET = 6;
 const FLOOR = HEIGHT - INSET;
@@ -27,6 +27,7 @@ interface RunningChartProps {
 export const RunningChart = memo(function RunningChart({ running, horizon, today }: RunningChartProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const stripes = usePatternId();
   const fade = usePatternId();
   // Reckoned rather than measured, so that it is drawn in the first pass.
   const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - 4 * GUTTER - 2;
@@ -53,7 +54,7 @@ export const RunningChart = memo(function RunningChart({ running, horizon, today
     }
     return `${path}H${endOf(to)}`;
   }
-  const area = (to: Day): string => `${line(today, to)}V${FLOOR}H0Z`;
+  const area = (to: Day): string => `${line(today, to)}V${heightOf(overdue)}H0Z`;
   const posts = (payday ? chartPaydays.map(startOf) : [endOf(until)]).map((x) => `M${x} 0V${FLOOR}`).join('');
 
   const weekEnds = [6, 13, 20].map((days) => addDays(today, days));
@@ -78,18 +79,20 @@ export const RunningChart = memo(function RunningChart({ running, horizon, today
         <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`} preserveAspectRatio="none">
           <Defs>
             <LinearGradient id={fade} x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={palette.primary} stopOpacity={0.16} />
+              <Stop offset="0" stopColor={palette.primary} stopOpacity={0.28} />
               <Stop offset="1" stopColor={palette.primary} stopOpacity={0.02} />
             </LinearGradient>
+            <Hatch id={stripes} color={palette.overdue} />
           </Defs>
           <Path d={area(chartUntil)} fill={`url(#${fade})`} />
-          <Path d={area(until)} fill={palette.primaryTint} />
+          <Path d={area(until)} fill={palette.primary} opacity={0.35} />
           {overdue > 0 && (
             <Rect
               y={heightOf(overdue)}
               width={width - INSET}
               height={FLOOR - heightOf(overdue)}
-              fill={palette.overdueTint}
+              fill={`url(#${stripes})`}
+              opacity={0.45}
             />
           )}
           <Path d={`M0 ${FLOOR}H${width - INSET}${posts}`} stroke={palette.border} fill="none" />

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Inline, layout, Stack } from '../../components/layout';
+import { roomForWords } from '../../components/AmountRow';
+import { Inline, Stack } from '../../components/layout';
 import { Heading, Txt } from '../../components/Txt';
 import type { Palette } from '../../design/tokens';
 import type { Money } from '../../domain/money/amounts';
@@ -29,7 +30,7 @@ export function TalliedSection({
   return (
     <Stack gap={8} role="region" aria-label={title}>
       <Inline spread gap={8}>
-        <Stack gap={0} style={layout.share}>
+        <Stack gap={0} style={roomForWords}>
           <Heading>{title}</Heading>
           <Txt variant="caption" color="muted">
             {`${count} · `}

@@ -28,8 +28,11 @@ export function sharedWords(first: Due, dues: readonly Due[], { today, settings 
     sumOf(dues, ({ remaining }) => remaining),
     { currency: first.source.currency, isEstimate: dues.some(({ isEstimate }) => isEstimate) },
   );
-  const count = t(areInstalments(dues) ? 'home.instalments' : 'counts.bills', { count: dues.length });
-  return { ...words, amount, spokenAmount: t('dues.left', { amount }), details: [count] };
+  const shared = { ...words, amount, spokenAmount: t('dues.left', { amount }) };
+  const count = dues.length;
+  return areInstalments(dues)
+    ? { ...shared, details: [t('home.instalments', { count })] }
+    : { ...shared, state: t('home.overdueSince', { count, day: formatDay(first.day, today) }), details: [] };
 }
 
 function areInstalments(dues: readonly Due[]): boolean {
@@ -47,7 +50,10 @@ export function OpenRow({ dues, overview, onPay }: OpenRowsProps & { dues: Due[]
   const seriesId = areInstalments(dues) ? null : seriesIdOf(first);
   const actionOn = (bill: Bill): RowAction => ({
     ...payAction(bill, today, onPay),
-    ...(seriesId && { label: t('home.payOldest'), name: t('home.payOldestName', payWords(bill, today)) }),
+    ...(seriesId && {
+      label: t('home.payOldest').replace(' ', '\n'),
+      name: t('home.payOldestName', payWords(bill, today)),
+    }),
   });
   return (
     <AmountRow
