@@ -6,6 +6,8 @@ export interface AiRequest {
   baseUrl: string;
   apiKey: string;
   body: ChatBody;
+  /** The user runs it, so silence more likely means that it has stopped than that they are offline. */
+  isOwnServer: boolean;
 }
 
 export interface AiClient {

@@ -1,8 +1,9 @@
 import { afterAll, afterEach, beforeAll, expect, it, vi } from 'vitest';
 import { openHome } from '../../test/support/home';
-import { GOOD_KEY, startProvider } from '../../test/support/provider';
+import { completion, GOOD_KEY, startProvider } from '../../test/support/provider';
 import { REPLIES } from '../../test/support/replies';
 import { readEndpoint } from '../formats/ai/endpoint';
+import { AiFailure } from '../formats/ai/failure';
 import { requestDraft, saveAiSetup, testConnection } from '../services/aiEntry';
 import { updateSettings } from '../services/settings';
 import { aiClient } from './aiClient';
@@ -53,11 +54,24 @@ it('says "key rejected" without the key, although the provider quotes it', async
   expect(JSON.stringify(error, Object.getOwnPropertyNames(error))).not.toContain('sk-wrong');
 });
 
-it('says "needs connection" when nothing answers', async () => {
+it('says that the server has stopped when it is the user’s own, and otherwise to check the connection', async () => {
   const gone = await startProvider();
   await gone.close();
   await useProvider(gone.url, GOOD_KEY);
-  await expect(ask()).rejects.toRefuse(/needs connection/);
+  await expect(ask()).rejects.toRefuse(/needs connection to your server.*stopped/);
+  const hosted = { baseUrl: gone.url, apiKey: GOOD_KEY, body: {}, isOwnServer: false };
+  await expect(aiClient.complete(hosted, new AbortController().signal)).rejects.toRefuse(/needs connection.*online/);
+});
+
+it.each([
+  ['an empty answer', completion(' '), /empty answer/],
+  ['only a thought', completion('<think>OK</think>'), /empty answer/],
+  ['a filtered answer', completion('OK', { finish_reason: 'content_filter' }), /content filter/],
+  ['a refusal', completion(null, { message: { content: null, refusal: 'No.' } }), /content filter/],
+  ['an answer cut short', completion('O', { finish_reason: 'length' }), /cut short/],
+])('fails Test on %s', async (_, body, words) => {
+  provider.reply = () => ({ body });
+  await expect(testConnection(home.ports, new AbortController().signal)).rejects.toRefuse(words);
 });
 
 /** Resolves once the provider has the request, which it never answers. */
@@ -76,8 +90,16 @@ it('says "try again" after 20 seconds, and not before', async () => {
   expect(failed.mock.calls[0][0]).toRefuse(/try again/);
 });
 
-it('stops waiting as soon as it is cancelled', async () => {
+it('stops waiting as soon as it is cancelled, with the clock standing still', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   const controller = new AbortController();
   void stalls().then(() => controller.abort());
-  await expect(ask(controller.signal)).rejects.toThrow();
+  await expect(ask(controller.signal)).rejects.toStrictEqual(new AiFailure('cancelled'));
+  expect(vi.getTimerCount()).toBe(0);
+});
+
+it('sends nothing when it was cancelled beforehand', async () => {
+  const sent = provider.requests.length;
+  await expect(ask(AbortSignal.abort())).rejects.toStrictEqual(new AiFailure('cancelled'));
+  expect(provider.requests).toHaveLength(sent);
 });

@@ -6,11 +6,10 @@ const AiSheet = later.component((screens) => screens.AiSheet);
 
 export function HomeTab(): ReactElement {
   const [aiOpen, setAiOpen] = useState(false);
-  const [aiText, setAiText] = useState('');
   return (
     <>
       <HomeContainer onAiEntry={() => setAiOpen(true)} />
-      {aiOpen && <AiSheet text={aiText} onText={setAiText} onClose={() => setAiOpen(false)} />}
+      {aiOpen && <AiSheet onClose={() => setAiOpen(false)} />}
     </>
   );
 }

@@ -1,18 +1,18 @@
-import { billsDueBetween, openBillsDueBefore, openBillsDueFrom } from '../data/bills';
+import { openBillsDueBefore, openBillsDueFrom } from '../data/bills';
 import { putSettings, readSettings } from '../data/settings';
-import { addDays } from '../domain/calendar/days';
 import { LIMITS } from '../domain/limits';
 import { problem, Refusal, type Problem } from '../domain/problems';
 import type { Bill, Day, Settings } from '../domain/records';
 import { cleanText, longerThan } from '../domain/text';
-import { likelyDuplicate, SAME_PERIOD_DAYS } from '../formats/ai/cautions';
 import { draftOf, type Draft } from '../formats/ai/draft';
-import { CHAT_PATH, readEndpoint } from '../formats/ai/endpoint';
+import { CHAT_PATH, ownServer, readEndpoint, type Endpoint } from '../formats/ai/endpoint';
+import { AiFailure } from '../formats/ai/failure';
 import { contextBills, draftRequest, MOST_CONTEXT_BILLS, testRequest, type ChatBody } from '../formats/ai/request';
-import { answerOf } from '../formats/ai/response';
+import { answerOf, type Answer } from '../formats/ai/response';
 import type { AiSettingsInput } from '../formats/ai/settingsForm';
 import { changeWithApiKey, readApiKey } from './apiKey';
 import { todayOf, type Ports } from './ports';
+import { updateSettings } from './settings';
 
 export interface AiSetup {
   settings: Settings;
@@ -39,6 +39,11 @@ export function saveAiSetup(ports: Ports, { provider, endpoint, model, apiKey }:
   );
 }
 
+/** Stores the address that the user agreed to along with the switch, so that no other can be the one used. */
+export function turnOnAi(ports: Ports, provider: string, endpoint: Endpoint | null): Promise<void> {
+  return updateSettings(ports, { aiEnabled: true, aiProvider: provider, aiBaseUrl: endpoint?.baseUrl ?? '' });
+}
+
 /** Why nothing can be sent yet, or null when all is set. */
 export function setupProblem({ settings, keyOrigin }: AiSetup): Problem | null {
   const endpoint = readEndpoint(settings.aiBaseUrl);
@@ -49,7 +54,7 @@ export function setupProblem({ settings, keyOrigin }: AiSetup): Problem | null {
 }
 
 /** Every request passes this one gate. */
-async function send(ports: Ports, body: (model: string) => ChatBody, signal: AbortSignal): Promise<string | null> {
+async function send(ports: Ports, body: (model: string) => ChatBody, signal: AbortSignal): Promise<Answer> {
   const { settings, key } = await ports.db.read(async (sql) => ({
     settings: await readSettings(sql),
     key: await readApiKey(ports, sql),
@@ -58,15 +63,18 @@ async function send(ports: Ports, body: (model: string) => ChatBody, signal: Abo
   const endpoint = readEndpoint(settings.aiBaseUrl);
   if (notReady || !key || !endpoint.ok) throw new Refusal(notReady ?? 'ai.notSetUp');
 
+  const { baseUrl, isLoopback } = endpoint.value;
+  const isOwnServer = isLoopback || ownServer(settings.aiProvider) !== undefined;
   const reply = await ports.ai.complete(
-    { baseUrl: endpoint.value.baseUrl, apiKey: key.key, body: body(settings.aiModel) },
+    { baseUrl, apiKey: key.key, body: body(settings.aiModel), isOwnServer },
     signal,
   );
-  if (signal.aborted || !(await ports.db.read(readSettings)).aiEnabled) throw new Refusal('ai.dropped');
+  if (signal.aborted || !(await ports.db.read(readSettings)).aiEnabled) throw new AiFailure('cancelled');
   return answerOf(reply);
 }
 
-function loadContext(ports: Ports, today: Day): Promise<Bill[]> {
+/** The bills that a request tells the provider about. */
+export function loadContext(ports: Ports, today: Day): Promise<Bill[]> {
   return ports.db.read(async (sql) =>
     contextBills(
       [
@@ -96,21 +104,12 @@ export async function requestDraft(ports: Ports, typed: string, signal: AbortSig
   const today = todayOf(ports);
   const bills = await loadContext(ports, today);
   const answer = await send(ports, (model) => draftRequest(model, text, today, bills), signal);
-  return draftOf(answer, { today, grouping: ports.locale.grouping, billIds: bills.map(({ id }) => id) });
+  const { currency } = await ports.db.read(readSettings);
+  return draftOf(answer, { today, grouping: ports.locale.grouping, currency, bills });
 }
 
-/** The same call with a trivial prompt and no bills. */
+/** The same call with a trivial prompt and no bills. It passes only when the model gives a whole answer. */
 export async function testConnection(ports: Ports, signal: AbortSignal): Promise<void> {
-  await send(ports, testRequest, signal);
-}
-
-export function loadOpenBills(ports: Ports): Promise<Bill[]> {
-  return ports.db.read((sql) => openBillsDueFrom(sql, ''));
-}
-
-export function findLikelyDuplicate(ports: Ports, title: string, dueDate: Day): Promise<Bill | null> {
-  return ports.db.read(async (sql) => {
-    const near = await billsDueBetween(sql, addDays(dueDate, -SAME_PERIOD_DAYS), addDays(dueDate, SAME_PERIOD_DAYS));
-    return likelyDuplicate(near, title, dueDate) ?? null;
-  });
+  const { flaw } = await send(ports, testRequest, signal);
+  if (flaw) throw new AiFailure(flaw);
 }

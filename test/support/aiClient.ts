@@ -1,5 +1,5 @@
 import { AiFailure } from '../../src/formats/ai/failure';
-import { completion } from './provider';
+import { completion, dataOf } from './provider';
 
 /** An AiClient that gives canned JSON, a 401, a timeout or an offline error. */
 export function stubAiClient() {
@@ -11,8 +11,7 @@ export function stubAiClient() {
       stub.requests.push(request);
       if (stub.reply === 401) return { status: 401, body: '{"error":{"message":"Unauthorized"}}' };
       if (typeof stub.reply === 'string') throw new AiFailure(stub.reply);
-      const data = request.body.messages[1]?.content;
-      const answer = await stub.reply(data && JSON.parse(data));
+      const answer = await stub.reply(dataOf(request.body));
       return typeof answer === 'string' ? { status: 200, body: JSON.stringify(completion(answer)) } : answer;
     },
   };

@@ -13,6 +13,13 @@ export function completion(content, choice = {}) {
   };
 }
 
+/** The user's data in a request, with each row of bills as an object. Null for Test, which sends none. */
+export function dataOf({ messages }) {
+  if (messages.length < 2) return null;
+  const { columns, bills, ...rest } = JSON.parse(messages[1].content);
+  return { ...rest, bills: bills.map((row) => Object.fromEntries(row.map((value, at) => [columns[at], value]))) };
+}
+
 /** How a request departs from the chat-completions shape that every listed provider accepts. */
 function faultsOf({ method, url, headers }, body) {
   const messages = Array.isArray(body?.messages) ? body.messages : [];
@@ -32,20 +39,25 @@ function faultsOf({ method, url, headers }, body) {
 
 /**
  * A stand-in provider on loopback. Set `reply` to a function from the user's data to { status, body },
- * or to a promise of one; a plain string is taken as the model's answer.
+ * or to a promise of one; a plain string is taken as the model's answer. With `breaksOff` in the reply,
+ * the connection drops halfway through it. Without `allowsOrigin`, browsers are refused as Ollama refuses them.
  */
 export async function startProvider() {
-  const provider = { requests: [], reply: () => 'OK' };
+  const provider = { requests: [], reply: () => 'OK', allowsOrigin: true, probes: [] };
   const server = createServer(async (request, response) => {
-    const send = ({ status = 200, body }) => {
+    const send = ({ status = 200, body, breaksOff }) => {
       response.writeHead(status, {
         'Access-Control-Allow-Origin': '*',
         'Access-Control-Allow-Headers': 'authorization,content-type',
         'Content-Type': 'application/json',
       });
-      response.end(typeof body === 'string' ? body : JSON.stringify(body));
+      const text = typeof body === 'string' ? body : JSON.stringify(body);
+      if (breaksOff) response.write(text.slice(0, text.length / 2), () => response.socket.end());
+      else response.end(text);
     };
-    if (request.method === 'OPTIONS') return send({ status: 204, body: '' });
+    if (request.method === 'HEAD') provider.probes.push(request.headers);
+    if (request.headers.origin && !provider.allowsOrigin) return response.writeHead(403).end();
+    if (request.method !== 'POST') return send({ status: request.method === 'OPTIONS' ? 204 : 405, body: '' });
 
     const raw = Buffer.concat(await request.toArray()).toString();
     const body = JSON.parse(raw);
@@ -65,7 +77,7 @@ export async function startProvider() {
         },
       });
 
-    const reply = await provider.reply(body.messages.length > 1 ? JSON.parse(body.messages[1].content) : null);
+    const reply = await provider.reply(dataOf(body));
     send(typeof reply === 'string' ? { body: completion(reply) } : reply);
   });
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));

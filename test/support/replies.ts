@@ -1,6 +1,6 @@
 import { completion } from './provider';
 
-// Written from the providers' documented success and error shapes. None was captured from a live service.
+// Written from the providers' documentation and their users' reports. None was captured from a live service.
 
 const pay = (fields) =>
   JSON.stringify({ action: 'record_payment', billId: 'power', amount: 45, paidOn: '2027-01-06', ...fields });
@@ -12,6 +12,13 @@ const error = (status, message, more) => fails(status, { error: { message, ...mo
 const PAYMENT = { action: 'record_payment', billId: 'power', amount: 4500, paidOn: '2027-01-06' };
 const water = (fields) => ({ action: 'create_bill', bill: { title: 'Water', amount: 3820, ...fields } });
 const INVALID = { action: 'invalid' };
+const flawed = (flaw) => ({ action: 'invalid', flaw });
+const fenced = (json) => `\`\`\`json\n${json}\n\`\`\``;
+const GYM = { dueDate: '2027-01-08', recurrence: 'every 2 weeks' };
+const gemini429 = (quotaId) =>
+  fails(429, [
+    { error: { code: 429, message: 'You exceeded your current quota.', details: [{ violations: [{ quotaId }] }] } },
+  ]);
 
 /** [what it is, the HTTP reply, the draft or the name of the failure] */
 export const REPLIES = [
@@ -76,10 +83,36 @@ export const REPLIES = [
     says(bill({ title: '</think>```"action":' })),
     water({ title: '</think>```"action":' }),
   ],
+  ['prose around a fence', says(`Here you go:\n${fenced(pay())}\nChange {amount} if need be.`), PAYMENT],
+  ['prose around a bare object', says(`Here you go: ${pay()} Anything else?`), PAYMENT],
+  ['Gemini: a thought block', says(`<thought>Or ${bill()}?</thought>${fenced(pay())}`), PAYMENT],
+  ['two thoughts, then prose', says(`<thinking>a</thinking>\n[THINK]${bill()}[/THINK]Sure: ${pay()}`), PAYMENT],
+  ['a sign and no cents', says(pay({ amount: '$45' })), PAYMENT],
+  ['a decimal comma and a code', says(pay({ amount: '45,00 USD' })), PAYMENT],
+  ['a sign that gives a new bill its currency', says(bill({ amount: '38,20 €' })), water({ currency: 'EUR' })],
+  ['a sign for the currency', says(bill({ currency: '£' })), water({ currency: 'GBP' })],
+  ['a date with a time', says(pay({ paidOn: '2027-01-06T23:30:00-08:00' })), PAYMENT],
+  ['a date with its month named', says(bill({ dueDate: 'January 15, 2027' })), water({ dueDate: '2027-01-15' })],
+  ['“today” for the date', says(pay({ paidOn: 'today' })), PAYMENT],
+  ['a schedule and autopay', says(bill({ ...GYM, autopay: true })), water({ ...GYM, autopay: true })],
+  ['a schedule in words', says(bill({ ...GYM, recurrence: 'every two weeks' })), water(GYM)],
+  ['a quarterly bill', says(bill({ recurrence: 'Quarterly' })), water({ recurrence: 'every 3 months' })],
+  ['twice a month', says(bill({ recurrence: 'monthly on 1 and 15' })), water({ recurrence: 'monthly on 1 and 15' })],
+  ['an end date', says(bill({ ...GYM, endDate: '2027-06-30' })), water({ ...GYM, endDate: '2027-06-30' })],
+  ['a count as text', says(bill({ ...GYM, endCount: '12' })), water({ ...GYM, endCount: 12 })],
+  [
+    'two ends that agree',
+    says(bill({ ...GYM, endDate: '2027-02-05', endCount: 3 })),
+    water({ ...GYM, endDate: '2027-02-05', endCount: 3 }),
+  ],
+  [
+    'switches as words',
+    says(bill({ ...GYM, autopay: 'false', amountVaries: 'Yes' })),
+    water({ ...GYM, autopay: false, amountVaries: true }),
+  ],
   ['unclear', says('{"action":"unclear","reason":"Which bill?"}'), { action: 'unclear' }],
 
   ['prose', says('Sure! I have recorded that payment.'), INVALID],
-  ['prose around the JSON', says(`Here you go: ${pay()}`), INVALID],
   ['a list of actions', says(`[${pay()},${bill()}]`), INVALID],
   ['two objects', says(`${pay()}\n${pay()}`), INVALID],
   ['two actions in one object', says(`${bill().slice(0, -1)},${pay().slice(1)}`), INVALID],
@@ -92,22 +125,34 @@ export const REPLIES = [
   ['an amount past the limit', says(bill({ amount: 1e7 })), INVALID],
   ['no amount', says(pay({ amount: null })), INVALID],
   ['30 February', says(bill({ dueDate: '2027-02-30' })), INVALID],
-  ['a date in words', says(pay({ paidOn: 'today' })), INVALID],
+  ['a date in words', says(pay({ paidOn: 'last Friday' })), INVALID],
   ['a payment next week', says(pay({ paidOn: '2027-01-13' })), INVALID],
   ['an over-long title', says(bill({ title: 'x'.repeat(81) })), INVALID],
-  ['a weekly bill', says(bill({ recurrence: 'weekly' })), INVALID],
+  ['an unknown schedule', says(bill({ recurrence: 'now and then' })), INVALID],
+  ['a schedule of no length', says(bill({ recurrence: 'every 0 weeks' })), INVALID],
+  ['two ends that disagree', says(bill({ ...GYM, endDate: '2027-02-05', endCount: 2 })), INVALID],
+  ['a count that is not whole', says(bill({ ...GYM, endCount: 2.5 })), INVALID],
+  ['autopay that is neither on nor off', says(bill({ autopay: 'maybe' })), INVALID],
+  ['a date that can be read two ways', says(bill({ dueDate: '3/4/2027' })), INVALID],
+  ['an amount that can be read two ways', says(pay({ amount: '1.250' })), INVALID],
+  ['a payment in another currency', says(pay({ amount: '45 EUR' })), INVALID],
+  ['a sign that is not the stated currency’s', says(bill({ amount: '€38.20', currency: 'USD' })), INVALID],
+  ['two fenced objects', says(`${fenced(pay())} or ${fenced(bill())}`), INVALID],
+  ['an object only in the thought', says(`<thought>${pay()}</thought>Done.`), INVALID],
+  ['a thought that never ends', says(`<think>Perhaps ${pay()}`), flawed('empty')],
+  ['200 KB of fences and braces', says(`{"action":${'```{, '.repeat(34_000)}`), INVALID],
   ['an unknown currency', says(bill({ currency: 'BUCKS' })), INVALID],
   [
     'OpenAI: a refusal',
     says('', { message: { role: 'assistant', content: null, refusal: 'I cannot help with that.' } }),
-    INVALID,
+    flawed('filtered'),
   ],
-  ['OpenAI: a tool call', says(null, { finish_reason: 'tool_calls' }), INVALID],
-  ['DeepSeek: empty content', says(''), INVALID],
-  ['OpenAI: cut at the length limit', says(pay(), { finish_reason: 'length' }), INVALID],
-  ['Mistral: cut at the model length', says(pay(), { finish_reason: 'model_length' }), INVALID],
-  ['OpenAI: filtered', says(pay(), { finish_reason: 'content_filter' }), INVALID],
-  ['OpenRouter: finished by an error', says(pay(), { finish_reason: 'error' }), INVALID],
+  ['OpenAI: a tool call', says(null, { finish_reason: 'tool_calls' }), flawed('empty')],
+  ['DeepSeek: empty content', says(''), flawed('empty')],
+  ['OpenAI: cut at the length limit', says(pay(), { finish_reason: 'length' }), flawed('cutShort')],
+  ['Mistral: cut at the model length', says(pay(), { finish_reason: 'model_length' }), flawed('cutShort')],
+  ['OpenAI: filtered', says(pay(), { finish_reason: 'content_filter' }), flawed('filtered')],
+  ['OpenRouter: finished by an error', says(pay(), { finish_reason: 'error' }), flawed('cutShort')],
 
   ['OpenAI: 401', error(401, 'Incorrect API key provided: sk-te***77.', { code: 'invalid_api_key' }), 'keyRejected'],
   [
@@ -155,7 +200,55 @@ export const REPLIES = [
     'notFound',
   ],
   ['Mistral: 422', fails(422, { detail: [{ loc: ['body'], msg: 'Field required' }] }), 'badRequest'],
-  ['OpenRouter: 408', error(408, 'Timed out', { code: 408 }), 'timeout'],
+  ['OpenRouter: 408', error(408, 'Timed out', { code: 408 }), 'providerTimeout'],
+  ['Anthropic: 504', error(504, 'Request timed out', { type: 'timeout_error' }), 'providerTimeout'],
+  ['a gateway’s 504', fails(504, '<html>Gateway Time-out</html>'), 'providerTimeout'],
+  ['Gemini: 429 for a day’s quota', gemini429('GenerateRequestsPerDayPerProjectPerModel'), 'quotaUsed'],
+  ['Gemini: 429 for a minute’s quota', gemini429('GenerateRequestsPerMinutePerProjectPerModel'), 'rateLimited'],
+  ['Gemini: 429 for some quota', error(429, 'Resource has been exhausted (e.g. check quota).'), 'quotaUsed'],
+  ['OpenAI: 429 for credit', error(429, '', { code: 'credit_balance_exhausted' }), 'noCredit'],
+  [
+    'OpenAI: 429 for a project’s limit',
+    error(429, '', { type: 'insufficient_quota', code: 'project_spend_limit_exceeded' }),
+    'spendLimit',
+  ],
+  [
+    'OpenAI: 429 for a key’s limit',
+    error(429, '', { type: 'insufficient_quota', code: 'api_key_spend_limit_exceeded' }),
+    'keyLimit',
+  ],
+  ['OpenRouter: 403 for a key’s limit', error(403, 'Key limit exceeded (total limit).', { code: 403 }), 'keyLimit'],
+  ['OpenRouter: 403 for a budget', error(403, 'Workspace monthly budget of $500.00 exceeded.'), 'spendLimit'],
+  [
+    'Anthropic: 400 for a workspace’s limit',
+    error(400, 'You have reached your specified workspace API usage limits.'),
+    'spendLimit',
+  ],
+  [
+    'Anthropic: 429 for a tier’s limit',
+    error(429, '', { details: { error_code: 'enforced_spend_limit_reached' } }),
+    'spendLimit',
+  ],
+  [
+    'Anthropic: 400 for a key with no workspace',
+    error(400, 'anthropic-workspace-id is required when authenticating with an identity-linked API key'),
+    'workspaceMissing',
+  ],
+  [
+    'Anthropic: 403 for a key’s access',
+    error(403, 'Your API key does not have permission.', { type: 'permission_error' }),
+    'keyNotAllowed',
+  ],
+  ['Anthropic: 401 for a browser', error(401, 'CORS requests are not allowed for this Organization'), 'originRefused'],
+  ['Ollama: an empty 403', fails(403, ''), 'originRefused'],
+  ['llama.cpp: a long prompt', error(400, '', { type: 'exceed_context_size_error' }), 'promptTooLong'],
+  ['OpenAI: a long prompt', error(400, '', { code: 'context_length_exceeded' }), 'promptTooLong'],
+  ['a gateway’s 413', fails(413, '<html>Too big</html>'), 'promptTooLong'],
+  ['llama.cpp: loading', error(503, 'Loading model', { type: 'unavailable_error' }), 'modelLoading'],
+  ['LM Studio: no model', error(400, 'No models loaded. Please load a model.'), 'noModelLoaded'],
+  ['Gemini: 503', error(503, 'The model is overloaded.'), 'serverError'],
+  ['a connection that drops', { ...says(pay()), breaksOff: true }, 'connectionLost'],
+  ['half a body', fails(200, JSON.stringify(completion(pay())).slice(0, 150)), 'connectionLost'],
   ['OpenAI: 500', error(500, 'The server had an error'), 'serverError'],
   ['a gateway page', fails(502, '<html>Bad Gateway</html>'), 'serverError'],
   ['Anthropic: 529', error(529, 'Overloaded', { type: 'overloaded_error' }), 'serverError'],

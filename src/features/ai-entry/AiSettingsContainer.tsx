@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { Loaded } from '../../components/states';
-import { useRecords, useSnapshot } from '../../context/queries';
+import { useAiSetup } from '../../context/ai';
+import { useSnapshot } from '../../context/queries';
 import { loadAiSetup } from '../../services/aiEntry';
 import { AiSettingsForm } from './AiSettingsForm';
 
 export function AiSettingsContainer(): ReactElement {
   const start = useSnapshot(loadAiSetup);
-  const live = useRecords(['ai'], loadAiSetup).data;
+  const live = useAiSetup().data;
   return (
     <Loaded query={start}>{(initial) => <AiSettingsForm initial={initial.settings} setup={live ?? initial} />}</Loaded>
   );

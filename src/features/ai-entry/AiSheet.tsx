@@ -4,31 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/fields/TextField';
-import { Card, Stack } from '../../components/layout';
+import { Card, Inline, Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/sheet/Sheet';
 import { Txt } from '../../components/Txt';
-import { useRecords } from '../../context/queries';
+import { useAiSetup, useRequestPreview } from '../../context/ai';
 import { useServices } from '../../context/Services';
 import { describeProblem } from '../../i18n/problems';
-import { loadAiSetup, previewRequest, requestDraft, setupProblem } from '../../services/aiEntry';
+import { requestDraft, setupProblem } from '../../services/aiEntry';
 import { useRequest } from './useRequest';
+import { useSentence } from './useSentence';
 import { Waiting } from './Waiting';
 
-interface AiSheetProps {
-  /** Kept by Home, so that closing the sheet or visiting Settings loses nothing. */
-  text: string;
-  onText: (text: string) => void;
-  onClose: () => void;
-}
-
-export function AiSheet({ text, onText, onClose }: AiSheetProps): ReactElement {
+export function AiSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { ports } = useServices();
   const navigation = useNavigation();
   const request = useRequest();
+  const [text, setText] = useSentence();
   const [showRequest, setShowRequest] = useState(false);
-  const setup = useRecords(['ai'], loadAiSetup).data;
+  const setup = useAiSetup().data;
   const obstacle = setup && setupProblem(setup);
   const notReady = obstacle && describeProblem(obstacle);
 
@@ -36,8 +31,12 @@ export function AiSheet({ text, onText, onClose }: AiSheetProps): ReactElement {
     const draft = await requestDraft(ports, text, signal);
     if (signal.aborted) return;
     onClose();
-    onText('');
     navigation.navigate('Draft', { text, draft });
+  }
+
+  function onText(typed: string): void {
+    request.clear();
+    setText(typed);
   }
 
   function openSetup(): void {
@@ -63,9 +62,16 @@ export function AiSheet({ text, onText, onClose }: AiSheetProps): ReactElement {
         value={text}
         onChange={onText}
         readOnly={request.busy}
-        error={request.problem ?? undefined}
       />
       {request.busy && <Waiting onCancel={request.cancel} />}
+      {request.problem && (
+        <Notice
+          tone="overdue"
+          isAlert
+          text={request.problem}
+          action={request.needsSettings ? { label: t('ai.openSettings'), onPress: openSetup } : undefined}
+        />
+      )}
       {text === '' && (
         <Stack gap={8}>
           <Txt variant="label">{t('ai.examplesTitle')}</Txt>
@@ -80,13 +86,15 @@ export function AiSheet({ text, onText, onClose }: AiSheetProps): ReactElement {
           ))}
         </Stack>
       )}
-      <Button
-        kind="text"
-        icon={showRequest ? 'eye-off' : 'eye'}
-        label={t(showRequest ? 'ai.hideRequest' : 'ai.showRequest')}
-        onPress={() => setShowRequest(!showRequest)}
-        style={styles.start}
-      />
+      <Inline wrap spread>
+        <Button
+          kind="text"
+          icon={showRequest ? 'eye-off' : 'eye'}
+          label={t(showRequest ? 'ai.hideRequest' : 'ai.showRequest')}
+          onPress={() => setShowRequest(!showRequest)}
+        />
+        {text !== '' && !request.busy && <Button kind="text" label={t('ai.clear')} onPress={() => onText('')} />}
+      </Inline>
       {showRequest && <RequestPreview text={text} />}
     </Sheet>
   );
@@ -94,7 +102,7 @@ export function AiSheet({ text, onText, onClose }: AiSheetProps): ReactElement {
 
 function RequestPreview({ text }: { text: string }): ReactElement | undefined {
   const { t } = useTranslation();
-  const preview = useRecords(['request', text], (ports) => previewRequest(ports, text)).data;
+  const preview = useRequestPreview(text).data;
   return (
     preview && (
       <Card gap={8} role="region" aria-label={t('ai.request')}>

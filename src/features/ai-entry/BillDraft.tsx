@@ -3,25 +3,28 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FormFlow } from '../../components/FormScreen';
+import { Notice } from '../../components/Notice';
 import { Loaded } from '../../components/states';
 import { useAnswering } from '../../components/useAnswering';
-import { useRecords, useSnapshot } from '../../context/queries';
+import { useLikelyDuplicate } from '../../context/ai';
+import { useSnapshot } from '../../context/queries';
 import { useServices } from '../../context/Services';
-import type { BillInput } from '../../domain/bill/billForm';
-import { isDay } from '../../domain/calendar/days';
+import type { BillFormValues, BillInput } from '../../domain/bill/billForm';
 import { readAmount } from '../../domain/money/amounts';
-import { defaultedFields } from '../../formats/ai/cautions';
+import { billCautions, defaultedFields, type Said } from '../../formats/ai/cautions';
 import type { DraftedBill } from '../../formats/ai/draft';
-import { formatDay, formatMoney } from '../../i18n/format';
-import { findLikelyDuplicate } from '../../services/aiEntry';
 import { addBill } from '../../services/bills';
 import { askToRemind } from '../../services/reminders';
 import { announce } from '../announce';
 import { BillForm, type BillControl } from '../bills/BillForm';
 import { billFormValues, loadBillFormContext } from '../bills/billFormValues';
-import { amountCaution, Cautions, type DraftProps } from './Cautions';
+import { RunningSeriesNotice } from '../bills/RunningSeriesNotice';
+import { Cautions } from './Cautions';
+import type { DraftProps } from './draftProps';
+import { forgetSentence } from './useSentence';
 
-export function BillDraft({ labels, intro, text, drafted }: DraftProps<DraftedBill>): ReactElement {
+export function BillDraft(props: DraftProps<DraftedBill, BillFormValues>): ReactElement {
+  const { labels, intro, said, drafted, typed, onTyped, otherAmount, isEdited } = props;
   const { t } = useTranslation();
   const { ports } = useServices();
   const navigation = useNavigation();
@@ -31,61 +34,63 @@ export function BillDraft({ labels, intro, text, drafted }: DraftProps<DraftedBi
   async function confirm(input: BillInput, flow: FormFlow): Promise<void> {
     const added = await answering((answers) => addBill(ports, id, input, answers));
     if (!added) return;
+    forgetSentence(ports);
     flow.finish(navigation.goBack);
-    announce(ports, added, t('bill.added', { title: input.title }));
+    announce(ports, added, t('billForm.added', { title: input.title }));
     void askToRemind(ports);
   }
 
   return (
     <Loaded query={useSnapshot(loadBillFormContext)}>
-      {(context) => (
-        <BillForm
-          labels={labels}
-          initial={billFormValues(drafted ?? {}, context)}
-          categories={context.categories}
-          onSubmit={confirm}
-          header={(control) => (
-            <>
-              {intro}
-              <BillCautions control={control} text={text} drafted={drafted} />
-            </>
-          )}
-        />
-      )}
+      {(context) => {
+        const fresh = billFormValues(drafted ?? {}, context);
+        const values = typed ?? fresh;
+        return (
+          <BillForm
+            labels={labels}
+            initial={{ ...values, amount: values.amount || otherAmount }}
+            categories={context.categories}
+            isEdited={isEdited}
+            onValues={onTyped}
+            onSubmit={confirm}
+            header={(control) => (
+              <>
+                {intro}
+                <BillCautions control={control} said={said} drafted={drafted} fresh={fresh} />
+              </>
+            )}
+          />
+        );
+      }}
     </Loaded>
   );
 }
 
-function BillCautions({
-  control,
-  text,
-  drafted,
-}: {
+interface BillCautionsProps {
   control: BillControl;
-  text: string;
-  drafted?: DraftedBill;
-}): ReactElement {
+  said: Said;
+  drafted: DraftedBill | undefined;
+  /** The form before the user changed anything. */
+  fresh: BillFormValues;
+}
+
+function BillCautions({ control, said, drafted, fresh }: BillCautionsProps): ReactElement {
   const { t } = useTranslation();
-  const { ports, today } = useServices();
-  const [title, dueDate, typedAmount] = useWatch({ control, name: ['title', 'dueDate', 'amount'] });
-  const duplicate = useRecords(['duplicate', title, dueDate], async () =>
-    isDay(dueDate) ? findLikelyDuplicate(ports, title, dueDate) : null,
-  ).data;
-  const amount = readAmount(typedAmount, ports.locale.grouping);
-  const defaulted = drafted ? defaultedFields(drafted) : [];
+  const values = { ...fresh, ...useWatch({ control }) };
+  const duplicate = useLikelyDuplicate(values.title, values.dueDate).data;
+  const amount = readAmount(values.amount, said.grouping);
+  const form = { ...values, amount: amount.ok ? amount.value : undefined };
+  const defaulted = (drafted ? defaultedFields(drafted) : []).filter((name) => values[name] === fresh[name]);
   return (
-    <Cautions
-      lines={[
-        duplicate &&
-          t('ai.draft.duplicate', {
-            title: duplicate.title,
-            amount: formatMoney(duplicate.amount, duplicate.currency),
-            day: formatDay(duplicate.dueDate, today),
-          }),
-        amountCaution(text, drafted?.amount, amount.ok ? amount.value : undefined, ports.locale.grouping),
-        defaulted.length > 0 &&
-          t('ai.draft.defaulted', { fields: defaulted.map((name) => t(`bill.${name}`)).join(', ') }),
-      ]}
-    />
+    <>
+      {!duplicate && <RunningSeriesNotice control={control} />}
+      <Cautions cautions={billCautions(said, drafted, form, duplicate)} />
+      {defaulted.length > 0 && (
+        <Notice
+          tone={defaulted.includes('dueDate') ? 'soon' : 'muted'}
+          text={t('ai.draft.defaulted', { fields: defaulted.map((name) => t(`billForm.${name}`)).join(', ') })}
+        />
+      )}
+    </>
   );
 }

@@ -1,53 +1,105 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OneOf } from '../../components/fields/choices';
 import { optionsOf } from '../../components/fields/SelectField';
 import { Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
+import { Segments } from '../../components/Segments';
+import { Loaded } from '../../components/states';
+import { useSnapshot } from '../../context/queries';
+import { useServices } from '../../context/Services';
+import type { BillFormValues } from '../../domain/bill/billForm';
+import { decimalText } from '../../domain/money/amounts';
+import type { Draft } from '../../formats/ai/draft';
+import { formatDay } from '../../i18n/format';
+import { findUnsentBill, type UnsentBill } from '../../services/aiChecks';
 import type { RouteProps } from '../routes';
 import { BillDraft } from './BillDraft';
-import { PaymentDraft } from './PaymentDraft';
+import { PaymentDraft, type TypedPayment } from './PaymentDraft';
 
 const KINDS = ['bill', 'payment'] as const;
+type Kind = (typeof KINDS)[number];
 
-export function DraftContainer({
-  route: {
-    params: { text, draft },
-  },
-}: RouteProps<'Draft'>): ReactElement {
+export function DraftContainer({ route: { params } }: RouteProps<'Draft'>): ReactElement {
+  const start = useSnapshot(async (ports) => ({ unsent: await findUnsentBill(ports, params.text, params.draft) }));
+  return <Loaded query={start}>{({ unsent }) => <DraftForms {...params} unsent={unsent} />}</Loaded>;
+}
+
+interface Typed {
+  bill?: BillFormValues;
+  payment?: TypedPayment;
+}
+
+function DraftForms({ text, draft, unsent }: { text: string; draft: Draft; unsent: UnsentBill | null }): ReactElement {
   const { t } = useTranslation();
-  const [kind, setKind] = useState<(typeof KINDS)[number]>(draft.action === 'record_payment' ? 'payment' : 'bill');
-  const labels = { title: t(`ai.draft.${kind}`), save: t('ai.draft.confirm'), cancel: t('ai.draft.discard') };
+  const { ports, today } = useServices();
+  const { grouping, decimalMark } = ports.locale;
+  const bill = draft.action === 'create_bill' ? draft.bill : undefined;
+  const payment = draft.action === 'record_payment' ? draft : undefined;
+  const [billId, setBillId] = useState(payment?.billId ?? '');
+  // Each keystroke is noted without a render, and handed over only when the kind changes.
+  const latest = useRef<Typed>({});
+  const [{ kind, typed }, setShown] = useState<{ kind: Kind; typed: Typed }>({
+    kind: payment || (!bill && unsent && unsent.reason !== 'paid') ? 'payment' : 'bill',
+    typed: {},
+  });
+  const switchTo = (next: Kind): void => setShown({ kind: next, typed: { ...latest.current } });
+
+  function pick(id: string): void {
+    setBillId(id);
+    switchTo('payment');
+  }
+
+  const flaw = draft.action === 'invalid' ? draft.flaw : undefined;
   const intro = (
-    <Stack>
+    <Stack gap={8}>
       <Notice tone="muted" text={t('ai.draft.notSaved')} detail={t('ai.draft.youTyped', { text })} />
-      {(draft.action === 'unclear' || draft.action === 'invalid') && (
-        <>
-          <Notice tone="soon" isAlert text={t(`ai.draft.${draft.action}`)} />
-          <OneOf
-            label={t('ai.draft.kind')}
-            options={optionsOf(KINDS, (value) => t(`ai.draft.kinds.${value}`))}
-            value={kind}
-            onChange={setKind}
-          />
-        </>
+      {!bill && !payment && (flaw || !unsent) && (
+        <Notice
+          tone="soon"
+          isAlert
+          text={t(draft.action === 'unclear' ? 'ai.draft.unclear' : 'ai.draft.invalid')}
+          detail={[flaw && t(`ai.problems.${flaw}`), t('ai.draft.whatNext')].filter(Boolean).join(' ')}
+        />
       )}
+      {unsent && <UnsentNotice bill={unsent} onPick={kind === 'payment' && billId === unsent.id ? undefined : pick} />}
+      <Segments
+        label={t('ai.draft.kind')}
+        options={optionsOf(KINDS, (value) => t(`ai.draft.kinds.${value}`))}
+        value={kind}
+        onChange={switchTo}
+      />
     </Stack>
   );
 
+  const draftedAmount = (bill ?? payment)?.amount;
+  const shared = {
+    labels: { title: t(`ai.draft.${kind}`), save: t('ai.draft.confirm'), cancel: t('ai.draft.discard') },
+    intro,
+    said: { text, today, grouping },
+    isEdited: Boolean(typed.bill ?? typed.payment),
+    otherAmount:
+      (kind === 'bill' ? typed.payment?.values : typed.bill)?.amount ??
+      (draftedAmount ? decimalText(draftedAmount, decimalMark) : ''),
+  };
   return kind === 'bill' ? (
-    <BillDraft
-      labels={labels}
-      intro={intro}
-      text={text}
-      drafted={draft.action === 'create_bill' ? draft.bill : undefined}
-    />
+    <BillDraft {...shared} drafted={bill} typed={typed.bill} onTyped={(values) => (latest.current.bill = values)} />
   ) : (
     <PaymentDraft
-      labels={labels}
-      intro={intro}
-      text={text}
-      drafted={draft.action === 'record_payment' ? draft : undefined}
+      {...shared}
+      drafted={payment}
+      typed={typed.payment}
+      onTyped={(values) => (latest.current.payment = values)}
+      billId={billId}
+      onBill={setBillId}
     />
   );
+}
+
+function UnsentNotice({ bill, onPick }: { bill: UnsentBill; onPick?: (id: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useServices();
+  const { id, title, dueDate, lastPaidOn, reason } = bill;
+  const days = { due: formatDay(dueDate, today), paidOn: formatDay(lastPaidOn ?? today, today) };
+  const action = onPick && reason !== 'paid' ? { label: t('ai.unsent.choose'), onPress: () => onPick(id) } : undefined;
+  return <Notice tone="soon" isAlert text={t(`ai.unsent.${reason}`, { title, ...days })} action={action} />;
 }

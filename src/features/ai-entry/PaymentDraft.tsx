@@ -1,94 +1,82 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../components/fields/SelectField';
 import { Card } from '../../components/layout';
 import { Loaded } from '../../components/states';
 import { Txt } from '../../components/Txt';
-import { useBill, useSnapshot } from '../../context/queries';
+import { useBillChoices, useBillToPay } from '../../context/ai';
+import { useSnapshot } from '../../context/queries';
 import { useServices } from '../../context/Services';
-import { isDay } from '../../domain/calendar/days';
+import type { PaymentFormValues } from '../../domain/bill/paymentForm';
 import type { Bill } from '../../domain/records';
-import { likePayment, namesakes } from '../../formats/ai/cautions';
+import { fitToBill, paymentCautions } from '../../formats/ai/cautions';
 import type { DraftedPayment } from '../../formats/ai/draft';
-import { formatDay, formatMoney, sentence } from '../../i18n/format';
-import { loadOpenBills } from '../../services/aiEntry';
-import { loadBill, type BillDetails } from '../../services/billDetail';
+import { formatAmount, formatBillTiming, formatDay, formatMoney, sentence } from '../../i18n/format';
+import { loadBillToPay, type BillToPay } from '../../services/aiChecks';
+import type { ReceiptChanges } from '../../services/receipts';
 import { PaymentForm } from '../payments/PaymentForm';
 import { paymentFormValues, type LiveResult } from '../payments/paymentFormValues';
-import { amountCaution, Cautions, type DraftProps } from './Cautions';
+import { Cautions } from './Cautions';
+import type { DraftProps } from './draftProps';
+import { forgetSentence } from './useSentence';
 
-export function PaymentDraft(props: DraftProps<DraftedPayment>): ReactElement {
+export interface TypedPayment {
+  values: PaymentFormValues;
+  receipts: ReceiptChanges;
+  /** The bill that they were typed for. */
+  billId: string;
+}
+
+interface PaymentDraftProps extends DraftProps<DraftedPayment, TypedPayment> {
+  /** Empty until one is chosen. */
+  billId: string;
+  onBill: (id: string) => void;
+}
+
+export function PaymentDraft(props: PaymentDraftProps): ReactElement {
   const start = useSnapshot(async (ports, today) => ({
-    openBills: await loadOpenBills(ports),
-    first: props.drafted ? await loadBill(ports, props.drafted.billId) : null,
+    first: await loadBillToPay(ports, props.billId, props.drafted?.paidOn ?? today),
   }));
-  return <Loaded query={start}>{(loaded) => <DraftForm {...props} {...loaded} />}</Loaded>;
+  return <Loaded query={start}>{({ first }) => <DraftForm {...props} first={first} />}</Loaded>;
 }
 
-interface DraftFormProps extends DraftProps<DraftedPayment> {
-  openBills: Bill[];
-  first: BillDetails | null;
-}
-
-function DraftForm({ labels, intro, text, drafted, openBills, first }: DraftFormProps): ReactElement {
+function DraftForm({ first, ...props }: PaymentDraftProps & { first: BillToPay | null }): ReactElement {
+  const { labels, intro, said, drafted, typed, onTyped, otherAmount, isEdited, billId, onBill } = props;
   const { t } = useTranslation();
   const { ports, today } = useServices();
-  const [billId, setBillId] = useState(first?.bill.id ?? '');
-  // Only ever the bill that the picker shows, even while another is loading.
-  const details = [useBill(billId).data, first].find((loaded) => loaded?.bill.id === billId);
-  const bill = details?.bill ?? null;
+  const live = useBillToPay(billId, drafted?.paidOn ?? today);
+  // Only ever the bill that the picker shows, even while another is loading, and the freshest copy of it.
+  const chosen = [live.isStale ? null : live.data, first, live.data].find((loaded) => loaded?.bill.id === billId);
 
-  // The draft shows first; what may be a long list of other bills follows.
-  const listed = useDeferredValue(openBills, first ? [first.bill] : []);
-  const picker = useMemo(() => {
-    const options = listed.map(({ id, title, dueDate, remaining, currency }) => ({
-      value: id,
-      label: `${title} · ${formatDay(dueDate, today)} · ${formatMoney(remaining, currency)}`,
-    }));
-    return (
-      <SelectField
-        label={t('ai.draft.forBill')}
-        options={[{ value: '', label: t('ai.draft.chooseBill') }, ...options]}
-        value={billId}
-        onChange={setBillId}
-      />
-    );
-  }, [listed, billId, today, t]);
+  const fitted = drafted && {
+    ...drafted,
+    ...(first?.bill.id === drafted.billId ? fitToBill(said, drafted.amount, first.bill) : { isFinal: false }),
+  };
+  const values = typed
+    ? { ...typed.values, ...(typed.billId !== billId && { isFinal: false, alsoLater: false }) }
+    : { ...paymentFormValues(fitted ?? {}, first, today, ports.locale.decimalMark), isFinal: fitted?.isFinal ?? false };
+  const ownAmount = typed || fitted ? values.amount : '';
 
-  function review({ bill: chosen, payments }: BillDetails, result: LiveResult | null, paidOn: string): ReactElement {
-    const money = (cents: number): string => formatMoney(cents, chosen.currency);
-    const like = result && isDay(paidOn) ? likePayment(payments, result.amount, paidOn) : undefined;
-    const others = namesakes(chosen, openBills);
+  function review(around: BillToPay, result: LiveResult | null, paidOn: string): ReactElement {
+    const { bill } = around;
+    const form = { amount: result?.amount, overpaid: result?.after.overpaid ?? 0, paidOn };
     return (
       <>
         <Card gap={2}>
-          <Txt variant="strong">{chosen.title}</Txt>
+          <Txt variant="strong">{bill.title}</Txt>
           <Txt variant="caption" color="muted">
-            {[sentence(t('due.on', { day: formatDay(chosen.dueDate) })), chosen.company, chosen.currency]
-              .filter(Boolean)
-              .join(' · ')}
+            {[sentence(formatBillTiming(bill, today)), bill.company].filter(Boolean).join(' · ')}
           </Txt>
           {result && (
             <Txt>
-              {t('ai.draft.balance', { before: money(chosen.remaining), after: money(result.after.remaining) })}
+              {t('ai.draft.balance', {
+                before: formatAmount(bill.remaining, bill),
+                after: formatMoney(result.after.remaining, bill.currency),
+              })}
             </Txt>
           )}
         </Card>
-        <Cautions
-          lines={[
-            result && result.after.overpaid > 0 && t('ai.draft.overpays', { amount: money(result.after.overpaid) }),
-            like && t('ai.draft.likePayment', { amount: money(like.amount), day: formatDay(like.paidOn, today) }),
-            others.length > 0 &&
-              t('ai.draft.namesakes', {
-                count: others.length,
-                days: others
-                  .slice(0, 3)
-                  .map(({ dueDate }) => formatDay(dueDate, today))
-                  .join('; '),
-              }),
-            amountCaution(text, drafted?.amount, result?.amount, ports.locale.grouping),
-          ]}
-        />
+        <Cautions cautions={paymentCautions(said, fitted, form, around)} />
       </>
     );
   }
@@ -96,15 +84,46 @@ function DraftForm({ labels, intro, text, drafted, openBills, first }: DraftForm
   return (
     <PaymentForm
       labels={labels}
-      bill={bill}
-      initial={paymentFormValues(drafted ?? {}, first, today, ports.locale.decimalMark)}
+      bill={chosen?.bill ?? null}
+      initial={{ ...values, amount: ownAmount || otherAmount || values.amount }}
+      initialReceipts={typed?.receipts}
+      isEdited={isEdited}
+      onValues={(changed, receipts) => onTyped({ values: changed, receipts, billId })}
+      onSaved={() => forgetSentence(ports)}
       header={(result, paidOn) => (
         <>
           {intro}
-          {picker}
-          {details && review(details, result, paidOn)}
+          <BillPicker first={first?.bill} value={billId} onChange={onBill} />
+          {chosen && review(chosen, result, paidOn)}
         </>
       )}
     />
   );
+}
+
+interface BillPickerProps {
+  first: Bill | undefined;
+  value: string;
+  onChange: (id: string) => void;
+}
+
+function BillPicker({ first, value, onChange }: BillPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useServices();
+  // The draft shows first. What may be a long list of other bills follows, and is not drawn again for each keystroke.
+  const choices = useDeferredValue(useBillChoices().data, null);
+  return useMemo(() => {
+    const options = (choices ?? (first ? [first] : [])).map(({ id, title, dueDate, remaining, currency }) => ({
+      value: id,
+      label: `${title} · ${formatDay(dueDate, today)} · ${formatMoney(remaining, currency)}`,
+    }));
+    return (
+      <SelectField
+        label={t('ai.draft.forBill')}
+        options={[{ value: '', label: t('ai.draft.chooseBill') }, ...options]}
+        value={value}
+        onChange={onChange}
+      />
+    );
+  }, [choices, first, value, onChange, today, t]);
 }

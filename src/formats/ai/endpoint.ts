@@ -12,7 +12,15 @@ export const PROVIDERS = [
   { id: 'deepseek', name: 'DeepSeek', baseUrl: 'https://api.deepseek.com' },
   { id: 'ollama', name: 'Ollama', baseUrl: 'http://localhost:11434/v1' },
   { id: 'lmstudio', name: 'LM Studio', baseUrl: 'http://localhost:1234/v1' },
+  { id: 'llamacpp', name: 'llama.cpp', baseUrl: 'http://localhost:8080/v1' },
 ] as const;
+
+/** The provider with that id, if it is a program that runs on the user's own computer. */
+export function ownServer(providerId: string): { name: string; port: string } | undefined {
+  const provider = PROVIDERS.find(({ id }) => id === providerId);
+  const port = provider?.baseUrl.match(/localhost:(\d+)/)?.[1];
+  return provider && port ? { name: provider.name, port } : undefined;
+}
 
 export const CHAT_PATH = '/chat/completions';
 
@@ -21,6 +29,8 @@ export interface Endpoint {
   /** Scheme, host and port: what an API key is bound to. */
   origin: string;
   host: string;
+  /** It names the device that the app runs on. */
+  isLoopback: boolean;
 }
 
 /** The key as the keychain holds it, with the only origin that may receive it. */
@@ -42,12 +52,11 @@ export function readEndpoint(typed: string): Reading<Endpoint> {
   }
   // A secret inside the address would be saved with the settings, and so in backups.
   if (url.username || url.password || url.search || url.hash || text.length > 500) return declined('ai.urlInvalid');
-  if (url.protocol !== 'https:' && !(url.protocol === 'http:' && LOOPBACK.test(url.hostname))) {
-    return declined('ai.urlNotHttps');
-  }
+  const isLoopback = LOOPBACK.test(url.hostname);
+  if (url.protocol !== 'https:' && !(url.protocol === 'http:' && isLoopback)) return declined('ai.urlNotHttps');
   // Normalised, because a redirect drops the key and then looks like a rejected one.
   const path = url.pathname.replace(/\/+/g, '/').replace(/(\/chat\/completions)?\/?$/, '');
-  return accepted({ baseUrl: url.origin + path, origin: url.origin, host: url.host });
+  return accepted({ baseUrl: url.origin + path, origin: url.origin, host: url.host, isLoopback });
 }
 
 export function readModelName(typed: string): Reading<string> {

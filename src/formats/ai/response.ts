@@ -1,10 +1,13 @@
 import { z } from 'zod/v3';
-import { AiFailure, type AiProblem } from './failure';
+import { AiFailure, problemOf, type AiProblem, type AnswerFlaw } from './failure';
 
 export interface HttpReply {
   status: number;
   body: string;
 }
+
+/** The model's words without its reasoning, or why there are none to use. */
+export type Answer = { text: string; flaw?: undefined } | { flaw: AnswerFlaw };
 
 export function parseJsonOrNull(text: string): unknown {
   try {
@@ -14,53 +17,49 @@ export function parseJsonOrNull(text: string): unknown {
   }
 }
 
-const chunk = z.object({ type: z.string(), text: z.string().optional() });
+const chunks = z
+  .array(z.object({ type: z.string(), text: z.string().optional() }))
+  .transform((parts) => parts.map(({ type, text = '' }) => (type === 'text' ? text : '')).join(''));
 const completion = z.object({
   choices: z.array(
     z.object({
       finish_reason: z.string().nullish(),
       error: z.unknown(),
-      message: z.object({ content: z.union([z.string(), z.array(chunk)]).nullish() }).optional(),
+      message: z.object({ content: z.union([z.string(), chunks]).nullish(), refusal: z.unknown() }).optional(),
     }),
   ),
 });
 const embeddedError = z.object({ error: z.union([z.string(), z.object({ code: z.unknown() }).passthrough()]) });
 
-const CUT_SHORT = ['length', 'model_length', 'content_filter', 'error'];
-
-/** Error bodies come in many shapes, so their words are searched wherever they stand. */
-function problemOf({ status, body }: HttpReply): AiProblem {
-  const says = (pattern: RegExp): boolean => pattern.test(body.slice(0, 4000));
-  if (status === 401 || ((status === 400 || status === 403) && says(/api[ _-]?key/i))) return 'keyRejected';
-  if (status === 402 || says(/insufficient[ _](quota|balance|credits)|credit balance/i)) return 'noCredit';
-  if (status === 429) return 'rateLimited';
-  if (status === 408 || status === 504) return 'timeout';
-  if (status >= 498) return 'serverError';
-  if (status === 403) return 'forbidden';
-  const unknownModel =
-    /model_not_found|(invalid|unknown|valid) model|model.{0,100}(not (found|exist)|decommissioned)|unexpected endpoint/i;
-  return status === 404 || status === 405 || status < 400 || says(unknownModel) ? 'notFound' : 'badRequest';
-}
-
-function embeddedProblem(holder: unknown, body: string): AiProblem | null {
+function embeddedProblem(holder: unknown): AiProblem | null {
   const error = embeddedError.safeParse(holder).data?.error;
   if (error === undefined) return null;
   const code = typeof error === 'string' ? undefined : error.code;
-  return problemOf({ status: typeof code === 'number' && code >= 400 ? code : 400, body });
+  return problemOf(typeof code === 'number' && code >= 400 ? code : 400, JSON.stringify(error));
 }
 
-/** The model's words; null when it refused, said nothing or was cut short. Throws when the call itself failed. */
-export function answerOf(reply: HttpReply): string | null {
-  if (reply.status < 200 || reply.status > 299) throw new AiFailure(problemOf(reply));
-  const json = parseJsonOrNull(reply.body);
+const THOUGHT_START = /<(?:think(?:ing)?|thoughts?|reasoning)>|\[THINK\]/i;
+const THOUGHT_END = /<\/(?:think(?:ing)?|thoughts?|reasoning)>|\[\/THINK\]/i;
+
+/** Some servers leave out the opening tag. A thought that never ends is not an answer, whatever it tries out. */
+function withoutThoughts(content: string): string {
+  // In an answer that starts at once, a tag is part of a title.
+  if (/^\s*(\{|```)/.test(content)) return content;
+  return content.split(THOUGHT_END).pop()?.split(THOUGHT_START)[0] ?? '';
+}
+
+/** Throws when the call itself failed. */
+export function answerOf({ status, body }: HttpReply): Answer {
+  if (status < 200 || status > 299) throw new AiFailure(problemOf(status, body));
+  const json = parseJsonOrNull(body);
+  if (json === null && body.trimStart().startsWith('{')) throw new AiFailure('connectionLost');
   const choice = completion.safeParse(json).data?.choices[0];
-  const problem = embeddedProblem(json, reply.body) ?? embeddedProblem(choice, reply.body);
+  const problem = embeddedProblem(json) ?? embeddedProblem(choice);
   if (problem || !choice) throw new AiFailure(problem ?? 'notChat');
 
-  const content = choice.message?.content ?? '';
-  const text =
-    typeof content === 'string'
-      ? content
-      : content.map((part) => (part.type === 'text' ? (part.text ?? '') : '')).join('');
-  return CUT_SHORT.includes(choice.finish_reason ?? '') || !text.trim() ? null : text;
+  const finish = choice.finish_reason ?? '';
+  if (choice.message?.refusal || /^(content_filter|refusal)/.test(finish)) return { flaw: 'filtered' };
+  if (/^(length|model_length|error|insufficient_system_resource)$/.test(finish)) return { flaw: 'cutShort' };
+  const text = withoutThoughts(choice.message?.content ?? '').trim();
+  return text ? { text } : { flaw: 'empty' };
 }
