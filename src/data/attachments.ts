@@ -15,7 +15,3 @@ export function attachmentsOfBills(sql: Sql, billIds: readonly string[]): Promis
     JSON.stringify(billIds),
   ]);
 }
-
-export function findAttachments(sql: Sql, ids: readonly string[]): Promise<Attachment[]> {
-  return select(sql, `WHERE id IN (${LISTED})`, [JSON.stringify(ids)]);
-}

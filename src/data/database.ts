@@ -1,21 +1,29 @@
+import { isDamage } from '../domain/storageFaults';
 import { bestEffort } from '../log/log';
 import type { Sql, SqlDriver, SqlValue } from '../native/contracts/database';
 
 export type { Sql, SqlDriver, SqlValue };
 
+/** All of the work is stored, or none. */
+export type Transaction = <T>(work: (sql: SqlDriver) => Promise<T>) => Promise<T>;
+
 /** Every access waits its turn, so nothing sees or joins another action's transaction. */
 export interface Database {
   read<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
-  /** One transaction: all of it is stored, or none. */
-  write<T>(work: (sql: SqlDriver) => Promise<T>): Promise<T>;
-  /** Rewrites the file, so that deleted records are gone from the disk as well. */
-  compact(): Promise<void>;
+  write: Transaction;
+  /** Deletes the file, which unlike a transaction needs no free space. The next access finds a new one. */
+  wipe(): Promise<void>;
   close(): Promise<void>;
+  /** Resolves when an access first finds part of the file damaged. */
+  damaged: Promise<void>;
 }
 
-export function queuedDatabase(driver: SqlDriver): Database {
+/** `prepare` runs before the first access to a file. */
+export function queuedDatabase(driver: SqlDriver, prepare: (transaction: Transaction) => Promise<void>): Database {
   let tail: Promise<unknown> = Promise.resolve();
   let rollbackOwed = false;
+  let prepared = false;
+  let reportDamage: () => void;
 
   async function rollBack(): Promise<void> {
     // SQLite rolls back by itself when the disk is full, and ROLLBACK then fails. SAVEPOINT makes it valid either way.
@@ -23,31 +31,43 @@ export function queuedDatabase(driver: SqlDriver): Database {
     rollbackOwed = false;
   }
 
+  const transaction: Transaction = async (work) => {
+    try {
+      await driver.exec('BEGIN IMMEDIATE');
+      const result = await work(driver);
+      await driver.exec('COMMIT');
+      return result;
+    } catch (error) {
+      rollbackOwed = true;
+      await bestEffort('roll back', rollBack);
+      throw error;
+    }
+  };
+
   function enqueue<T>(job: () => Promise<T>): Promise<T> {
-    const result = tail.then(async () => {
-      if (rollbackOwed) await rollBack();
-      return job();
-    });
-    tail = result.catch(() => undefined);
+    const result = tail.then(job);
+    tail = result.catch((error: unknown) => isDamage(error) && reportDamage());
     return result;
   }
 
+  function access<T>(job: () => Promise<T>): Promise<T> {
+    return enqueue(async () => {
+      if (rollbackOwed) await rollBack();
+      if (!prepared) await prepare(transaction);
+      prepared = true;
+      return job();
+    });
+  }
+
   return {
-    read: (work) => enqueue(() => work(driver)),
-    write: (work) =>
-      enqueue(async () => {
-        try {
-          await driver.exec('BEGIN IMMEDIATE');
-          const result = await work(driver);
-          await driver.exec('COMMIT');
-          return result;
-        } catch (error) {
-          rollbackOwed = true;
-          await bestEffort('roll back', rollBack);
-          throw error;
-        }
+    read: (work) => access(() => work(driver)),
+    write: (work) => access(() => transaction(work)),
+    wipe: () =>
+      enqueue(() => {
+        prepared = false;
+        return driver.wipe();
       }),
-    close: () => tail.then(driver.close),
-    compact: () => enqueue(() => driver.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
+    close: () => enqueue(driver.close),
+    damaged: new Promise((resolve) => (reportDamage = resolve)),
   };
 }

@@ -28,8 +28,3 @@ export function noteBackup(sql: Sql, at: Instant): Promise<void> {
 export function noteApiKey(sql: Sql, stored: boolean): Promise<void> {
   return sql.run('UPDATE device_state SET has_api_key = ?', [Number(stored)]);
 }
-
-export async function resetDeviceState(sql: Sql): Promise<void> {
-  for (const table of ['kept_receipts', 'restore_point_parts', 'restore_points']) await sql.run(`DELETE FROM ${table}`);
-  await sql.run('INSERT OR REPLACE INTO device_state (id) VALUES (1)');
-}

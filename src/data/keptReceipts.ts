@@ -1,6 +1,8 @@
 import { ATTACHMENT_FIELDS } from '../domain/fieldTables';
 import type { Attachment } from '../domain/records';
+import { allAttachments } from './attachments';
 import type { Sql } from './database';
+import { isSound } from './salvage';
 import { selector } from './table';
 
 const COLUMNS = 'id, payment_id, local_uri, mime_type, size_bytes';
@@ -37,7 +39,7 @@ export function receiptsOfPoint(sql: Sql, pointId: number): Promise<Attachment[]
 }
 
 /** For each payment that is no longer stored, the receipts that it had when it was last displaced. */
-export function receiptsAwaitingPayments(sql: Sql): Promise<Attachment[]> {
+function receiptsAwaitingPayments(sql: Sql): Promise<Attachment[]> {
   return select(
     sql,
     `WHERE displaced AND payment_id NOT IN (SELECT id FROM payments) AND (payment_id, coalesce(point_id, 0)) IN
@@ -45,6 +47,20 @@ export function receiptsAwaitingPayments(sql: Sql): Promise<Attachment[]> {
   );
 }
 
-export async function displacedFileNames(sql: Sql): Promise<string[]> {
-  return (await select(sql, 'WHERE displaced')).map(({ localUri }) => localUri);
+/** Every receipt that is attached to a payment, or waits for one to come back. */
+export async function receiptsInUse(sql: Sql): Promise<Attachment[]> {
+  return [...(await allAttachments(sql)), ...(await receiptsAwaitingPayments(sql))];
+}
+
+export async function filesStillNamed(sql: Sql, names: readonly string[]): Promise<string[]> {
+  const rows = await sql.all<{ name: string }>(
+    `SELECT local_uri AS name FROM (SELECT value AS local_uri FROM json_each(?))
+     WHERE ${IS_ATTACHED} OR local_uri IN (SELECT local_uri FROM kept_receipts WHERE displaced)`,
+    [JSON.stringify(names)],
+  );
+  return rows.map(({ name }) => name);
+}
+
+export async function receiptTablesAreSound(sql: Sql): Promise<boolean> {
+  return (await isSound(sql, 'attachments')) && isSound(sql, 'kept_receipts');
 }

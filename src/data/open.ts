@@ -1,44 +1,59 @@
 import { BUILT_IN_CATEGORIES, defaultSettings } from '../domain/defaults';
 import { bestEffort } from '../log/log';
 import { putCategories } from './categories';
-import { queuedDatabase, type Database, type Sql, type SqlDriver } from './database';
+import { queuedDatabase, type Database, type Sql, type SqlDriver, type Transaction } from './database';
 import { MIGRATIONS } from './migrations';
+import { addRestorePoints } from './migrations/003-restore-points';
+import { takeRestorePoint } from './restorePoints';
 import { putSettings } from './settings';
 
 /** The file was written by a later release. It is left exactly as it is. */
 export class NewerDatabaseError extends Error {}
 
-/** What an empty app starts with. */
-export async function seed(sql: Sql, currency: string): Promise<void> {
-  await putCategories(sql, BUILT_IN_CATEGORIES);
-  await putSettings(sql, defaultSettings(currency));
-}
+/**
+ * Brings the file up to date in one transaction. On any failure it closes the file and changes nothing.
+ * `onCreate` joins the transaction that sets up a new file.
+ */
+export async function openDatabase(
+  driver: SqlDriver,
+  currency: string,
+  migrations = MIGRATIONS,
+  onCreate?: (sql: Sql) => Promise<void>,
+): Promise<Database> {
+  async function migrateFrom(version: number, sql: SqlDriver): Promise<void> {
+    if (version > 0) {
+      await addRestorePoints(sql);
+      await takeRestorePoint(sql, 'migration', new Date().toISOString());
+    }
+    for (const migrate of migrations.slice(version)) await migrate(sql);
+    if ((await sql.all('PRAGMA foreign_key_check')).length > 0) throw new Error('A migration broke a link');
+    await sql.exec(`PRAGMA user_version = ${migrations.length}`);
+    if (version > 0) return;
+    await putCategories(sql, BUILT_IN_CATEGORIES);
+    await putSettings(sql, defaultSettings(currency));
+    await onCreate?.(sql);
+  }
 
-/** Brings the file up to date in one transaction. On any failure it closes the file and changes nothing. */
-export async function openDatabase(driver: SqlDriver, currency: string, migrations = MIGRATIONS): Promise<Database> {
-  try {
+  async function prepare(transaction: Transaction): Promise<void> {
     const [found] = await driver.all<{ user_version: number }>('PRAGMA user_version');
     const version = found?.user_version ?? 0;
     if (version > migrations.length) throw new NewerDatabaseError(`Database version ${version}`);
     await driver.exec(`
       PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
       PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32000;`);
-
-    const db = queuedDatabase(driver);
     if (version < migrations.length) {
       // With foreign keys on, dropping a table in order to rebuild it would delete every row that refers to it.
       await driver.exec('PRAGMA foreign_keys = OFF');
-      await db.write(async (sql) => {
-        for (const migrate of migrations.slice(version)) await migrate(sql);
-        if ((await sql.all('PRAGMA foreign_key_check')).length > 0) throw new Error('A migration broke a link');
-        await sql.exec(`PRAGMA user_version = ${migrations.length}`);
-        if (version === 0) await seed(sql, currency);
-      });
+      await transaction((sql) => migrateFrom(version, sql));
     }
     await driver.exec('PRAGMA foreign_keys = ON');
-    return db;
+  }
+
+  const db = queuedDatabase(driver, prepare);
+  try {
+    return await db.read(async () => db);
   } catch (error) {
-    await bestEffort('close the database', () => driver.close());
+    await bestEffort('close the database', db.close);
     throw error;
   }
 }

@@ -8,6 +8,14 @@ export interface PickedFile {
   bytes(): Promise<Uint8Array>;
 }
 
+/** A picked file that can be read a piece at a time. */
+export interface SeekableFile extends PickedFile {
+  slice(start: number, end: number): Promise<Uint8Array>;
+}
+
+/** Awaited between the steps of long work, with how much is done. It rejects to stop the work. */
+export type Pace = (fraction: number) => Promise<void>;
+
 /** A file on its way out of the app. It is written in pieces, so that a large one is never whole in memory. */
 export interface OutgoingFile {
   name: string;

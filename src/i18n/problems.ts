@@ -1,4 +1,5 @@
 import { Refusal, type Problem, type ProblemParam } from '../domain/problems';
+import { isDamage, isStorageFull } from '../domain/storageFaults';
 import { formatDay, formatMoney } from './format';
 import { t, translate } from './t';
 
@@ -16,6 +17,6 @@ export function describeProblem({ code, params }: Problem): string {
 /** What to tell the user. Only the app's own words are shown, since a library's may hold anything. */
 export function describeError(error: unknown): string {
   if (error instanceof Refusal) return describeProblem(error.problem);
-  const isFull = /disk is full|SQLITE_FULL|ENOSPC|no space|not enough space|quota/i.test(String(error));
-  return t(isFull ? 'errors.storageFull' : 'errors.failed');
+  if (isDamage(error)) return t('errors.damaged');
+  return t(isStorageFull(error) ? 'errors.storageFull' : 'errors.failed');
 }

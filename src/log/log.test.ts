@@ -17,7 +17,7 @@ it('keeps the kind of each failure, and none of its words', async () => {
 
 it('holds the latest 200, also when they cannot be stored', () => {
   keepLogIn({
-    read: () => [],
+    read: () => null,
     write() {
       throw new Error('ENOSPC');
     },

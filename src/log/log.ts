@@ -5,10 +5,10 @@ export interface LogEntry {
   cause: string;
 }
 
-/** Where the log outlives the app. */
+/** Where the log outlives the app. Null stands for no log. */
 export interface LogStore {
-  read(): LogEntry[];
-  write(entries: readonly LogEntry[]): void;
+  read(name: 'log'): string | null;
+  write(name: 'log', text: string | null): void;
 }
 
 const MOST_ENTRIES = 200;
@@ -35,7 +35,7 @@ function withStore(work: (kept: LogStore) => void): void {
 
 export function keepLogIn(logStore: LogStore): void {
   store = logStore;
-  withStore((kept) => (entries = kept.read()));
+  withStore((kept) => (entries = JSON.parse(kept.read('log') ?? '[]') as LogEntry[]));
 }
 
 export function readLog(): readonly LogEntry[] {
@@ -44,12 +44,12 @@ export function readLog(): readonly LogEntry[] {
 
 export function clearLog(): void {
   entries = [];
-  withStore((kept) => kept.write(entries));
+  withStore((kept) => kept.write('log', null));
 }
 
 export function logFailure(step: string, error: unknown): void {
   entries = [...entries, { at: new Date().toISOString(), step, cause: causeOf(error) }].slice(-MOST_ENTRIES);
-  withStore((kept) => kept.write(entries));
+  withStore((kept) => kept.write('log', JSON.stringify(entries)));
 }
 
 /** For work whose failure loses nothing and must not fail the user's action. Resolves to whether it succeeded. */

@@ -1,15 +1,26 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { outgoingFile, type OutgoingFile } from '../formats/files';
 import { bestEffort } from '../log/log';
 import type { Delivery, Documents } from './contracts/documents';
+import { excursion } from './excursion';
 import { fillFile } from './writeFile';
 
 const EXPORTS = 'exports';
-/** The cache folders that Expo's pickers and image encoder write to. */
-const PICKED = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+/** The cache folders that Expo's pickers, image encoder and printer write to. */
+const PICKED = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Print'];
 const DAY_MS = 86_400_000;
+
+function readSlice(file: File, start: number, end: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = start;
+    return handle.readBytes(end - start);
+  } finally {
+    handle.close();
+  }
+}
 
 async function writeAll(files: readonly OutgoingFile[], create: (file: OutgoingFile) => File): Promise<void> {
   const begun: File[] = [];
@@ -35,7 +46,7 @@ function freeName(folder: Directory, name: string): string {
 }
 
 async function saveToFolder(files: readonly OutgoingFile[]): Promise<Delivery> {
-  const folder = await Directory.pickDirectoryAsync().catch((error: unknown) => {
+  const folder = await excursion(() => Directory.pickDirectoryAsync()).catch((error: unknown) => {
     if (/cancelled/i.test(String(error))) return null;
     throw error;
   });
@@ -53,18 +64,20 @@ async function share(files: readonly OutgoingFile[]): Promise<Delivery> {
     copy.create({ intermediates: true, overwrite: true });
     return copy;
   });
-  for (const { name, mimeType } of files) await shareAsync(copyOf(name).uri, { mimeType, dialogTitle: name });
+  for (const { name, mimeType } of files)
+    await excursion(() => shareAsync(copyOf(name).uri, { mimeType, dialogTitle: name }));
   return 'unknown';
 }
 
 export const documents: Documents = {
   async pick({ multiple }) {
     // Any type: Android greys out CSV files under a narrower filter.
-    const { assets } = await getDocumentAsync({ type: '*/*', multiple, copyToCacheDirectory: true });
-    return (assets ?? []).map(({ name, uri, size }) => ({
+    const { assets } = await excursion(() => getDocumentAsync({ type: '*/*', multiple, copyToCacheDirectory: true }));
+    return (assets ?? []).map(({ name, uri }) => ({
       name,
-      sizeBytes: size ?? new File(uri).size,
+      sizeBytes: new File(uri).size,
       bytes: () => new File(uri).bytes(),
+      slice: async (start, end) => readSlice(new File(uri), start, end),
     }));
   },
   canShare: true,

@@ -8,9 +8,10 @@ export const documents: Documents = {
     const { assets } = await getDocumentAsync({ multiple, base64: false });
     return (assets ?? []).flatMap(({ file, uri }) => {
       URL.revokeObjectURL(uri);
-      return file
-        ? [{ name: file.name, sizeBytes: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) }]
-        : [];
+      if (!file) return [];
+      const slice = async (start: number, end: number): Promise<Uint8Array> =>
+        new Uint8Array(await file.slice(start, end).arrayBuffer());
+      return [{ name: file.name, sizeBytes: file.size, slice, bytes: () => slice(0, file.size) }];
     });
   },
   canShare: false,

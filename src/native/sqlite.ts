@@ -1,8 +1,14 @@
-import { openDatabaseAsync, type SQLiteExecuteAsyncResult, type SQLiteStatement } from 'expo-sqlite';
+import {
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteExecuteAsyncResult,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 import { bestEffort } from '../log/log';
 import type { SqlDriver, SqlValue } from './contracts/database';
 
 export const DATABASE_NAME = 'bills.db';
+export const REPLACEMENT_NAME = 'replacement.db';
 
 const MOST_STATEMENTS = 100;
 
@@ -12,8 +18,9 @@ interface Prepared {
 }
 
 /** Every call crosses to another thread, so statements are prepared once and their column names kept. */
-export async function openSqlite(): Promise<SqlDriver> {
-  const db = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
+export async function openSqlite(name: string, removeFiles: (name: string) => Promise<void>): Promise<SqlDriver> {
+  const connect = (): Promise<SQLiteDatabase> => openDatabaseAsync(name, { useNewConnection: true });
+  let db = await connect();
   const prepared = new Map<string, Prepared>();
   const running = new Map<string, Promise<unknown>>();
 
@@ -58,13 +65,25 @@ export async function openSqlite(): Promise<SqlDriver> {
     return result;
   }
 
+  async function close(): Promise<void> {
+    for (const source of [...prepared.keys()]) await forget(source);
+    await db.closeAsync();
+  }
+
   return {
     all,
     run: async (source, params) => void (await all(source, params)),
     exec: (script) => db.execAsync(script),
-    async close() {
-      for (const source of [...prepared.keys()]) await forget(source);
-      await db.closeAsync();
+    close,
+    async wipe() {
+      await close();
+      try {
+        // An unfinished replacement would otherwise take the empty place.
+        await removeFiles(REPLACEMENT_NAME);
+        await removeFiles(name);
+      } finally {
+        db = await connect();
+      }
     },
   };
 }

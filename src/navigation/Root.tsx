@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -7,8 +8,10 @@ import { ServicesProvider } from '../context/Services';
 import { FONT_FILES } from '../design/typography';
 import { CrashBoundary } from '../features/recovery/CrashBoundary';
 import { RecoveryScreen } from '../features/recovery/RecoveryScreen';
+import { ShellContext } from '../features/recovery/shell';
 import { restart } from '../native/restart';
-import { launch, takeLaunch, type Launch } from '../services/launch';
+import { launch, takeLaunch } from '../services/launch';
+import type { Launch } from '../services/open';
 import { later } from './later';
 import { Navigator } from './Navigator';
 
@@ -17,49 +20,71 @@ const RescueActions = later.component((screens) => screens.RescueActions);
 
 /** Opens the records, then shows the app or says why it cannot. */
 export function Root(): ReactElement | null {
+  const client = useQueryClient();
   const [launching, setLaunching] = useState(takeLaunch);
   const [launched, setLaunched] = useState<Launch | null>(null);
-  const [restarts, setRestarts] = useState(0);
+  const [resets, setResets] = useState(0);
+  const [damage, setDamage] = useState<'none' | 'shown' | 'putOff'>('none');
   const [fontsLoaded, fontError] = useFonts(FONTS);
   // A browser swaps fonts in as they arrive; a phone must have them first.
   const canDraw = fontsLoaded || fontError !== null || Platform.OS === 'web';
+  const ports = launched?.ports;
 
   useEffect(() => {
     void launching.then(setLaunched);
   }, [launching]);
 
   useEffect(() => {
+    void ports?.db.damaged.then(() => setDamage('shown'));
+  }, [ports]);
+
+  useEffect(() => {
     if (canDraw && launched) SplashScreen.hide();
   }, [canDraw, launched]);
 
-  function startOver(restored: Launch): void {
-    setLaunched(restored);
-    setRestarts(restarts + 1);
+  function resetScreens(): void {
+    client.removeQueries();
+    setDamage('none');
+    setResets((count) => count + 1);
   }
 
-  if (!canDraw) return null;
-  if (!launched || launched.ports) {
-    return (
-      <CrashBoundary key={restarts} rescue={<RescueActions ports={launched?.ports} onRestored={startOver} />}>
-        <ServicesProvider ports={launched?.ports}>
-          <Navigator reminders={launched?.ports?.reminders} />
-        </ServicesProvider>
-      </CrashBoundary>
-    );
-  }
-
-  function retry(): void {
+  function launchAgain(): void {
+    resetScreens();
     setLaunched(null);
     setLaunching(launch());
   }
-  const { problem, detail } = launched;
+
+  if (!canDraw) return null;
+  const rescue = launched && <RescueActions device={launched.ports ?? launched.device} onClosed={launchAgain} />;
+
+  if (launched && !launched.ports) {
+    const { problem, detail } = launched;
+    return (
+      <RecoveryScreen
+        problem={problem}
+        detail={problem === 'unreadable' ? detail : undefined}
+        onRetry={() => restart(launchAgain)}
+      >
+        {(problem === 'newer' || problem === 'unreadable') && rescue}
+      </RecoveryScreen>
+    );
+  }
+
+  if (damage === 'shown') {
+    return (
+      <RecoveryScreen problem="damaged" onRetry={() => setDamage('putOff')}>
+        {rescue}
+      </RecoveryScreen>
+    );
+  }
+
   return (
-    <RecoveryScreen
-      problem={problem}
-      detail={problem === 'unreadable' ? detail : undefined}
-      onRetry={() => restart(retry)}
-    >
-      {(problem === 'newer' || problem === 'unreadable') && <RescueActions onRestored={startOver} />}
-    </RecoveryScreen>
+    <CrashBoundary key={resets} rescue={rescue}>
+      <ShellContext value={{ resetScreens, openRecovery: damage === 'putOff' ? () => setDamage('shown') : undefined }}>
+        <ServicesProvider ports={ports}>
+          <Navigator reminders={ports?.reminders} />
+        </ServicesProvider>
+      </ShellContext>
+    </CrashBoundary>
   );
 }

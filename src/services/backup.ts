@@ -1,20 +1,20 @@
 import { allAttachments } from '../data/attachments';
-import { noteBackup, readDeviceState, resetDeviceState, type DeviceState } from '../data/deviceState';
-import { countRecords, readHousehold, removeAllRecords, type RecordCounts } from '../data/household';
-import { seed } from '../data/open';
-import { takeRestorePoint } from '../data/restorePoints';
+import { noteBackup, readDeviceState, type DeviceState } from '../data/deviceState';
+import { countRecords, readHousehold, type RecordCounts } from '../data/household';
+import { LIMITS } from '../domain/limits';
 import { Refusal } from '../domain/problems';
 import type { Attachment } from '../domain/records';
-import { readBackup } from '../formats/backup/read';
-import type { Backup } from '../formats/backup/schema';
+import { archiveFile } from '../formats/archive/write';
+import { readJson } from '../formats/backup/json';
+import { backupFrom } from '../formats/backup/read';
 import { writeBackup } from '../formats/backup/write';
-import { checkFileSize, checkRowCount, decodeUtf8, type PickedFile } from '../formats/files';
+import { csvExports } from '../formats/csv/export';
+import { outgoingFile } from '../formats/files';
 import { bestEffort } from '../log/log';
-import type { Delivery } from '../native/contracts/documents';
-import { catchUp } from './catchUp';
-import { tidyUp } from './housekeeping';
-import { change, stampNow, transact, yieldToScreen, type OnProgress, type Ports } from './ports';
-import { receiptsOnDevice, replaceRecords } from './restore';
+import type { Delivery, Destination } from '../native/contracts/documents';
+import { paced, stampNow, todayOf, transact, type OnProgress, type Ports } from './ports';
+
+export { eraseAllData } from './erase';
 
 export type DataStatus = DeviceState & RecordCounts;
 
@@ -22,67 +22,64 @@ export function loadDataStatus(ports: Ports): Promise<DataStatus> {
   return ports.db.read(async (sql) => ({ ...(await readDeviceState(sql)), ...(await countRecords(sql)) }));
 }
 
-/** Hands the file to the user. It counts as a backup only once `confirmBackupSaved` is called. */
-export async function createBackup(ports: Ports, onProgress?: OnProgress): Promise<Delivery> {
+/** Like an archive, it counts as a backup only once `confirmBackupSaved` is called. */
+export async function createBackup(
+  ports: Ports,
+  to: Destination = 'folder',
+  onProgress?: OnProgress,
+): Promise<Delivery> {
   const { at, today } = stampNow(ports);
   const name = `bills-backup-${today}.json`;
-  onProgress?.(0.1);
+  const pace = paced(onProgress);
   const household = await ports.db.read(readHousehold);
-  onProgress?.(0.7);
-  await yieldToScreen();
+  await pace(0.4);
   const bytes = new TextEncoder().encode(writeBackup(household, at));
-  // A backup that could not be restored would be worse than none.
-  checkFileSize({ name, sizeBytes: bytes.length });
-  checkRowCount(name, Math.max(household.bills.length, household.payments.length));
-  onProgress?.(1);
-  return ports.documents.share(name, 'application/json', bytes);
+  await pace(0.7);
+  try {
+    // A backup that could not be restored would be worse than none.
+    backupFrom(readJson(bytes, name), name);
+  } catch (error) {
+    const isOverLimit = error instanceof Refusal && /\.too[A-Z]/.test(error.problem.code);
+    throw isOverLimit ? new Refusal('backup.useArchive', { problem: error.problem }) : error;
+  }
+  await pace(1);
+  return ports.documents.send([outgoingFile(name, 'application/json', bytes)], to);
 }
 
-export function confirmBackupSaved(ports: Ports): Promise<void> {
-  return transact(ports, (sql, { at }) => noteBackup(sql, at));
+export interface Archived {
+  delivery: Delivery;
+  receipts: number;
+  /** Receipts whose files were no longer on the device. */
+  missing: number;
 }
 
-export async function readBackupFile(file: PickedFile): Promise<Backup> {
-  checkFileSize(file);
-  const text = decodeUtf8(await file.bytes());
-  if (text === null) throw new Refusal('backup.notText', { name: file.name });
-  return readBackup(text, file.name);
+export async function createArchive(
+  ports: Ports,
+  to: Destination = 'folder',
+  onProgress?: OnProgress,
+): Promise<Archived> {
+  const { at, today } = stampNow(ports);
+  const [household, attachments] = await ports.db.read((sql) => Promise.all([readHousehold(sql), allAttachments(sql)]));
+  let missing = 0;
+  async function bytesOf({ localUri }: Attachment): Promise<Uint8Array | null> {
+    const bytes = await ports.receipts.read(localUri);
+    if (bytes && bytes.length > 0 && bytes.length <= LIMITS.receiptBytes) return bytes;
+    missing += 1;
+    return null;
+  }
+  const contents = { household, at, attachments, bytesOf, spreadsheets: csvExports(household, today) };
+  const delivery = await ports.documents.send(
+    [archiveFile(`bills-archive-${today}.zip`, contents, paced(onProgress))],
+    to,
+  );
+  return { delivery, receipts: attachments.length - missing, missing };
 }
 
-function splitReceipts(attachments: Attachment[], { payments }: Backup): { kept: Attachment[]; lost: Attachment[] } {
-  const surviving = new Set(attachments.length > 0 ? payments.map(({ id }) => id) : []);
-  return {
-    kept: attachments.filter(({ paymentId }) => surviving.has(paymentId)),
-    lost: attachments.filter(({ paymentId }) => !surviving.has(paymentId)),
-  };
+export async function exportSpreadsheets(ports: Ports, to: Destination = 'folder'): Promise<Delivery> {
+  return ports.documents.send(csvExports(await ports.db.read(readHousehold), todayOf(ports)), to);
 }
 
-export function previewRestore(ports: Ports, backup: Backup): Promise<RecordCounts & { receiptsLost: number }> {
-  return ports.db.read(async (sql) => ({
-    ...(await countRecords(sql)),
-    receiptsLost: splitReceipts(await allAttachments(sql), backup).lost.length,
-  }));
-}
-
-/** Takes a restore point and replaces everything in one transaction. The API key is left alone. */
-export async function restoreBackup(ports: Ports, backup: Backup, onProgress?: OnProgress): Promise<void> {
-  await change(ports, async (sql, { at, today }) => {
-    const receipts = await receiptsOnDevice(sql, backup);
-    await takeRestorePoint(sql, 'restore', at);
-    await replaceRecords(sql, backup, receipts, today, onProgress);
-  });
-  await catchUp(ports);
-}
-
-/** Back to a fresh install: records, receipts, settings, the safety copy and the API key. */
-export async function eraseAllData(ports: Ports): Promise<void> {
-  await transact(ports, async (sql) => {
-    await removeAllRecords(sql);
-    await resetDeviceState(sql);
-    await seed(sql, ports.locale.currency);
-  });
-  await tidyUp(ports);
-  await bestEffort('clear temporary files', () => ports.documents.clearTemporary('all'));
-  await bestEffort('remove set-aside files', ports.removeSetAside);
-  await bestEffort('compact the database', ports.db.compact);
+/** Never rejects: the backup is saved even when a full disk keeps its date from being noted. */
+export function confirmBackupSaved(ports: Ports): Promise<boolean> {
+  return bestEffort('note the backup', () => transact(ports, (sql, { at }) => noteBackup(sql, at)));
 }

@@ -3,9 +3,12 @@ import type { Database, Sql } from '../data/database';
 import { noteChange } from '../data/deviceState';
 import { dayOf } from '../domain/calendar/days';
 import type { Day, Stamp } from '../domain/records';
+import type { Pace } from '../formats/files';
+import type { DatabaseFile } from '../native/contracts/database';
 import type { Documents } from '../native/contracts/documents';
 import type { Keychain } from '../native/contracts/keychain';
 import type { DeviceLocale } from '../native/contracts/locale';
+import type { Notes } from '../native/contracts/notes';
 import type { ReceiptStore } from '../native/contracts/receipts';
 import type { ReminderScheduler } from '../native/contracts/reminders';
 
@@ -19,8 +22,8 @@ export interface Device {
   keychain: Keychain;
   reminders: ReminderScheduler;
   ai: AiClient;
-  /** Deletes database files that were set aside because they would not open. */
-  removeSetAside(): Promise<void>;
+  databaseFile: DatabaseFile;
+  notes: Notes;
 }
 
 /** Announces each committed change. */
@@ -70,7 +73,7 @@ export function change<T>(ports: Ports, work: (sql: Sql, stamp: Stamp) => Promis
   });
 }
 
-/** Reports how much of a long action is done, from 0 to 1. */
+/** Reports how much of a long action is done, from 0 to 1. It may throw to stop the action, which then changes nothing. */
 export type OnProgress = (fraction: number) => void;
 
 /** Turns rows stored into progress from `start` to 1. */
@@ -82,4 +85,18 @@ export function rowProgress(onProgress: OnProgress | undefined, totalRows: numbe
 /** Lets the screen paint and take input in the middle of long work. */
 export function yieldToScreen(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** How long work may keep the thread before the screen gets a turn. */
+const TURN_MS = 40;
+
+export function paced(onProgress?: OnProgress): Pace {
+  let since = performance.now();
+  return async (fraction) => {
+    if (performance.now() - since > TURN_MS) {
+      await yieldToScreen();
+      since = performance.now();
+    }
+    onProgress?.(fraction);
+  };
 }

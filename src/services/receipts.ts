@@ -1,10 +1,11 @@
-import { allAttachments, findAttachments } from '../data/attachments';
-import { displacedFileNames } from '../data/keptReceipts';
 import { type Ledger } from '../domain/ledger/ledger';
 import { checkReceipt, checkReceiptCount, receiptFileName, type PickedReceipt } from '../domain/receipts';
 import type { Attachment } from '../domain/records';
 import { bestEffort } from '../log/log';
 import { type Ports } from './ports';
+import { noteReceiptOwners } from './receiptFiles';
+
+export { discardReceiptFiles } from './receiptFiles';
 
 export interface ReceiptChanges {
   added: PickedReceipt[];
@@ -14,27 +15,6 @@ export interface ReceiptChanges {
 async function removeFiles(ports: Ports, attachments: readonly Attachment[]): Promise<void> {
   for (const { localUri } of attachments)
     await bestEffort('remove a receipt file', () => ports.receipts.remove(localUri));
-}
-
-/** Removes the files of those that are no longer stored. What cannot be removed now is swept at launch. */
-export async function discardReceiptFiles(ports: Ports, attachments: readonly Attachment[]): Promise<void> {
-  if (attachments.length === 0) return;
-  await bestEffort('discard receipt files', () =>
-    ports.db.read(async (sql) => {
-      const stored = new Set(
-        (
-          await findAttachments(
-            sql,
-            attachments.map(({ id }) => id),
-          )
-        ).map(({ id }) => id),
-      );
-      await removeFiles(
-        ports,
-        attachments.filter(({ id }) => !stored.has(id)),
-      );
-    }),
-  );
 }
 
 /**
@@ -65,19 +45,11 @@ export async function withReceiptChanges<T>(
   }
 
   try {
-    return await save(storeReceipts);
+    const saved = await save(storeReceipts);
+    if (copied.length > 0) await noteReceiptOwners(ports);
+    return saved;
   } catch (error) {
     await removeFiles(ports, copied);
     throw error;
   }
-}
-
-/** Removes files that no receipt refers to. It holds the queue, so it cannot meet a save half-way. */
-export function sweepReceiptFiles(ports: Ports): Promise<void> {
-  return ports.db.read(async (sql) => {
-    const inUse = new Set(
-      (await allAttachments(sql)).map(({ localUri }) => localUri).concat(await displacedFileNames(sql)),
-    );
-    for (const name of await ports.receipts.list()) if (!inUse.has(name)) await ports.receipts.remove(name);
-  });
 }

@@ -1,30 +1,100 @@
-import type { Backup } from '../formats/backup/schema';
-import { bestEffort } from '../log/log';
-import { databaseFile } from '../native/databaseFile';
-import { documents } from '../native/documents';
-import { readBackupFile, restoreBackup } from './backup';
-import { launch, type Launch } from './launch';
-import { type Ports } from './ports';
-import { askToRemind } from './reminders';
+import { allAttachments } from '../data/attachments';
+import type { Sql } from '../data/database';
+import { noteChange } from '../data/deviceState';
+import { countRecords, readHousehold } from '../data/household';
+import { keepStrayReceipts } from '../data/keptReceipts';
+import { MIGRATIONS } from '../data/migrations';
+import { openDatabase } from '../data/open';
+import { INSTALLATION_TABLES, isSound, putRawRows, rawRows } from '../data/salvage';
+import type { Attachment } from '../domain/records';
+import { backupFrom } from '../formats/backup/read';
+import { backupJson } from '../formats/backup/write';
+import { outgoingFile, type OutgoingFile } from '../formats/files';
+import { bestEffort, logFailure } from '../log/log';
+import { stampNow, type Device, type OnProgress, type Ports } from './ports';
+import { notedReceipts } from './receiptFiles';
+import { restoreBackup, storeBackup, type Restorable } from './restoreFile';
 
-/** Hands over the database as it lies on disk, with its journal if it has one. */
-export async function saveDatabaseFiles(): Promise<void> {
-  for (const { name, bytes } of await databaseFile.contents())
-    await documents.share(name, 'application/octet-stream', bytes);
+/** The device, with its database if that did open. */
+export type Troubled = Device | Ports;
+
+/** The database as it lies on disk, with its journal if it has one. */
+export async function databaseFiles({ databaseFile }: Device): Promise<OutgoingFile[]> {
+  return (await databaseFile.contents()).map(({ name, bytes }) =>
+    outgoingFile(name, 'application/octet-stream', bytes),
+  );
 }
 
-export async function pickBackup(): Promise<Backup | null> {
-  const [file] = await documents.pick({ multiple: false });
-  return file ? readBackupFile(file) : null;
+/** Undefined when that part of the troubled database cannot be read. */
+async function salvage<T>(device: Troubled, read: (sql: Sql) => Promise<T>): Promise<T | undefined> {
+  try {
+    if ('db' in device) return await device.db.read(read);
+    const driver = await device.databaseFile.open();
+    return await read(driver).finally(driver.close);
+  } catch (error) {
+    logFailure('read the troubled database', error);
+    return undefined;
+  }
 }
 
-/** Keeps the troubled file under another name, and fills a new one from the backup. */
-export async function restartFromBackup(backup: Backup, open?: Ports): Promise<Launch> {
-  await bestEffort('close the database', async () => open?.db.close());
-  await databaseFile.setAside();
-  const launched = await launch();
-  if (!launched.ports) return launched;
-  await restoreBackup(launched.ports, backup);
-  void askToRemind(launched.ports);
-  return launched;
+/** The stored records, if the file is damaged elsewhere and they pass the checks that a backup would. */
+export async function intactRecords(device: Troubled): Promise<Restorable | null> {
+  if (!('db' in device) || (await isWhole(device))) return null;
+  const records = await salvage(device, async (sql) => {
+    const household = await readHousehold(sql);
+    const { bills, payments } = await countRecords(sql);
+    const isAll = household.bills.length === bills && household.payments.length === payments;
+    return isAll ? backupFrom(backupJson(household, stampNow(device).at), '') : null;
+  });
+  return records ?? null;
+}
+
+async function isWhole(ports: Ports): Promise<boolean> {
+  return (await Promise.race([ports.db.damaged, salvage(ports, isSound)])) === true;
+}
+
+/** Every receipt file, with its payment where that can still be learnt. */
+async function strayReceipts(device: Troubled): Promise<Attachment[]> {
+  const known = [...notedReceipts(device), ...((await salvage(device, allAttachments)) ?? [])];
+  const byFile = new Map([...new Map(known.map((one) => [one.id, one])).values()].map((one) => [one.localUri, one]));
+  return (await device.receipts.list()).map(
+    (name) => byFile.get(name) ?? { id: name, localUri: name, paymentId: '', mimeType: '', sizeBytes: 0 },
+  );
+}
+
+/**
+ * Builds a new database beside the troubled one, and only then sets that one aside, so a failure or a kill
+ * leaves things as they were. Resolves to that last step, after which the app must launch again.
+ */
+export async function recoverFrom(
+  device: Troubled,
+  backup: Restorable,
+  onProgress?: OnProgress,
+): Promise<() => Promise<void>> {
+  if ('db' in device && (await isWhole(device))) {
+    // Nothing is wrong with the file, so an ordinary restore will do, and keeps the restore points.
+    await restoreBackup(device, backup, onProgress);
+    return device.db.close;
+  }
+
+  const strays = await strayReceipts(device);
+  const { at, today } = stampNow(device);
+  const driver = await device.databaseFile.openReplacement();
+  const db = await openDatabase(driver, device.locale.currency, MIGRATIONS, (sql) => keepStrayReceipts(sql, strays));
+  try {
+    await db.write(async (sql) => {
+      for (const table of INSTALLATION_TABLES)
+        await putRawRows(sql, table, (await salvage(device, (old) => rawRows(old, table))) ?? []);
+      await storeBackup(device, sql, backup, today, onProgress);
+      await noteChange(sql, at);
+    });
+    // Only the main file takes the old one's place.
+    await driver.exec('PRAGMA wal_checkpoint(TRUNCATE)');
+  } finally {
+    await bestEffort('close the replacement', db.close);
+  }
+  return async () => {
+    if ('db' in device) await bestEffort('close the database', device.db.close);
+    await device.databaseFile.setAside();
+  };
 }

@@ -1,9 +1,9 @@
-import { allAttachments, putAttachments } from '../data/attachments';
+import { putAttachments } from '../data/attachments';
 import type { Sql } from '../data/database';
-import { putRecords, removeAllRecords } from '../data/household';
-import { markAttachedAsDisplaced, receiptsAwaitingPayments, receiptsOfPoint } from '../data/keptReceipts';
+import { putRecords, removeAllRecords, type RecordCounts } from '../data/household';
+import { markAttachedAsDisplaced, receiptsInUse, receiptsOfPoint } from '../data/keptReceipts';
 import { putPaydays } from '../data/paydays';
-import { listRestorePoints, takeRestorePoint, type RestorePoint } from '../data/restorePoints';
+import { listRestorePoints, POINTS_KEPT, takeRestorePoint, type RestorePoint } from '../data/restorePoints';
 import { noteCaughtUp } from '../data/series';
 import { putSettings, readSettings } from '../data/settings';
 import { readSnapshot } from '../data/snapshot';
@@ -14,8 +14,9 @@ import { householdOf, readBackup } from '../formats/backup/read';
 import type { Records } from '../formats/backup/schema';
 import { catchUp, type CatchUp } from './catchUp';
 import { change, rowProgress, type OnProgress, type Ports } from './ports';
+import { sweepReceiptFiles } from './receiptFiles';
 
-export type { RestorePoint };
+export { POINTS_KEPT, type RecordCounts, type RestorePoint };
 
 /** No file switches AI Entry on, or decides where it sends while it is on. */
 function settingsAfter(present: Settings, restored: Settings): Settings {
@@ -43,7 +44,7 @@ export async function replaceRecords(
 
 /** A JSON backup holds no receipts, so its payments keep those that this device has for them. */
 export async function receiptsOnDevice(sql: Sql, { payments }: Records): Promise<Attachment[]> {
-  const known = [...(await allAttachments(sql)), ...(await receiptsAwaitingPayments(sql))];
+  const known = await receiptsInUse(sql);
   const paymentIds = new Set(known.length > 0 ? payments.map(({ id }) => id) : []);
   return known.filter(({ paymentId }) => paymentIds.has(paymentId));
 }
@@ -63,5 +64,6 @@ export async function goBackTo(ports: Ports, pointId: number, onProgress?: OnPro
     await takeRestorePoint(sql, 'goBack', at, pointId);
     await replaceRecords(sql, records, receipts, today, onProgress);
   });
+  await sweepReceiptFiles(ports);
   return catchUp(ports);
 }

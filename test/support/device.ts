@@ -4,6 +4,7 @@ import { fakeScheduler } from './scheduler';
 /** The operating system and the provider. `before` runs ahead of every file and keychain change, and may throw. */
 export function fakeDevice(before = () => undefined) {
   let ids = 0;
+  const [contents, notes] = [new Map(), new Map()];
   const device = {
     clock: new Date(),
     files: new Set(),
@@ -13,11 +14,15 @@ export function fakeDevice(before = () => undefined) {
     newId: () => `id-${String((ids += 1)).padStart(6, '0')}`,
     locale: { tag: 'en-US', currency: 'USD', decimalMark: '.', grouping: ',' },
     receipts: {
-      async copyIn(_, name) {
-        // A copy that fails part-way leaves a file behind.
+      copyIn: ({ uri, sizeBytes }, name) => device.receipts.write(name, Buffer.alloc(sizeBytes, uri + name)),
+      async write(name, bytes) {
+        // A write that fails part-way leaves a file behind.
         device.files.add(name);
-        before('copy file');
+        contents.set(name, bytes.subarray(0, 1));
+        before('write file');
+        contents.set(name, bytes);
       },
+      read: async (name) => (device.files.has(name) ? contents.get(name) : null),
       async remove(name) {
         before('remove file');
         device.files.delete(name);
@@ -54,12 +59,25 @@ export function fakeDevice(before = () => undefined) {
     },
     reminders: fakeScheduler(),
     ai: stubAiClient(),
-    removeSetAside: async () => before('remove set-aside files'),
+    databaseFile: { removeSetAside: async () => before('remove set-aside files') },
+    notes: {
+      read: (name) => notes.get(name) ?? null,
+      write(name, text) {
+        before('write note');
+        notes.set(name, text);
+      },
+    },
   };
   return device;
 }
 
 export function fileOf(name, content) {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  return { name, sizeBytes: bytes.length, bytes: async () => bytes, text: () => new TextDecoder().decode(bytes) };
+  return {
+    name,
+    sizeBytes: bytes.length,
+    bytes: async () => bytes,
+    slice: async (start, end) => bytes.subarray(start, end),
+    text: () => new TextDecoder().decode(bytes),
+  };
 }

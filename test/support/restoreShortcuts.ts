@@ -1,4 +1,4 @@
-import { readBackupFile, restoreBackup } from '../../src/services/backup';
+import { readBackupFile, restoreBackup } from '../../src/services/restoreFile';
 import { fileOf } from './device';
 
 /** Restoring, for tests. */

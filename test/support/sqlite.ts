@@ -34,11 +34,17 @@ export function driverOf(db, before = () => undefined) {
       db.exec(script);
     },
     close: async () => undefined,
+    /** Tests hold on to `db`, so it is emptied in place. */
+    async wipe() {
+      before('delete the database');
+      db.exec(`SAVEPOINT ending; ROLLBACK; PRAGMA temp_store = FILE; PRAGMA writable_schema = ON; DELETE FROM sqlite_master;
+        PRAGMA writable_schema = RESET; PRAGMA user_version = 0; VACUUM`);
+    },
   };
 }
 
 /** Every row of every table, for comparing whole states. */
 export function dump(db) {
   const tables = rowsOf(db, `SELECT name FROM sqlite_master WHERE type = 'table' ORDER BY name`);
-  return Object.fromEntries(tables.map(({ name }) => [name, rowsOf(db, `SELECT * FROM ${name} ORDER BY id`)]));
+  return Object.fromEntries(tables.map(({ name }) => [name, rowsOf(db, `SELECT * FROM ${name} ORDER BY 1, 2`)]));
 }

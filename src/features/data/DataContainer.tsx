@@ -1,62 +1,56 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
-import { Progress, useStepper } from '../../components/Progress';
-import { Pinned, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
-import { useAction } from '../../components/useAction';
 import { useRecords } from '../../context/queries';
 import { useServices } from '../../context/Services';
 import type { PickedFile } from '../../formats/files';
 import { loadDataStatus } from '../../services/backup';
+import { useShell } from '../recovery/shell';
+import type { RouteProps } from '../routes';
 import { DataScreen } from './DataScreen';
 import { ImportContainer } from './ImportContainer';
-import { useDataActions, type DataAction } from './useDataActions';
+import { PinnedJobReport } from './JobReport';
+import { useDataActions } from './useDataActions';
+import { useJob } from './useJob';
 
-export function DataContainer(): ReactElement {
+export function DataContainer({ route, navigation }: RouteProps<'Data'>): ReactElement {
   const { t } = useTranslation();
   const { ports } = useServices();
+  const { openRecovery } = useShell();
   const status = useRecords(['data'], loadDataStatus);
-  const action = useAction();
-  const stepper = useStepper();
-  const actions = useDataActions(stepper);
-  const [outcome, setOutcome] = useState<string | null>(null);
+  const job = useJob();
   const [importing, setImporting] = useState<PickedFile[]>([]);
 
-  function run(name: DataAction): void {
-    action.run(async () => {
-      setOutcome(null);
-      setOutcome(await actions[name]());
-    });
-  }
-
-  async function pickImport(): Promise<void> {
-    setOutcome(null);
+  async function pickImport(): Promise<null> {
     setImporting(await ports.documents.pick({ multiple: true }));
+    return null;
   }
+  const actions = { ...useDataActions(job), import: pickImport };
+
+  const startArchive = useEffectEvent(() => job.run(actions.archive));
+  const start = route.params?.start;
+  useEffect(() => {
+    if (!start) return;
+    // Taken off the route, so that a browser's Forward button does not make another.
+    navigation.setParams({ start: undefined });
+    startArchive();
+  }, [start, navigation]);
 
   // Shown in place, since picked files cannot travel as a route's parameters.
   if (importing.length > 0) return <ImportContainer files={importing} onClose={() => setImporting([])} />;
   return (
     <Screen title={t('data.title')}>
-      {stepper.step && (
-        <Pinned>
-          <Progress step={stepper.step} />
-        </Pinned>
-      )}
-      {action.problem && (
-        <Pinned>
-          <Notice tone="overdue" isAlert text={action.problem} />
-        </Pinned>
-      )}
-      {outcome && (
-        <Pinned>
-          <Notice tone="primary" isAlert text={outcome} />
-        </Pinned>
-      )}
+      <PinnedJobReport job={job} />
       <Loaded query={status}>
         {(data) => (
-          <DataScreen status={data} busy={action.busy} onAction={run} onImport={() => action.run(pickImport)} />
+          <DataScreen
+            status={data}
+            busy={job.busy}
+            onAction={(name) => job.run(actions[name])}
+            onOpen={(screen) => navigation.navigate(screen)}
+            onRepair={openRecovery}
+          />
         )}
       </Loaded>
     </Screen>

@@ -1,72 +1,96 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/Confirm';
-import type { Stepper } from '../../components/Progress';
-import { hideToast } from '../../components/Toasts';
+import { hideToast, showToast } from '../../components/Toasts';
 import { useServices } from '../../context/Services';
-import type { Backup } from '../../formats/backup/schema';
 import { formatCounts, formatInstantDay } from '../../i18n/format';
+import type { Delivery } from '../../native/contracts/documents';
 import {
   confirmBackupSaved,
+  createArchive,
   createBackup,
-  eraseAllData,
+  exportSpreadsheets,
   loadDataStatus,
-  previewRestore,
-  readBackupFile,
-  restoreBackup,
 } from '../../services/backup';
-import { exportCsv } from '../../services/csv';
-import { askToRemind } from '../../services/reminders';
+import { eraseAllData } from '../../services/erase';
+import { previewRestore, readBackupFile, restoreBackup } from '../../services/restoreFile';
+import { useShell } from '../recovery/shell';
+import { useDestination } from './useHandOver';
+import type { Job, Work } from './useJob';
+import { useReplacing } from './useReplacing';
 
-/** Resolves to what to tell the user, or to null if they backed out. */
-type Action = () => Promise<string | null>;
+export type DataAction = 'archive' | 'backUp' | 'restore' | 'export' | 'erase';
 
-export type DataAction = 'backUp' | 'restore' | 'export' | 'erase';
-
-export function useDataActions({ during }: Stepper): Record<DataAction, Action> {
+export function useDataActions(job: Job): Record<DataAction, Work> {
   const { t } = useTranslation();
   const { ports } = useServices();
+  const { resetScreens } = useShell();
   const confirm = useConfirm();
+  const askWhere = useDestination();
+  const replace = useReplacing(job);
 
-  async function restoreFrom(read: () => Promise<Backup>): Promise<string | null> {
-    const backup = await during(t('backup.checking'), read);
-    const { bills, receiptsLost } = await previewRestore(ports, backup);
-    const counts = formatCounts(backup.bills.length, backup.payments.length);
-    const lost = receiptsLost > 0 ? ` ${t('backup.receiptsLost', { count: receiptsLost })}` : '';
-    const agreed = await confirm({
-      title: t('backup.replaceTitle', { bills: t('counts.bills', { count: bills }), incoming: backup.bills.length }),
-      message: t('backup.replaceMessage', { ...counts, day: formatInstantDay(backup.exportedAt) }) + lost,
-      confirm: t('backup.replaceConfirm'),
-      destructive: true,
-    });
-    if (!agreed) return null;
-    // An Undo still on show belongs to the records being replaced.
-    hideToast();
-    await during(t('backup.restoring'), (onProgress) => restoreBackup(ports, backup, onProgress));
-    if (backup.bills.length > 0) void askToRemind(ports);
-    return t('backup.restored', counts);
+  /** Only the user knows what became of a shared file. */
+  async function countsAsBackup(delivery: Delivery): Promise<boolean> {
+    const question = {
+      title: t('backup.savedTitle'),
+      message: t('backup.savedMessage'),
+      confirm: t('backup.savedYes'),
+      cancel: t('backup.savedNo'),
+    };
+    const isSaved = delivery === 'saved' || (delivery === 'unknown' && (await confirm(question)));
+    if (isSaved) await confirmBackupSaved(ports);
+    return isSaved;
   }
 
   return {
+    async archive() {
+      const to = await askWhere(t('archive.hint'));
+      if (!to) return null;
+      const { delivery, receipts, missing } = await job.stoppable(t('archive.creating'), (onProgress) =>
+        createArchive(ports, to, onProgress),
+      );
+      if (!(await countsAsBackup(delivery))) return null;
+      const text = receipts > 0 ? t('archive.createdWith', { count: receipts }) : t('archive.created');
+      return missing > 0
+        ? { text, tone: 'soon', detail: t('archive.leftOut', { count: missing }) }
+        : { text, detail: t('archive.keepElsewhere') };
+    },
     async backUp() {
-      const result = await during(t('backup.creating'), (onProgress) => createBackup(ports, onProgress));
-      const question = {
-        title: t('backup.savedTitle'),
-        message: t('backup.savedMessage'),
-        confirm: t('backup.savedYes'),
-        cancel: t('backup.savedNo'),
-      };
-      if (result === 'unknown' && !(await confirm(question))) return null;
-      await confirmBackupSaved(ports);
+      const to = await askWhere(t('backup.createHint'));
+      if (!to) return null;
       const { receipts } = await loadDataStatus(ports);
-      return t('backup.created') + (receipts > 0 ? ` ${t('backup.receiptsLeftOut', { count: receipts })}` : '');
+      const delivery = await job.stoppable(t('backup.creating'), (onProgress) => createBackup(ports, to, onProgress));
+      if (!(await countsAsBackup(delivery))) return null;
+      return { text: receipts > 0 ? t('backup.createdWithout', { count: receipts }) : t('backup.created') };
     },
     async restore() {
       const [file] = await ports.documents.pick({ multiple: false });
-      return file ? restoreFrom(() => readBackupFile(file)) : null;
+      if (!file) return null;
+      const backup = await job.stoppable(t('backup.checking'), (onProgress) => readBackupFile(file, onProgress));
+      const { stored, incoming, displaced } = await previewRestore(ports, backup);
+      const facts = { ...formatCounts(incoming.bills, incoming.payments), day: formatInstantDay(backup.exportedAt) };
+      const sentences = [
+        backup.receipts
+          ? t('archive.holds', { ...facts, receipts: t('data.receipts', { count: incoming.receipts }) })
+          : t('backup.holds', facts),
+        t('backup.replacesAll'),
+        stored.bills > 0 && t('points.takenFirst'),
+        displaced > 0 && t('backup.displaced', { count: displaced }),
+      ];
+      const agreed = await confirm({
+        title:
+          stored.bills > 0
+            ? t('backup.replaceTitle', { bills: t('counts.bills', { count: stored.bills }), incoming: incoming.bills })
+            : t('backup.restoreTitle', facts),
+        message: sentences.filter(Boolean).join(' '),
+        confirm: t('backup.replaceConfirm'),
+        destructive: stored.bills > 0,
+      });
+      return agreed ? replace(incoming, (onProgress) => restoreBackup(ports, backup, onProgress)) : null;
     },
     async export() {
-      await during(t('csv.exporting'), () => exportCsv(ports));
-      return t('csv.exported');
+      const to = await askWhere(t('csv.exportHint'));
+      const delivery = to && (await job.during(t('csv.exporting'), () => exportSpreadsheets(ports, to)));
+      return delivery === 'saved' ? { text: t('csv.exported') } : null;
     },
     async erase() {
       const { bills, payments } = await loadDataStatus(ports);
@@ -76,8 +100,10 @@ export function useDataActions({ during }: Stepper): Record<DataAction, Action> 
       )
         return null;
       hideToast();
-      await during(t('data.erasing'), () => eraseAllData(ports));
-      return t('data.erased');
+      await job.during(t('data.erasing'), () => eraseAllData(ports));
+      resetScreens();
+      showToast({ text: t('data.erased') });
+      return null;
     },
   };
 }

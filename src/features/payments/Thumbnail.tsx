@@ -1,5 +1,6 @@
+import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { Image, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { useRecords } from '../../context/queries';
@@ -33,6 +34,8 @@ export function Thumbnail({
   const styles = useStyles();
   const palette = usePalette();
   const [unreadable, setUnreadable] = useState(false);
+  const photo = mimeType !== PDF && uri;
+  const preview = useRecords(['preview', uri], async (ports) => (photo ? ports.receipts.previewOf(photo) : null)).data;
   return (
     <Pressable
       role="button"
@@ -40,11 +43,13 @@ export function Thumbnail({
       onPress={press.onPress}
       style={({ pressed }) => [styles.frame, pressed && layout.pressed]}
     >
-      {uri && mimeType !== PDF && !unreadable ? (
+      {preview && !unreadable ? (
         <Image
           aria-hidden
-          source={{ uri }}
-          resizeMethod="resize"
+          alt=""
+          source={{ uri: preview }}
+          cachePolicy="none"
+          enforceEarlyResizing
           onError={() => setUnreadable(true)}
           style={styles.image}
         />

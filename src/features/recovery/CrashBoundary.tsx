@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { isDamage, isStorageFull } from '../../domain/storageFaults';
 import { logFailure } from '../../log/log';
 import { RecoveryScreen } from './RecoveryScreen';
 
@@ -8,8 +9,11 @@ export function CrashBoundary({ rescue, children }: { rescue: ReactNode; childre
   return (
     <ErrorBoundary
       onError={(error) => logFailure('draw a screen', error)}
-      fallbackRender={({ resetErrorBoundary }) => (
-        <RecoveryScreen problem="crash" onRetry={resetErrorBoundary}>
+      fallbackRender={({ error, resetErrorBoundary }) => (
+        <RecoveryScreen
+          problem={isDamage(error) ? 'damaged' : isStorageFull(error) ? 'storageFull' : 'crash'}
+          onRetry={resetErrorBoundary}
+        >
           {rescue}
         </RecoveryScreen>
       )}

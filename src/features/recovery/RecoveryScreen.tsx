@@ -6,10 +6,10 @@ import { layout } from '../../components/layout';
 import { Frame, Scroll } from '../../components/Screen';
 import { EmptyState } from '../../components/states';
 import { Heading, Txt } from '../../components/Txt';
-import type { LaunchProblem } from '../../services/launch';
+import type { LaunchProblem } from '../../services/open';
 
 interface RecoveryScreenProps {
-  problem: LaunchProblem | 'crash';
+  problem: LaunchProblem | 'damaged' | 'crash';
   /** SQLite's own words, for whoever helps with the repair. */
   detail?: string;
   onRetry: () => void;
@@ -28,8 +28,9 @@ export function RecoveryScreen({ problem, detail, onRetry, children }: RecoveryS
     >
       <Scroll>
         <EmptyState icon="life-buoy" title={t(`recovery.titles.${problem}`)} text={t(`recovery.messages.${problem}`)}>
-          <Button label={t('actions.retry')} onPress={onRetry} />
+          {problem !== 'damaged' && <Button label={t('actions.retry')} onPress={onRetry} />}
           {children}
+          {problem === 'damaged' && <Button kind="text" label={t('recovery.putOff')} onPress={onRetry} />}
           {detail ? (
             <Txt variant="caption" color="muted" selectable style={layout.centered}>
               {detail}

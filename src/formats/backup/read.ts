@@ -29,23 +29,11 @@ import type {
 import { withLinks, withProgress } from '../../domain/series/periods';
 import { seriesFromChains } from '../../domain/series/upgrade';
 import { excerpt, nameKey } from '../../domain/text';
-import { checkRowCount } from '../files';
 import { badValue, readList, readRecord } from './records';
 import { HEAD_FIELDS, type Backup, type Records } from './schema';
 import { BACKUP_VERSION } from './write';
 
 const envelope = z.object({ version: z.union([z.number(), z.string()]) }).passthrough();
-
-function parseJson(text: string, name: string): unknown {
-  const start = text.trimStart().slice(0, 1000);
-  if (!start) throw new Refusal('files.empty', { name });
-  try {
-    return JSON.parse(text);
-  } catch {
-    if (start.startsWith('{')) throw new Refusal('backup.cutShort', { name });
-    throw new Refusal(/[,;\t]/.test(start) ? 'backup.isCsv' : 'backup.notBackup', { name });
-  }
-}
 
 function uniqueValues(values: string[], complain: (value: string) => Problem): Set<string> {
   const seen = new Set<string>();
@@ -56,12 +44,15 @@ function uniqueValues(values: string[], complain: (value: string) => Problem): S
   return seen;
 }
 
+/** Refuses a list in which two records share an id. */
+export function idsOf(list: string, records: { id: string }[]): Set<string> {
+  return uniqueValues(
+    records.map(({ id }) => id),
+    (id) => problem('backup.duplicateId', { list, id }),
+  );
+}
+
 function checkLinks({ bills, payments, categories, series, paydays }: Backup): void {
-  const idsOf = (list: string, records: { id: string }[]): Set<string> =>
-    uniqueValues(
-      records.map(({ id }) => id),
-      (id) => problem('backup.duplicateId', { list, id }),
-    );
   const billIds = idsOf('bills', bills);
   const categoryIds = idsOf('categories', categories);
   const seriesIds = idsOf('series', series);
@@ -118,15 +109,14 @@ function readBillsAndSeries(file: Record<string, unknown>, payments: Payment[]):
 }
 
 /** Checks the whole file, and refuses it with the first cause found. */
-export function readBackup(text: string, name: string): Backup {
-  const json = parseJson(text, name);
+export function backupFrom(json: unknown, name: string): Backup {
   const outer = envelope.safeParse(json);
   if (!outer.success) throw new Refusal('backup.notBackup', { name });
   const file = outer.data;
   const { version } = file;
   if (version !== BACKUP_VERSION)
     throw new Refusal('backup.unknownVersion', { version: excerpt(JSON.stringify(version)) });
-  for (const list of Object.values(file)) if (Array.isArray(list)) checkRowCount(name, list.length);
+  if (file.parts !== undefined) throw new Refusal('backup.onlyPart', { name });
 
   const payments = readList<Payment>(file, 'payments', PAYMENT_FIELDS);
   const backup: Backup = {
@@ -144,6 +134,11 @@ export function readBackup(text: string, name: string): Backup {
   backup.categories.push(...missing);
   checkLinks(backup);
   return backup;
+}
+
+/** For text that the app itself stored, to which the limits on files do not apply. */
+export function readBackup(text: string, name: string): Backup {
+  return backupFrom(JSON.parse(text), name);
 }
 
 /** The backup's records as of today. Derived values are worked out again, and no bill is created. */

@@ -35,7 +35,10 @@ function readValue(rule: FieldRule<unknown>, value: unknown, path: Path, key: st
   if (value === undefined || value === null) return rule.absent === undefined ? INVALID : accepted(rule.absent);
   switch (rule.kind) {
     case 'text':
-      return typeof value === 'string' ? rule.read(value) : INVALID;
+      if (typeof value !== 'string') return INVALID;
+      return value.length > LIMITS.valueLength
+        ? declined('backup.valueTooLong', { limit: LIMITS.valueLength })
+        : rule.read(value);
     case 'amount':
       return typeof value === 'number' ? readMajorUnits(value) : INVALID;
     case 'flag':
@@ -65,13 +68,13 @@ export function readRecord<Row>(given: unknown, path: Path, table: FieldTable<Ro
   return record as Row;
 }
 
-export function readList<Row extends Facts, Facts = Row>(
-  file: Record<string, unknown>,
-  name: string,
-  table: FieldTable<Row>,
-): Facts[] {
-  const list = file[name];
+export function listIn(file: unknown, name: string): unknown[] {
+  const list = (file as Record<string, unknown> | null)?.[name];
   if (!Array.isArray(list)) throw badValue([name], problem('input.invalid'));
+  return list;
+}
+
+export function readList<Row extends Facts, Facts = Row>(file: unknown, name: string, table: FieldTable<Row>): Facts[] {
   const keys = storedFields(table);
-  return list.map((given, index) => readRecord(given, [name, index], table, keys));
+  return listIn(file, name).map((given, index) => readRecord(given, [name, index], table, keys));
 }

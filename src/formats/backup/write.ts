@@ -38,11 +38,11 @@ function fileRecords<Row>(records: readonly Row[], table: FieldTable<Row>): obje
   });
 }
 
-export function writeBackup(
+export function backupJson(
   { bills, payments, series, paydays, categories, settings, caughtUpOn }: Household,
   exportedAt: Instant,
-): string {
-  return JSON.stringify({
+): { bills: object[]; payments: object[]; [other: string]: unknown } {
+  return {
     version: BACKUP_VERSION,
     exportedAt,
     bills: fileRecords(bills, BILL_FIELDS),
@@ -52,5 +52,9 @@ export function writeBackup(
     series: fileRecords(series, SERIES_FIELDS),
     paydays: fileRecords(paydays, PAYDAY_FIELDS),
     caughtUpOn,
-  });
+  };
+}
+
+export function writeBackup(household: Household, exportedAt: Instant): string {
+  return JSON.stringify(backupJson(household, exportedAt));
 }

@@ -11,15 +11,19 @@ export interface SqlDriver extends Sql {
   /** Runs several statements that take no values. */
   exec(script: string): Promise<void>;
   close(): Promise<void>;
+  /** Deletes the database's files and starts an empty one. */
+  wipe(): Promise<void>;
 }
 
 export interface DatabaseFile {
   open(): Promise<SqlDriver>;
   /** Recognises a failure to open that is no fault of the file. */
-  obstacle(error: unknown): 'openElsewhere' | 'noStorage' | null;
+  obstacle(error: unknown): Promise<'openElsewhere' | 'noStorage' | 'storageFull' | null>;
   /** The raw files, read without SQLite. */
   contents(): Promise<{ name: string; bytes: Uint8Array<ArrayBuffer> }[]>;
-  /** Moves the files out of the way, whole, so that a new database can take their name. */
+  /** An empty database beside the real one. */
+  openReplacement(): Promise<SqlDriver>;
+  /** Moves the real one's files out of the way, whole. From then on, `open` gives the replacement. */
   setAside(): Promise<void>;
   removeSetAside(): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import type { OutgoingFile, PickedFile } from '../../formats/files';
+import type { OutgoingFile, SeekableFile } from '../../formats/files';
 
 export type Destination = 'folder' | 'share';
 
@@ -7,7 +7,7 @@ export type Delivery = 'saved' | 'unknown' | 'cancelled';
 
 export interface Documents {
   /** Empty when the user cancels. */
-  pick(options: { multiple: boolean }): Promise<PickedFile[]>;
+  pick(options: { multiple: boolean }): Promise<SeekableFile[]>;
   /** False in a browser, which only downloads. */
   canShare: boolean;
   /** Writes every file whole, or leaves none behind and rejects. */

@@ -1,32 +1,48 @@
-// expo-sqlite's interface over real SQLite. The database is a file of the stand-in file system, so it outlasts a launch.
+// expo-sqlite's interface over real SQLite. A database is a file of the stand-in file system, so it outlasts a launch.
 import { openMemory } from '../../support/sqlite';
 import { disk } from './fileSystem';
 
-export const DATABASE_URI = 'file:///documents/SQLite/bills.db';
+const uriOf = (name) => `file:///documents/SQLite/${name}`;
+export const DATABASE_URI = uriOf('bills.db');
+
+const connections = new Map();
+
+function close(uri) {
+  const db = connections.get(uri);
+  if (!db) throw new Error('Access to closed resource');
+  disk.set(uri, db.export());
+  db.close();
+  connections.delete(uri);
+}
 
 export const engine = {
-  db: null,
+  get db() {
+    return connections.get(DATABASE_URI) ?? null;
+  },
   /** Statements that match fail, as on a full disk. */
   failing: null,
-  /** Closes the file, as the end of the process does. */
-  quit() {
-    if (engine.db) disk.set(DATABASE_URI, engine.db.export());
-    engine.db?.close();
-    engine.db = null;
-  },
+  /** Closes the files, as the end of the process does. An open transaction is lost. */
+  quit: () => [...connections.keys()].forEach(close),
 };
 
-export async function openDatabaseAsync() {
-  const db = (engine.db = await openMemory(disk.get(DATABASE_URI)?.slice()));
+export async function openDatabaseAsync(name) {
+  const uri = uriOf(name);
+  if (!disk.has(uri)) disk.set(uri, new Uint8Array());
+  const db = await openMemory(new Uint8Array(disk.get(uri)));
+  connections.set(uri, db);
   return {
-    execAsync: async (script) => void db.exec(script),
-    closeAsync: async () => engine.quit(),
+    async execAsync(script) {
+      disk.before(script);
+      db.exec(script);
+    },
+    closeAsync: async () => close(uri),
     async prepareAsync(source) {
       const statement = db.prepare(source);
       return {
         getColumnNamesAsync: async () => statement.getColumnNames(),
         finalizeAsync: async () => statement.free(),
         async executeForRawResultAsync(params) {
+          disk.before(source);
           if (engine.failing?.test(source)) throw new Error('database or disk is full');
           statement.bind(params);
           const rows = [];
