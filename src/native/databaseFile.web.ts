@@ -3,6 +3,7 @@ import { bestEffort } from '../log/log';
 import type { DatabaseFile } from './contracts/database';
 import { restart } from './restart.web';
 import { DATABASE_NAME, openSqlite, REPLACEMENT_NAME } from './sqlite';
+import { MissingCodeError, noticingMissingCode } from './sqliteCode.web';
 
 // expo-sqlite keeps a pool of randomly named files. Each starts with a header that holds its real path.
 const POOL = 'expo-sqlite';
@@ -60,7 +61,7 @@ export const databaseFile: DatabaseFile = {
   async open() {
     // Asks the browser not to evict the records when it runs short of space.
     void bestEffort('ask to keep storage', () => navigator.storage.persist());
-    let driver = await openSqlite(DATABASE_NAME, remove);
+    let driver = await noticingMissingCode(() => openSqlite(DATABASE_NAME, remove));
     const [size] = await driver.all<{ page_count: number }>('PRAGMA page_count').catch(async (error: unknown) => {
       await driver.close();
       throw error;
@@ -75,6 +76,7 @@ export const databaseFile: DatabaseFile = {
     return driver;
   },
   async obstacle(error) {
+    if (error instanceof MissingCodeError) return 'missingCode';
     if (/NoModificationAllowedError|Access Handle|Invalid VFS state/.test(String(error))) return 'openElsewhere';
     if (!window.isSecureContext || /SecurityError|UnknownError/.test(String(error))) return 'noStorage';
     if (!/Quota|unable to open|disk I\/O error/.test(String(error))) return null;

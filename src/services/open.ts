@@ -3,12 +3,13 @@ import { NewerDatabaseError, openDatabase } from '../data/open';
 import { isStorageFull } from '../domain/storageFaults';
 import { setFormatLocale } from '../i18n/format';
 import { bestEffort, keepLogIn, logFailure } from '../log/log';
+import type { Obstacle } from '../native/contracts/database';
 import { catchUp } from './catchUp';
 import { applyDisplay } from './display';
 import { ChangeFeed, type Device, type Ports } from './ports';
 import { keepNotedReceipts } from './receiptFiles';
 
-export type LaunchProblem = 'newer' | 'openElsewhere' | 'noStorage' | 'storageFull' | 'unreadable';
+export type LaunchProblem = Obstacle | 'newer' | 'unreadable';
 
 export type Launch = { ports: Ports } | { ports?: undefined; device: Device; problem: LaunchProblem; detail: string };
 

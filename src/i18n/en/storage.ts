@@ -146,6 +146,7 @@ export const storage = {
       newer: 'These records are from a newer version',
       openElsewhere: 'The app is open in another tab',
       noStorage: 'This browser cannot store your bills',
+      missingCode: 'Part of the app did not load',
       storageFull: 'The device is out of storage',
       damaged: 'Some of the stored data is damaged',
       unreadable: 'Your records could not be opened',
@@ -158,6 +159,7 @@ export const storage = {
         'The app needs private storage, which browsers offer on HTTPS or localhost and may refuse in private windows.',
       storageFull:
         'The app needs a little free space to start. Nothing has been deleted or reset. Free some space, then try again.',
+      missingCode: 'Your records are untouched. Check the connection and try again, or reload the page.',
       damaged:
         'Part of the database file cannot be read. Nothing has been deleted or reset, and the rest may still work.',
       unreadable:

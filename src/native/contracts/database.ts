@@ -15,10 +15,12 @@ export interface SqlDriver extends Sql {
   wipe(): Promise<void>;
 }
 
+export type Obstacle = 'openElsewhere' | 'noStorage' | 'storageFull' | 'missingCode';
+
 export interface DatabaseFile {
   open(): Promise<SqlDriver>;
   /** Recognises a failure to open that is no fault of the file. */
-  obstacle(error: unknown): Promise<'openElsewhere' | 'noStorage' | 'storageFull' | null>;
+  obstacle(error: unknown): Promise<Obstacle | null>;
   /** The raw files, read without SQLite. */
   contents(): Promise<{ name: string; bytes: Uint8Array<ArrayBuffer> }[]>;
   /** An empty database beside the real one. */
