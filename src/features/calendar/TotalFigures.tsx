@@ -20,7 +20,13 @@ const ICONS = {
 type Share = keyof typeof ICONS;
 
 /** What a total is made of, leaving out what is zero, and how much of it is not certain. */
-export function Shares({ total, shares }: { total: DueTotal; shares: Partial<Record<Share, Cents>> }): ReactElement {
+export function Shares({
+  total,
+  shares,
+}: {
+  total: DueTotal;
+  shares: Partial<Record<Share, Cents>>;
+}): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
   const money = (cents: Cents): string => formatMoney(cents, total.currency);
@@ -28,25 +34,29 @@ export function Shares({ total, shares }: { total: DueTotal; shares: Partial<Rec
     total.expected > 0 && t('dues.ofItExpected', { amount: money(total.expected) }),
     total.estimated > 0 && t('dues.ofItEstimated', { amount: money(total.estimated) }),
   ].filter(Boolean);
+  // That all of it is paid by hand goes without saying.
+  const parts =
+    shares.byHand === total.remaining
+      ? []
+      : (Object.entries(shares) as [Share, Cents][]).filter(([, cents]) => cents > 0);
+  if (parts.length + doubts.length === 0) return null;
   return (
     <Stack gap={6}>
       <Inline wrap gap={8}>
-        {(Object.entries(shares) as [Share, Cents][])
-          .filter(([, cents]) => cents > 0)
-          .map(([share, cents]) => {
-            const label = t(`dues.shares.${share}`);
-            const color = share === 'overdue' ? 'overdue' : 'muted';
-            return (
-              <View key={share} accessible role="group" aria-label={`${label}: ${money(cents)}`} style={styles.share}>
-                <Txt variant="caption" color={color}>
-                  <Icon name={ICONS[share]} color={palette[color]} size={12} /> {label}
-                </Txt>
-                <Txt variant="money" color={share === 'overdue' ? 'overdue' : 'text'}>
-                  {money(cents)}
-                </Txt>
-              </View>
-            );
-          })}
+        {parts.map(([share, cents]) => {
+          const label = t(`dues.shares.${share}`);
+          const color = share === 'overdue' ? 'overdue' : 'muted';
+          return (
+            <View key={share} accessible role="group" aria-label={`${label}: ${money(cents)}`} style={styles.share}>
+              <Txt variant="caption" color={color}>
+                <Icon name={ICONS[share]} color={palette[color]} size={12} /> {label}
+              </Txt>
+              <Txt variant="money" color={share === 'overdue' ? 'overdue' : 'text'}>
+                {money(cents)}
+              </Txt>
+            </View>
+          );
+        })}
       </Inline>
       {doubts.length > 0 && (
         <Txt variant="caption" color="muted">

@@ -40,7 +40,7 @@ export function HomeScreen({ overview, onMore }: HomeScreenProps): ReactElement 
       {overview.offersPaydays && <PaydayOffer />}
       {overview.autopaid.count > 0 && <Autopaid overview={overview} onMore={() => onMore('autopaid')} />}
       {overview.toConfirm.count > 0 && <ToConfirm overview={overview} onMore={() => onMore('toConfirm')} />}
-      {overview.nextUp && <NextUp overview={overview} bill={overview.nextUp} onPay={pay} />}
+      {overview.nextUp && <NextUp key={overview.nextUp.id} overview={overview} bill={overview.nextUp} onPay={pay} />}
       {overview.sections.map((section) => (
         <BillSection key={section.name} overview={overview} section={section} onPay={pay} />
       ))}

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { Hatch, usePatternId } from '../../components/charts/Hatch';
+import { usePatternId } from '../../components/charts/Hatch';
 import { Inline } from '../../components/layout';
 import { InBar, Txt } from '../../components/Txt';
 import { usePalette } from '../../design/theme';
@@ -27,7 +27,6 @@ interface RunningChartProps {
 export const RunningChart = memo(function RunningChart({ running, horizon, today }: RunningChartProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const stripes = usePatternId();
   const fade = usePatternId();
   // Reckoned rather than measured, so that it is drawn in the first pass.
   const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - 4 * GUTTER - 2;
@@ -82,7 +81,10 @@ export const RunningChart = memo(function RunningChart({ running, horizon, today
               <Stop offset="0" stopColor={palette.primary} stopOpacity={0.28} />
               <Stop offset="1" stopColor={palette.primary} stopOpacity={0.02} />
             </LinearGradient>
-            <Hatch id={stripes} color={palette.overdue} />
+            <LinearGradient id={`${fade}late`} x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={palette.overdue} stopOpacity={0.6} />
+              <Stop offset="1" stopColor={palette.overdue} stopOpacity={0.06} />
+            </LinearGradient>
           </Defs>
           <Path d={area(chartUntil)} fill={`url(#${fade})`} />
           <Path d={area(until)} fill={palette.primary} opacity={0.35} />
@@ -91,8 +93,7 @@ export const RunningChart = memo(function RunningChart({ running, horizon, today
               y={heightOf(overdue)}
               width={width - INSET}
               height={FLOOR - heightOf(overdue)}
-              fill={`url(#${stripes})`}
-              opacity={0.45}
+              fill={`url(#${fade}late)`}
             />
           )}
           <Path d={`M0 ${FLOOR}H${width - INSET}${posts}`} stroke={palette.border} fill="none" />

@@ -51,7 +51,7 @@ export function OpenRow({ dues, overview, onPay }: OpenRowsProps & { dues: Due[]
   const actionOn = (bill: Bill): RowAction => ({
     ...payAction(bill, today, onPay),
     ...(seriesId && {
-      label: t('home.payOldest').replace(' ', '\n'),
+      label: t('home.payOldest'),
       name: t('home.payOldestName', payWords(bill, today)),
     }),
   });

@@ -40,7 +40,7 @@ export const home = {
     overdueSince_one: '{{count}} overdue since {{day}}',
     overdueSince_other: '{{count, number}} overdue since {{day}}',
     payAmount: 'Pay {{amount}}',
-    payOldest: 'Pay oldest',
+    payOldest: 'Pay\noldest',
     payOldestName: 'Pay oldest: {{title}}, {{amount}}, due {{day}}',
     paidOn: 'Paid {{day}}',
     autopaid: 'Recorded by autopay',
@@ -51,7 +51,7 @@ export const home = {
     confirm: 'Confirm',
     confirmName: 'Confirm {{title}}, {{amount}}, due {{day}}',
     paydayOffer: 'When is your payday?',
-    paydayOfferHint: 'Add it to see what you need before then.',
+    paydayOfferHint: 'See what you need before then.',
     catchUpFailed: 'Your bills could not be brought up to date.',
     catchUpFailedDetail:
       'The storage on this device may be full. Everything past its date shows as overdue, even if autopay has taken it.',
