@@ -1,5 +1,7 @@
 import { MutationCache, notifyManager, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { i18n } from '../i18n/t';
 import { logFailure } from '../log/log';
 
 // A result reaches the screen in the task that brought it, and not a timer later.
@@ -18,5 +20,9 @@ function newClient(): QueryClient {
 
 export function QueryProvider({ children }: { children: ReactNode }): ReactElement {
   const [client] = useState(newClient);
-  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+  return (
+    <QueryClientProvider client={client}>
+      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+    </QueryClientProvider>
+  );
 }

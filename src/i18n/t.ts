@@ -1,5 +1,4 @@
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -11,9 +10,8 @@ declare module 'i18next' {
 // Stands in for "{{" in users' text while the sentence is filled in, so that it is never taken for a placeholder.
 const BRACES = '\ufdd0';
 
-const i18n = createInstance();
+export const i18n = createInstance();
 void i18n
-  .use(initReactI18next)
   .use({ type: 'postProcessor', name: 'braces', process: (text: string) => text.replaceAll(BRACES, '{{') })
   .init({
     lng: 'en',

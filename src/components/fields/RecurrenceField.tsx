@@ -39,7 +39,7 @@ function CustomRule({ value, onChange, start, error, focusRef }: Omit<Recurrence
   const words = value.split(' ');
   const unit = words[0] === 'every' ? words[2] : TWICE;
   const number = (label: string, at: number, isLast: boolean): ReactElement => (
-    <View style={layout.share}>
+    <View style={layout.grow}>
       <TextField
         label={label}
         inputMode="numeric"
@@ -55,7 +55,7 @@ function CustomRule({ value, onChange, start, error, focusRef }: Omit<Recurrence
   );
   return (
     <Card>
-      <Inline wrap style={{ alignItems: 'flex-start' }}>
+      <Inline style={{ alignItems: 'flex-start' }}>
         {unit === TWICE && number(t('recurrence.firstDay'), 2, false)}
         {unit === TWICE ? number(t('recurrence.secondDay'), 4, true) : number(t('recurrence.every'), 1, true)}
       </Inline>

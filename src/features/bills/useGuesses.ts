@@ -27,7 +27,8 @@ export function useGuesses(
         callback({ values }) {
           const { categoryId } = guessKind(values.title) ?? {};
           const name = categories.find(({ id }) => id === categoryId)?.name ?? fallbackCategoryName(categories);
-          if (!chosen.current && name !== getValues('category')) setValue('category', name);
+          // Afterwards, or the form would hand the title's older values to the fields that watch the category.
+          if (!chosen.current && name !== getValues('category')) queueMicrotask(() => setValue('category', name));
         },
       }),
     [subscribe, setValue, getValues, categories],

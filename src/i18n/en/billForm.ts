@@ -14,7 +14,7 @@ export const billForm = {
     newCategory: 'New category name',
     recurrence: 'Recurrence',
     ends: 'Ends',
-    endings: { never: 'Never', date: 'On a date', count: 'After a number of bills' },
+    endings: { never: 'Never', date: 'On a date', count: 'By count' },
     endDate: 'Last date',
     endCount: 'Number of bills',
     endCountHint: 'Counted from the first bill of the series.',

@@ -45,7 +45,7 @@ export const series = {
     statement: 'Statement',
     review: {
       title: 'Check your recurring bills',
-      intro: 'Recurring bills now go on by themselves. These wait for your answer, and are in no total until then.',
+      intro: 'Recurring bills now go on by themselves. These add no bills until you have answered.',
       join: 'One series: “{{title}}”',
       joinHint: 'Entered separately, starting {{dates}}. Left apart, each one repeats by itself.',
       passed_one: '“{{title}}”: {{count}} later due date has passed, for {{total}}',
