@@ -1,18 +1,21 @@
 import { describe, expect, it } from 'vitest';
+import { MIGRATIONS } from '../src/data/migrations';
 import { NewerDatabaseError, openDatabase } from '../src/data/open';
 import { readEndpoint } from '../src/formats/ai/endpoint';
 import { describeError } from '../src/i18n/problems';
 import { loadAiSetup, saveAiSetup } from '../src/services/aiEntry';
 import { removeApiKey } from '../src/services/apiKey';
-import { confirmBackupSaved, createBackup, eraseAllData } from '../src/services/backup';
-import { createNextBill, deleteBill } from '../src/services/bills';
+import { deleteBill, setInstalments } from '../src/services/bills';
+import { eraseAllData } from '../src/services/erase';
 import { tidyUp } from '../src/services/housekeeping';
-import { deletePayment, editPayment, markPaidInFull } from '../src/services/payments';
-import { deleteReceipt } from '../src/services/receipts';
+import { savePayday } from '../src/services/paydays';
+import { deletePayment, deleteReceipt, editPayment, payBills } from '../src/services/payments';
+import { createNextBill, skipBills } from '../src/services/series';
 import { deleteCategory, saveCategory, updateSettings } from '../src/services/settings';
-import { undoAddBill, undoPayment } from '../src/services/undo';
+import { letUndoPass, undo } from '../src/services/undo';
 import { backupOf, SAMPLE_BILLS } from './support/backups';
 import { openHome, RECEIPT } from './support/home';
+import { PAYDAY } from './support/household';
 import { driverOf, dump, openMemory } from './support/sqlite';
 
 const aiSetup = (url, apiKey) => ({ provider: 'custom', endpoint: readEndpoint(url).value, model: 'm', apiKey });
@@ -29,23 +32,42 @@ async function furnished() {
   });
   await home.add({ id: 'rent', recurrence: 'monthly', category: 'Housing' });
   await home.pay('rent', 5000, { id: 'part', receipts: { added: [RECEIPT, RECEIPT], removedIds: [] } });
-  await home.add({ id: 'gym', title: 'Gym', recurrence: 'monthly' });
-  await deleteBill(home.ports, (await markPaidInFull(home.ports, 'gym')).successor.bill.id);
+  await home.restore(await home.backUp());
+  await home.add({ id: 'gym', title: 'Gym', recurrence: 'monthly', autopay: true });
   const saved = await home.pay(await home.add({ title: 'Water', recurrence: 'yearly' }), 700, {
     isFinal: true,
     receipts: { added: [RECEIPT], removedIds: [] },
   });
   const spare = await home.bill(await home.add({ title: 'Spare', category: 'Spare' }));
   await saveAiSetup(home.ports, aiSetup('https://one.example', 'first-key'));
-  const { id, local_uri: localUri } = home.dump().attachments[0];
-  return { home, ports: home.ports, fault, saved, spare, receipt: { id, localUri } };
+  const [[receipt], [point]] = [await home.receipts(), await home.points()];
+  return { home, ports: home.ports, fault, saved, spare, receipt, point };
 }
+
+/** Its receipts have the names of the furnished home's, and other bytes. */
+const ARCHIVE = await openHome().then(async (other) => {
+  await other.add({ id: 'vet', title: 'Vet' });
+  await other.pay('vet', 100, {
+    id: 'fee',
+    receipts: { added: Array(5).fill({ ...RECEIPT, uri: 'other' }), removedIds: [] },
+  });
+  return other.archive();
+});
+
+const forGood = (act) => (run) => act(run).then((done) => letUndoPass(run.ports, done));
 
 const ACTIONS = {
   'add a bill in a new category': ({ home }) => home.add({ category: 'Pets' }),
-  'edit a bill down to paid': ({ home }) => home.edit('rent', { amount: 5000, category: 'Flat' }),
-  'delete a bill': ({ ports }) => deleteBill(ports, 'rent'),
+  'edit a bill down to paid': ({ home }) => home.edit('rent', { amount: 5000, category: 'Flat' }, { scope: 'later' }),
+  'delete a bill': forGood(({ ports }) => deleteBill(ports, 'rent')),
   'create the next bill': ({ ports }) => createNextBill(ports, 'gym'),
+  'skip a bill': ({ ports }) => skipBills(ports, ['gym']),
+  'plan instalments': ({ ports, spare }) =>
+    setInstalments(ports, spare.id, [
+      { day: '2027-01-31', amount: 6000 },
+      { day: '2027-02-28', amount: 6000 },
+    ]),
+  'save a payday': ({ ports }) => savePayday(ports, PAYDAY),
   'record a final payment with receipts': ({ home }) =>
     home.pay('rent', 100, { isFinal: true, receipts: { added: [RECEIPT, RECEIPT], removedIds: [] } }),
   'edit a payment and swap a receipt': ({ home, ports, receipt }) =>
@@ -55,17 +77,19 @@ const ACTIONS = {
       input: home.paymentInput(12000),
       receipts: { added: [RECEIPT], removedIds: [receipt.id] },
     }),
-  'mark paid in full': ({ ports }) => markPaidInFull(ports, 'rent'),
-  'delete a payment': ({ ports }) => deletePayment(ports, 'part'),
-  'remove a receipt': ({ ports, receipt }) => deleteReceipt(ports, receipt),
-  'undo a payment': ({ ports, saved }) => undoPayment(ports, saved),
-  'undo a bill': ({ ports, spare }) => undoAddBill(ports, { bill: spare, createdCategoryId: spare.categoryId }),
-  'pass midnight': ({ home }) => home.travelTo('2027-02-01'),
+  'mark paid in full': ({ ports }) => payBills(ports, ['rent', 'gym']),
+  'delete a payment': forGood(({ ports }) => deletePayment(ports, 'part')),
+  'remove a receipt': forGood(({ ports, receipt }) => deleteReceipt(ports, receipt)),
+  'undo a payment': ({ ports, saved }) => undo(ports, saved),
+  'pass midnight': async ({ home }) => {
+    if ((await home.travelTo('2027-02-01')).failed) throw new Error('database or disk is full');
+  },
   'change settings': ({ ports }) => updateSettings(ports, { dueSoonDays: 14 }),
   'save a category': ({ ports }) => saveCategory(ports, { id: 'new', name: 'Pets', color: '#123456' }),
   'delete a category': ({ ports, spare }) => deleteCategory(ports, spare.categoryId, 'other'),
-  'back up': ({ ports }) => createBackup(ports).then(() => confirmBackupSaved(ports)),
   restore: ({ home }) => home.restore(backupOf(SAMPLE_BILLS)),
+  'restore an archive': ({ home }) => home.restore(ARCHIVE),
+  'go back to a restore point': ({ home, point }) => home.goBack(point),
   import: ({ home }) =>
     home.importCsv([
       'title,amount,dueDate,category\nVet,5,2027-02-01,Pets',
@@ -79,11 +103,16 @@ const ACTIONS = {
 /** What the user finds at the next launch. */
 async function stateOf({ home, ports, fault }) {
   Object.assign(fault, { countdown: Infinity, kill: false });
+  // The catch-up that follows a restore or an erase is a step of its own, which a launch runs again.
+  if (home.today() === '2027-01-06') await home.travelTo(home.today());
   const { keyOrigin } = await loadAiSetup(ports);
+  await tidyUp(ports);
+  const files = await Promise.all(
+    [...ports.files].sort().map(async (name) => [name, Buffer.from(await ports.receipts.read(name)).toString()]),
+  );
   const tables = home.dump();
   for (const { local_uri: name } of tables.attachments) expect(ports.files).toContain(name);
-  await tidyUp(ports);
-  return { tables, files: [...ports.files].sort(), key: ports.key, keyOrigin };
+  return { tables, files, key: ports.key, keyOrigin };
 }
 
 describe.each(Object.entries(ACTIONS))('%s', (name, act) => {
@@ -150,6 +179,36 @@ describe('opening the database', () => {
     }
   });
 
+  it('keeps every payment and receipt through a migration that rebuilds bills, after a restore point', async () => {
+    const { home, ports } = await furnished();
+    const before = await home.everything();
+    async function rebuildBills(sql) {
+      const [table, ...indexes] = await sql.all(
+        `SELECT sql FROM sqlite_master WHERE tbl_name = 'bills' AND sql NOT NULL ORDER BY type DESC`,
+      );
+      await sql.exec(`${table.sql.replace('bills', 'rebuilt')}; INSERT INTO rebuilt SELECT * FROM bills;
+        DROP TABLE bills; ALTER TABLE rebuilt RENAME TO bills; ${indexes.map((index) => index.sql).join(';')}`);
+    }
+    ports.db = await openDatabase(driverOf(home.sqlite), 'USD', [...MIGRATIONS, rebuildBills]);
+    await tidyUp(ports);
+    expect(await home.everything()).toEqual(before);
+    expect(() => home.sqlite.exec(`UPDATE payments SET bill_id = 'none'`)).toThrow(/FOREIGN KEY/);
+
+    const [point] = await home.points();
+    expect(point).toMatchObject({ cause: 'migration', payments: 2, receipts: 3 });
+    await home.add();
+    await home.goBack(point);
+    expect(await home.everything()).toEqual(before);
+  });
+
+  it('changes nothing when a migration would break a link', async () => {
+    const { home } = await furnished();
+    const before = home.dump();
+    const migrations = [...MIGRATIONS, (sql) => sql.run('DELETE FROM bills')];
+    await expect(openDatabase(driverOf(home.sqlite), 'USD', migrations)).rejects.toThrow(/broke a link/);
+    expect(home.dump()).toEqual(before);
+  });
+
   it('leaves a newer file byte for byte as it was', async () => {
     const { sqlite } = await openHome();
     sqlite.exec('PRAGMA journal_mode = DELETE; PRAGMA user_version = 99');
@@ -165,7 +224,7 @@ describe('opening the database', () => {
       `UPDATE bills SET amount = 1.5`,
       `UPDATE bills SET amount = 0`,
       `UPDATE bills SET title = ''`,
-      `UPDATE bills SET next_bill_id = 'same'`,
+      `UPDATE bills SET next_bill_id = id`,
       `UPDATE payments SET bill_id = 'none'`,
       `DELETE FROM categories`,
       `UPDATE attachments SET local_uri = '/' || local_uri`,

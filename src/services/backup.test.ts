@@ -1,17 +1,22 @@
 import * as fc from 'fast-check';
+import { unzipSync } from 'fflate';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { billWithPayments, enter } from '../../test/support/arbitraries';
+import { livedIn, liveIn, withReceipts } from '../../test/support/arbitraries';
 import { backupOf, SAMPLE_BILLS } from '../../test/support/backups';
 import { fileOf } from '../../test/support/device';
 import { openHome, RECEIPT } from '../../test/support/home';
 import { readEndpoint } from '../formats/ai/endpoint';
+import { logFailure, readLog } from '../log/log';
 import { loadAiSetup, saveAiSetup } from './aiEntry';
-import { createBackup, eraseAllData, previewRestore, readBackupFile, readSafetyBackup, restoreBackup } from './backup';
+import { confirmBackupSaved, createBackup, exportSpreadsheets, loadDataStatus } from './backup';
 import { deleteBill } from './bills';
-import { exportCsv } from './csv';
+import { appliedDisplay, chooseDisplay } from './display';
+import { eraseAllData } from './erase';
 import { tidyUp } from './housekeeping';
 import { editPayment } from './payments';
+import { readBackupFile } from './restoreFile';
 import { updateSettings } from './settings';
+import { letUndoPass, undo } from './undo';
 
 let home;
 beforeEach(async () => {
@@ -26,41 +31,57 @@ const storeKey = () =>
     model: 'm',
     apiKey: KEY,
   });
-const withReceipts = (count) => ({ receipts: { added: Array(count).fill(RECEIPT), removedIds: [] } });
 
-async function backUp(from = home) {
-  await createBackup(from.ports);
-  return from.ports.shared.at(-1).text();
-}
-
-it('returns every field of every record on another device', () =>
+it.each([
+  ['a backup', async (old, fresh) => fresh.restore(await old.backUp()), { receipts: [] }],
+  ['an archive', async (old, fresh) => fresh.restore(await old.archive()), {}],
+])('%s returns every field of every record on another device', (_, move, leftOut) =>
   fc.assert(
-    fc.asyncProperty(
-      fc.array(billWithPayments, { maxLength: 8 }),
-      fc.record({
-        dueSoonDays: fc.integer({ min: 1, max: 60 }),
-        overdueNudge: fc.boolean(),
-        remindersEnabled: fc.boolean(),
-        aiEnabled: fc.boolean(),
-        reminderOffsets: fc.subarray([0, 7]),
-        currency: fc.constantFrom('RON', 'CHF'),
-      }),
-      async (entries, settings) => {
-        const [old, fresh] = [await openHome(), await openHome()];
-        await enter(old, entries);
-        await updateSettings(old.ports, settings);
-        await fresh.restore(await backUp(old));
-        expect(await fresh.household()).toEqual(await old.household());
-        expect(fresh.dump().bills).toEqual(old.dump().bills);
-      },
-    ),
-    { numRuns: 60 },
-  ));
+    fc.asyncProperty(livedIn, async (life) => {
+      const old = await openHome();
+      await liveIn(old, life);
+      const fresh = await openHome({ today: old.today() });
+      expect(await move(old, fresh)).toMatchObject({ addedBills: 0, automaticPayments: 0 });
+      expect(await fresh.everything()).toEqual({ ...(await old.everything()), ...leftOut });
+      expect(fresh.dump().bills).toEqual(old.dump().bills);
+    }),
+    { numRuns: 25 },
+  ),
+);
+
+it('catches up from the day of the backup, and counts what that adds', async () => {
+  await home.add({ recurrence: 'monthly', autopay: true });
+  const later = await openHome({ today: '2027-04-02' });
+  const added = await later.restore(await home.backUp());
+  expect(added).toMatchObject({ automaticPayments: 3, addedBills: (await later.bills()).length - 1 });
+});
+
+it('notes a change that is in no backup, and none for a question left unanswered', async () => {
+  const id = await home.add();
+  await confirmBackupSaved(home.ports);
+  expect((await home.pay(id, 99999)).question.kind).toBe('surplus');
+  expect((await loadDataStatus(home.ports)).changedSince).toBeNull();
+  await home.pay(id, 100);
+  expect((await loadDataStatus(home.ports)).changedSince).not.toBeNull();
+});
+
+it('is made when the database cannot be written', async () => {
+  await home.add();
+  home.sqlite.exec('PRAGMA query_only = ON');
+  expect([await createBackup(home.ports), await confirmBackupSaved(home.ports)]).toEqual(['saved', false]);
+});
 
 it('writes the spec’s fields, with amounts in major units', async () => {
   await home.pay(await home.add({ amount: 12050 }), 1010);
-  const backup = JSON.parse(await backUp());
-  expect(Object.keys(backup)).toEqual(['version', 'exportedAt', 'bills', 'payments', 'categories', 'settings']);
+  const backup = JSON.parse(await home.backUp());
+  expect(Object.keys(backup).slice(0, 6)).toEqual([
+    'version',
+    'exportedAt',
+    'bills',
+    'payments',
+    'categories',
+    'settings',
+  ]);
   expect(backup).toMatchObject({
     version: 1,
     bills: [{ amount: 120.5, paidAmount: 10.1, status: 'partial' }],
@@ -73,19 +94,10 @@ it('works derived values out again, and creates no bill', async () => {
     `\ufeff${backupOf([{ title: 'Rent', amount: 9, dueDate: '2027-01-31', recurrence: 'monthly', status: 'unpaid', paidAmount: 1, paid: [[9, '2027-01-01', { method: 'Bank transfer' }]] }])}`,
   );
   expect(await home.household()).toMatchObject({
-    bills: [{ status: 'paid', paidAmount: 900, nextBillId: null, seriesDay: 31 }],
+    bills: [{ status: 'paid', paidAmount: 900, nextBillId: null }],
+    series: [{ monthDay: 31 }],
     payments: [{ method: 'bank_transfer' }],
   });
-});
-
-it('keeps a safety copy that undoes a restore', async () => {
-  await home.pay(await home.add({ category: 'Pets' }), 500);
-  const before = await home.household();
-  await home.restore(backupOf([]));
-  expect(await home.bills()).toEqual([]);
-  await home.restore(backupOf(SAMPLE_BILLS));
-  await restoreBackup(home.ports, await readSafetyBackup(home.ports));
-  expect(await home.household()).toEqual(before);
 });
 
 describe('a file that cannot be restored', () => {
@@ -110,10 +122,23 @@ describe('a file that cannot be restored', () => {
     ['with a payment without its bill', spoilt((b) => b.bills.shift()), /bill “rent-feb”, which is not in the backup/],
     ['with an unknown category', spoilt((b) => (b.bills[0].categoryId = 'gone')), /category of “Rent”/],
     ['with two categories of one name', spoilt((b) => (b.categories[1].name = 'RENT')), /two categories named/],
-    ['with a shared successor', spoilt((b) => (b.bills[2].nextBillId = 'rent-mar')), /same next bill/],
+    ['one part of an archive', spoilt((b) => (b.parts = 2)), /whole zip file/],
     ['with three decimals', spoilt((b) => (b.bills[1].amount = 1.005)), /bills › #2 › amount: Use at most 2 decimal/],
     ['with 30 February', spoilt((b) => (b.bills[0].dueDate = '2027-02-30')), /dueDate: Enter a real date/],
     ['with too many rows', spoilt((b) => (b.payments = Array(200_001).fill(0))), /200,000 rows/],
+    [
+      'with too many reminder offsets',
+      spoilt((b) => (b.settings.reminderOffsets = Array(5e6).fill(1))),
+      /200,000 rows/,
+    ],
+    ['with 200,000 empty categories', spoilt((b) => (b.categories = Array(200_000).fill({}))), /categories › #1/],
+    [
+      'with millions of empty records',
+      spoilt((b) => (b.extra = Array(9).fill(Array(150_000).fill({})))),
+      /1,000,000 values/,
+    ],
+    ['with one huge value', spoilt((b) => (b.bills[0].dueDate = '-'.repeat(200_000))), /20,000 characters/],
+    ['nested too deep', '['.repeat(1e6), /16 levels/],
   ])('%s names the cause and changes nothing', async (_, content, cause) => {
     await home.add();
     const before = home.dump();
@@ -122,21 +147,18 @@ describe('a file that cannot be restored', () => {
   });
 
   it('over 50 MB is refused before it is read', async () => {
-    await expect(readBackupFile({ name: 'big.json', sizeBytes: 50 * 2 ** 20 + 1 })).rejects.toRefuse(/limit of 50 MB/);
+    const file = { ...fileOf('big.json', good), sizeBytes: 50 * 2 ** 20 + 1, bytes: null };
+    await expect(readBackupFile(file)).rejects.toRefuse(/limit of 50 MB/);
+  });
+
+  it('is not one whose text only looks like brackets', async () => {
+    const notes = `\\"${'[{'.repeat(50)}\\`;
+    await home.restore(spoilt((b) => b.bills.forEach((bill) => (bill.notes = notes))));
+    expect((await home.bill('power')).notes).toBe(notes);
   });
 });
 
 describe('receipts', () => {
-  it('survive a restore with their payment, and are counted when they will not', async () => {
-    const id = await home.add();
-    await home.pay(id, 100, { id: 'kept', ...withReceipts(1) });
-    const backup = await readBackupFile(fileOf('b.json', await backUp()));
-    await home.pay(id, 100, withReceipts(2));
-    expect(await previewRestore(home.ports, backup)).toMatchObject({ bills: 1, receiptsLost: 2 });
-    await restoreBackup(home.ports, backup);
-    expect(home.dump().attachments).toMatchObject([{ payment_id: 'kept', local_uri: [...home.ports.files].join() }]);
-  });
-
   it('are at most five, 20 MB each, and photos or PDFs', async () => {
     const billId = await home.add();
     await home.pay(billId, 100, { id: 'p', ...withReceipts(5) });
@@ -155,11 +177,16 @@ describe('receipts', () => {
     expect([home.ports.files.size, (await home.bill(billId)).paidAmount]).toEqual([5, 100]);
   });
 
-  it('go with their bill, and spare files go at launch', async () => {
+  it('go once Undo has passed, and spare files go at launch', async () => {
     const [gone, kept] = [await home.add(), await home.add()];
     await home.pay(gone, 100, withReceipts(2));
     await home.pay(kept, 100, withReceipts(1));
-    await deleteBill(home.ports, gone);
+    const undone = await deleteBill(home.ports, gone);
+    await undo(home.ports, undone);
+    await letUndoPass(home.ports, undone);
+    const deleted = await deleteBill(home.ports, gone);
+    expect(home.ports.files.size).toBe(3);
+    await letUndoPass(home.ports, deleted);
     expect(home.ports.files.size).toBe(1);
     home.ports.files.add('orphan.jpg');
     await tidyUp(home.ports);
@@ -168,11 +195,13 @@ describe('receipts', () => {
 });
 
 describe('the API key', () => {
-  it('is in no database, backup or CSV, and outlives a restore', async () => {
+  it('is in no database, backup, archive or CSV, and outlives a restore', async () => {
     await storeKey();
     await home.add();
-    await home.restore(await backUp());
-    await exportCsv(home.ports);
+    await home.restore(await home.backUp());
+    await exportSpreadsheets(home.ports);
+    for (const entry of Object.values(unzipSync(await home.archive())))
+      expect(Buffer.from(entry).includes(KEY)).toBe(false);
     await tidyUp(home.ports);
     expect(home.ports.key.key).toBe(KEY);
     for (const file of home.ports.shared) expect(file.text()).not.toContain(KEY);
@@ -187,12 +216,34 @@ describe('the API key', () => {
   });
 });
 
+describe('a restore', () => {
+  const elsewhere = backupOf([], { aiEnabled: true, aiBaseUrl: 'https://two.example/v1', aiModel: 'other' });
+
+  it('never switches AI Entry on', async () => {
+    await home.restore(elsewhere);
+    expect((await home.household()).settings).toMatchObject({ aiEnabled: false, aiModel: 'other' });
+  });
+
+  it('never points AI Entry elsewhere while it is on, nor changes a preference', async () => {
+    await storeKey();
+    await updateSettings(home.ports, { aiEnabled: true });
+    await chooseDisplay(home.ports, { appearance: 'dark' });
+    const { settings, preferences } = home.dump();
+    await home.restore(elsewhere);
+    expect(home.dump()).toMatchObject({ settings, preferences });
+  });
+});
+
 it('erases everything, down to the bytes of the file', async () => {
+  await home.travelTo(home.today());
   const fresh = home.dump();
+  await chooseDisplay(home.ports, { appearance: 'dark' });
+  logFailure('save', new Error());
   await storeKey();
   await home.pay(await home.add({ title: 'Private clinic', category: 'Pets' }), 100, withReceipts(1));
-  await home.restore(await backUp());
+  await home.restore(await home.backUp());
   await eraseAllData(home.ports);
   expect([home.dump(), home.ports.key, home.ports.files.size]).toEqual([fresh, null, 0]);
+  expect([readLog(), home.ports.notes.read('receipts'), appliedDisplay().appearance]).toEqual([[], null, 'system']);
   expect(Buffer.from(home.sqlite.export()).includes('Private clinic')).toBe(false);
 });

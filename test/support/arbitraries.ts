@@ -3,6 +3,11 @@ import { addDays } from '../../src/domain/calendar/days';
 import { METHODS } from '../../src/domain/records';
 import { USUAL_RECURRENCES } from '../../src/domain/series/repeat';
 import { cleanText } from '../../src/domain/text';
+import { savePayday } from '../../src/services/paydays';
+import { skipBills } from '../../src/services/series';
+import { updateSettings } from '../../src/services/settings';
+import { RECEIPT } from './home';
+import { HOUSEHOLD_BILLS, PAYDAY } from './household';
 
 const TRICKY = [
   '=',
@@ -66,7 +71,37 @@ export const billWithPayments = fc.record({
 /** Enters them through the services, as a user would. */
 export async function enter(home, entries) {
   for (const { bill, payments } of entries) {
-    const id = await home.add(bill);
-    for (const { amount: paid, ...rest } of payments) await home.pay(id, paid, { ...rest, overpaymentConfirmed: true });
+    const id = await home.add(bill, { passed: 'owed', alreadyPaid: false });
+    for (const { amount: paid, ...rest } of payments) await home.pay(id, paid, { ...rest, surplus: 'overpay' });
   }
+}
+
+export const withReceipts = (count) => ({ receipts: { added: Array(count).fill(RECEIPT), removedIds: [] } });
+
+/** Odd bills beside a real household's series, autopay, estimates, instalments and payday, after some time. */
+export const livedIn = fc.record({
+  entries: fc.array(billWithPayments, { maxLength: 3 }),
+  usual: fc.subarray(HOUSEHOLD_BILLS, { minLength: 1 }),
+  payday: fc.option(fc.record({ name: text, amount: fc.option(amount) })),
+  days: fc.integer({ min: 0, max: 70 }),
+  receipts: fc.array(fc.integer({ min: 1, max: 5 }), { maxLength: 2 }),
+  settings: fc.record({
+    dueSoonDays: fc.integer({ min: 1, max: 60 }),
+    overdueNudge: fc.boolean(),
+    remindersEnabled: fc.boolean(),
+    reminderOffsets: fc.subarray([0, 7]),
+    currency: fc.constantFrom('RON', 'CHF'),
+  }),
+});
+
+export async function liveIn(home, { entries, usual, payday, days, receipts, settings }) {
+  await enter(home, entries);
+  const ids = [];
+  for (const bill of usual) ids.push(await home.add(bill));
+  if (payday) await savePayday(home.ports, { ...PAYDAY, ...payday });
+  for (const count of receipts) await home.pay(ids[0], 100, withReceipts(count));
+  const last = await home.bill(ids.at(-1));
+  if (last.seriesId && last.paidAmount === 0) await skipBills(home.ports, [last.id]);
+  await updateSettings(home.ports, settings);
+  await home.travelTo(addDays(home.today(), days));
 }
