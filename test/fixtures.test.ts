@@ -37,6 +37,7 @@ function expectedOf(version) {
 describe.each(readdirSync('test/fixtures').filter((name) => /^v\d+$/.test(name)))('what %s stored', (version) => {
   const file = (name) => readFileSync(pathOf(version, name));
   const { expected, today } = expectedOf(version);
+  const restored = { ...expected, settings: { ...expected.settings, aiEnabled: false } };
 
   it('opens as a database, with its receipts', async () => {
     const attachments = rowsOf(await openMemory(file('bills.db')), 'SELECT * FROM attachments ORDER BY id');
@@ -57,14 +58,14 @@ describe.each(readdirSync('test/fixtures').filter((name) => /^v\d+$/.test(name))
   it('restores as a backup', async () => {
     const home = await openHome({ today });
     await home.restore(file('backup.json'));
-    expect(await home.household()).toMatchObject(expected);
+    expect(await home.household()).toMatchObject(restored);
   });
 
   if (existsSync(pathOf(version, 'archive.zip'))) {
     it('restores as an archive, with its receipts', async () => {
       const [home, original] = [await openHome({ today }), await openHome({ today, bytes: file('bills.db') })];
       await home.restore(file('archive.zip'));
-      expect(await home.household()).toMatchObject(expected);
+      expect(await home.household()).toMatchObject(restored);
       expect(await home.ports.db.read(allAttachments)).toEqual(await original.ports.db.read(allAttachments));
       for (const { bytes, sizeBytes } of await home.receipts()) expect(atob(bytes)).toHaveLength(sizeBytes);
     });

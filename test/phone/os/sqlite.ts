@@ -10,7 +10,12 @@ const connections = new Map();
 function close(uri) {
   const db = connections.get(uri);
   if (!db) throw new Error('Access to closed resource');
-  disk.set(uri, db.export());
+  const header = Buffer.from(disk.get(uri)?.subarray(0, 6) ?? []).toString();
+  // Bytes that are not a database stay as they are.
+  if (['', 'SQLite'].includes(header)) {
+    db.exec('SAVEPOINT ending; ROLLBACK');
+    disk.set(uri, db.export());
+  }
   db.close();
   connections.delete(uri);
 }
