@@ -12,12 +12,11 @@ import { formatMoney, formatMonthName } from '../../i18n/format';
 import { t } from '../../i18n/t';
 import type { ListSummary } from '../../services/listSummary';
 
-const COLORS = { paid: 'primary', overdue: 'overdue', byHand: 'soon', byAutopay: 'outline' } satisfies Record<
-  string,
-  keyof Palette
->;
+type Share = 'paid' | 'overdue' | 'byHand' | 'byAutopay';
 
-type Share = keyof typeof COLORS;
+function colorsOf({ primary, overdue, outline }: Palette): Record<Share, string> {
+  return { paid: primary, overdue, byHand: `${primary}8C`, byAutopay: `${outline}8C` };
+}
 
 interface Figure extends Money {
   shares: Partial<Record<Share, Cents>>;
@@ -55,14 +54,14 @@ function figuresOf(summary: ListSummary): Figure[] {
 
 /** A bar, and under it the same in words. */
 function Split({ shares, currency }: Figure): ReactElement | null {
-  const palette = usePalette();
+  const colors = colorsOf(usePalette());
   const parts = (Object.entries(shares) as [Share, Cents][]).filter(([, cents]) => cents > 0);
   if (parts.length < 2 && !(parts.length === 1 && shares.overdue)) return null;
   return (
     <>
       <View aria-hidden style={styles.bar}>
         {parts.map(([share, cents]) => (
-          <View key={share} style={[styles.part, fillOf(palette[COLORS[share]]), { flexGrow: cents }]} />
+          <View key={share} style={[styles.part, fillOf(colors[share]), { flexGrow: cents }]} />
         ))}
       </View>
       <Inline wrap style={styles.legend}>
@@ -71,7 +70,7 @@ function Split({ shares, currency }: Figure): ReactElement | null {
           return (
             <View key={share} accessible role="group" aria-label={`${label}: ${amount}`} style={styles.entry}>
               <Inline gap={6}>
-                <View style={[styles.dot, fillOf(palette[COLORS[share]])]} />
+                <View style={[styles.dot, fillOf(colors[share])]} />
                 <Txt variant="caption" color="muted">
                   {label}
                 </Txt>

@@ -32,7 +32,7 @@ const FilterButton = memo(function FilterButton({
       onPress={() => onPress()}
       style={({ pressed }) => [field.box, styles.filters, count > 0 && styles.filtering, pressed && layout.pressed]}
     >
-      <Icon name="sliders" color={palette.primary} />
+      <Icon name="filter" color={palette.primary} />
       {count > 0 && (
         <InBar>
           <Txt variant="strong" color="primary">
