@@ -75,7 +75,7 @@ export const RunningChart = memo(function RunningChart({ running, horizon, today
           </Txt>
           <View style={{ flexGrow: width - cut }} />
         </Inline>
-        <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`} preserveAspectRatio="none">
+        <Svg aria-hidden width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`} preserveAspectRatio="none">
           <Defs>
             <LinearGradient id={fade} x1="0" y1="0" x2="0" y2="1">
               <Stop offset="0" stopColor={palette.primary} stopOpacity={0.28} />
