@@ -1,5 +1,5 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import type { Bill } from '../domain/records';
 import { isForgiven } from '../domain/search/spelling';
@@ -16,6 +16,7 @@ import { usePages, useRecords } from './queries';
 
 /** Near spellings are looked for only once typing has paused. */
 const PAUSE_MS = 200;
+const LIST_KEY = 'billList';
 
 export interface Listing {
   /** What the pages answer, which is the request before while a new one is being read. */
@@ -34,23 +35,24 @@ export function useListing(asked: Omit<ListRequest, 'forgiving'>): { listing?: L
   const [missed, setMissed] = useState<string>();
   const name = JSON.stringify(asked);
   const request = { ...asked, forgiving: missed === name && settled === typed };
-  const query = usePages<ListPage & { request: ListRequest }>(['bills', request], async (ports, today, after) => ({
-    ...(await loadListPage(ports, request, today, after)),
-    request,
-  }));
-  const { data, isPlaceholderData, isStale, fetchNextPage } = query;
-  const loadMore = useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
-  if (query.isError) throw query.error;
+  const { pages, isStale, loadMore } = usePages<ListPage & { request: ListRequest }>(
+    [LIST_KEY, request],
+    async (ports, today, after) => ({ ...(await loadListPage(ports, request, today, after)), request }),
+    typed ? 0 : Infinity,
+  );
 
-  const first = data?.pages[0];
-  if (!data || !first?.summary) return { isStale };
+  // Only the list that a search started from is kept, so that clearing the search finds its pages loaded.
+  const client = useQueryClient();
+  useEffect(() => {
+    if (!typed) client.removeQueries({ queryKey: [LIST_KEY], predicate: (query) => query.getObserversCount() === 0 });
+  }, [client, name, typed]);
+
+  const first = pages?.[0];
+  if (!pages || !first?.summary) return { isStale };
   const isSearching = first.summary.count === 0 && !first.request.forgiving && first.request.words.some(isForgiven);
-  if (missed !== name && (missed !== undefined || (isSearching && !isPlaceholderData)))
-    setMissed(missed === undefined ? name : undefined);
-  return {
-    listing: { request: first.request, pages: data.pages, summary: first.summary, isSearching, loadMore },
-    isStale,
-  };
+  if (missed !== undefined && missed !== name) setMissed(undefined);
+  else if (missed === undefined && isSearching && !isStale) setMissed(name);
+  return { listing: { request: first.request, pages, summary: first.summary, isSearching, loadMore }, isStale };
 }
 
 export function useHasBills(): UseQueryResult<boolean> {

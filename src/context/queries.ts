@@ -4,12 +4,10 @@ import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
-  type InfiniteData,
   type RefetchOptions,
-  type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useId } from 'react';
+import { useCallback, useEffect, useEffectEvent, useId, useState } from 'react';
 import type { Category, Day, Settings } from '../domain/records';
 import { loadBill, type BillDetails } from '../services/billDetail';
 import type { Ports } from '../services/ports';
@@ -53,25 +51,44 @@ export function useRecords<T>(key: readonly unknown[], load: Load<T>, enabled = 
   return query;
 }
 
+export interface Pages<Page> {
+  pages: Page[] | undefined;
+  /** They are another key's, or from before a change, and newer ones are on their way. */
+  isStale: boolean;
+  loadMore: () => void;
+}
+
 /** `useRecords` for a long list. Each page says where the next one starts, or null at the end. */
 export function usePages<Page extends { next: unknown }>(
   key: readonly unknown[],
   load: (ports: Ports, today: Day, after: Page['next'] | null) => Promise<Page>,
-): UseInfiniteQueryResult<InfiniteData<Page>> {
+  gcTime: number,
+): Pages<Page> {
   const { ports, today } = useServices();
+  const client = useQueryClient();
   const queryKey = [...key, today];
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => load(ports, today, pageParam),
     initialPageParam: null as unknown,
     getNextPageParam: ({ next }: Page) => next,
-    placeholderData: keepPreviousData,
     enabled: useInSight(),
-    // A list that is asked for again starts from a fresh first page, not from all that was once scrolled through.
-    gcTime: 0,
+    throwOnError: true,
+    gcTime,
   });
+  const { data, isStale, fetchNextPage } = query;
   useCatchUpOnFocus(queryKey, query.refetch);
-  return query;
+
+  // Unlike keepPreviousData, this also passes over cached pages that are out of date.
+  const [shown, setShown] = useState({ data, queryKey });
+  if (data && data !== shown.data && !isStale) setShown({ data, queryKey });
+
+  const loadMore = useCallback(() => {
+    // Adding a page would mark the earlier ones as fresh.
+    if (client.getQueryState(shown.queryKey)?.isInvalidated === false && shown.data?.pages.at(-1)?.next)
+      void fetchNextPage({ cancelRefetch: false });
+  }, [client, shown, fetchNextPage]);
+  return { pages: shown.data?.pages, isStale, loadMore };
 }
 
 /** Loaded once and never from the cache: what a form starts from must be fresh, and must then hold still. */

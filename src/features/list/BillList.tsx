@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { CardCell } from '../../components/CardCell';
@@ -11,6 +11,7 @@ import { GUTTER } from '../../design/tokens';
 import type { Category, Settings } from '../../domain/records';
 import { activeFilters } from '../../domain/search/filters';
 import { formatMonth } from '../../i18n/format';
+import { t } from '../../i18n/t';
 import { BillRow } from './BillRow';
 import { FilterChips } from './FilterChips';
 import { Headline } from './Headline';
@@ -19,6 +20,7 @@ import { GroupHeading, RestRow } from './MonthRows';
 import { NoRows } from './NoRows';
 import { SeriesRow } from './SeriesRow';
 import type { ListChoices } from './useListChoices';
+import { usePlace } from './usePlace';
 
 const DRAW_DISTANCE = 250;
 /** About a screenful at once, instead of two rows and a layout pass at a time. */
@@ -34,6 +36,16 @@ interface BillListProps extends Listing, Pick<ListChoices, 'setView' | 'setFilte
   onToggle: (id: string) => void;
 }
 
+function countOf({ request, summary: { kind, count }, isSearching }: Listing): string {
+  if (isSearching) return t('list.searching');
+  const bills = t(kind === 'cost' ? 'list.seriesCount' : 'counts.bills', { count });
+  if (count === 0) return bills;
+  if (request.forgiving) return t('list.nearMatches', { bills });
+  // These two figures are of some of the bills only.
+  const isOfSome = kind === 'thisMonth' || (kind === 'recentlyPaid' && !request.filter.recentlyPaid);
+  return isOfSome ? t('list.inAll', { bills }) : bills;
+}
+
 export const BillList = memo(function BillList(props: BillListProps): ReactElement {
   const { request, pages, summary, isSearching, categories, settings, selected } = props;
   const { t } = useTranslation();
@@ -44,15 +56,7 @@ export const BillList = memo(function BillList(props: BillListProps): ReactEleme
   const name = JSON.stringify(request);
   // Until it is scrolled or tabbed into, only the rows in sight are drawn, which keeps a keystroke cheap.
   const [browsed, setBrowsed] = useState<string>();
-
-  // Another list starts at its top, and so does one with a new first bill. Any other change keeps the user's place.
-  const before = useRef({ name, items });
-  useLayoutEffect(() => {
-    const first = items.find(({ kind }) => kind !== 'month');
-    const isNew = first !== undefined && !before.current.items.some(({ key }) => key === first.key);
-    if (before.current.name !== name || isNew) list.current?.scrollToOffset({ offset: 0, animated: false });
-    before.current = { name, items };
-  }, [name, items]);
+  const notePlace = usePlace(list, name, request.words.length > 0, items);
 
   function cellOf(item: CellItem): ReactElement {
     if (item.kind === 'rest') return <RestRow rest={item} today={today} />;
@@ -82,8 +86,7 @@ export const BillList = memo(function BillList(props: BillListProps): ReactEleme
     );
   }
 
-  const { filter, words, forgiving, view } = request;
-  const count = t(view === 'recurring' ? 'list.seriesCount' : 'counts.bills', { count: summary.count });
+  const { filter, words } = request;
   const header = (
     <Stack gap={6} style={[styles.header, items[0]?.kind === 'series' && styles.aboveCard]}>
       {activeFilters(filter).length > 0 && (
@@ -91,14 +94,8 @@ export const BillList = memo(function BillList(props: BillListProps): ReactEleme
       )}
       <Headline
         summary={summary}
-        count={
-          isSearching
-            ? t('list.searching')
-            : forgiving && summary.count > 0
-              ? t('list.nearMatches', { bills: count })
-              : count
-        }
-        isBrief={words.length > 0 || items.length === 0}
+        count={countOf(props)}
+        isBrief={words.length > 0 || items.length === 0 || selected !== null}
         currency={filter.currency ?? settings.currency}
         today={today}
       />
@@ -125,7 +122,10 @@ export const BillList = memo(function BillList(props: BillListProps): ReactEleme
         // A browser takes every scroll for a drag, even the one that a new search causes.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         contentContainerStyle={styles.content}
-        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setBrowsed(name)}
+        onScroll={({ nativeEvent }) => {
+          notePlace();
+          if (nativeEvent.contentOffset.y > 0) setBrowsed(name);
+        }}
         onEndReached={props.loadMore}
         onEndReachedThreshold={0.5}
         onCommitLayoutEffect={() => restoreReadingOrder(frame.current)}

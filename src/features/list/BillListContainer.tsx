@@ -66,7 +66,7 @@ export function BillListContainer({ route }: BottomTabScreenProps<TabRoutes, 'Bi
         onFilters={openSheet}
       />
       {listing && categoriesById && settings ? (
-        <View style={[layout.fill, isStale && !shown && layout.covered]}>
+        <View aria-hidden={!shown} style={[layout.fill, !shown && layout.covered]}>
           <BillList
             {...listing}
             categories={categoriesById}

@@ -26,10 +26,14 @@ interface BillRowProps {
 }
 
 function billWords(row: BillDue, today: Day, dueSoonDays: number): RowWords {
-  const { company, remaining, currency } = row.source;
+  const { company, remaining, currency, autopay } = row.source;
   const words = dueWords(row, today, dueSoonDays);
-  const balance = row.remaining < remaining ? [t('list.leftInAll', { amount: formatMoney(remaining, currency) })] : [];
-  return { ...words, details: [...words.details, ...balance, ...(company ? [company] : [])] };
+  const more = [
+    row.remaining < remaining && t('list.leftInAll', { amount: formatMoney(remaining, currency) }),
+    row.remaining === 0 && autopay && t('dues.autopay'),
+    company ?? false,
+  ];
+  return { ...words, details: [...words.details, ...more.filter((detail) => typeof detail === 'string')] };
 }
 
 export const BillRow = memo(function BillRow({

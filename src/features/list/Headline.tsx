@@ -68,7 +68,13 @@ function Split({ shares, currency }: Figure): ReactElement | null {
         {parts.map(([share, cents]) => {
           const [label, amount] = [t(`dues.shares.${share}`), formatMoney(cents, currency)];
           return (
-            <View key={share} accessible role="group" aria-label={`${label}: ${amount}`} style={styles.entry}>
+            <View
+              key={share}
+              accessible
+              role="group"
+              aria-label={`${label}: ${amount}`}
+              style={[styles.entry, parts.length > 3 && styles.half]}
+            >
               <Inline gap={6}>
                 <View style={[styles.dot, fillOf(colors[share])]} />
                 <Txt variant="caption" color="muted">
@@ -90,9 +96,9 @@ interface HeadlineProps {
   summary: ListSummary;
   /** How many rows there are, in words. */
   count: string;
-  /** Leaves the room above the keyboard to the search results. */
+  /** Leaves the room above the keyboard or the selection bar to the rows. */
   isBrief: boolean;
-  /** That of the zero shown when there is no total. */
+  /** The household's own, which comes first. */
   currency: string;
   today: Day;
 }
@@ -100,17 +106,19 @@ interface HeadlineProps {
 export function Headline({ summary, count, isBrief, currency, today }: HeadlineProps): ReactElement {
   const { t } = useTranslation();
   const label = t(`list.headline.${summary.kind}`, { month: formatMonthName(monthOf(today)) });
-  const given = figuresOf(summary);
+  const given = figuresOf(summary).sort((a, b) => Number(b.currency === currency) - Number(a.currency === currency));
   const figures = given.length > 0 || isBrief ? given : [{ amount: 0, currency, shares: {}, note: '' }];
   const amounts = figures.map((figure) => formatMoney(figure.amount, figure.currency));
   return (
     <Card gap={4} style={isBrief && styles.brief}>
-      <Inline spread gap={8} style={!isBrief && styles.countLast}>
+      <Inline spread gap={8}>
+        {figures.length > 0 && (
+          <Txt variant="label" color="muted">
+            {isBrief ? `${label}: ${amounts.join(' · ')}` : label}
+          </Txt>
+        )}
         <Txt variant="caption" color="muted" aria-live="polite">
           {count}
-        </Txt>
-        <Txt variant="label" color="muted">
-          {!isBrief ? label : amounts.length > 0 && `${label}: ${amounts.join(' · ')}`}
         </Txt>
       </Inline>
       {!isBrief && (
@@ -138,10 +146,10 @@ const fillOf = stylesByKey((backgroundColor: string) => ({ backgroundColor }));
 
 const styles = StyleSheet.create({
   brief: { padding: 0, borderWidth: 0, borderRadius: 0, backgroundColor: 'transparent' },
-  countLast: { flexDirection: 'row-reverse', flexWrap: 'wrap-reverse' },
   bar: { flexDirection: 'row', gap: 3, height: 8 },
   part: { minWidth: 8, borderRadius: 4 },
-  legend: { columnGap: 20, rowGap: 8 },
-  entry: { maxWidth: '100%' },
+  legend: { columnGap: 8, rowGap: 8 },
+  entry: { flexGrow: 1, maxWidth: '100%' },
+  half: { flexGrow: 0, minWidth: '45%' },
   dot: { width: 8, height: 8, borderRadius: 4 },
 });
