@@ -2,28 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { themedStyles } from '../design/theme';
-import { GUTTER, RADIUS } from '../design/tokens';
-import { layout, useCardStyles } from './layout';
-import { LIST_ROW, restoreReadingOrder } from './readingOrder';
-
-interface CardSliceProps {
-  isFirst: boolean;
-  isLast: boolean;
-  children: ReactNode;
-}
-
-/** One row's piece of a card, for a list too long to draw whole. */
-export function CardSlice({ isFirst, isLast, children }: CardSliceProps): ReactElement {
-  const styles = useStyles();
-  const { divider } = useCardStyles();
-  return (
-    <View testID={LIST_ROW} style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <View style={divider} />}
-      {children}
-    </View>
-  );
-}
+import { GUTTER } from '../design/tokens';
+import { CardCell } from './CardCell';
+import { layout } from './layout';
+import { restoreReadingOrder } from './readingOrder';
 
 interface CardListProps<Row> {
   header: ReactElement;
@@ -52,23 +34,11 @@ export function CardList<Row>({ header, rows, keyOf, onEndReached, children }: C
         onEndReachedThreshold={1}
         onCommitLayoutEffect={() => restoreReadingOrder(frame.current)}
         renderItem={({ item, index }) => (
-          <CardSlice isFirst={index === 0} isLast={index === rows.length - 1}>
+          <CardCell first={index === 0} last={index === rows.length - 1}>
             {children(item)}
-          </CardSlice>
+          </CardCell>
         )}
       />
     </View>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  row: {
-    backgroundColor: palette.card,
-    borderColor: palette.border,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    overflow: 'hidden',
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-}));

@@ -7,7 +7,6 @@ export const printer: Printer = {
   // expo-print would print the app's own page.
   async print(html) {
     const page = document.createElement('iframe');
-    page.sandbox.add('allow-same-origin', 'allow-modals');
     page.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
     page.srcdoc = html;
     await new Promise((resolve) => {

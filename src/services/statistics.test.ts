@@ -61,6 +61,22 @@ describe('monthly pressure and payment rate', () => {
     expect(await figuresOf('2027-02')).toMatchObject({ pressure: null, paymentRate: null, total: { amount: 40000 } });
   });
 
+  it('are missing for a month without bills, and go by balances while the chart goes by amounts', async () => {
+    await home.pay(await home.add({ amount: 12000, category: 'Rent' }), 3000);
+    expect(await figuresOf('2027-02')).toMatchObject({ pressure: null, paymentRate: null, categories: [] });
+    expect(await figuresOf('2027-01')).toMatchObject({
+      pressure: { remaining: 9000, percent: 75 },
+      paymentRate: { percent: 0 },
+      categories: [{ key: 'rent', amount: 12000 }],
+    });
+  });
+
+  it('are given for 100 EUR and for 5 RON, and never for both together', async () => {
+    await home.add({ amount: 10000, currency: 'EUR' });
+    await home.add({ amount: 500, currency: 'RON' });
+    expect((await currenciesOf('2027-01')).map(({ pressure }) => pressure.remaining)).toEqual([10000, 500]);
+  });
+
   it('count an instalment in its own month', async () => {
     const instalments = ['2027-01-10', '2027-02-10', '2027-03-10'].map((day) => ({ day, amount: 10000 }));
     await home.pay(await home.add({ amount: 30000, dueDate: '2027-01-10', instalments }), 12500);

@@ -49,13 +49,14 @@ export function Columns({ columns, height, selectedKey, level }: ColumnsProps): 
         ))}
       </Defs>
       {selected >= 0 && (
-        <Rect x={`${selected * slot}%`} width={`${slot}%`} height={height + 6} rx={6} fill={palette.primaryTint} />
+        <Rect x={`${selected * slot}%`} width={`${slot}%`} height={height + 6} rx={6} fill={palette.fill} />
       )}
       {columns.map(({ key, amount, hatched = 0, tone = 'primary' }, index) => {
         // Each bar runs on below the drawing, which cuts off its lower corners.
         const bar = { x: `${index * slot + (slot - width) / 2}%`, width: `${width}%`, height, rx: CORNER };
         return (
           <G key={key} opacity={selected < 0 || index === selected ? 1 : 0.68}>
+            {amount === 0 && <Rect {...bar} y={topOf(0)} fill={palette.border} />}
             {hatched > 0 && <Rect {...bar} y={topOf(amount)} fill={`url(#${hatch}${tone})`} stroke={palette[tone]} />}
             {amount > hatched && <Rect {...bar} y={topOf(amount - hatched)} fill={palette[tone]} />}
           </G>

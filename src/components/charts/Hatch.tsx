@@ -10,7 +10,7 @@ export function usePatternId(): string {
 export function Hatch({ id, color }: { id: string; color: string }): ReactElement {
   return (
     <Pattern id={id} width={5} height={5} patternUnits="userSpaceOnUse">
-      <Path d="M-1 1L1 -1M0 5L5 0M4 6L6 4" stroke={color} strokeWidth={1} />
+      <Path d="M-1 1L1 -1M0 5L5 0M4 6L6 4" stroke={color} strokeOpacity={0.6} />
     </Pattern>
   );
 }

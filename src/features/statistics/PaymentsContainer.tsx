@@ -61,11 +61,7 @@ function PaymentList({ filter, categories, onFilter }: PaymentListProps): ReactE
     <Stack style={styles.header}>
       <PaymentControls filter={filter} categories={categories} onChange={onFilter} />
       {isEmpty ? (
-        <EmptyState icon="list" title={t('paymentList.none')} text={t('paymentList.noneHint')}>
-          {!selectsEveryPayment(filter) && (
-            <Button label={t('paymentList.showAll')} onPress={() => onFilter(ALL_TIME)} />
-          )}
-        </EmptyState>
+        <NoPayments filter={filter} onFilter={onFilter} />
       ) : (
         lines && (
           <>
@@ -92,6 +88,17 @@ function PaymentList({ filter, categories, onFilter }: PaymentListProps): ReactE
     >
       {(line) => <PaymentRow line={line} />}
     </CardList>
+  );
+}
+
+function NoPayments({ filter, onFilter }: Omit<PaymentListProps, 'categories'>): ReactElement {
+  const { t } = useTranslation();
+  if (selectsEveryPayment(filter))
+    return <EmptyState icon="list" title={t('paymentList.none')} text={t('paymentList.noneYet')} />;
+  return (
+    <EmptyState icon="list" title={t('paymentList.none')} text={t('paymentList.noneHint')}>
+      <Button label={t('paymentList.showAll')} onPress={() => onFilter(ALL_TIME)} />
+    </EmptyState>
   );
 }
 

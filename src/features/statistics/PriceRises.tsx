@@ -6,11 +6,11 @@ import { BillTile } from '../../components/BillTile';
 import { Button } from '../../components/Button';
 import { RowGroup, Section } from '../../components/layout';
 import { Loaded } from '../../components/states';
-import { useServices } from '../../context/Services';
 import { usePriceRises, type CategoriesById } from '../../context/statistics';
+import { monthOf } from '../../domain/calendar/days';
 import type { Category, Cents } from '../../domain/records';
 import type { PriceRise } from '../../domain/statistics/priceRises';
-import { formatDay, formatMoney } from '../../i18n/format';
+import { formatMoney, formatShortMonth } from '../../i18n/format';
 import { QuietLine } from './QuietLine';
 
 const FIRST_ROWS = 4;
@@ -49,7 +49,6 @@ export const PriceRises = memo(function PriceRises({ currency, categories }: Pri
 function RiseRow({ rise, category }: { rise: PriceRise; category: Category | undefined }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { today } = useServices();
   const { series, since, percent } = rise;
   const money = (cents: Cents): string => formatMoney(cents, series.currency);
   const prices = { from: money(rise.from), to: money(rise.to) };
@@ -62,11 +61,7 @@ function RiseRow({ rise, category }: { rise: PriceRise; category: Category | und
       state={percent > 0 ? t('statistics.risePercent', { percent }) : t('statistics.riseSlight')}
       tone="soon"
       icon="trending-up"
-      details={[
-        since
-          ? t('statistics.rise', { ...prices, day: formatDay(since, today) })
-          : t('statistics.riseOnAverage', prices),
-      ]}
+      details={[t('statistics.rise', prices), since ? formatShortMonth(monthOf(since)) : t('statistics.riseOnAverage')]}
       leading={<BillTile bill={series} category={category} />}
       onPress={() => navigation.navigate('Series', { id: series.id })}
     />
