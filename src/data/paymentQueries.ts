@@ -37,10 +37,13 @@ export async function paymentsMatching(sql: Sql, filter: PaymentFilter): Promise
     ['p.paid_on >= ?', from],
     ['p.paid_on <= ?', to],
     ['p.method = ?', method],
-    // The plus keeps SQLite from starting at a category's whole history when it could start at the dates.
-    ['+b.category_id = ?', categoryId],
+    ['b.category_id = ?', categoryId],
     ['b.currency = ?', currency],
-    [`${COMPANY} IN (${LISTED})`, company && JSON.stringify(await spellingsOf(sql, company))],
+    // As a subquery, so that SQLite starts from the company's few bills and not from every payment.
+    [
+      `p.bill_id IN (SELECT b.id FROM bills b WHERE ${COMPANY} IN (${LISTED}))`,
+      company === undefined ? undefined : JSON.stringify(await spellingsOf(sql, company)),
+    ],
   ];
   const used = terms.filter((term): term is [string, string] => term[1] !== undefined);
   return { where: used.map(([term]) => term).join(' AND '), params: used.map(([, value]) => value) };

@@ -20,7 +20,7 @@ function textsOf(html, tag = 'tr') {
   return [...html.matchAll(new RegExp(`<${tag}\\b[^>]*>(.*?)</${tag}>`, 'gs'))].map(([, inner]) =>
     inner
       .replace(/<\/?bdi>/g, '')
-      .split(/<[^>]*>/)
+      .split(/ ?<[^>]*>/)
       .filter(Boolean)
       .join(' | ')
       .replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code)),
@@ -73,7 +73,7 @@ describe('the statement of a series', () => {
       'Jan 7, 2027 | Payment | Overpaid by $50.00 | Card | $950.00 | $0.00',
       'Feb 10, 2027 | Rent | $800.00 overdue | $900.00 | $900.00',
       'Jan 7, 2027 | Payment | Card | $100.00 | $800.00',
-      'Mar 10, 2027 | Rent | $900.00 | $1,700.00',
+      'Mar 10, 2027 | Rent | Not due yet | $900.00 | $1,700.00',
       'Total | $2,700.00 | $1,050.00 | $1,700.00',
     ]);
     expect(textsOf(page, 'dd').slice(1)).toEqual([
@@ -87,7 +87,7 @@ describe('the statement of a series', () => {
     await home.pay(id, 89500);
     expect(textsOf(await pageOf({ ...(await seriesOf(id)), year: 2027 })).slice(1)).toEqual([
       'Left on earlier bills | $5.00',
-      'Jan 10, 2027 | Rent | $900.00 | $905.00',
+      'Jan 10, 2027 | Rent | Not due yet | $900.00 | $905.00',
       'Total | $900.00 | $0.00 | $905.00',
     ]);
   });

@@ -97,7 +97,7 @@ function Figure({ tone, icon, label, value, caption, opens }: FigureProps): Reac
   const palette = usePalette();
   const { card } = useCardStyles();
   // A long amount takes the whole row instead of breaking in two.
-  const flexBasis = scaled((value.length > 10 ? 200 : 136) * PixelRatio.getFontScale());
+  const flexBasis = scaled((value.length > 10 ? 240 : 136) * PixelRatio.getFontScale());
   return (
     <Pressable
       role="button"

@@ -9,6 +9,7 @@ import { Txt } from '../../components/Txt';
 import { useServices } from '../../context/Services';
 import type { CategoriesById } from '../../context/statistics';
 import { usePalette } from '../../design/theme';
+import { RADIUS } from '../../design/tokens';
 import { monthSpan } from '../../domain/calendar/days';
 import type { Month } from '../../domain/records';
 import type { CurrencyStatistics } from '../../domain/statistics/byCurrency';
@@ -86,23 +87,26 @@ export function MonthCard({ figures, categories, onMonth }: MonthCardProps): Rea
           <Ring size={76} slices={rest ? [...slices, { ...rest, color: palette.border }] : slices} />
         )}
       </Pressable>
+      <TrendChart months={figures.trend} chosen={total.key} onMonth={onMonth} />
       {findings.length > 0 && (
-        <Stack gap={4}>
+        <Stack gap={4} style={[styles.findings, { backgroundColor: palette.fill }]}>
           {findings.map(({ icon, color, text }, index) => (
             <Inline key={index} gap={8}>
               <Icon name={icon} color={color} size={15} />
-              <Txt variant="caption">{text}</Txt>
+              <Txt variant="caption" style={layout.grow}>
+                {text}
+              </Txt>
             </Inline>
           ))}
         </Stack>
       )}
-      <TrendChart months={figures.trend} chosen={total.key} onMonth={onMonth} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  findings: { paddingHorizontal: 12, paddingVertical: 10, borderRadius: RADIUS.control },
   figure: { flexGrow: 1, maxWidth: '100%' },
   // Wraps under the amount, so that only the amount's own width can push the ring to the next line.
   count: { width: 0, minWidth: '100%' },

@@ -5,6 +5,7 @@ import { Tile } from '../../components/Row';
 import { useServices } from '../../context/Services';
 import { usePalette } from '../../design/theme';
 import { isEstimatedPayment, type PaymentLine } from '../../domain/search/paymentFilter';
+import { excerpt } from '../../domain/text';
 import { formatAmount, formatDay } from '../../i18n/format';
 import { t } from '../../i18n/t';
 import { METHOD_ICONS } from '../payments/methodIcons';
@@ -15,7 +16,7 @@ export const PaymentRow = memo(function PaymentRow({ line }: { line: PaymentLine
   const amount = formatAmount(line.amount, { currency: line.currency, isEstimate: isEstimatedPayment(line) });
   const details: string[] = [t(`method.${line.method}`)];
   if (line.automatic) details.push(t('paymentList.automatic'));
-  if (line.reference) details.push(line.reference);
+  if (line.reference) details.push(excerpt(line.reference));
   return (
     <AmountRow
       title={line.title}

@@ -18,7 +18,7 @@ export function TotalPaid({ filter }: { filter: PaymentFilter }): ReactElement {
       <Txt variant="label" color="muted">
         {t('paymentList.total')}
       </Txt>
-      <Stack gap={0} style={styles.figures}>
+      <Stack gap={6} style={styles.figures}>
         <Loaded query={usePaymentTotals(filter)}>
           {({ totals }) =>
             totals.map(({ amount: cents, currency, count }) => {

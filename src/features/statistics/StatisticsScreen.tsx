@@ -66,8 +66,8 @@ const Figures = memo(function Figures({
     <Stack gap={24}>
       <Stack role="region" aria-label={currency}>
         <MonthCard figures={figures} categories={categories} onMonth={onMonth} />
-        <FigureCards figures={figures} month={month} />
         <OverdueElsewhere totals={currencies.filter((each) => each !== figures).map(({ overdue }) => overdue)} />
+        <FigureCards figures={figures} month={month} />
       </Stack>
       {later && (
         <>

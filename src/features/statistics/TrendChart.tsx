@@ -9,7 +9,7 @@ import { averageMonth } from '../../domain/statistics/months';
 import { formatMoney, formatMonth, formatShortMonth } from '../../i18n/format';
 import { t } from '../../i18n/t';
 
-const MONTHS_PER_LABEL = 6;
+const MONTHS_PER_LABEL = 3;
 
 function columnOf({ key, amount, expected, currency }: DueTotal, index: number): Column {
   const words = { month: formatMonth(key), amount: formatMoney(amount, currency) };
@@ -21,7 +21,7 @@ function columnOf({ key, amount, expected, currency }: DueTotal, index: number):
       expected > 0
         ? t('statistics.columnExpected', { ...words, expected: formatMoney(expected, currency) })
         : t('statistics.column', words),
-    label: index % MONTHS_PER_LABEL === 0 ? formatShortMonth(key) : undefined,
+    label: index % MONTHS_PER_LABEL === 0 ? formatShortMonth(key).replace(/\s/, '\n') : undefined,
   };
 }
 
@@ -49,6 +49,7 @@ export function TrendChart({ months, chosen, onMonth }: TrendChartProps): ReactE
       <ColumnChart
         name={t('statistics.trend')}
         columns={months.map(columnOf)}
+        height={104}
         selectedKey={chosen}
         level={average?.amount}
         onSelect={onMonth}

@@ -34,6 +34,7 @@ function ledgerRows({ currency, bills, earlier, entries, today }: BillRecords, w
       bill.isEstimate && say('statement.estimate'),
       bill.instalments.length > 0 && say('statement.inParts', { count: bill.instalments.length }),
       late > 0 && say('statement.overdue', { amount: money(late) }),
+      bill.remaining > 0 && billedOn(bill) > today && say('statement.notDue'),
     ]);
     const due = day(billedOn(bill));
     rows.push({

@@ -12,7 +12,7 @@ export interface Wording {
 
 export interface Cell {
   text: string;
-  /** In small type under the text. */
+  /** In small type after the text. */
   notes?: string[];
 }
 

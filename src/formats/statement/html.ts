@@ -24,7 +24,7 @@ function inLine(texts: readonly string[]): Markup[] {
 
 function cellOf(cell: Cell | string): Content {
   if (typeof cell === 'string') return cell;
-  return cell.notes?.length ? tags`${cell.text}<small>${inLine(cell.notes)}</small>` : cell.text;
+  return cell.notes?.length ? tags`<bdi>${cell.text}</bdi> <small>${inLine(cell.notes)}</small>` : cell.text;
 }
 
 function tableOf({ title, columns, rows }: Table): Markup {

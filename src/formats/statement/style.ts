@@ -12,7 +12,10 @@ header { padding-bottom: 10pt; border-bottom: 2pt solid #006c4c }
 .top { display: flex; justify-content: space-between; gap: 12pt }
 .top b { color: #006c4c; letter-spacing: 0.08em; text-transform: uppercase }
 small, dt, th, footer, .quiet { color: #555b55 }
-small { display: block; font-size: 8pt; font-weight: normal }
+small { font-size: 8pt; font-weight: normal }
+dd small { display: block }
+td > bdi { margin-right: 2pt }
+small bdi { display: inline-block }
 dl { display: flex; flex-wrap: wrap; gap: 8pt; margin-top: 12pt; break-inside: avoid }
 dl div { flex: 1; padding: 8pt 10pt; border: 0.75pt solid #c9d0c8; border-radius: 6pt }
 dd { font-size: 15pt; font-weight: bold; overflow-wrap: normal }

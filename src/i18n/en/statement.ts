@@ -36,6 +36,7 @@ export const statement = {
     inParts_one: 'In 1 instalment',
     inParts_other: 'In {{count}} instalments',
     overdue: '{{amount}} overdue',
+    notDue: 'Not due yet',
     noneOverdue: 'Nothing is overdue',
     overpaid: 'Overpaid by {{amount}}',
     leftOnBill: 'Balance after it {{amount}}',
