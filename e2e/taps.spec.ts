@@ -122,12 +122,13 @@ test('a toast has room of its own, and the new payment is in sight above it', as
       const { left, right, top, bottom } = toast.getBoundingClientRect();
       return [top + 1, (top + bottom) / 2, bottom - 1]
         .flatMap((y) => document.elementsFromPoint((left + right) / 2, y))
-        .filter((element) => !toast.contains(element) && element.matches('button, [tabindex]')).length;
+        .filter((element) => !toast.contains(element) && element.matches('button, [tabindex]'))
+        .map((element) => element.outerHTML.slice(0, 200));
     });
-  await expect.poll(controlsUnderToast).toBe(0);
+  await expect.poll(controlsUnderToast).toEqual([]);
   await app.back();
   await expect(page.getByRole('tablist')).toBeVisible();
-  await expect.poll(controlsUnderToast).toBe(0);
+  await expect.poll(controlsUnderToast).toEqual([]);
 });
 
 test('a failed Save brings the first error into view, whatever kind of field has it', async ({ app, page }) => {

@@ -1,6 +1,6 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { useContext, useRef, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** The toast's height, and that of whatever lies under the page in sight: the tab bar, or Android's keyboard. */
@@ -42,7 +42,8 @@ export function ToastSeat({ children }: { children: ReactNode }): ReactElement {
 
 function Room(): ReactElement {
   const view = useRef<View>(null);
-  const window = useSafeAreaFrame();
+  // The safe area's frame does not follow a browser's window as it is resized.
+  const window = Platform.select<{ height: number }>({ web: useWindowDimensions(), default: useSafeAreaFrame() });
   const height = usePlace('height') + Math.max(useSafeAreaInsets().bottom - usePlace('floor'), 0);
   const measure = (): void =>
     view.current?.measure((_x, _y, _width, own, _left, top) => report('floor', Math.round(window.height - top - own)));

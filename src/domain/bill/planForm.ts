@@ -4,7 +4,7 @@ import { readEnteredDay, readWholeNumber } from '../fields';
 import { LIMITS } from '../limits';
 import { readAmount, type GroupingMark } from '../money/amounts';
 import type { Problem } from '../problems';
-import type { Bill, Instalment } from '../records';
+import type { Bill, Cents, Instalment } from '../records';
 import { dependingOn, field } from '../schemas';
 import { readRepeat } from '../series/repeat';
 import { scheduleFrom } from '../series/schedule';
@@ -63,34 +63,40 @@ export interface EditedPart extends CoveredPart {
   dayProblem?: Problem;
 }
 
-/** Lays edits over a plan. The last parts whose amounts were left alone make up the difference, as far as they can. */
+/** Changes the last free parts so that all add up to `total`. Where that would leave a gap, it changes none. */
+function makeUp(total: Cents, parts: EditedPart[], isFree: (part: EditedPart) => boolean): EditedPart[] {
+  const fixed = parts.filter((part) => !isFree(part));
+  const rest = total - sumOf(fixed, ({ amount }) => amount);
+  const fitted = [...fixed, ...fitToTotal(parts.filter(isFree), rest)];
+  return rest >= 0 && fitted.every(({ index }) => index < fitted.length) ? fitted : parts;
+}
+
+/** Lays edits over a plan. The last open parts whose amounts were left alone make up the difference. */
 export function editParts(
   plan: readonly Instalment[],
   edits: Readonly<Record<number, PartEdit>>,
   bill: Pick<Bill, 'amount' | 'paidAmount' | 'currency'>,
   grouping: GroupingMark,
 ): EditedPart[] {
-  const typed = plan.map((part, index): EditedPart => {
+  const typed = coverParts(plan, bill.paidAmount).map((part, index): EditedPart => {
     const edit = edits[index];
     const amount = edit?.amount === undefined ? undefined : readAmount(edit.amount, grouping, bill);
     const day = edit?.day === undefined ? undefined : readEnteredDay(edit.day);
     return {
       ...part,
       index,
-      remaining: 0,
       ...(amount && (amount.ok ? { amount: amount.value } : { amountProblem: amount.problem })),
       ...(day && (day.ok ? { day: day.value } : { dayProblem: day.problem })),
     };
   });
-  const fixed = typed.filter(({ index }) => edits[index]?.amount !== undefined);
-  const rest = Math.max(bill.amount - sumOf(fixed, ({ amount }) => amount), 0);
-  const fitted = fitToTotal(
-    typed.filter((part) => !fixed.includes(part)),
-    rest,
+  const fitted = makeUp(
+    bill.amount,
+    typed,
+    ({ index, remaining }) => remaining > 0 && edits[index]?.amount === undefined,
   );
 
   // Payments cover parts by date, but a row must not jump away while its date is being typed.
-  const byDate = [...fixed, ...fitted].sort((a, b) => compareText(a.day, b.day) || a.index - b.index);
+  const byDate = fitted.sort((a, b) => compareText(a.day, b.day) || a.index - b.index);
   const covered = coverParts(byDate, bill.paidAmount);
   return byDate.map((part, at) => ({ ...part, ...covered[at] })).sort((a, b) => a.index - b.index);
 }

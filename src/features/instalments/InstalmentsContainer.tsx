@@ -10,6 +10,7 @@ import { useValidatedForm } from '../../components/fields/useValidatedForm';
 import { FormScreen, useFormFlow } from '../../components/FormScreen';
 import { useAnswering } from '../../components/useAnswering';
 import { useServices } from '../../context/Services';
+import { checkInstalments } from '../../domain/bill/instalments';
 import {
   editParts,
   keepsPlan,
@@ -47,10 +48,7 @@ function PlanForm({ bill }: { bill: Bill }): ReactElement {
   const parts = editParts(schema.safeParse(typed).data ?? [], edits, bill, grouping);
 
   // A new split has other parts than those that were edited.
-  useEffect(
-    () => subscribe({ name: ['split', 'size'], formState: { values: true }, callback: () => setEdits({}) }),
-    [subscribe],
-  );
+  useEffect(() => subscribe({ formState: { values: true }, callback: () => setEdits({}) }), [subscribe]);
 
   async function store(plan: readonly Instalment[], text: string): Promise<void> {
     const done = await answering((answers) => setInstalments(ports, bill.id, plan, answers));
@@ -60,7 +58,8 @@ function PlanForm({ bill }: { bill: Bill }): ReactElement {
   }
 
   async function save(): Promise<void> {
-    if (parts.some((part) => part.amountProblem ?? part.dayProblem)) return;
+    // The parts show these problems already.
+    if (parts.some((part) => part.amountProblem ?? part.dayProblem) || !checkInstalments(parts, bill).ok) return;
     await store(parts, t('plan.saved', { title: bill.title, count: parts.length }));
   }
 

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CalendarField } from '../../components/fields/CalendarField';
+import { useErrorSpot } from '../../components/fields/FirstError';
 import { TextField } from '../../components/fields/TextField';
 import { Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
@@ -30,6 +31,8 @@ export function PartsEditor({ bill, parts, edits, onEdit }: PartsEditorProps): R
   const { ports, today } = useServices();
   const [open, setOpen] = useState<number | null>(null);
   const checked = checkInstalments(parts, bill);
+  const error = checked.ok ? undefined : describeProblem(checked.problem);
+  const errorSpot = useErrorSpot(error);
   const lastDay = parts.map(({ day }) => day).reduce(laterOf);
 
   const fieldsOf = ({ index, amount, day, amountProblem, dayProblem }: EditedPart, number: number): ReactElement => (
@@ -55,15 +58,17 @@ export function PartsEditor({ bill, parts, edits, onEdit }: PartsEditorProps): R
 
   return (
     <Stack gap={10}>
-      {checked.ok ? (
-        <Notice
-          tone="primary"
-          text={t('plan.summary', { count: parts.length, day: formatDay(lastDay) })}
-          detail={t('plan.editHint')}
-        />
-      ) : (
-        <Notice tone="overdue" text={describeProblem(checked.problem)} />
-      )}
+      <View ref={errorSpot} collapsable={false}>
+        {error ? (
+          <Notice tone="overdue" isAlert text={error} detail={t('plan.editHint')} />
+        ) : (
+          <Notice
+            tone="primary"
+            text={t('plan.summary', { count: parts.length, day: formatDay(lastDay) })}
+            detail={t('plan.editHint')}
+          />
+        )}
+      </View>
       <PartList parts={parts}>
         {(part, number) => (
           <View key={part.index}>

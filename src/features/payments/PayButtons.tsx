@@ -9,17 +9,12 @@ import type { Bill } from '../../domain/records';
 import { formatDay, formatMoney } from '../../i18n/format';
 import { usePayBill } from './usePayBill';
 
-interface PayButtonsProps {
-  bill: Bill;
-  onPaid?: (paid: Bill) => void;
-}
-
 /** The main button pays the balance or, with instalments, what is due of it. */
-export function PayButtons({ bill, onPaid }: PayButtonsProps): ReactElement {
+export function PayButtons({ bill }: { bill: Bill }): ReactElement {
   const { t } = useTranslation();
   const { today } = useServices();
   const navigation = useNavigation();
-  const pay = usePayBill(onPaid);
+  const pay = usePayBill();
   const paysPart = bill.instalments.length > 0 && bill.remaining > 0;
 
   return (

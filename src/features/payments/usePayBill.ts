@@ -7,7 +7,7 @@ import { payBills } from '../../services/payments';
 import { announcePayment } from './announcePayment';
 
 /** Pays a bill with one tap, and offers Undo. An estimate asks for its real amount first. */
-export function usePayBill(onPaid?: (paid: Bill) => void): (bill: Bill, extent: PayExtent) => void {
+export function usePayBill(): (bill: Bill, extent: PayExtent) => void {
   const { ports } = useServices();
   const navigation = useNavigation();
   const action = useAction(toastProblem);
@@ -15,11 +15,6 @@ export function usePayBill(onPaid?: (paid: Bill) => void): (bill: Bill, extent: 
   return (bill, extent) => {
     if (bill.isEstimate && (extent === 'balance' || bill.instalments.length === 0))
       return navigation.navigate('PaymentForm', { billId: bill.id, inFull: true });
-    action.run(async () => {
-      const done = await payBills(ports, [bill.id], { extent, shown: [bill] });
-      const paid = done.changes.bills.after.find(({ id }) => id === bill.id);
-      if (paid) onPaid?.(paid);
-      announcePayment(ports, done);
-    });
+    action.run(async () => announcePayment(ports, await payBills(ports, [bill.id], { extent, shown: [bill] })));
   };
 }
