@@ -63,9 +63,11 @@ interface LinkRowProps {
   onPress: () => void;
   disabled?: boolean;
   destructive?: boolean;
+  /** Does something where it is, and so has no arrow. */
+  isAction?: boolean;
 }
 
-export function LinkRow({ icon, title, caption, destructive, ...rest }: LinkRowProps): ReactElement {
+export function LinkRow({ icon, title, caption, destructive, isAction, ...rest }: LinkRowProps): ReactElement {
   const palette = usePalette();
   return (
     <PressRow
@@ -74,7 +76,7 @@ export function LinkRow({ icon, title, caption, destructive, ...rest }: LinkRowP
       leading={
         typeof icon === 'string' ? <Tile icon={icon} color={destructive ? palette.overdue : palette.primary} /> : icon
       }
-      trailing={<Icon name="chevron-right" color={palette.muted} />}
+      trailing={!isAction && <Icon name="chevron-right" color={palette.muted} />}
     >
       <Txt variant="strong" color={destructive ? 'overdue' : 'text'}>
         {title}

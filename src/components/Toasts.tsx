@@ -1,10 +1,10 @@
 import { type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { themedStyles } from '../design/theme';
 import { CONTENT_WIDTH, GUTTER, RADIUS } from '../design/tokens';
 import { describeError } from '../i18n/problems';
+import { t } from '../i18n/t';
 import { logFailure } from '../log/log';
 import { Button, IconButton } from './Button';
 import { Inline, layout } from './layout';
@@ -54,7 +54,6 @@ async function takeUndo(message: Message): Promise<void> {
 }
 
 function Bubble(message: Message): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { text, isProblem, undo } = message;
   return (
@@ -83,10 +82,16 @@ const CONFIG: ToastConfig = {
 const IN_PLACE = { type: 'timing', duration: 0 } as const;
 
 export function Toasts(): ReactElement {
-  return <Toast config={CONFIG} position="bottom" animationConfig={IN_PLACE} bottomOffset={0} />;
+  return (
+    <View style={useStyles().layer}>
+      <Toast config={CONFIG} position="bottom" animationConfig={IN_PLACE} bottomOffset={0} keyboardOffset={0} />
+    </View>
+  );
 }
 
 const useStyles = themedStyles((palette) => ({
+  // A hidden toast waits below the screen, where a browser would scroll to unless it is clipped.
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   bubble: {
     width: '92%',
     maxWidth: CONTENT_WIDTH - 2 * GUTTER,

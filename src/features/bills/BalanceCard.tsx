@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Bar } from '../../components/Bar';
-import { Card, Inline, layout, Stack } from '../../components/layout';
+import { Card, Inline, Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
-import { StatusChip } from '../../components/StatusChip';
+import { Chip, StatusChip } from '../../components/StatusChip';
 import { Txt } from '../../components/Txt';
 import { balanceOf } from '../../domain/bill/balance';
 import { sumOf } from '../../domain/collections';
@@ -40,7 +40,10 @@ export function BalanceCard({ bill, today, onConfirmAmount }: BalanceCardProps):
         {bill.instalments.length > 1 && <PartMarks bill={bill} />}
       </View>
       <Inline spread>
-        <StatusChip status={status} />
+        <Inline wrap gap={8} style={styles.chips}>
+          <StatusChip status={status} />
+          {bill.autopay && <Chip tone="muted" icon="refresh-cw" label={t('bill.autopay')} />}
+        </Inline>
         <Txt variant="label" color="muted">
           {t('bill.percentPaid', { percent: progress })}
         </Txt>
@@ -69,7 +72,6 @@ function AutopayState({ bill, today }: { bill: Bill; today: Day }): ReactNode {
       {next && (
         <Notice
           tone="muted"
-          icon="refresh-cw"
           text={t('bill.autopayNext', { amount: formatAmount(next.remaining, bill), day: formatDay(next.day, today) })}
         />
       )}
@@ -86,7 +88,7 @@ interface FigureProps {
 
 function Figure({ label, value, isMain, isLate }: FigureProps): ReactElement {
   return (
-    <Stack gap={0} accessible role="group" aria-label={`${label}: ${value}`} style={!isMain && layout.share}>
+    <Stack gap={0} accessible role="group" aria-label={`${label}: ${value}`} style={!isMain && styles.column}>
       <Txt variant="caption" color="muted">
         {label}
       </Txt>
@@ -96,3 +98,5 @@ function Figure({ label, value, isMain, isLate }: FigureProps): ReactElement {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ column: { minWidth: '45%', maxWidth: '100%' }, chips: { flexShrink: 1 } });

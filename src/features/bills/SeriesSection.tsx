@@ -62,8 +62,8 @@ export function SeriesSection({ details, onSkip }: { details: BillDetails; onSki
         />
         {neighbour(earlier, 'earlier')}
         {neighbour(later, 'later')}
-        {!later && <LinkRow icon="plus" title={t('bill.createNext')} onPress={() => action.run(createNext)} />}
-        {bill.paidAmount === 0 && <LinkRow icon="skip-forward" title={t('bill.skip')} onPress={onSkip} />}
+        {!later && <LinkRow isAction icon="plus" title={t('bill.createNext')} onPress={() => action.run(createNext)} />}
+        {bill.paidAmount === 0 && <LinkRow isAction icon="skip-forward" title={t('bill.skip')} onPress={onSkip} />}
       </RowGroup>
       {hasEnded && !later && <Notice tone="muted" text={t('bill.lastOfSeries')} />}
     </Section>

@@ -24,6 +24,7 @@ export const bill = {
     of: 'of {{amount}}',
     left: '{{amount}} left',
     overpaid: 'Overpaid by {{amount}}',
+    autopay: 'Autopay',
     autopayNext: 'Autopay takes {{amount}} on {{day}}.',
     autopayMisses: 'Autopay will not take {{amount}} of this bill. Record it when you have paid it.',
     statement: 'Statement',
