@@ -1,8 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import BADGE_PERMISSIONS from './plugins/badgePermissions.json';
 
 const GREEN = '#006C4C';
 const APP_ID = 'app.householdbills.tracker';
+const FACE_ID = 'Face ID unlocks your bills while the app lock is on.';
 
 const config: ExpoConfig = {
   name: 'Household Bills',
@@ -11,7 +13,14 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   updates: { enabled: false },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: 'A receipt is added to your photos only when you choose Save Image.',
+    },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: {
@@ -31,6 +40,8 @@ const config: ExpoConfig = {
       'android.permission.ACCESS_NETWORK_STATE',
       'android.permission.WAKE_LOCK',
       'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+      ...BADGE_PERMISSIONS,
     ],
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
@@ -38,14 +49,16 @@ const config: ExpoConfig = {
     // Plugins listed first run last, and this one must run after expo-notifications.
     './plugins/withoutPush',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: GREEN }],
-    // Its backup rules take in shared preferences only, which keeps records out of device transfers too.
-    ['expo-secure-store', { configureAndroidBackup: true, faceIDPermission: false }],
+    './plugins/withoutBackups',
+    // Its own backup rules would let shared preferences through, and reminders' texts are kept there.
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: FACE_ID }],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID }],
     [
       'expo-image-picker',
       {
         cameraPermission: 'The camera takes photos of receipts, which stay on this device.',
         microphonePermission: false,
-        photosPermission: false,
+        photosPermission: 'Photos that you choose are attached as receipts, and stay on this device.',
       },
     ],
     ['expo-splash-screen', { image: './assets/icon-foreground.png', imageWidth: 200, backgroundColor: GREEN }],
