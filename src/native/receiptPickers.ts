@@ -11,9 +11,7 @@ import { RECEIPT_TYPES, type PickedReceipt } from '../domain/receipts';
 import type { ReceiptStore } from './contracts/receipts';
 import { excursion } from './excursion';
 
-type Pickers = Pick<ReceiptStore, 'pickFiles' | 'takePhoto' | 'recoverPhoto'> & {
-  pickPhotos(most: number): Promise<PickedReceipt[]>;
-};
+type Pickers = Pick<ReceiptStore, 'pickFiles' | 'pickPhotos' | 'takePhoto' | 'recoverPhoto'>;
 
 const PHOTO = { mediaTypes: 'images', quality: 0.7 } as const;
 

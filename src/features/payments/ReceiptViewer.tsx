@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
-import { useConfirm } from '../../components/Confirm';
 import { Inline, layout } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Pending } from '../../components/states';
@@ -12,7 +11,9 @@ import { useServices } from '../../context/Services';
 import { GUTTER } from '../../design/tokens';
 import { PDF } from '../../domain/receipts';
 import { deleteReceipt } from '../../services/payments';
+import { announce } from '../announce';
 import type { RouteProps } from '../routes';
+import { ReceiptPhoto } from './ReceiptPhoto';
 import { useReceiptUri } from './Thumbnail';
 
 export function ReceiptViewer({
@@ -24,22 +25,12 @@ export function ReceiptViewer({
   const { t } = useTranslation();
   const { ports } = useServices();
   const { bottom } = useSafeAreaInsets();
-  const confirm = useConfirm();
   const action = useAction(toastProblem);
   const uri = useReceiptUri(attachment);
   const [unreadable, setUnreadable] = useState(false);
 
   async function remove(): Promise<void> {
-    if (
-      !(await confirm({
-        title: t('receipts.removeTitle'),
-        message: t('receipts.removeMessage'),
-        confirm: t('actions.remove'),
-        destructive: true,
-      }))
-    )
-      return;
-    await deleteReceipt(ports, attachment);
+    announce(ports, await deleteReceipt(ports, attachment), t('receipts.removed'));
     navigation.goBack();
   }
 
@@ -53,19 +44,7 @@ export function ReceiptViewer({
         </EmptyState>
       );
     }
-    return (
-      <ScrollView maximumZoomScale={5} contentContainerStyle={layout.fill}>
-        <Image
-          accessible
-          alt={t('receipts.image')}
-          aria-label={t('receipts.image')}
-          source={{ uri }}
-          resizeMode="contain"
-          onError={() => setUnreadable(true)}
-          style={layout.fill}
-        />
-      </ScrollView>
-    );
+    return <ReceiptPhoto uri={uri} onError={() => setUnreadable(true)} />;
   }
 
   return (

@@ -94,6 +94,14 @@ export function ReceiptsField({
         />
         <Button
           kind="outlined"
+          icon="image"
+          label={t('receipts.library')}
+          disabled={isFull}
+          onPress={() => void add(() => receipts.pickPhotos(LIMITS.receiptsPerPayment - count))}
+          style={layout.share}
+        />
+        <Button
+          kind="outlined"
           icon="paperclip"
           label={t('receipts.file')}
           disabled={isFull}
