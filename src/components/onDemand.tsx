@@ -1,6 +1,17 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
-import { bestEffort } from '../log/log';
-import { LoadFailed, Pending } from './states';
+import { useTranslation } from 'react-i18next';
+import { bestEffort, logFailure } from '../log/log';
+import { Button } from './Button';
+import { EmptyState, Pending } from './states';
+
+function MissingCode({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon="alert-circle" title={t('recovery.titles.missingCode')} text={t('recovery.messages.missingCode')}>
+      <Button label={t('actions.retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}
 
 export interface OnDemand<Module> {
   /** Loads it ahead of use, so that it is there at once, and offline. */
@@ -23,12 +34,15 @@ export function onDemand<Module>(importModule: () => Promise<Module>): OnDemand<
           if (Inner || failed) return;
           load().then(
             (module) => setState({ Inner: pick(module), failed: false }),
-            () => setState({ Inner: undefined, failed: true }),
+            (error: unknown) => {
+              logFailure('load code', error);
+              setState({ Inner: undefined, failed: true });
+            },
           );
         }, [Inner, failed]);
 
         if (Inner) return <Inner {...props} />;
-        return failed ? <LoadFailed onRetry={() => setState({ Inner, failed: false })} /> : <Pending />;
+        return failed ? <MissingCode onRetry={() => setState({ Inner, failed: false })} /> : <Pending />;
       },
   };
 }
