@@ -15,16 +15,16 @@ export default function App(): ReactElement {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <Themed appearance={useDisplay().appearance}>
         <StatusBar style="light" />
-        <TapGuard>
-          <LockGate>
-            <QueryProvider>
+        <QueryProvider>
+          <TapGuard>
+            <LockGate>
               <ConfirmProvider>
                 <Root />
               </ConfirmProvider>
-            </QueryProvider>
-            <Toasts />
-          </LockGate>
-        </TapGuard>
+              <Toasts />
+            </LockGate>
+          </TapGuard>
+        </QueryProvider>
       </Themed>
     </SafeAreaProvider>
   );

@@ -23,6 +23,9 @@ export function travel(timeZone) {
 }
 
 beforeEach(() => {
+  travel('America/Los_Angeles');
+  followTimeZone();
+  keepTimeIn(null);
   jest.useFakeTimers({
     now: atLocalTime('2027-01-06', '08:00'),
     doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
@@ -30,9 +33,6 @@ beforeEach(() => {
   getLocales.mockReturnValue([
     { languageTag: 'en-US', currencyCode: 'USD', regionCode: 'US', decimalSeparator: '.', digitGroupingSeparator: ',' },
   ]);
-  travel('America/Los_Angeles');
-  followTimeZone();
-  keepTimeIn(null);
   owner.reset();
   disk.clear();
   system.reset();
