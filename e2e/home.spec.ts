@@ -57,7 +57,7 @@ test('one tap pays a row, and a double tap pays nothing else', async ({ app }) =
   await app.button('Pay Phone, $10.00, due Jan 9').dblclick({ delay: 60 });
   await expect(app.region('Recently paid')).toContainText('1 bill · $10.00');
   await app.tap('Undo');
-  await expect(app.region('Due in the next 7 days')).toContainText('4 bills · $40.00 · 1 is shown above');
+  await expect(app.region('Due in the next 7 days')).toContainText('4 bills · $40.00 · 1 shown above');
   await app.button('Mark Paid in Full').dblclick({ delay: 60 });
   await expect(app.region('Next up')).toContainText('Phone');
   await app.tap(/^Left to pay: \$30\.00/);

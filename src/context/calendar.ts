@@ -1,11 +1,18 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Day, Month, Payday } from '../domain/records';
-import { loadDues, loadMonth, loadPayPeriods, type DuePage, type DueQuery, type MonthOverview, type PeriodsOverview } from '../services/calendar';
+import {
+  loadDues,
+  loadMonth,
+  loadPayPeriods,
+  type DueQuery,
+  type DuesOverview,
+  type MonthOverview,
+  type PeriodsOverview,
+} from '../services/calendar';
 import { loadPaydays } from '../services/paydays';
-import type { RowContext } from '../services/rowContext';
 import { useRecords } from './queries';
 
-export function useDues(query: DueQuery, limit: number): UseQueryResult<DuePage & RowContext> {
+export function useDues(query: DueQuery, limit: number): UseQueryResult<DuesOverview> {
   return useRecords(['dues', query, limit], (ports, today) => loadDues(ports, query, limit, today));
 }
 

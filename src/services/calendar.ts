@@ -1,10 +1,17 @@
 import { dueReader, type DueQuery, type DueReader } from '../data/dues';
 import { listPaydays } from '../data/paydays';
-import { addDays, FIRST_DAY, monthOf, monthSpan } from '../domain/calendar/days';
+import { addDays, earlierOf, FIRST_DAY, monthOf, monthSpan } from '../domain/calendar/days';
 import { sumOf } from '../domain/collections';
 import type { Due } from '../domain/dues/dues';
 import { mergeTotals, type DueTotal } from '../domain/dues/totals';
-import { payDatesBetween, paydaysOn, payLeft, payPeriods, type PayLeft, type PayPeriod } from '../domain/paydays/payPeriods';
+import {
+  payDatesBetween,
+  paydaysOn,
+  payLeft,
+  payPeriods,
+  type PayLeft,
+  type PayPeriod,
+} from '../domain/paydays/payPeriods';
 import type { Day, Month, Payday } from '../domain/records';
 import type { Ports } from './ports';
 import { readRowContext, type RowContext } from './rowContext';
@@ -29,14 +36,20 @@ async function readPage(reader: DueReader, query: DueQuery, limit: number): Prom
   return pageOf(...(await Promise.all([reader.list(query, limit), reader.totals(query)])));
 }
 
+export interface DuesOverview extends DuePage, RowContext {
+  overdue: DueTotal[];
+}
+
 /** The dues behind a total. */
-export function loadDues(ports: Ports, query: DueQuery, limit: number, today: Day): Promise<DuePage & RowContext> {
+export function loadDues(ports: Ports, query: DueQuery, limit: number, today: Day): Promise<DuesOverview> {
   return ports.db.read(async (sql) => {
-    const [page, context] = await Promise.all([
-      readPage(dueReader(sql, query, today), query, limit),
+    const reader = dueReader(sql, query, today);
+    const [page, overdue, context] = await Promise.all([
+      readPage(reader, query, limit),
+      reader.totals({ ...query, to: earlierOf(query.to, addDays(today, -1)), openOnly: true }),
       readRowContext(sql, today),
     ]);
-    return { ...page, ...context };
+    return { ...page, ...context, overdue };
   });
 }
 
@@ -53,9 +66,16 @@ export function loadMonth(ports: Ports, month: Month, chosenDay: Day | null, tod
   return ports.db.read(async (sql) => {
     const span = monthSpan(month);
     const reader = dueReader(sql, span, today);
-    const [byDay, paydays, context] = await Promise.all([reader.totals(span, 'day'), listPaydays(sql), readRowContext(sql, today)]);
+    const [byDay, paydays, context] = await Promise.all([
+      reader.totals(span, 'day'),
+      listPaydays(sql),
+      readRowContext(sql, today),
+    ]);
     const day = chosenDay ?? (month === monthOf(today) ? today : (byDay[0]?.key ?? span.from));
-    const page = pageOf(await reader.list({ from: day, to: day }, ROWS), byDay.filter(({ key }) => key === day));
+    const page = pageOf(
+      await reader.list({ from: day, to: day }, ROWS),
+      byDay.filter(({ key }) => key === day),
+    );
     return {
       ...context,
       month,
@@ -90,7 +110,10 @@ export function loadPayPeriods(ports: Ports, count: number, today: Day): Promise
       reader.totals(query),
       ...spans.map(async (period) => {
         const page = await readPage(reader, period, ROWS);
-        return { ...period, ...page, pay: payLeft(period, page.totals) };
+        // Where they do not all fit, those still to pay are the ones to show.
+        const isCrowded = page.count > ROWS && page.dues.some(({ remaining }) => remaining === 0);
+        const dues = isCrowded ? await reader.list({ ...period, openOnly: true }, ROWS) : page.dues;
+        return { ...period, ...page, dues, pay: payLeft(period, page.totals) };
       }),
     ]);
     return { ...context, periods, earlier: { query, totals } };

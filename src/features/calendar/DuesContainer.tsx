@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CardList } from '../../components/CardList';
 import { dueKey } from '../../components/DueRow';
-import { Card } from '../../components/layout';
+import { Card, Inline, Stack } from '../../components/layout';
 import { Screen, Scroll } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/states';
+import { Txt } from '../../components/Txt';
 import { useDues } from '../../context/calendar';
 import { GUTTER } from '../../design/tokens';
-import type { DuePage } from '../../services/calendar';
-import type { RowContext } from '../../services/rowContext';
+import { formatMoney } from '../../i18n/format';
+import type { DuesOverview } from '../../services/calendar';
 import { usePayBill } from '../payments/usePayBill';
 import type { RouteProps } from '../routes';
 import { ListedDue } from './ListedDue';
-import { TotalFigures } from './TotalFigures';
+import { Shares } from './Shares';
 
 const FIRST_ROWS = 30;
 
@@ -30,7 +31,7 @@ export function DuesContainer({ route }: RouteProps<'Dues'>): ReactElement {
 }
 
 interface DueListProps {
-  page: DuePage & RowContext;
+  page: DuesOverview;
   openOnly: boolean | undefined;
   onLimit: (rows: number) => void;
 }
@@ -38,7 +39,7 @@ interface DueListProps {
 function DueList({ page, openOnly, onLimit }: DueListProps): ReactElement {
   const { t } = useTranslation();
   const pay = usePayBill();
-  const { dues, count, totals } = page;
+  const { dues, count, totals, overdue } = page;
   if (count === 0) {
     return (
       <Scroll>
@@ -55,7 +56,17 @@ function DueList({ page, openOnly, onLimit }: DueListProps): ReactElement {
       header={
         <Card gap={16} style={styles.totals}>
           {totals.map((total) => (
-            <TotalFigures key={total.currency} total={total} openOnly={openOnly} />
+            <Stack key={total.currency} gap={8}>
+              <Inline spread gap={8}>
+                <Txt variant="amount">{formatMoney(openOnly ? total.remaining : total.amount, total.currency)}</Txt>
+                <Txt color="muted">{t('counts.bills', { count: total.count })}</Txt>
+              </Inline>
+              <Shares
+                total={total}
+                paid={openOnly ? 0 : total.amount - total.remaining}
+                overdue={overdue.find(({ currency }) => currency === total.currency)?.remaining ?? 0}
+              />
+            </Stack>
           ))}
         </Card>
       }

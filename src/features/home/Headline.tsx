@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Card, Inline, layout, Stack } from '../../components/layout';
-import { InBar, Txt } from '../../components/Txt';
+import { Chip } from '../../components/StatusChip';
+import { Heading, InBar, Txt } from '../../components/Txt';
 import { PaletteContext, themedStyles, usePalette } from '../../design/theme';
-import { DARK, LIGHT, RADIUS, type Palette } from '../../design/tokens';
+import { DARK, LIGHT, type Palette } from '../../design/tokens';
 import { daysBetween, FIRST_DAY } from '../../domain/calendar/days';
 import type { Needed } from '../../domain/paydays/outlook';
 import { formatDay, formatMoney } from '../../i18n/format';
 import type { HomeOverview } from '../../services/home';
-import { Shares } from '../calendar/TotalFigures';
+import { Shares } from '../calendar/Shares';
 import { RunningChart } from './RunningChart';
 
 /** The one card that is deep green in light and dark alike. */
@@ -42,40 +43,33 @@ function HeadlineCard({ overview }: { overview: HomeOverview }): ReactElement {
   const daysToGo = daysBetween(today, outlook.until) + 1;
   return (
     <Card role="region" aria-label={title}>
-      <Inline spread style={styles.top}>
-        <View style={styles.figure}>
-          <Txt variant="strong" color="primary" role="heading" aria-level={2}>
+      <View>
+        <Inline spread gap={8}>
+          <Heading variant="strong" color="primary">
             {title}
-          </Txt>
-          {first ? (
-            <Figure needed={first} title={title} overview={overview} />
-          ) : (
-            <>
-              <Txt variant="amount">{formatMoney(0, settings.currency)}</Txt>
-              {!awaitsReview && (
-                <Txt variant="caption" color="muted">
-                  {t('home.nothingDue', { day: formatDay(outlook.until, today) })}
-                </Txt>
-              )}
-            </>
-          )}
-        </View>
-        <View accessible style={styles.countdown}>
+          </Heading>
           <InBar>
-            <Txt variant="figure">{daysToGo}</Txt>
-            <Txt variant="caption" color="muted">
-              {t('home.daysToGo', { count: daysToGo })}
-            </Txt>
+            <Chip tone="muted" icon="calendar" label={t('home.daysToGo', { count: daysToGo })} />
           </InBar>
-        </View>
-      </Inline>
+        </Inline>
+        {first ? (
+          <Figure needed={first} title={title} overview={overview} />
+        ) : (
+          <Txt variant="amount">{formatMoney(0, settings.currency)}</Txt>
+        )}
+        {!first && !awaitsReview && (
+          <Txt variant="caption" color="muted">
+            {t('home.nothingDue', { day: formatDay(outlook.until, today) })}
+          </Txt>
+        )}
+      </View>
       {awaitsReview && <Txt variant="caption">{t('home.awaitsReview')}</Txt>}
       {outlook.running && <RunningChart running={outlook.running} horizon={outlook} today={today} />}
-      {first && <NeededShares needed={first} />}
+      {first && <Shares total={first} overdue={first.overdue} />}
       {others.map((needed) => (
         <Stack key={needed.currency} gap={8} style={styles.other}>
           <Figure needed={needed} title={title} overview={overview} />
-          <NeededShares needed={needed} />
+          <Shares total={needed} overdue={needed.overdue} />
         </Stack>
       ))}
     </Card>
@@ -108,20 +102,6 @@ function Figure({ needed, title, overview }: { needed: Needed; title: string; ov
   );
 }
 
-function NeededShares({ needed }: { needed: Needed }): ReactElement {
-  const { remaining, overdue, byAutopay } = needed;
-  return <Shares total={needed} shares={{ overdue, byHand: remaining - overdue - byAutopay, byAutopay }} />;
-}
-
 const useStyles = themedStyles((palette) => ({
-  top: { alignItems: 'flex-start', rowGap: 8 },
-  figure: { maxWidth: '100%' },
-  countdown: {
-    alignItems: 'center',
-    paddingHorizontal: 10,
-    paddingVertical: 8,
-    borderRadius: RADIUS.control,
-    backgroundColor: palette.fill,
-  },
   other: { paddingTop: 12, borderTopWidth: 1, borderTopColor: palette.border },
 }));

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { usePatternId } from '../../components/charts/Hatch';
 import { Inline } from '../../components/layout';
 import { InBar, Txt } from '../../components/Txt';
@@ -23,7 +23,7 @@ interface RunningChartProps {
   today: Day;
 }
 
-/** Climbs with each bill of the coming weeks. It is solid up to the headline's figure, and dashed after it. */
+/** Climbs from what is overdue with each coming bill: solid up to the headline's figure, and dashed after it. */
 export const RunningChart = memo(function RunningChart({ running, horizon, today }: RunningChartProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -53,7 +53,7 @@ export const RunningChart = memo(function RunningChart({ running, horizon, today
     }
     return `${path}H${endOf(to)}`;
   }
-  const area = (to: Day): string => `${line(today, to)}V${heightOf(overdue)}H0Z`;
+  const area = (to: Day): string => `${line(today, to)}V${FLOOR}H0Z`;
   const posts = (payday ? chartPaydays.map(startOf) : [endOf(until)]).map((x) => `M${x} 0V${FLOOR}`).join('');
 
   const weekEnds = [6, 13, 20].map((days) => addDays(today, days));
@@ -81,20 +81,11 @@ export const RunningChart = memo(function RunningChart({ running, horizon, today
               <Stop offset="0" stopColor={palette.primary} stopOpacity={0.28} />
               <Stop offset="1" stopColor={palette.primary} stopOpacity={0.02} />
             </LinearGradient>
-            <LinearGradient id={`${fade}late`} x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={palette.overdue} stopOpacity={0.6} />
-              <Stop offset="1" stopColor={palette.overdue} stopOpacity={0.06} />
-            </LinearGradient>
           </Defs>
           <Path d={area(chartUntil)} fill={`url(#${fade})`} />
           <Path d={area(until)} fill={palette.primary} opacity={0.35} />
           {overdue > 0 && (
-            <Rect
-              y={heightOf(overdue)}
-              width={width - INSET}
-              height={FLOOR - heightOf(overdue)}
-              fill={`url(#${fade}late)`}
-            />
+            <Path d={`M0 ${heightOf(overdue)}H${width - INSET}`} stroke={palette.overdue} strokeWidth={1.5} />
           )}
           <Path d={`M0 ${FLOOR}H${width - INSET}${posts}`} stroke={palette.border} fill="none" />
           <Path
