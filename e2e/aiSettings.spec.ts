@@ -4,7 +4,7 @@ import { expect, test } from './fixtures';
 
 const WATER = { title: 'Water', amount: 30, dueDate: '2027-01-07' };
 
-test('a restore leaves it off, and consent names the address that will be used', async ({ app, provider, page }) => {
+test('a restore leaves it off, and consent names the address that will be used', async ({ app, provider }) => {
   const saved = provider.url.replace('127.0.0.1', 'localhost');
   await app.restore(backupOf([WATER], { aiEnabled: true, aiBaseUrl: saved, aiModel: 'm' }));
   await expect(app.region('Next up')).toBeVisible();
@@ -23,7 +23,7 @@ test('a restore leaves it off, and consent names the address that will be used',
   await expect(app.toggle('AI Entry')).toBeChecked();
   await app.tap('Close');
   await app.answer('Discard');
-  await page.reload();
+  await app.tab('Home');
   await app.tap('AI Entry');
   await app.tap('Show what will be sent');
   await expect(app.region('The request')).toContainText(`POST ${provider.url}/chat/completions`);
