@@ -1,4 +1,4 @@
-// Draws the app's icons into assets/: a receipt with a part-filled bar.
+// Draws the app's icons into assets/ and public/: a receipt with a part-filled bar.
 const { chromium } = require('@playwright/test');
 const { launchOptions } = require('./chromium');
 
@@ -18,18 +18,20 @@ const ICONS = [
   { name: 'favicon', size: 64, scale: 1.1, radius: 22 },
   { name: 'icon-foreground', size: 1024, scale: 0.68 },
   { name: 'notification-icon', size: 96, scale: 1.35 },
+  { name: 'icon-192', size: 192, scale: 0.95, radius: 0, folder: 'public' },
+  { name: 'icon-512', size: 512, scale: 0.95, radius: 0, folder: 'public' },
 ];
 
 (async () => {
   const browser = await chromium.launch(launchOptions());
-  for (const { name, size, scale, radius } of ICONS) {
+  for (const { name, size, scale, radius, folder = 'assets' } of ICONS) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     const ground = radius === undefined ? '' : `<rect width="100" height="100" rx="${radius}" fill="#006C4C"/>`;
     const mark = `<g transform="translate(50 50) scale(${scale}) translate(-50 -50)">${MARK}</g>`;
     await page.setContent(
       `<body style="margin:0"><svg viewBox="0 0 100 100" style="display:block">${ground}${mark}</svg>`,
     );
-    await page.screenshot({ path: `assets/${name}.png`, omitBackground: radius !== 0 });
+    await page.screenshot({ path: `${folder}/${name}.png`, omitBackground: radius !== 0 });
   }
   await browser.close();
 })();
