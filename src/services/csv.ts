@@ -1,43 +1,35 @@
-import { allBills } from '../data/bills';
-import { listCategories } from '../data/categories';
 import type { Sql } from '../data/database';
 import { putRecords, readHousehold } from '../data/household';
-import { allPayments } from '../data/payments';
-import { problem, Refusal, type Problem } from '../domain/problems';
+import { billsFingerprint, rememberedLayouts } from '../data/imports';
+import { storeChanges } from '../data/ledger';
+import { takeRestorePoint } from '../data/restorePoints';
+import { Refusal } from '../domain/problems';
 import type { Day } from '../domain/records';
-import type { FileKind } from '../formats/csv/columns';
-import { billsCsv, paymentsCsv } from '../formats/csv/export';
-import {
-  planImport,
-  type ImportChoices,
-  type ImportPlan,
-  type ImportQuestion,
-  type ImportReport,
-} from '../formats/csv/plan';
-import { readTable, type CsvTable } from '../formats/csv/table';
+import type { ImportChoices } from '../formats/csv/choices';
+import { planImport, planInSteps, type ImportPlan, type Surroundings } from '../formats/csv/plan';
+import type { ImportQuestion } from '../formats/csv/questions';
+import type { ImportReport } from '../formats/csv/report';
+import { headerKey, type RememberedLayouts } from '../formats/csv/sheet';
+import type { Steps } from '../formats/csv/steps';
+import type { CsvFile } from '../formats/csv/text';
 import { checkFileSize, type PickedFile } from '../formats/files';
-import { change, rowProgress, stampNow, todayOf, type OnProgress, type Ports } from './ports';
+import { requireCaughtUp } from './act';
+import { ensureCaughtUp } from './catchUp';
+import { change, rowProgress, stampNow, yieldToScreen, type OnProgress, type Ports } from './ports';
+import { goBackTo } from './restore';
 
-/** Hands over the bills file, then the payments file. Both are read at one moment, so they agree. */
-export async function exportCsv(ports: Ports): Promise<void> {
-  const texts: Record<FileKind, string> = await ports.db.read(async (sql) => ({
-    bills: billsCsv(await allBills(sql), await listCategories(sql)),
-    payments: paymentsCsv(await allPayments(sql)),
-  }));
-  for (const [kind, text] of Object.entries(texts)) {
-    await ports.documents.share(`${kind}-${todayOf(ports)}.csv`, 'text/csv', new TextEncoder().encode(text));
-  }
-}
+const LAYOUTS_KEPT = 20;
+const LONGEST_TURN_MS = 40;
 
-export async function readCsvFiles(files: readonly PickedFile[]): Promise<CsvTable[]> {
-  files.forEach(checkFileSize);
-  const tables: CsvTable[] = [];
-  for (const file of files) tables.push(readTable(file.name, await file.bytes()));
-  return tables;
+export async function readCsvFiles(picked: readonly PickedFile[]): Promise<CsvFile[]> {
+  picked.forEach(checkFileSize);
+  const files: CsvFile[] = [];
+  for (const file of picked) files.push({ name: file.name, bytes: await file.bytes() });
+  return files;
 }
 
 export interface ImportPreview {
-  tables: readonly CsvTable[];
+  files: readonly CsvFile[];
   choices: ImportChoices;
   outcome: ImportPlan | ImportQuestion;
   /** What the outcome was worked out against. */
@@ -45,39 +37,82 @@ export interface ImportPreview {
   today: Day;
 }
 
-async function preview(
+interface Watch {
+  onProgress?: OnProgress;
+  signal?: AbortSignal;
+}
+
+async function inTurns<T>(steps: Steps<T>, { onProgress, signal }: Watch): Promise<T | null> {
+  for (let turnStart = performance.now(); !signal?.aborted;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    if (performance.now() - turnStart < LONGEST_TURN_MS) continue;
+    onProgress?.(step.value);
+    await yieldToScreen();
+    turnStart = performance.now();
+  }
+  return null;
+}
+
+async function readSurroundings({ locale }: Ports, sql: Sql): Promise<Surroundings> {
+  return { stored: await readHousehold(sql), remembered: await rememberedLayouts.read(sql), grouping: locale.grouping };
+}
+
+/** Changes no record. Null if it was cancelled. */
+export async function previewImport(
   ports: Ports,
-  sql: Sql,
-  tables: readonly CsvTable[],
+  files: readonly CsvFile[],
   choices: ImportChoices,
-): Promise<ImportPreview> {
-  const stored = await readHousehold(sql);
+  watch: Watch = {},
+): Promise<ImportPreview | null> {
+  await ensureCaughtUp(ports);
+  const { version } = ports.changes;
+  const surroundings = await ports.db.read((sql) => readSurroundings(ports, sql));
   const stamp = stampNow(ports);
-  const outcome = planImport(tables, stored, choices, stamp, ports.locale.grouping);
-  return { tables, choices, outcome, version: ports.changes.version, today: stamp.today };
+  const outcome = await inTurns(planInSteps(files, choices, stamp, surroundings), watch);
+  return outcome && { files, choices, outcome, version, today: stamp.today };
 }
 
-/** Writes nothing. */
-export function previewImport(
-  ports: Ports,
-  tables: readonly CsvTable[],
-  choices: ImportChoices,
-): Promise<ImportPreview> {
-  return ports.db.read((sql) => preview(ports, sql, tables, choices));
+async function rememberLayouts(sql: Sql, { sheets }: ImportReport, choices: ImportChoices): Promise<void> {
+  const chosen: RememberedLayouts = sheets
+    .filter(({ sheet }) => choices.layout?.[sheet.key] && sheet.header && !sheet.isOwnLayout)
+    .map(({ sheet }) => [headerKey(sheet.table), sheet.layout]);
+  if (chosen.length === 0) return;
+  const earlier = (await rememberedLayouts.read(sql)).filter(([header]) => !new Map(chosen).has(header));
+  await rememberedLayouts.write(sql, [...earlier, ...chosen].slice(-LAYOUTS_KEPT));
 }
 
-/** One transaction. A preview that has gone out of date is worked out again inside it. */
-export function commitImport(ports: Ports, shown: ImportPreview, onProgress?: OnProgress): Promise<ImportReport> {
-  return change(ports, async (sql, { today }) => {
-    const current = shown.version === ports.changes.version && shown.today === today;
-    const { outcome } = current ? shown : await preview(ports, sql, shown.tables, shown.choices);
-    if (outcome.kind === 'question') throw new Refusal(questionText(outcome));
-    const { writes } = outcome;
-    await putRecords(sql, writes, rowProgress(onProgress, writes.bills.length + writes.payments.length));
-    return outcome.report;
+export interface Imported {
+  report: ImportReport;
+  pointId: number;
+  fingerprint: string;
+}
+
+/** One transaction, after a restore point. A preview that has gone out of date is worked out again inside it. */
+export function commitImport(ports: Ports, shown: ImportPreview, onProgress?: OnProgress): Promise<Imported> {
+  return change(ports, async (sql, stamp) => {
+    await requireCaughtUp(sql, stamp);
+    const isCurrent = shown.version === ports.changes.version && shown.today === stamp.today;
+    const outcome = isCurrent
+      ? shown.outcome
+      : planImport(shown.files, shown.choices, stamp, await readSurroundings(ports, sql));
+    if (outcome.kind !== 'plan') throw new Refusal(outcome.text);
+
+    const { report, additions, changes } = outcome;
+    const pointId = await takeRestorePoint(sql, 'import', stamp.at);
+    await putRecords(sql, additions, rowProgress(onProgress, additions.bills.length + additions.payments.length));
+    await storeChanges(sql, changes);
+    await rememberLayouts(sql, report, shown.choices);
+    return { report, pointId, fingerprint: await billsFingerprint(sql) };
   });
 }
 
-export function questionText({ file, typed }: ImportQuestion): Problem {
-  return problem('csv.dateQuestion', { name: file, typed });
+/** Goes back to the import's restore point, unless that would take a later change along. */
+export async function undoImport(
+  ports: Ports,
+  { pointId, fingerprint }: Imported,
+  onProgress?: OnProgress,
+): Promise<void> {
+  if ((await ports.db.read(billsFingerprint)) !== fingerprint) throw new Refusal('csv.changedSince');
+  await goBackTo(ports, pointId, onProgress);
 }

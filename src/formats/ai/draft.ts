@@ -19,7 +19,7 @@ import { accepted, declined, type Reading } from '../../domain/problems';
 import type { Bill, Cents, Day, Method, Recurrence } from '../../domain/records';
 import { field, readWith } from '../../domain/schemas';
 import { datesFrom, daysUntil, scheduleFrom } from '../../domain/series/schedule';
-import { dateColumn } from '../csv/dates';
+import { unambiguousDay } from '../csv/dateColumn';
 import { recurrenceIn } from '../csv/recurrence';
 import type { AnswerFlaw } from './failure';
 import { parseJsonOrNull, type Answer } from './response';
@@ -82,14 +82,14 @@ function readRecurrence(text: string): Reading<Recurrence> {
 }
 
 /** Any spelling that an import would take without asking, so not 3/4/2027. */
-function readAnyDay(text: string): Reading<Day> {
-  const column = dateColumn([text]);
-  return column.question ? declined('input.dateInvalid') : column.read(text);
+function readAnyDay(text: string, today: Day): Reading<Day> {
+  const day = unambiguousDay(text, today);
+  return day ? accepted(day) : declined('input.dateInvalid');
 }
 
 function dayField(today: Day, check: Reader<Day>): Schema<Day> {
   return field((text) => {
-    const day = readAnyDay(text.toLowerCase() === 'today' ? today : text);
+    const day = readAnyDay(text.toLowerCase() === 'today' ? today : text, today);
     return day.ok ? check(day.value) : day;
   });
 }

@@ -1,78 +1,87 @@
-import { letters } from '../../domain/text';
+import type { Method, Recurrence } from '../../domain/records';
+import type { FileKind } from './export';
+import type { RowStatus } from './words/language';
 
-// Each column with the header words that mean it, best first. The keys are the exported header, in order.
-const BILL_WORDS = {
-  id: 'id',
-  title: 'title name billname bill billtitle description item expense',
-  amount: 'amount amountdue billamount price cost',
-  currency: 'currency currencycode',
-  dueDate: 'duedate nextdue nextduedate nextpayment nextpaymentdate due dueon datedue',
-  category: 'category',
-  company: 'company payee provider vendor biller',
-  notes: 'notes note comments comment memo description',
-  recurrence: 'recurrence frequency repeats repeat billingcycle',
-};
+/** What a column can be used as, in the order that the choices are offered. */
+export const COLUMNS = [
+  'title',
+  'amount',
+  'dueDate',
+  'recurrence',
+  'currency',
+  'category',
+  'company',
+  'notes',
+  'status',
+  'amountPaid',
+  'paidOn',
+  'method',
+  'reference',
+  'autopay',
+  'endDate',
+  'endCount',
+  'interval',
+  'month',
+  'year',
+  'type',
+  'active',
+  'inactive',
+  'id',
+  'billId',
+] as const;
 
-const PAYMENT_WORDS = {
-  id: 'id paymentid',
-  billId: 'billid',
-  amount: 'amount amountpaid',
-  paidOn: 'paidon paiddate datepaid paymentdate date',
-  method: 'method paymentmethod',
-  reference: 'reference referencenumber ref',
-  notes: 'notes note comments comment memo',
-};
+export type Column = (typeof COLUMNS)[number];
 
-export type BillColumn = keyof typeof BILL_WORDS;
-export type PaymentColumn = keyof typeof PAYMENT_WORDS;
-export type Column = BillColumn | PaymentColumn;
-export type FileKind = 'bills' | 'payments';
-
-export const BILL_COLUMNS = Object.keys(BILL_WORDS) as BillColumn[];
-export const PAYMENT_COLUMNS = Object.keys(PAYMENT_WORDS) as PaymentColumn[];
-
-const KINDS: Record<FileKind, { words: Partial<Record<Column, string>>; required: Column[] }> = {
-  bills: { words: BILL_WORDS, required: ['title', 'amount', 'dueDate'] },
-  payments: { words: PAYMENT_WORDS, required: ['billId', 'amount', 'paidOn'] },
-};
-
-export interface Header {
-  kind: FileKind;
-  /** Where each column that the file has stands. */
-  positions: Partial<Record<Column, number>>;
-  missing: Column[];
-  /** A header word that stands twice. */
-  repeated?: string;
+export interface WordMeaning {
+  recurrence: Recurrence;
+  status: RowStatus;
+  method: Method;
 }
 
-/** "Amount (EUR)" is the amount column; what the brackets hold is a remark. */
-export function splitHeading(cell: string): { word: string; remark: string } {
-  const [, name = '', remark = ''] = /^([^([]*)(?:[([]([^)\]]*))?/.exec(cell.slice(0, 100)) ?? [];
-  return { word: letters(name), remark: remark.trim() || name.replace(/[^$£¥€₹]/g, '') };
+export type WordColumn = keyof WordMeaning;
+export const WORD_COLUMNS: readonly WordColumn[] = ['recurrence', 'status', 'method'];
+
+/** In place of a meaning: rows with this word are skipped. */
+export const LEAVE_OUT = 'leaveOut';
+
+/** How a file is read. */
+export interface Layout {
+  hasHeader: boolean;
+  /** By position. Null is a column that is ignored. */
+  columns: (Column | null)[];
+  /** What the user says that unknown words mean, each by its key. */
+  words: { column: WordColumn; key: string; meaning: WordMeaning[WordColumn] | typeof LEAVE_OUT }[];
 }
 
-function readAs(kind: FileKind, words: string[]): Header {
-  const header: Header = { kind, positions: {}, missing: [] };
-  const taken = new Set<number>();
-  for (const [column, list] of Object.entries(KINDS[kind].words) as [Column, string][]) {
-    const word = list.split(' ').find((candidate) => words.includes(candidate) && !taken.has(words.indexOf(candidate)));
-    if (word === undefined) continue;
-    const position = words.indexOf(word);
-    taken.add(position);
-    header.positions[column] = position;
-    if (words.lastIndexOf(word) !== position) header.repeated = word;
+export function kindOf({ columns }: Pick<Layout, 'columns'>): FileKind {
+  return columns.includes('billId') ? 'payments' : 'bills';
+}
+
+/** A list of what was paid needs no amounts and dates besides. */
+const STAND_INS: Partial<Record<Column, Column>> = { amount: 'amountPaid', dueDate: 'paidOn' };
+const REQUIRED: Record<FileKind, Column[]> = {
+  bills: ['title', 'amount', 'dueDate'],
+  payments: ['billId', 'amount', 'paidOn'],
+};
+
+export type Positions = Partial<Record<Column, number>>;
+
+export function positionsOf({ columns }: Pick<Layout, 'columns'>): Positions {
+  const positions: Positions = {};
+  for (const column of COLUMNS) {
+    const position = columns.indexOf(columns.includes(column) ? column : (STAND_INS[column] ?? column));
+    if (position >= 0) positions[column] = position;
   }
-  header.missing = KINDS[kind].required.filter((column) => header.positions[column] === undefined);
-  return header;
+  return positions;
 }
 
-/** Higher for a likelier header. Having every required column outweighs any number of others. */
-export function headerScore({ positions, missing }: Header): number {
-  return Object.keys(positions).length + (missing.length === 0 ? 100 : 0);
+export function missingColumns(layout: Pick<Layout, 'columns'>): Column[] {
+  const positions = positionsOf(layout);
+  return REQUIRED[kindOf(layout)].filter((column) => positions[column] === undefined);
 }
 
-export function readHeader(cells: readonly string[]): Header {
-  const words = cells.map((cell) => splitHeading(cell).word);
-  const [bills, payments] = [readAs('bills', words), readAs('payments', words)];
-  return headerScore(payments) > headerScore(bills) ? payments : bills;
+/** Gives a column a use, which any other column that had it loses. */
+export function withColumn(layout: Layout, position: number, column: Column | null): Layout {
+  const columns = layout.columns.map((old, index) => (index === position ? column : old === column ? null : old));
+  return { ...layout, columns };
 }

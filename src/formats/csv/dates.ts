@@ -1,92 +1,93 @@
-import { isDay } from '../../domain/calendar/days';
-import { accepted, declined, type Reading } from '../../domain/problems';
+import dayjs from 'dayjs';
+import customParseFormat from 'dayjs/plugin/customParseFormat';
+import { addDays, daysBetween, isDay } from '../../domain/calendar/days';
 import type { Day } from '../../domain/records';
-import { excerpt, fold } from '../../domain/text';
+import { fold, westernDigits } from '../../domain/text';
+import type { DateOrder } from './choices';
+import { LONGEST_PHRASE, wordTest } from './words';
+import { isWeekday, monthNamed } from './words/calendar';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+dayjs.extend(customParseFormat);
 
 /** A cell's day under each order; null where that order gives no real day. */
-interface Candidates extends Record<DateOrder, Day | null> {
-  /** Cells written the same way share one order. Dates that need none have no style. */
-  style?: 'dotted' | 'slashed';
+export interface WrittenDate extends Record<DateOrder, Day | null> {
+  /** What stands between its figures, when their order has to be decided. */
+  mark?: string;
+  lacksYear?: boolean;
 }
 
-const MONTHS = 'january february march april may june july august september october november december'.split(' ');
-const TIME = /(?:t|,? )\d\d?:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[ap]m)? ?(?:z|utc|[+-]\d\d(?::?\d\d)?)?$/;
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
+const TIME =
+  /(?:t|,? (?:at |um )?)\d\d?:\d\d(?::\d\d(?:[.,]\d+)?)?(?: ?[ap]\.?m\.?)?(?: ?(?:z|utc|gmt|uhr|[a-z]{1,2}[ds]t|cet)\b)?(?: ?[+-]\d\d(?::?\d\d)?)?(?: \(.*)?/;
+const SPREADSHEET_DAY_ZERO = '1899-12-30';
+/** 1982 to 2091. Other five-figure numbers are more likely something else. */
+const DAY_NUMBER = /^([3-6]\d{4})(?:[.,]\d+)?$/;
+const isFiller = wordTest(({ aroundDay }) => aroundDay);
 
-function dayFrom(year = '', month = '', date = ''): Day | null {
-  const fullYear = year.length === 2 ? (year < '70' ? '20' : '19') + year : year;
-  const monthNumber = /^\d/.test(month) ? month : String(MONTHS.findIndex((name) => name.startsWith(month)) + 1);
-  const day = `${fullYear}-${monthNumber.padStart(2, '0')}-${date.padStart(2, '0')}`;
+function dayFrom(year = '', month: string | number = '', date = ''): Day | null {
+  const parsed = dayjs(`${year}-${Number(month)}-${Number(date)}`, year.length === 2 ? 'YY-M-D' : 'YYYY-M-D', true);
+  const day = parsed.isValid() ? parsed.format('YYYY-MM-DD') : '';
   return isDay(day) ? day : null;
 }
 
-function certain(day: Day | null): Candidates {
-  return { dayFirst: day, monthFirst: day };
+function nearestTo(today: Day, month?: string | number, date?: string): Day | null {
+  const days = [1, 0, -1].flatMap((step) => dayFrom(String(Number(today.slice(0, 4)) + step), month, date) ?? []);
+  return days.sort((a, b) => Math.abs(daysBetween(today, a)) - Math.abs(daysBetween(today, b)))[0] ?? null;
 }
 
-function candidatesOf(cell: string): Candidates {
-  if (isDay(cell)) return certain(cell);
-  // A time of day is dropped, never converted: the calendar day stays as written.
-  const text = fold(cell.slice(0, 80))
-    .trim()
-    .replace(/\s+/g, ' ')
-    .replace(TIME, '')
-    .replace(WEEKDAY, '')
-    .replace(/(\d)(?:st|nd|rd|th)\b/, '$1');
+function certain(day: Day | null, lacksYear?: boolean): WrittenDate {
+  return { dayFirst: day, monthFirst: day, yearFirst: day, lacksYear };
+}
 
-  let found =
-    /^(\d{4}) ?[-/.年] ?(\d\d?|[a-z]{3,9}) ?[-/.月] ?(\d\d?)[.日]?$/.exec(text) ?? /^(\d{4})(\d\d)(\d\d)$/.exec(text);
+function inFigures(text: string, today: Day): WrittenDate {
+  let found = /^(\d{4})[-/. 年]+(\d\d?)[-/. 月]+(\d\d?)[. 日]*$/.exec(text) ?? /^(\d{4})(\d\d)(\d\d)$/.exec(text);
   if (found) return certain(dayFrom(found[1], found[2], found[3]));
-  found = /^(\d\d?)[-/. ]*([a-z]{3,9})[-/., ]*(\d{4}|\d\d)$/.exec(text);
-  if (found) return certain(dayFrom(found[3], found[2], found[1]));
-  found = /^([a-z]{3,9})[-/. ]*(\d\d?)[-/., ]+(\d{4}|\d\d)$/.exec(text);
-  if (found) return certain(dayFrom(found[3], found[1], found[2]));
-  found = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)\.?$/.exec(text);
-  if (!found) return certain(null);
-  const [, first, mark, second, year] = found;
-  return {
-    dayFirst: dayFrom(year, second, first),
-    monthFirst: dayFrom(year, first, second),
-    style: mark === '.' ? 'dotted' : 'slashed',
-  };
-}
+  found = /^(\d\d?) ?月 ?(\d\d?) ?[日号]$/.exec(text);
+  if (found) return certain(nearestTo(today, found[1], found[2]), true);
+  found = DAY_NUMBER.exec(text);
+  if (found) return certain(addDays(SPREADSHEET_DAY_ZERO, Number(found[1])));
 
-export interface DateQuestion extends Record<DateOrder, Day> {
-  typed: string;
-}
-
-export type DateColumn = { question: DateQuestion } | { question?: undefined; read: (cell: string) => Reading<Day> };
-
-/** Decides the order of day and month from the whole column, or asks when its values fit both. */
-export function dateColumn(cells: readonly string[], answer?: DateOrder): DateColumn {
-  const known = new Map([...new Set(cells)].map((cell) => [cell, candidatesOf(cell)]));
-  const orders: Partial<Record<'dotted' | 'slashed', DateOrder>> = {};
-
-  for (const style of ['dotted', 'slashed'] as const) {
-    const proven = new Set<DateOrder>(style === 'dotted' ? ['dayFirst'] : []);
-    let question: DateQuestion | undefined;
-    for (const [typed, { dayFirst, monthFirst, style: own }] of known) {
-      if (own !== style || dayFirst === monthFirst) continue;
-      if (dayFirst && monthFirst) question ??= { typed: excerpt(typed), dayFirst, monthFirst };
-      else proven.add(dayFirst ? 'dayFirst' : 'monthFirst');
-    }
-    if (proven.size === 1) orders[style] = [...proven][0];
-    else if (question && !answer) return { question };
-    else orders[style] = answer;
+  const [, first, mark, second, last] = /^(\d\d?) ?([-/.]) ?(\d\d?)(?: ?\2 ?(\d{4}|\d\d))?\.?$/.exec(text) ?? [];
+  if (last) {
+    const yearFirst = last.length === 2 && first?.length === 2 ? dayFrom(first, second, last) : null;
+    return { dayFirst: dayFrom(last, second, first), monthFirst: dayFrom(last, first, second), yearFirst, mark };
   }
+  // "12.05" is an amount and "1-15" a range.
+  if (!mark || !/\/|\.$|^\d\d-\d\d$/.test(text)) return certain(null);
+  const [dayFirst, monthFirst] = [nearestTo(today, second, first), nearestTo(today, first, second)];
+  return { dayFirst, monthFirst, yearFirst: null, mark, lacksYear: true };
+}
 
-  return {
-    read(cell) {
-      if (!cell.trim()) return declined('csv.dateMissing');
-      const found = known.get(cell) ?? candidatesOf(cell);
-      const order = found.style && orders[found.style];
-      const day = order ? found[order] : (found.dayFirst ?? found.monthFirst);
-      if (day) return accepted(day);
-      return declined(/^\s*\d{5}(\.\d+)?\s*$/.test(cell) ? 'csv.dateIsSerial' : 'csv.dateUnreadable', {
-        typed: excerpt(cell),
-      });
-    },
-  };
+function withMonthName(text: string, month: number, today: Day): WrittenDate {
+  const [first = '', second, ...more] = text.match(/\d+/g) ?? [];
+  // "Jan-27" is how a spreadsheet writes January 2027.
+  if (more.length > 0 || /^[a-z.]+(?:-| ?')\d\d$/.test(text)) return certain(null);
+  if (second === undefined) return certain(nearestTo(today, month, first), true);
+  // Two figures on one side of the month are a range of days, unless one is plainly a year.
+  if (/(?:^|\D)\d\d? ?[-/] ?\d\d?(?!\d)/.test(text)) return certain(null);
+  return certain(first.length === 4 ? dayFrom(first, month, second) : dayFrom(second, month, first));
+}
+
+/** A time of day is dropped, never converted: the calendar day stays as written. */
+export function writtenDate(cell: string, today: Day): WrittenDate {
+  if (isDay(cell)) return certain(cell);
+  const typed = cell.trim();
+  if (typed.length > LONGEST_PHRASE) return certain(null);
+  const text = fold(westernDigits(typed))
+    .replace(/\s+/g, ' ')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(TIME, '')
+    .replace(/ ?\(.\)$/, '');
+  const words = text.match(/[a-z]+/g) ?? [];
+  if (words.length === 0) return inFigures(text, today);
+  // The last one, since "mar" is a Tuesday as well.
+  const monthAt = words.map((word) => monthNamed(word) > 0).lastIndexOf(true);
+  if (!words.every((word, index) => index === monthAt || isWeekday(word) || isFiller(word))) return certain(null);
+  if (monthAt >= 0) return withMonthName(text, monthNamed(words[monthAt] ?? ''), today);
+  return inFigures(text.replace(/^\D+|[, (]+[a-z.) ]+$/g, ''), today);
+}
+
+export function isDate(cell: string): boolean {
+  // Any leap year will do.
+  const { dayFirst, monthFirst, yearFirst } = writtenDate(cell, '2028-01-01');
+  return (dayFirst ?? monthFirst ?? yearFirst) !== null;
 }

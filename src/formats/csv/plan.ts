@@ -1,116 +1,205 @@
 import { tallyPayments, withBalance } from '../../domain/bill/balance';
-import { groupBy } from '../../domain/collections';
-import type { GroupingMark } from '../../domain/money/amounts';
-import { newSeries, NO_TERMS } from '../../domain/newRecords';
-import type { Bill, Category, Day, Household, Payment, Series, SeriesFacts, Stamp } from '../../domain/records';
-import { withProgress } from '../../domain/series/periods';
-import { scheduleFrom } from '../../domain/series/schedule';
-import { dateColumn, type DateOrder, type DateQuestion } from './dates';
-import { startMerge, type Merge } from './merge';
-import { cellsOf, dateColumnOf, eachRow, type SkippedRow } from './rows';
-import type { CsvTable } from './table';
-
-export interface ImportChoices {
-  /** By the file's position among those picked. */
-  dateOrders: Partial<Record<number, DateOrder>>;
-  leaveOutDuplicates: boolean;
-  createNextBills: boolean;
-}
-
-export const DEFAULT_CHOICES: ImportChoices = { dateOrders: {}, leaveOutDuplicates: true, createNextBills: true };
-
-export interface ImportReport extends Pick<Merge, 'billTally' | 'paymentTally' | 'duplicates' | 'currencyChanges'> {
-  rowCount: number;
-  skipped: SkippedRow[];
-  ignoredColumns: string[];
-  newCategories: string[];
-  nextBills: { title: string; dueDate: Day }[];
-}
+import { LAST_DAY } from '../../domain/calendar/days';
+import { compareText, groupBy, sumOf } from '../../domain/collections';
+import { BUILT_IN_CATEGORIES, defaultSettings } from '../../domain/defaults';
+import { advanceSeries } from '../../domain/ledger/advance';
+import type { Changes } from '../../domain/ledger/ledger';
+import { added, removed } from '../../domain/ledger/tracked';
+import { totalsByCurrency, type GroupingMark } from '../../domain/money/amounts';
+import { problem } from '../../domain/problems';
+import type { Bill, Day, Household, Stamp } from '../../domain/records';
+import { readBillRows } from './billRows';
+import { chosen, type ImportChoices } from './choices';
+import { Draft, type Stored } from './draft';
+import { formSeries, type SeriesWithBills } from './formSeries';
+import { readPaymentRows } from './paymentRows';
+import { Asked, type ImportQuestion } from './questions';
+import type { ImportReport } from './report';
+import type { Conventions, RowsRead } from './rows';
+import { sheetOf, type RememberedLayouts, type Sheet } from './sheet';
+import { eachInSteps, inOneGo, mapInSteps, stretch, type Steps } from './steps';
+import type { CsvTable } from './syntax';
+import { readTable } from './table';
+import { takeBills } from './takeBills';
+import { billNamed, takePaidColumns, takePayments } from './takePayments';
+import type { CsvFile } from './text';
 
 export interface ImportPlan {
   kind: 'plan';
   report: ImportReport;
-  /** Only what is new or different. */
-  writes: { categories: Category[]; series: Series[]; bills: Bill[]; payments: Payment[] };
+  /** Records that have nothing to do with the stored ones. They are written first. */
+  additions: Pick<Household, 'categories' | 'series' | 'bills' | 'payments'>;
+  /** The rest, with what catch-up adds. */
+  changes: Changes;
 }
 
-export interface ImportQuestion extends DateQuestion {
-  kind: 'question';
-  fileIndex: number;
-  file: string;
+/** What an import depends on, besides its files. Left out, it is an empty app in US English. */
+export interface Surroundings {
+  stored?: Stored;
+  grouping?: GroupingMark;
+  remembered?: RememberedLayouts;
 }
 
-function deriveBills(merge: Merge, before: ReadonlyMap<string, Bill>, { today, at }: Stamp): Map<string, Bill> {
-  const paymentsByBill = groupBy(merge.payments.values(), ({ billId }) => billId);
-  const bills = new Map<string, Bill>();
-  for (const [id, facts] of merge.bills) {
-    const old = before.get(id);
-    const bill = withBalance(facts, tallyPayments(paymentsByBill.get(id) ?? []), today);
-    const same =
-      facts === old &&
-      bill.paidAmount === old.paidAmount &&
-      bill.lastPaidOn === old.lastPaidOn &&
-      bill.status === old.status;
-    bills.set(id, same ? old : Object.assign(bill, { updatedAt: at }));
+// Each answer plans afresh, and a large file should be taken apart only once.
+const tables = new WeakMap<CsvFile, { encoding: string | undefined; table: CsvTable }>();
+
+function* sheetFrom(
+  file: CsvFile,
+  key: string,
+  choices: ImportChoices,
+  remembered: RememberedLayouts,
+  today: Day,
+): Steps<Sheet> {
+  const encoding = chosen(choices, 'encoding', key);
+  const known = tables.get(file);
+  const table = known && known.encoding === encoding ? known.table : yield* readTable(file, key, encoding);
+  tables.set(file, { encoding, table });
+  return sheetOf(table, key, choices, remembered, today);
+}
+
+function* rowsOf<Row>(
+  { report }: Draft,
+  sheets: Sheet[],
+  read: (sheet: Sheet) => Steps<RowsRead<Row>>,
+): Steps<Row[][]> {
+  return yield* mapInSteps(sheets, function* (sheet) {
+    const { rows, skipped, dates } = yield* read(sheet);
+    report.skipped = report.skipped.concat(skipped);
+    report.sheets.push({ sheet, dates });
+    return rows;
+  });
+}
+
+function askWhatIsOpen({ unmatched, unpassed }: Draft, kind: 'match' | 'passed'): void {
+  const [match, passed] = [unmatched[0], unpassed[0]];
+  if (match) {
+    throw new Asked({
+      kind: 'match',
+      items: unmatched,
+      text: problem('csv.matchQuestion', { count: unmatched.length, title: match.title }),
+    });
   }
-  return bills;
+  if (passed && kind === 'passed') {
+    throw new Asked({
+      kind,
+      items: unpassed,
+      text: problem('csv.passedQuestion', { count: unpassed.length, title: passed.title }),
+    });
+  }
+}
+
+/** The new bills with their balances, and stored ones that a row makes recurring. */
+function* looseBills({ newBills, newPayments, rows, ledger, stamp }: Draft): Steps<Bill[]> {
+  const payments = groupBy(newPayments.values(), ({ billId }) => billId);
+  const loose: Bill[] = [];
+  yield* eachInSteps([...rows], ([id, { recurrence }]) => {
+    const [facts, held] = [newBills.get(id), ledger.bills.find(id)];
+    if (facts) loose.push(withBalance(facts, tallyPayments(payments.get(id) ?? []), stamp.today));
+    else if (held?.seriesId === null && recurrence && recurrence !== 'none') loose.push({ ...held, recurrence });
+  });
+  return loose;
+}
+
+/** Runs catch-up on every series that the import made or touched, and sums up. */
+function* conclude(draft: Draft, loose: readonly Bill[], formed: readonly SeriesWithBills[]): Steps<ImportPlan> {
+  const { ledger, report, rows, stamp } = draft;
+  const additions: ImportPlan['additions'] = {
+    categories: draft.categories.created,
+    series: [],
+    bills: loose.filter(({ recurrence }) => recurrence === 'none'),
+    payments: [],
+  };
+  for (const { series, bills } of formed) {
+    const needsLedger = (series.createOn ?? LAST_DAY) <= stamp.today || bills.some(({ id }) => ledger.bills.find(id));
+    if (needsLedger) ledger.series.put(series);
+    else additions.series.push(series);
+    for (const bill of bills) {
+      if (needsLedger) ledger.bills.put(bill);
+      else additions.bills.push(bill);
+    }
+  }
+  for (const payment of draft.newPayments.values()) {
+    if (ledger.bills.find(payment.billId)) ledger.payments.put(payment);
+    else additions.payments.push(payment);
+  }
+  const touched = new Set(ledger.bills.difference().after.flatMap(({ seriesId }) => seriesId ?? []));
+  for (const { id } of ledger.series.difference().after) touched.add(id);
+  yield* eachInSteps([...touched], (id) => advanceSeries(ledger, id));
+
+  const changes = ledger.changes();
+  const madeInLedger = added(changes.bills);
+  const inDueOrder = (a: Bill, b: Bill): number => compareText(a.dueDate, b.dueDate);
+  report.newBills = additions.bills.concat(madeInLedger.filter(({ id }) => rows.has(id))).sort(inDueOrder);
+  report.nextBills = madeInLedger.filter(({ id }) => !rows.has(id)).sort(inDueOrder);
+  report.removedBills = removed(changes.bills);
+  report.newCategories = additions.categories;
+  report.totals = {
+    amount: totalsByCurrency(report.newBills),
+    remaining: totalsByCurrency(report.newBills.map(({ currency, remaining }) => ({ currency, amount: remaining }))),
+  };
+  report.skipped.sort(
+    ({ source: a }, { source: b }) => Number(a.sheet.key) - Number(b.sheet.key) || a.row.number - b.row.number,
+  );
+  return { kind: 'plan', report, additions, changes };
 }
 
 /** Everything that importing these files would do, or the question that must be answered first. */
-export function planImport(
-  tables: readonly CsvTable[],
-  stored: Household,
+export function* planInSteps(
+  files: readonly CsvFile[],
   choices: ImportChoices,
   stamp: Stamp,
-  localeGrouping: GroupingMark,
-): ImportPlan | ImportQuestion {
-  const merge = startMerge(stored, stamp, choices.leaveOutDuplicates);
-  const skipped: SkippedRow[][] = [];
-  // Bills first, whatever order the files were picked in, so that payments find them.
-  for (const kind of ['bills', 'payments'] as const) {
-    for (const [fileIndex, table] of tables.entries()) {
-      if (table.kind !== kind) continue;
-      const dates = dateColumn(cellsOf(table, dateColumnOf(table)), choices.dateOrders[fileIndex]);
-      if (dates.question) return { kind: 'question', fileIndex, file: table.name, ...dates.question };
-      skipped.push(
-        eachRow(table, { readDay: dates.read, localeGrouping }, kind === 'bills' ? merge.takeBill : merge.takePayment),
-      );
-    }
-  }
+  { stored = emptyApp(), grouping = ',', remembered = [] }: Surroundings = {},
+): Steps<ImportPlan | ImportQuestion> {
+  try {
+    const sheets = yield* stretch(
+      0,
+      0.2,
+      mapInSteps(files, (file, index) => sheetFrom(file, String(index), choices, remembered, stamp.today)),
+    );
+    const draft = new Draft(stored, choices, stamp);
+    draft.report.rowCount = sumOf(sheets, ({ rows }) => rows.length);
+    const conventions: Conventions = { choices, grouping, today: stamp.today, currency: stored.settings.currency };
 
-  const before = new Map(stored.bills.map((bill) => [bill.id, bill]));
-  const bills = deriveBills(merge, before, stamp);
-  const series: SeriesFacts[] = [];
-  for (const bill of bills.values()) {
-    if (bill.recurrence === 'none' || bill.seriesId !== null) continue;
-    const seriesId = stamp.newId();
-    series.push({
-      ...newSeries(seriesId, bill, scheduleFrom(bill.dueDate, bill.recurrence), NO_TERMS, stamp),
-      unreviewed: true,
-    });
-    bills.set(bill.id, { ...bill, seriesId, period: bill.dueDate });
-  }
+    // Bills first, whatever order the files were picked in, so that payments find them.
+    const ofBills = sheets.filter(({ kind }) => kind === 'bills');
+    const billRows = yield* stretch(
+      0.2,
+      0.45,
+      rowsOf(draft, ofBills, (sheet) => readBillRows(sheet, conventions)),
+    );
+    yield* stretch(0.45, 0.6, takeBills(draft, billRows));
+    askWhatIsOpen(draft, 'match');
 
-  const storedPayments = new Set(stored.payments);
-  const { billTally, paymentTally, duplicates, currencyChanges, categories } = merge;
+    const ofPayments = sheets.filter(({ kind }) => kind === 'payments');
+    const currencyOf = (id: string): string => billNamed(draft, id).currency;
+    const paymentRows = yield* stretch(
+      0.6,
+      0.7,
+      rowsOf(draft, ofPayments, (sheet) => readPaymentRows(sheet, conventions, currencyOf)),
+    );
+    yield* stretch(0.7, 0.75, takePayments(draft, paymentRows));
+    yield* stretch(0.75, 0.78, takePaidColumns(draft));
+
+    const loose = yield* stretch(0.78, 0.85, looseBills(draft));
+    const formed = yield* stretch(0.85, 0.95, formSeries(draft, loose));
+    askWhatIsOpen(draft, 'passed');
+    return yield* stretch(0.95, 1, conclude(draft, loose, formed));
+  } catch (error) {
+    if (error instanceof Asked) return error.question;
+    throw error;
+  }
+}
+
+export function planImport(...input: Parameters<typeof planInSteps>): ImportPlan | ImportQuestion {
+  return inOneGo(planInSteps(...input));
+}
+
+function emptyApp(): Stored {
   return {
-    kind: 'plan',
-    report: {
-      billTally,
-      paymentTally,
-      duplicates,
-      currencyChanges,
-      rowCount: tables.reduce((sum, { rows }) => sum + rows.length, 0),
-      skipped: skipped.flat(),
-      ignoredColumns: [...new Set(tables.flatMap(({ ignoredColumns }) => ignoredColumns))],
-      newCategories: categories.created.map(({ name }) => name),
-      nextBills: [],
-    },
-    writes: {
-      categories: categories.created,
-      series: withProgress(series, [...bills.values()]),
-      bills: [...bills.values()].filter((bill) => bill !== before.get(bill.id)),
-      payments: [...merge.payments.values()].filter((payment) => !storedPayments.has(payment)),
-    },
+    series: [],
+    bills: [],
+    payments: [],
+    categories: [...BUILT_IN_CATEGORIES],
+    settings: defaultSettings('USD'),
   };
 }

@@ -1,23 +1,26 @@
-import type { Recurrence } from '../../domain/records';
+import type { Recurrence, Repeat } from '../../domain/records';
 import { asRepeat, repeatOf } from '../../domain/series/repeat';
 import { fold, letters } from '../../domain/text';
-import { answerOf, anyOf, dictionary, lazily, LONGEST_PHRASE, wordKey, wordTest } from './words';
+import { answerOf, anyOf, dictionary, lazily, LONGEST_PHRASE, wordKey, wordsIn, wordTest } from './words';
 
 const namedRecurrence = dictionary(({ recurrences }) => recurrences);
-const unitOf = dictionary(({ units }) => units);
+export const unitOf = dictionary(({ units }) => units);
 const numberOf = dictionary<string>(({ numbers }) => numbers);
+const isEvery = wordTest(({ every }) => every);
 const isLastDay = wordTest(({ lastDay }) => lastDay);
 
 const patterns = lazily(() => {
   const every = anyOf((language) => language.every);
+  // Only Japanese puts it last, and "paper" is not "p.a. per".
+  const after = `(?![a-z])${every}?`;
   const monthly = anyOf(({ recurrences }) => recurrences.monthly);
   const around = `(?:${anyOf(({ aroundDay }) => aroundDay)}|${monthly}){0,5}`;
   const count = anyOf(({ numbers }) => Object.values(numbers).join());
   const unit = anyOf(({ units }) => Object.values(units).join());
   const named = anyOf(({ recurrences }) => Object.values(recurrences).join());
   return {
-    named: new RegExp(`^(?:${every}{0,2}|${around})(${named})${every}?$`),
-    counted: new RegExp(`^${every}{0,2}(\\d{1,3}|${count})?(${unit})${every}?$`),
+    named: new RegExp(`^(?:${every}{0,2}|${around})(${named})${after}$`),
+    counted: new RegExp(`^${every}{0,2}(\\d{1,3}|${count})?(${unit})${after}$`),
     monthly: new RegExp(`^${monthly}`),
     aroundDay: new RegExp(`^${around}$`),
     betweenDays: new RegExp(`^${around}${anyOf(({ and }) => and)}${around}$`),
@@ -57,4 +60,16 @@ export function recurrenceIn(text: string): Recurrence | null {
   const [, count = '1', word = ''] = patterns().counted.exec(key) ?? [];
   const unit = unitOf(word);
   return unit ? repeatOf({ unit, every: Number(numberOf(count) ?? count) }) : null;
+}
+
+/** The period that is named somewhere in a heading: "Monthly cost", "Cost (€/month)", "月額料金". */
+export function periodNamedIn(heading: string): Repeat | undefined {
+  const words = wordsIn(heading.replace('/', ' per '));
+  return words
+    .map((word, index) =>
+      isEvery(word)
+        ? recurrenceIn(words[index + 1] ?? '')
+        : namedRecurrence(/^[a-z]/.test(word) ? word : word.slice(0, 2)),
+    )
+    .find((found): found is Repeat => Boolean(found) && found !== 'none');
 }

@@ -1,23 +1,39 @@
 import { readId, type Reader } from '../../domain/fields';
-import { readAmount, splitAmount, type GroupingMark } from '../../domain/money/amounts';
-import { currenciesOfSign } from '../../domain/money/currencies';
-import { problem, type Problem, type Reading } from '../../domain/problems';
-import type { Cents, Day } from '../../domain/records';
-import { excerpt, letters } from '../../domain/text';
-import { groupingOfColumn } from './amounts';
-import { splitHeading, type Column } from './columns';
-import type { CsvRow } from './syntax';
-import type { CsvTable } from './table';
+import type { GroupingMark } from '../../domain/money/amounts';
+import { accepted, declined, problem, type Problem, type Reading } from '../../domain/problems';
+import type { Day } from '../../domain/records';
+import { excerpt, westernDigits } from '../../domain/text';
+import type { ImportChoices } from './choices';
+import { LEAVE_OUT, type Column, type WordColumn, type WordMeaning } from './columns';
+import type { DateColumn } from './dateColumn';
+import { meaningsIn } from './meanings';
+import { headingOf, rowKey, type Sheet, type SheetRow } from './sheet';
+import { shiftFinder } from './shifts';
+import { eachInSteps, type Steps } from './steps';
+import { wordKey } from './words';
+
+/** What reading a sheet depends on, besides the sheet. */
+export interface Conventions {
+  choices: ImportChoices;
+  today: Day;
+  currency: string;
+  grouping: GroupingMark;
+}
 
 export interface SkippedRow {
-  file: string;
-  row: number;
+  source: RowCells;
   reason: Problem;
 }
 
+export interface RowsRead<Row> {
+  rows: Row[];
+  skipped: SkippedRow[];
+  dates: DateColumn[];
+}
+
 /** Thrown to leave a row out. Not an Error, since a stack for each of 200,000 rows would be slow. */
-class Skip {
-  constructor(readonly reason: Problem) {}
+export class Skip {
+  constructor(readonly problem: Problem) {}
 }
 
 export function skip(reason: Problem): never {
@@ -25,80 +41,109 @@ export function skip(reason: Problem): never {
 }
 
 export function valueOf<T>(reading: Reading<T>, column: Column): T {
-  return reading.ok
-    ? reading.value
-    : skip(problem('csv.inColumn', { column: problem(`csv.columns.${column}`), problem: reading.problem }));
+  return reading.ok ? reading.value : skipFor(column, reading.problem);
+}
+
+export function skipFor(column: Column, reason: Problem): never {
+  return skip(problem('csv.inColumn', { column: problem(`csv.columns.${column}`), problem: reason }));
+}
+
+/** The app's ids are UUIDs. Any other id may be no more than a row's number. */
+export function isMinted(id: string | null): boolean {
+  return id?.length === 36 && /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/i.test(id);
 }
 
 /** One row's cells, read by the same rules as the forms. */
-export interface RowCells {
-  id: string | null;
-  amount: Cents;
-  day: Day;
-  /** Currency signs and codes beside the amount, or else in its heading. */
-  signs: string[];
-  /** Undefined when the file lacks that column, so that an update keeps what is stored. */
-  read<T>(column: Column, reader: Reader<T>): T | undefined;
-}
+export class RowCells {
+  id: string | null = null;
 
-const TOTALS =
-  /^(?:sub|grand|monthly|yearly|annual)?(?:totals?|sum|summe|gesamt)(?:due|amount|bills|monthly|permonth)?$/;
+  constructor(
+    readonly sheet: Sheet,
+    readonly row: SheetRow,
+  ) {}
 
-export function dateColumnOf({ kind }: CsvTable): Column {
-  return kind === 'bills' ? 'dueDate' : 'paidOn';
-}
-
-export function cellsOf({ rows, positions }: CsvTable, column: Column): string[] {
-  return rows.map(({ cells }) => cells[positions[column] ?? -1] ?? '');
-}
-
-/** Hands each well-formed row to `take`, and returns the others, and those it skipped, with their reasons. */
-export function eachRow(
-  table: CsvTable,
-  conventions: { readDay: Reader<Day>; localeGrouping: GroupingMark },
-  take: (row: RowCells) => void,
-): SkippedRow[] {
-  const { positions, headings } = table;
-  const grouping = groupingOfColumn(cellsOf(table, 'amount'), conventions.localeGrouping);
-  const amountHeading = headings[positions.amount ?? -1] ?? '';
-  const headingSigns = [splitHeading(amountHeading).remark].filter((sign) => currenciesOfSign(sign).length > 0);
-  const rowOfId = new Map<string, number>();
-
-  function takeRow({ number, cells }: CsvRow): void {
-    const text = (column: Column): string | undefined => cells[positions[column] ?? -1];
-    const amountText = text('amount') ?? '';
-    if (cells.length > headings.length && cells.slice(headings.length).some((cell) => cell.trim()))
-      skip(problem('csv.extraCells'));
-    const day = conventions.readDay(text(dateColumnOf(table)) ?? '');
-    if (!day.ok && amountText === amountHeading) skip(problem('csv.repeatedHeader'));
-    if (!day.ok && cells.some((cell) => TOTALS.test(letters(cell.slice(0, 40))))) skip(problem('csv.totalsRow'));
-
-    const idText = text('id')?.trim();
-    const id = idText ? valueOf(readId(idText), 'id') : null;
-    const earlier = id === null ? undefined : rowOfId.get(id);
-    if (earlier !== undefined) skip(problem('csv.duplicateId', { id: excerpt(idText ?? ''), row: earlier }));
-    const sign = splitAmount(amountText)?.sign;
-    take({
-      id,
-      day: valueOf(day, dateColumnOf(table)),
-      amount: valueOf(readAmount(amountText, grouping), 'amount'),
-      signs: sign ? [sign] : headingSigns,
-      read(column, reader) {
-        const cell = text(column);
-        return cell === undefined ? undefined : valueOf(reader(cell), column);
-      },
-    });
-    if (id !== null) rowOfId.set(id, number);
+  get key(): string {
+    return rowKey(this.sheet, this.row);
   }
 
+  /** The app wrote this row, so it holds a record exactly as it was stored. */
+  get isExported(): boolean {
+    return this.sheet.isOwnLayout && this.id !== null && (this.sheet.exportDay !== null || isMinted(this.id));
+  }
+
+  text(column: Column): string {
+    const position = this.sheet.positions[column];
+    return position === undefined ? '' : (this.row.cells[position] ?? '');
+  }
+
+  /** Undefined when the row has no such cell, so that an update keeps what is stored, and null when it is empty. */
+  read<T>(column: Column, reader: Reader<T>): T | null | undefined {
+    if ((this.sheet.positions[column] ?? Infinity) >= Math.max(this.row.width, this.row.cells.length)) return undefined;
+    const cell = this.text(column);
+    return cell.trim() ? valueOf(reader(cell), column) : null;
+  }
+}
+
+/** A dash means nothing, like an empty cell. */
+export function wordReader<Column extends WordColumn>(
+  sheet: Sheet,
+  column: Column,
+  otherwise?: WordMeaning[Column],
+): Reader<WordMeaning[Column] | null> {
+  const meaningOf = meaningsIn(column, headingOf(sheet, column), sheet.layout.words);
+  return (cell) => {
+    const value = meaningOf(cell) ?? (wordKey(cell) ? otherwise : null);
+    return value === undefined || value === LEAVE_OUT
+      ? declined('csv.wordLeftOut', { typed: excerpt(cell) })
+      : accepted(value as WordMeaning[Column] | null);
+  };
+}
+
+/** Reads each well-formed row, and lists the others, and those that `read` skips, with their reasons. */
+export function* readRows<Row>(sheet: Sheet, read: (source: RowCells) => Row): Steps<Omit<RowsRead<Row>, 'dates'>> {
+  const rows: Row[] = [];
   const skipped: SkippedRow[] = [];
-  for (const row of table.rows) {
+  const rowOfId = new Map<string | null, number>();
+  const shiftIn = shiftFinder(sheet);
+
+  yield* eachInSteps(sheet.rows, (row) => {
+    const source = new RowCells(sheet, row);
     try {
-      takeRow(row);
+      const shift = row.correctedFrom ? undefined : shiftIn(row);
+      if (shift) skip(shift);
+      const id = (source.id = source.read('id', readId) ?? null);
+      const value = read(source);
+      const earlier = rowOfId.get(id);
+      if (earlier !== undefined) skip(problem('csv.duplicateId', { id: excerpt(id ?? ''), row: earlier }));
+      if (id !== null) rowOfId.set(id, row.number);
+      rows.push(value);
     } catch (thrown) {
       if (!(thrown instanceof Skip)) throw thrown;
-      skipped.push({ file: table.name, row: row.number, reason: thrown.reason });
+      skipped.push({ source, reason: thrown.problem });
     }
-  }
-  return skipped;
+  });
+  return { rows, skipped };
+}
+
+/** For a column of amounts or dates where "n/a" or "ongoing" is as good as an empty cell. */
+export function withFigures<T>(reader: Reader<T>): Reader<T | null> {
+  return (cell) => (/\d/.test(westernDigits(cell)) ? reader(cell) : accepted(null));
+}
+
+/** The rows of several files, less those that an earlier file has too. Equal rows within one file are all kept. */
+export function withoutRepeats<Row extends { source: RowCells }>(
+  bySheet: readonly Row[][],
+  skipped: SkippedRow[],
+  valuesOf: (row: Row) => unknown[],
+): Row[] {
+  if (bySheet.length <= 1) return bySheet[0] ?? [];
+  const firstIn = new Map<string | null, Sheet>();
+  return bySheet.flat().filter((row) => {
+    const { source } = row;
+    const key = isMinted(source.id) ? source.id : [source.id, ...valuesOf(row)].join('\u001f');
+    const sheet = firstIn.get(key) ?? source.sheet;
+    firstIn.set(key, sheet);
+    if (sheet !== source.sheet) skipped.push({ source, reason: problem('csv.inOtherFile', { name: sheet.name }) });
+    return sheet === source.sheet;
+  });
 }

@@ -13,6 +13,15 @@ export interface CsvRow {
   end: number;
 }
 
+export interface CsvTable {
+  name: string;
+  delimiter: string;
+  /** What stands above the header. */
+  titleRows: CsvRow[];
+  /** The header, if there is one, and all that follows it. */
+  rows: CsvRow[];
+}
+
 /** A spreadsheet's own limit. */
 const MOST_COLUMNS = 16_384;
 /** Quotation marks inside a cell are written twice. */

@@ -1,73 +1,70 @@
+import { groupBy } from '../../domain/collections';
 import { Refusal } from '../../domain/problems';
-import { excerpt } from '../../domain/text';
-import { checkRowCount, decodeUtf8 } from '../files';
-import { headerScore, readHeader, type Header } from './columns';
-import { parseCsv, type CsvRow } from './syntax';
+import { checkRowCount } from '../files';
+import { isAmount } from './amounts';
+import { isDate } from './dates';
+import { essentialsNamed } from './headings';
+import { ITEMS_PER_STEP, type Steps } from './steps';
+import { parseCsv, type CsvRow, type CsvTable } from './syntax';
+import { textOf, type CsvFile } from './text';
 
-export interface CsvTable extends Pick<Header, 'kind' | 'positions'> {
-  name: string;
-  headings: string[];
-  ignoredColumns: string[];
-  rows: CsvRow[];
-}
-
+/** The comma is last, since it also stands inside the cells of files that use another. */
+const DELIMITERS = ['\t', ';', '|', ','];
 const MOST_TITLE_ROWS = 100;
-/** Zip (.xlsx, .ods, .numbers) and the older .xls. */
-const WORKBOOK_STARTS = ['80,75,3,4', '208,207,17,224'];
+/** Columns further to the right are ignored. */
+export const MOST_COLUMNS_READ = 200;
+/** The header is looked for in this much text, so that a huge file is gone through only once. */
+const OPENING_LENGTH = 200_000;
 
-interface Candidate {
-  delimiter: string;
-  row: CsvRow;
-  header: Header;
+export function holdsValues({ cells }: CsvRow): boolean {
+  return cells.slice(0, MOST_COLUMNS_READ).some((cell) => isAmount(cell) || isDate(cell));
 }
 
-function textOf(name: string, bytes: Uint8Array): string {
-  if (WORKBOOK_STARTS.includes(bytes.subarray(0, 4).join())) throw new Refusal('csv.workbook', { name });
-  const text = decodeUtf8(bytes);
-  if (text === null || text.slice(0, 2).includes('\0')) throw new Refusal('csv.notUtf8', { name });
-  if (!/\S/.test(text)) throw new Refusal('files.empty', { name });
-  if (/^\s*\{\s*"/.test(text)) throw new Refusal('csv.isJson', { name });
-  return text;
-}
-
-/** The likeliest header among the first rows. The right separator is the one that reveals it. */
-function findHeader(text: string): Candidate | undefined {
-  const declared = /^"?sep=(\|)/i.exec(text)?.[1];
-  let best: Candidate | undefined;
-  let brokenQuote: unknown;
-  for (const delimiter of declared ? [declared] : [',', ';', '\t']) {
-    let seen = 0;
-    try {
-      for (const row of parseCsv(text, delimiter)) {
-        const header = readHeader(row.cells);
-        if (headerScore(header) > (best ? headerScore(best.header) : 0)) best = { delimiter, row, header };
-        if (header.missing.length === 0 || (seen += 1) > MOST_TITLE_ROWS) break;
-      }
-    } catch (error) {
-      // Under the wrong separator, good quoting can look broken.
-      brokenQuote ??= error;
-    }
+function openingRows(text: string, delimiter: string): CsvRow[] {
+  const rows: CsvRow[] = [];
+  try {
+    for (const row of parseCsv(text.slice(0, OPENING_LENGTH), delimiter)) if (rows.push(row) > MOST_TITLE_ROWS) break;
+  } catch (error) {
+    // Under the wrong separator, good quoting can look broken. Under the right one, reading the whole file reports it.
+    if (!(error instanceof Refusal)) throw error;
   }
-  if (!best && brokenQuote) throw brokenQuote;
+  return rows;
+}
+
+interface Start {
+  delimiter: string;
+  row: number;
+  score: number;
+}
+
+/** The first row that names the most of what a bill needs, or else the first of the many that are equally wide. */
+function startUnder(text: string, delimiter: string): Start {
+  const rows = openingRows(text, delimiter).filter(({ cells }) => cells.length > 1);
+  const [usual = []] = [...groupBy(rows, ({ width }) => width).values()].sort((a, b) => b.length - a.length);
+  const first = rows.find((row) => row === usual[0] || (row.cells.length > 2 && holdsValues(row)));
+  let best = { delimiter, row: first?.number ?? 1, score: usual.length / (MOST_TITLE_ROWS + 2) };
+  for (const row of rows) {
+    const score = essentialsNamed(row.cells.slice(0, MOST_COLUMNS_READ)) - (holdsValues(row) ? 1.5 : 0);
+    if (score > 1 && score > best.score) best = { delimiter, row: row.number, score };
+    if (score === 3) break;
+  }
   return best;
 }
 
-/** A picked file as a header and rows, or a refusal that names the cause. */
-export function readTable(name: string, bytes: Uint8Array): CsvTable {
-  const text = textOf(name, bytes);
-  const found = findHeader(text);
-  if (!found) throw new Refusal('csv.noHeader', { name });
-  const { kind, positions, missing, repeated } = found.header;
-  if (missing.length > 0)
-    throw new Refusal('csv.missingColumns', { name, columns: missing.join(', '), count: missing.length });
-  if (repeated) throw new Refusal('csv.repeatedColumn', { name, column: repeated });
+/** A picked file as rows. The right separator is the one that reveals its header. */
+export function* readTable(file: CsvFile, key: string, encoding?: string): Steps<CsvTable> {
+  const text = textOf(file, key, encoding);
+  const declared = /^"?sep=([,;\t|])/i.exec(text)?.[1];
+  const { delimiter, row: start } = (declared ? [declared] : DELIMITERS)
+    .map((each) => startUnder(text, each))
+    .reduce((best, other) => (other.score > best.score || best.score === 0 ? other : best));
 
-  const rows: CsvRow[] = [];
-  for (const row of parseCsv(text, found.delimiter)) {
-    if (row.number > found.row.number) checkRowCount(name, rows.push(row));
+  const table: CsvTable = { name: file.name, delimiter, titleRows: [], rows: [] };
+  for (const row of parseCsv(text, delimiter)) {
+    const count = (row.number < start ? table.titleRows : table.rows).push(row);
+    checkRowCount(file.name, count - 1);
+    if (count % ITEMS_PER_STEP === 0) yield row.end / text.length;
   }
-  const used = Object.values(positions);
-  const headings = found.row.cells;
-  const ignoredColumns = headings.filter((heading, index) => heading.trim() && !used.includes(index)).map(excerpt);
-  return { name, kind, positions, headings, ignoredColumns, rows };
+  if (table.rows.length === 0) throw new Refusal('files.empty', { name: file.name });
+  return table;
 }

@@ -75,6 +75,9 @@ export const de: Language = {
   },
   automatic: 'automatisch, Lastschrift, Dauerauftrag',
   income: 'Einnahme, Einnahmen, Einkommen, Einzahlung, Eingang, Gehalt, Lohn, Gutschrift, Kindergeld',
+  moneyIn: 'Haben',
+  moneyOut: 'Ausgabe, Ausgaben, Soll',
   total: 'Summe, gesamt, Gesamtsumme, Gesamtbetrag, Gesamtkosten, Zwischensumme, insgesamt',
+  besideTotal: 'Fixkosten',
   estimate: 'variabel, variiert, ca, circa, etwa',
 };

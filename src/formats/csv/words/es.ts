@@ -66,6 +66,9 @@ export const es: Language = {
   },
   automatic: 'automático, domiciliado',
   income: 'ingreso, ingresos, sueldo, salario, nómina',
+  moneyIn: 'abono',
+  moneyOut: 'gasto, egreso',
   total: 'suma, totales, total general',
+  besideTotal: 'general',
   estimate: 'varía, aprox',
 };

@@ -63,6 +63,8 @@ export const fr: Language = {
   },
   automatic: 'automatique, prélèvement',
   income: 'revenu, revenus, recette, recettes, salaire',
+  moneyOut: 'dépense',
   total: 'sous-total, totaux, somme',
+  besideTotal: 'sous, général',
   estimate: 'environ, env',
 };

@@ -68,3 +68,5 @@ export const methodNamed = dictionary(({ methods }) => methods);
 export const isAutomatic = wordTest(({ automatic }) => automatic);
 export const isIncome = wordTest(({ income }) => income);
 export const isTotal = wordTest(({ total }) => total);
+export const isMoneyIn = wordTest(({ moneyIn = '' }) => moneyIn);
+export const isMoneyOut = wordTest(({ moneyOut = '' }) => moneyOut);

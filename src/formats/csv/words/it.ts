@@ -64,6 +64,8 @@ export const it: Language = {
   },
   automatic: 'domiciliazione',
   income: 'entrata, entrate, stipendio, reddito',
+  moneyOut: 'uscita, spesa',
   total: 'totale, subtotale, somma',
+  besideTotal: 'generale',
   estimate: 'variabile',
 };

@@ -57,6 +57,7 @@ export const ja: Language = {
   },
   automatic: '自動, 口座振替',
   income: '収入, 給与, 給料, 入金',
+  moneyOut: '支出',
   total: '合計, 小計, 総計',
   estimate: '約, 変動',
 };

@@ -29,6 +29,8 @@ export type Heading =
   | 'company'
   | 'notes'
   | 'recurrence'
+  /** A recurrence, or the month that a bill is for. */
+  | 'period'
   | 'paid'
   | 'status'
   | 'amountPaid'
@@ -70,6 +72,11 @@ export interface Language {
   methods: Record<Exclude<Method, 'other'>, List>;
   automatic: List;
   income: List;
+  /** Income in a type column only: as a title or category, each could be a bill. */
+  moneyIn?: List;
+  /** The other side of such a column. */
+  moneyOut?: List;
   total: List;
+  besideTotal?: List;
   estimate: List;
 }

@@ -60,6 +60,7 @@ export const nl: Language = {
   },
   automatic: 'incasso',
   income: 'inkomsten, inkomen, salaris, loon, bij',
+  moneyOut: 'af, uitgave',
   total: 'totaal, subtotaal',
   estimate: 'ongeveer, wisselend',
 };

@@ -53,6 +53,8 @@ export const pt: Language = {
   },
   automatic: 'débito automático',
   income: 'receita, receitas, entrada, entradas, rendimento',
+  moneyOut: 'despesa, saída',
   total: 'soma, totais, total geral',
+  besideTotal: 'geral',
   estimate: 'variável, cerca de',
 };

@@ -1,0 +1,98 @@
+import { addDays, dayInMonth, dayOfMonth, monthOf } from '../../domain/calendar/days';
+import { compareText, groupBy } from '../../domain/collections';
+import type { Bill, Day, Repeat, Schedule } from '../../domain/records';
+import { timesPerYear } from '../../domain/series/repeat';
+import { firstDateFrom } from '../../domain/series/schedule';
+import type { BillRow } from './billRows';
+import { eachInSteps, type Steps } from './steps';
+
+/** A recurring bill that is in no series yet. */
+export interface Link {
+  bill: Bill & { recurrence: Repeat };
+  row: BillRow;
+}
+
+/** Bills in due order that will be one series. */
+export interface Chain {
+  links: Link[];
+  first: Link;
+  last: Link;
+  /** The schedules that its dates follow. There are several while it is open whether 30 April means the 30th or the 31st. */
+  schedules: Schedule[];
+}
+
+export function daysPerPeriod(recurrence: Repeat): number {
+  const { times, years } = timesPerYear(recurrence);
+  return (365 * years) / times;
+}
+
+function chainFrom(link: Link): Chain {
+  const { dueDate: anchor, recurrence } = link.bill;
+  const day = link.row.monthDay ?? dayOfMonth(anchor);
+  const monthDays = [
+    day,
+    ...[29, 30, 31].filter((later) => day >= 28 && later > day && dayInMonth(monthOf(anchor), later) === anchor),
+  ];
+  return {
+    links: [link],
+    first: link,
+    last: link,
+    schedules: monthDays.map((monthDay) => ({ recurrence, anchor, monthDay })),
+  };
+}
+
+/** Things that wait under keys. Each is looked at once under a key, so that no two chains are ever compared in pairs. */
+export class Waiting<T> {
+  private readonly queues = new Map<string, T[]>();
+
+  add(key: string, item: T): void {
+    const queue = this.queues.get(key) ?? [];
+    if (queue.push(item) === 1) this.queues.set(key, queue);
+  }
+
+  take(key: string, isStillWaiting: (item: T) => boolean): T | undefined {
+    const queue = this.queues.get(key) ?? [];
+    for (let item = queue.pop(); item; item = queue.pop()) if (isStillWaiting(item)) return item;
+    return undefined;
+  }
+}
+
+export function inDateGroups<T>(items: readonly T[], dayOf: (item: T) => Day): [Day, T[]][] {
+  return [...groupBy(items, dayOf)].sort(([a], [b]) => compareText(a, b));
+}
+
+/** Puts each of these look-alike bills behind the one whose next scheduled date it has, preferring an equal amount. */
+export function* chainsOf(alike: readonly Link[]): Steps<Chain[]> {
+  if (alike.length === 1) return alike.map(chainFrom);
+  const chains: Chain[] = [];
+  const waiting = new Waiting<Chain>();
+  const nextDate = (schedule: Schedule, { last }: Chain): Day => firstDateFrom(schedule, addDays(last.bill.dueDate, 1));
+
+  function extend(link: Link, key: string): Chain | undefined {
+    const { dueDate } = link.bill;
+    const chain = waiting.take(key, (each) => each.schedules.some((schedule) => nextDate(schedule, each) === dueDate));
+    if (!chain) return undefined;
+    if (chain.schedules.length > 1)
+      chain.schedules = chain.schedules.filter((schedule) => nextDate(schedule, chain) === dueDate);
+    chain.links.push(link);
+    chain.last = link;
+    return wait(chain);
+  }
+
+  function wait(chain: Chain): Chain {
+    for (const day of new Set(chain.schedules.map((schedule) => nextDate(schedule, chain)))) {
+      waiting.add(`${day} ${chain.last.bill.amount}`, chain);
+      waiting.add(day, chain);
+    }
+    return chain;
+  }
+
+  yield* eachInSteps(
+    inDateGroups(alike, ({ bill }) => bill.dueDate),
+    ([day, links]) => {
+      const unequal = links.filter((link) => !extend(link, `${day} ${link.bill.amount}`));
+      for (const link of unequal) if (!extend(link, day)) chains.push(wait(chainFrom(link)));
+    },
+  );
+  return chains;
+}

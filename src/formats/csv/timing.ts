@@ -1,0 +1,108 @@
+import { addMonths, dayInMonth, monthOf } from '../../domain/calendar/days';
+import { readEnteredDay, readWholeNumber } from '../../domain/fields';
+import { LIMITS } from '../../domain/limits';
+import { problem } from '../../domain/problems';
+import type { Day, Recurrence, Repeat } from '../../domain/records';
+import { repeatOf, ruleOf } from '../../domain/series/repeat';
+import { excerpt } from '../../domain/text';
+import { dateColumn, type DateColumn } from './dateColumn';
+import { daysOfMonthIn, periodNamedIn } from './recurrence';
+import { RowCells, skip, skipFor, valueOf, withFigures, wordReader, type Conventions } from './rows';
+import { cellsOf, headingOf, type Sheet } from './sheet';
+import { stretch, type Steps } from './steps';
+
+/** When a row's bill is due, and how it goes on. */
+export interface Timing {
+  dueDate: Day;
+  /** Set when the row gives only a day of the month. */
+  monthDay?: number;
+  recurrence?: Recurrence | null;
+  endDate?: Day | null;
+  endCount?: number | null;
+}
+
+interface Hints {
+  hasStatus: boolean;
+  /** The period beside the amount. */
+  per: Repeat | undefined;
+}
+
+/** A date that is spread over day, month and year columns is put together again. */
+function dueText(source: RowCells): string {
+  const [cell, month] = [source.text('dueDate'), source.text('month').trim()];
+  const [day, ...others] = month ? daysOfMonthIn(cell) : [];
+  if (!day || others.length > 0) return cell;
+  const year = source.text('year').trim();
+  // Written the Japanese way, figures need no order.
+  if (/^\d\d?$/.test(month)) return `${year && `${year}年`}${month}月${day}日`;
+  return /^\d{4}[-/]\d/.test(month) ? `${month}-${day}` : `${day} ${month} ${year}`;
+}
+
+function multiplied(recurrence: Repeat, times: number): Repeat {
+  const rule = ruleOf(recurrence);
+  const repeat = rule.unit === 'twiceMonthly' ? null : repeatOf({ ...rule, every: rule.every * times });
+  return repeat ?? skipFor('interval', problem('input.invalid'));
+}
+
+const readCount = withFigures((cell) => readWholeNumber(cell, 0, LIMITS.seriesBills));
+
+export function* timingReader(
+  sheet: Sheet,
+  { choices, today }: Conventions,
+): Steps<{ dates: DateColumn[]; read(source: RowCells, hints: Hints): Timing }> {
+  const dueCells = sheet.rows.map((row) => dueText(new RowCells(sheet, row)));
+  const dueDays = yield* stretch(0, 0.8, dateColumn(dueCells, { ...sheet, column: 'dueDate' }, choices, today));
+  const endDays = yield* stretch(
+    0.8,
+    1,
+    dateColumn(cellsOf(sheet, 'endDate'), { ...sheet, column: 'endDate' }, choices, today),
+  );
+  const readRecurrence = wordReader(sheet, 'recurrence');
+  const perHeading = periodNamedIn(headingOf(sheet, 'amount'));
+
+  function recurrenceOf(source: RowCells, per: Repeat | undefined): Timing['recurrence'] {
+    const named = source.read('recurrence', readRecurrence);
+    if (!named || named === 'none') return named ?? per ?? named;
+    const times = source.read('interval', readCount) || 1;
+    const recurrence = times === 1 ? named : multiplied(named, times);
+    // A monthly cost beside a yearly cycle may be a twelfth of the bill.
+    if (per && per !== recurrence && !source.row.correctedFrom) skip(problem('csv.otherPeriod'));
+    return recurrence;
+  }
+
+  /** A day alone is its next occurrence, or this month's where the row says whether that is paid. */
+  function onDaysOfMonth(cell: string, days: number[], stated: Timing['recurrence'], hasStatus: boolean): Timing {
+    const [first = 1, second] = days;
+    const implied = second ? repeatOf({ unit: 'twiceMonthly', first, second }) : 'monthly';
+    const recurrence = !stated || stated === 'monthly' ? implied : stated;
+    if (!recurrence || !/^(?:none|monthly)/.test(recurrence))
+      skipFor('dueDate', problem('csv.monthMissing', { typed: excerpt(cell) }));
+    const dates = [0, 1]
+      .flatMap((ahead) => days.map((day) => dayInMonth(addMonths(monthOf(today), ahead), day)))
+      .sort();
+    return { dueDate: dates.find((day) => hasStatus || day >= today) ?? today, monthDay: first, recurrence };
+  }
+
+  function read(source: RowCells, { hasStatus, per = perHeading }: Hints): Timing {
+    const cell = dueText(source);
+    const reading = dueDays.read(cell);
+    const days = reading.ok ? [] : daysOfMonthIn(cell);
+    const timing: Timing =
+      days.length > 0
+        ? onDaysOfMonth(
+            cell,
+            days,
+            recurrenceOf(source, per),
+            hasStatus || /[1-9]/.test(source.text('paidOn') + source.text('amountPaid')),
+          )
+        : { dueDate: valueOf(reading, 'dueDate'), recurrence: recurrenceOf(source, per) };
+    if (!source.isExported) valueOf(readEnteredDay(timing.dueDate), 'dueDate');
+    if (timing.recurrence === 'none') return timing;
+    timing.endDate = source.read('endDate', withFigures(endDays.read));
+    timing.endCount = timing.endDate ? null : source.read('endCount', readCount);
+    const hasEnded = timing.endCount === 0 || (timing.endDate ?? timing.dueDate) < timing.dueDate;
+    return timing.recurrence && hasEnded ? skip(problem('csv.endedRow')) : timing;
+  }
+
+  return { dates: [dueDays, endDays], read };
+}
