@@ -9,7 +9,7 @@ import { deleteBill, setInstalments } from '../src/services/bills';
 import { eraseAllData } from '../src/services/erase';
 import { tidyUp } from '../src/services/housekeeping';
 import { savePayday } from '../src/services/paydays';
-import { deletePayment, deleteReceipt, editPayment, payBills } from '../src/services/payments';
+import { deletePayment, deleteReceipt, editPayment, payBills, recordPayment } from '../src/services/payments';
 import { createNextBill, skipBills } from '../src/services/series';
 import { deleteCategory, saveCategory, updateSettings } from '../src/services/settings';
 import { letUndoPass, undo } from '../src/services/undo';
@@ -20,16 +20,8 @@ import { driverOf, dump, openMemory } from './support/sqlite';
 
 const aiSetup = (url, apiKey) => ({ provider: 'custom', endpoint: readEndpoint(url).value, model: 'm', apiKey });
 
-/** A household in which every action has something to do. Once `fault.countdown` is set, that operation fails. */
-async function furnished() {
-  const fault = { countdown: Infinity, kill: false, fired: false };
-  const home = await openHome({
-    before() {
-      if ((fault.countdown -= 1) > 0 || (fault.fired && !fault.kill)) return;
-      fault.fired = true;
-      throw new Error('database or disk is full');
-    },
-  });
+/** A household in which every action has something to do. */
+const MODEL = await openHome().then(async (home) => {
   await home.add({ id: 'rent', recurrence: 'monthly', category: 'Housing' });
   await home.pay('rent', 5000, { id: 'part', receipts: { added: [RECEIPT, RECEIPT], removedIds: [] } });
   await home.restore(await home.backUp());
@@ -41,7 +33,25 @@ async function furnished() {
   const spare = await home.bill(await home.add({ title: 'Spare', category: 'Spare' }));
   await saveAiSetup(home.ports, aiSetup('https://one.example', 'first-key'));
   const [[receipt], [point]] = [await home.receipts(), await home.points()];
-  return { home, ports: home.ports, fault, saved, spare, receipt, point };
+  return { ports: home.ports, bytes: home.sqlite.export(), saved, spare, receipt, point };
+});
+
+/** A copy of it. Once `fault.countdown` is set, that operation fails. */
+async function furnished() {
+  const fault = { countdown: Infinity, kill: false, fired: false };
+  const home = await openHome({
+    bytes: MODEL.bytes.slice(),
+    before() {
+      if ((fault.countdown -= 1) > 0 || (fault.fired && !fault.kill)) return;
+      fault.fired = true;
+      throw new Error('database or disk is full');
+    },
+  });
+  let ids = 0;
+  const ports = Object.assign(home.ports, { key: MODEL.ports.key, newId: () => `later-${(ids += 1)}` });
+  for (const name of MODEL.ports.files) await ports.receipts.write(name, await MODEL.ports.receipts.read(name));
+  await home.travelTo(home.today());
+  return { ...MODEL, home, ports, fault };
 }
 
 /** Its receipts have the names of the furnished home's, and other bytes. */
@@ -68,8 +78,13 @@ const ACTIONS = {
       { day: '2027-02-28', amount: 6000 },
     ]),
   'save a payday': ({ ports }) => savePayday(ports, PAYDAY),
-  'record a final payment with receipts': ({ home }) =>
-    home.pay('rent', 100, { isFinal: true, receipts: { added: [RECEIPT, RECEIPT], removedIds: [] } }),
+  'record a final payment with receipts': ({ home, ports }) =>
+    recordPayment(ports, {
+      id: 'last',
+      billId: 'rent',
+      input: home.paymentInput(100, { isFinal: true }),
+      ...withReceipts(2),
+    }),
   'edit a payment and swap a receipt': ({ home, ports, receipt }) =>
     editPayment(ports, {
       id: 'part',

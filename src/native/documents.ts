@@ -8,8 +8,9 @@ import { excursion } from './excursion';
 import { fillFile } from './writeFile';
 
 const EXPORTS = 'exports';
+const PICKED = 'DocumentPicker';
 /** The cache folders that Expo's pickers, image encoder and printer write to. */
-const PICKED = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Print'];
+const CACHES = [PICKED, 'ImagePicker', 'ImageManipulator', 'Print'];
 const DAY_MS = 86_400_000;
 
 function readSlice(file: File, start: number, end: number): Uint8Array {
@@ -84,7 +85,7 @@ export const documents: Documents = {
   send: (files, destination) => (destination === 'folder' ? saveToFolder(files) : share(files)),
   share: (name, mimeType, bytes) => share([outgoingFile(name, mimeType, bytes)]),
   async clearTemporary(which) {
-    for (const name of [EXPORTS, ...PICKED]) {
+    for (const name of which === 'picked' ? [PICKED] : [EXPORTS, ...CACHES]) {
       const folder = new Directory(Paths.cache, name);
       if (!folder.exists) continue;
       // A recent photo may be one that Android interrupted, which the payment form offers back.

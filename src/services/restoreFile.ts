@@ -9,6 +9,7 @@ import { isZip } from '../formats/archive/zip';
 import { readJson } from '../formats/backup/json';
 import { backupFrom } from '../formats/backup/read';
 import { checkFileSize, type SeekableFile } from '../formats/files';
+import { bestEffort } from '../log/log';
 import { catchUp, type CatchUp } from './catchUp';
 import { change, paced, type Device, type OnProgress, type Ports } from './ports';
 import { sweepReceiptFiles } from './receiptFiles';
@@ -88,5 +89,7 @@ export async function restoreBackup(ports: Ports, backup: Restorable, onProgress
     await takeRestorePoint(sql, 'restore', at);
     await storeBackup(ports, sql, backup, today, onProgress);
   }).finally(() => sweepReceiptFiles(ports));
+  // The picker's copy of an archive can be gigabytes.
+  await bestEffort('clear temporary files', () => ports.documents.clearTemporary('picked'));
   return catchUp(ports);
 }

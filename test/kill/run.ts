@@ -12,6 +12,7 @@ import { receiptFolder } from '../../src/native/receiptFolder';
 import { pathOf, phone } from './os';
 import { DATABASE, LOG, openPhone, stateOf, writeForever } from './writer';
 
+const AIMS = ['archive restore', 'payment', 'restore', 'going back', 'recovery', 'migration'];
 const OLD_BILLS = 3000;
 const NEVER_FOUND = {
   'the file is sound': `SELECT * FROM pragma_integrity_check WHERE integrity_check <> 'ok'`,
@@ -25,8 +26,8 @@ const NEVER_FOUND = {
 };
 
 /** Resolves to the last two lines of the writer's log. */
-async function kill(mode, withinMs) {
-  const child = fork(__filename, [mode, phone.folder]);
+async function kill(aim, withinMs) {
+  const child = fork(__filename, [aim, phone.folder]);
   const exited = once(child, 'exit');
   await Promise.race([once(child, 'message'), exited]);
   await setTimeout(randomInt(withinMs));
@@ -62,8 +63,8 @@ async function check(allowed, more) {
   await home.ports.db.close();
 }
 
-async function killAtWork() {
-  const lines = await kill('work', 500);
+async function killAtWork(aim) {
+  const lines = await kill(aim, 500);
   const { step } = lines.at(-1);
   const allowed = lines.slice(step === 'rest' ? -1 : -2).map(({ mark }) => mark);
   await check(allowed, { 'a restore is whole': 'SELECT 1 WHERE (SELECT count(DISTINCT title) FROM bills) > 1' });
@@ -84,7 +85,7 @@ async function killInMigration() {
   old.close();
   await receiptFolder.write(name, Buffer.alloc(size, name));
 
-  const { step } = (await kill('migrate', 300)).at(-1);
+  const { step } = (await kill('migration', 200)).at(-1);
   await check([`${OLD_BILLS}/2/1`], { 'it ran once': 'SELECT 1 WHERE (SELECT count(*) FROM restore_points) <> 2' });
   return step;
 }
@@ -94,8 +95,9 @@ async function main(kills) {
   const during = {};
   mkdirSync(join(root, 'work'));
   for (let count = 1; count <= kills; count += 1) {
-    phone.folder = join(root, count % 6 === 0 ? 'old' : 'work');
-    const step = await (count % 6 === 0 ? killInMigration() : killAtWork());
+    const aim = AIMS[count % AIMS.length];
+    phone.folder = join(root, aim === 'migration' ? 'old' : 'work');
+    const step = await (aim === 'migration' ? killInMigration() : killAtWork(aim));
     during[step] = (during[step] ?? 0) + 1;
   }
   rmSync(root, { recursive: true });
@@ -104,4 +106,4 @@ async function main(kills) {
 
 const [mode = '200', folder] = process.argv.slice(2);
 phone.folder = folder;
-void (folder ? writeForever(mode === 'migrate') : main(Number(mode)));
+void (folder ? writeForever(mode) : main(Number(mode)));

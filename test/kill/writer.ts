@@ -1,4 +1,4 @@
-// Works without end. Before each step it logs the state that the step should leave, and afterwards that it has.
+// Repeats one kind of step without end. Before each step it logs the state that it should leave, and afterwards that it has.
 import { strToU8, zipSync } from 'fflate';
 import { randomInt, randomUUID } from 'node:crypto';
 import { appendFileSync, readFileSync, writeFileSync } from 'node:fs';
@@ -64,8 +64,8 @@ const STEPS = {
   'archive restore': async (home) => restoring(newFile(5), home),
   async 'going back'(home) {
     const points = await home.points();
-    const point = points[randomInt(points.length || 1)];
-    return point && { mark: markOf(point), run: () => home.goBack(point) };
+    const point = points[randomInt(points.length)];
+    return { mark: markOf(point), run: () => home.goBack(point) };
   },
   /** Leaves the file to recover from: an archive, or a backup whose receipts are on the phone. */
   async damage(home) {
@@ -84,25 +84,28 @@ const STEPS = {
   },
 };
 
-export async function writeForever(migrating) {
-  const log = (step, mark) => appendFileSync(pathOf(LOG), `${JSON.stringify({ step, mark })}\n`);
-  const home = await openPhone();
-  if (migrating) {
-    log('migration');
-    process.send('ready');
+async function nextStep(home, aim) {
+  if (!home.ports.db) return 'recovery';
+  if (aim === 'recovery') return 'damage';
+  return (await home.points()).length > 0 ? aim : 'archive restore';
+}
+
+export async function writeForever(aim) {
+  function log(step, mark) {
+    appendFileSync(pathOf(LOG), `${JSON.stringify({ step, mark })}\n`);
+    if (step === aim) process.send('begun');
   }
+  const home = await openPhone();
+  if (aim === 'migration') log(aim);
   await home.launch();
   log('rest', await stateOf(home));
-  if (migrating) return void setInterval(() => undefined, 1000);
+  if (aim === 'migration') return void setInterval(() => undefined, 1000);
 
-  process.send('ready');
   for (;;) {
-    const forced = { unreadable: 'recovery', '0/0/0': 'archive restore' }[await stateOf(home)];
-    const name = forced ?? Object.keys(STEPS)[randomInt(5)];
-    const step = await STEPS[name](home);
-    if (!step) continue;
-    log(name, step.mark);
-    await step.run();
-    log('rest', step.mark);
+    const next = await nextStep(home, aim);
+    const { mark, run } = await STEPS[next](home);
+    log(next, mark);
+    await run();
+    log('rest', mark);
   }
 }

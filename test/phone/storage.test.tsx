@@ -15,6 +15,7 @@ import {
   named,
   restore,
   sees,
+  seesNo,
   settingsPage,
   setUpAi,
   stored,
@@ -23,6 +24,7 @@ import {
   tap,
   type,
   user,
+  wait,
 } from './phone';
 
 const filesIn = (folder) =>
@@ -47,7 +49,6 @@ test('receipts are copied in, shown, shared without their location and removed',
   await tap('Share');
   expect(String(user.shared[0].content)).toBe('pixels');
   await tap('Remove');
-  await answer('Remove');
   await tap('Open receipt 1');
   await tap('Open PDF');
   if (Platform.OS === 'ios') expect(String(user.shared[1].content)).toBe('%PDF');
@@ -59,6 +60,8 @@ test('receipts are copied in, shown, shared without their location and removed',
   await tap('Back');
   await tap('Delete');
   await answer('Delete');
+  expect(filesIn('documents/receipts')).toHaveLength(1);
+  await wait(11_000);
   expect(filesIn('documents/receipts')).toEqual([]);
 
   const excluded = requireOptionalNativeModule('NoCloudBackup')?.exclude.mock.calls.flat() ?? [];
@@ -98,6 +101,7 @@ test('a damaged database is never reset: it can be saved, and is set aside by a 
   await tap('Try again');
   sees('Your records could not be opened');
   await tap('Save the database file');
+  await answer('Share');
   expect(user.shared[0].content.equals(damaged)).toBe(true);
 
   user.picks = { 'backup.json': 'a,b' };
@@ -114,7 +118,7 @@ test('a damaged database is never reset: it can be saved, and is set aside by a 
 test('a database from a newer version is left for that version', async () => {
   await launch();
   await addBill(WATER);
-  engine.db.exec('PRAGMA user_version = 2');
+  engine.db.exec('PRAGMA user_version = 99');
   await launch();
   sees('These records are from a newer version');
   expect(Buffer.from(disk.get(DATABASE_URI)).includes('Water')).toBe(true);
@@ -140,8 +144,7 @@ test('records that open but cannot be read can still be replaced by a backup', a
   engine.db.exec('ALTER TABLE payments RENAME TO damaged');
   const quiet = jest.spyOn(console, 'error').mockImplementation(() => undefined);
   await launch();
-  await tap(/^Water, /);
-  sees('Something went wrong');
+  sees('Some of the stored data is damaged');
   quiet.mockRestore();
   user.picks = { 'backup.json': backupOf(SAMPLE_BILLS) };
   await tap('Restore JSON Backup');
@@ -160,11 +163,90 @@ test('a backup counts only once the user says it was saved, and its temporary fi
   await launch();
   await settingsPage('Data');
   await tap(/^Create JSON Backup/);
+  await answer('Share');
   await answer('Not yet');
   sees('No backup made yet');
   expect(filesIn('cache')).toHaveLength(1);
   await launch();
   expect(filesIn('cache')).toEqual([]);
+});
+
+const savedFiles = () => [...disk.keys()].filter((uri) => uri.includes('/Backups/'));
+
+test('an archive saved to a folder never replaces an earlier one, and restores on a new phone', async () => {
+  await launch();
+  await addBill(WATER);
+  await tap('Record Payment');
+  user.picks = { 'invoice.pdf': '%PDF' };
+  await tap('Attach file');
+  await tap('Save');
+  await tap('Back');
+  await settingsPage('Data');
+  for (const count of [1, 2]) {
+    await tap('Create archive');
+    await answer('Save to a folder');
+    sees('Archive created, with 1 receipt.');
+    expect(savedFiles()).toHaveLength(count);
+  }
+
+  user.picks = { 'archive.zip': disk.get(savedFiles()[1]) };
+  engine.quit();
+  disk.clear();
+  await launch();
+  await settingsPage('Data');
+  await tap(/^Restore archive/);
+  await answer('Restore');
+  sees('Restored 1 bill and 1 payment.');
+  expect(filesIn('documents/receipts').map((uri) => String(Buffer.from(disk.get(uri))))).toEqual(['%PDF']);
+  expect(filesIn('cache')).toEqual([]);
+});
+
+test('no export claims success or leaves a file when it is cancelled or runs out of space', async () => {
+  await launch();
+  await restore(backupOf(SAMPLE_BILLS));
+  await settingsPage('Data');
+  const { folder } = disk;
+  for (const name of ['Create archive', /^Create JSON Backup/, /^Export CSV/]) {
+    for (const [way, conditions] of [
+      ['Save to a folder', { folder: null }],
+      ['Save to a folder', { folder, folderRoom: 700 }],
+      ['Share', { room: 700 }],
+    ]) {
+      Object.assign(disk, conditions);
+      await tap(name);
+      await answer(way);
+      (disk.folder ? sees : seesNo)(/out of storage/);
+      seesNo(/created|Exported/);
+      expect([savedFiles(), filesIn('cache'), user.shared]).toEqual([[], [], []]);
+    }
+  }
+  sees('No backup made yet');
+
+  disk.room = Infinity;
+  await tap(/^Export CSV/);
+  await answer('Share');
+  expect(user.shared).toHaveLength(2);
+  seesNo(/Exported/);
+});
+
+test('on a full disk, a bill still falls overdue, a backup can go to a folder, and erasing works', async () => {
+  await launch();
+  await addBill(WATER);
+  jest.setSystemTime(new Date(2027, 0, 17, 9));
+  disk.room = 0;
+  engine.failing = /INSERT|UPDATE|DELETE/;
+  await launch();
+  sees(/1 day overdue/);
+  await settingsPage('Data');
+  await tap('Create archive');
+  await answer('Save to a folder');
+  sees('Archive created.');
+
+  disk.before = (change) => change === 'delete file' && (engine.failing = null);
+  await tap(/^Erase all data/);
+  await answer('Erase everything');
+  sees('All data was erased.');
+  expect([stored('SELECT * FROM bills'), filesIn('documents/notes')]).toEqual([[], []]);
 });
 
 test.each(['an erase', 'a reinstall'])('the key is gone after %s', async (event) => {

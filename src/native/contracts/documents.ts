@@ -14,5 +14,5 @@ export interface Documents {
   send(files: readonly OutgoingFile[], destination: Destination): Promise<Delivery>;
   share(name: string, mimeType: string, bytes: Uint8Array<ArrayBuffer>): Promise<Delivery>;
   /** Removes copies made for sharing and picking. */
-  clearTemporary(which: 'stale' | 'all'): Promise<void>;
+  clearTemporary(which: 'picked' | 'stale' | 'all'): Promise<void>;
 }
