@@ -324,7 +324,7 @@ describe('conventions', () => {
 
 it('skips each bad row with its number and reason, and takes the rest', async () => {
   const rows = [
-    ['a,Total,5,2027-01-31,,'],
+    ['a,Total,5,2027-01-31,USD,'],
     ['b,,5,2027-01-31,,', /Title: Enter a title/],
     ['c,X,5.005,2027-01-31,,', /Amount: .*decimal places/],
     ['d,X,-5,2027-01-31,,', /greater than 0/],

@@ -27,8 +27,10 @@ function scheduleOf(run: Run, { last, schedules }: Chain, today: Day): Schedule 
   const shared =
     run.length === 1
       ? undefined
-      : run[0]?.schedules.find((schedule) =>
-          run.every(({ last: { bill } }) => firstDateFrom(schedule, bill.dueDate) === bill.dueDate),
+      : run[0]?.schedules.find(
+          (schedule) =>
+            schedule.recurrence === recurrence &&
+            run.every(({ last: { bill } }) => firstDateFrom(schedule, bill.dueDate) === bill.dueDate),
         );
   if (shared)
     return {
