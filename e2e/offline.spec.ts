@@ -57,12 +57,11 @@ test('an update waits until the app is closed, and a damaged one is not taken', 
   const index = site.fileLike(/^index\.html$/);
   writeFileSync(index, readFileSync(index, 'utf8').replace('<body>', '<body data-version="next">'));
   await makeOffline(site.folder);
-  const chunk = site.fileLike(/laterScreens/);
-  const whole = readFileSync(chunk);
-  writeFileSync(chunk, whole.subarray(0, 1000));
+  const whole = readFileSync(index);
+  writeFileSync(index, whole.subarray(0, 1000));
   expect(await lookForUpdate(page)).toBe('redundant');
 
-  writeFileSync(chunk, whole);
+  writeFileSync(index, whole);
   const started = context.waitForEvent('serviceworker');
   expect(await lookForUpdate(page)).toBe('installed');
   await page.reload();

@@ -16,7 +16,7 @@ export const user = {
 
 function cached(folder, name, content) {
   const file = new File('file:///cache', folder, name);
-  file.create({ intermediates: true });
+  file.create({ intermediates: true, overwrite: true });
   file.write(new Uint8Array(Buffer.from(content)));
   return {
     uri: file.uri,
