@@ -27,7 +27,7 @@ test('a new bill carries its schedule, end, autopay and varying amount', async (
   await app.tap('Discard');
 
   await app.ask('gym about 24 every two weeks from Friday, 12 times, on autopay');
-  await expect(app.toggle('Autopay')).toBeChecked();
+  await expect(app.text('$24.00 · Every 2 weeks · Autopay · Amount varies')).toBeInViewport();
   await expect(app.text(/you did not ask/)).toBeHidden();
   await app.tap('Confirm');
   await app.openBill('Gym');
@@ -43,6 +43,8 @@ test('sending "paid rent 900" again warns that the series was just paid', async 
   await expect(app.text('Balance $900.00 before, $0.00 after')).toBeVisible();
   await expect(app.text(/just paid/)).toBeHidden();
   await app.tap('Confirm');
+  // So short that the warning has to be scrolled into sight.
+  await app.page.setViewportSize({ width: 320, height: 420 });
   await app.ask('paid rent 900');
   await expect(app.text(/^This series was just paid: \$900.00 on Jan 6.*also pay the bill due Feb 9/)).toBeInViewport();
 });
@@ -70,7 +72,6 @@ test('a bill more than 60 days old is explained, and can be picked', async ({ ap
     await expect.poll(grave, { timeout: 30_000 }).toEqual([]);
   }
   await app.tap('Choose this bill');
-  await app.fill({ Amount: '200' });
   await expect(app.text('Balance $200.00 before, $0.00 after')).toBeVisible();
   await app.tap('Confirm');
   await expect(app.region('Recently paid')).toContainText('$200.00');

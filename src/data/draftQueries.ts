@@ -26,13 +26,19 @@ export function openNamesakes(sql: Sql, bill: Bill): Promise<BillChoice[]> {
   );
 }
 
-/** Of the open bills not listed, the one due first under each title and company. */
-export function firstOpenOfEachName(sql: Sql, exceptIds: readonly string[]): Promise<BillName[]> {
+/** Of the open bills that hold one of the words and are not listed, the one due first under each title and company. */
+export function firstOpenOfEachName(
+  sql: Sql,
+  words: readonly string[],
+  exceptIds: readonly string[],
+): Promise<BillName[]> {
   // With min() in the query, SQLite takes a group's other columns from the row that has the minimum.
   return selectNames(
     sql,
-    `INDEXED BY open_bills WHERE ${IS_OPEN} AND id NOT IN (${LISTED}) GROUP BY title, company HAVING min(due_date) NOT NULL ORDER BY due_date`,
-    [JSON.stringify(exceptIds)],
+    `INDEXED BY open_bills WHERE ${IS_OPEN} AND id NOT IN (${LISTED})
+       AND (${words.map(() => 'instr(search_text, ?)').join(' OR ') || 'false'})
+     GROUP BY title, company HAVING min(due_date) NOT NULL ORDER BY due_date`,
+    [JSON.stringify(exceptIds), ...words],
   );
 }
 
@@ -48,10 +54,10 @@ export function namesPaidSince(sql: Sql, day: Day, limit: number): Promise<BillN
 export async function latestPaymentBeside(sql: Sql, bill: Bill, { from, to }: DayRange): Promise<SeriesPayment | null> {
   const [row] = await sql.all<SeriesPayment>(
     `SELECT payments.amount, paid_on AS paidOn, automatic, due_date AS dueDate, currency
-     FROM bills CROSS JOIN payments ON bill_id = bills.id
-     WHERE series_id = ? AND bills.id <> ? AND last_paid_on >= ? AND +paid_on BETWEEN ? AND ?
+     FROM payments CROSS JOIN bills ON bill_id = bills.id
+     WHERE series_id = ? AND bills.id <> ? AND paid_on BETWEEN ? AND ?
      ORDER BY paid_on DESC, period DESC LIMIT 1`,
-    [bill.seriesId, bill.id, from, from, to],
+    [bill.seriesId, bill.id, from, to],
   );
   return row ? { ...row, automatic: Boolean(row.automatic) } : null;
 }

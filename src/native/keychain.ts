@@ -1,5 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 import type { BoundKey } from '../formats/ai/endpoint';
+import { logFailure } from '../log/log';
 import type { Keychain } from './contracts/keychain';
 
 const ENTRY = 'ai-entry-key';
@@ -9,8 +10,9 @@ export const keychain: Keychain = {
   async read() {
     try {
       return JSON.parse((await SecureStore.getItemAsync(ENTRY, OPTIONS)) ?? 'null') as BoundKey | null;
-    } catch {
+    } catch (error) {
       // Android cannot decrypt an entry after a system restore; the user enters the key again.
+      logFailure('read the key', error);
       return null;
     }
   },

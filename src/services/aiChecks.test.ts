@@ -32,6 +32,7 @@ describe('a payment draft', () => {
     await home.travelTo('2027-01-22');
     expect(await warnings('paid rent 900', february, 90000)).toEqual([]);
     expect(await warnings('paid rent 900 on the 6th', february, 90000, '2027-01-06')).toHaveLength(1);
+    expect(await warnings('paid rent 900 on Dec 1st', february, 90000, '2026-12-01')).toEqual([]);
   });
 
   it('takes a weekly bill paid a week later as usual', async () => {
@@ -133,7 +134,8 @@ describe('a bill that is named but was not sent', () => {
     for (const action of ['unclear', 'invalid', 'create_bill', 'record_payment'])
       expect(await unsent('paid the dentist 50', action)).toMatchObject({ id, reason: 'old' });
     expect(await unsent('paid the vet 50')).toBeNull();
-    expect(await unsent('sorted the thing')).toBeNull();
+    for (const text of ['sorted the thing', '45', "%' OR 1 --", 'я '.repeat(500)])
+      expect(await unsent(text)).toBeNull();
     expect((await loadBillChoices(home.ports))[0].id).toBe(id);
   });
 

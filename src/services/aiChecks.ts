@@ -8,12 +8,18 @@ import {
   type BillChoice,
   type BillName,
 } from '../data/draftQueries';
-import { addDays, earlierOf } from '../domain/calendar/days';
+import { addDays } from '../domain/calendar/days';
 import type { Bill, Day } from '../domain/records';
-import { justPaidDays, likelyDuplicate, SAME_PERIOD_DAYS, type PaymentSurroundings } from '../formats/ai/cautions';
+import {
+  justPaidDays,
+  likelyDuplicate,
+  SAME_PERIOD_DAYS,
+  type PaymentSurroundings,
+  type SeriesPayment,
+} from '../formats/ai/cautions';
 import type { Draft } from '../formats/ai/draft';
 import { CONTEXT_DAYS_BACK } from '../formats/ai/request';
-import { namingScore } from '../formats/ai/sentence';
+import { namingScore, namingWords } from '../formats/ai/sentence';
 import { loadContext } from './aiEntry';
 import { loadBill, type BillDetails } from './billDetail';
 import { todayOf, type Ports } from './ports';
@@ -42,17 +48,15 @@ export async function loadBillToPay(ports: Ports, id: string, paidOn: Day): Prom
   const details = await loadBill(ports, id);
   if (!details) return null;
   const { bill, series } = details;
-  const today = todayOf(ports);
-  return ports.db.read(async (sql) => ({
-    ...details,
-    namesakes: (await openNamesakes(sql, bill)).map(({ dueDate }) => dueDate),
-    justPaid:
-      series &&
-      (await latestPaymentBeside(sql, bill, {
-        from: addDays(earlierOf(paidOn, today), -justPaidDays(series.recurrence)),
-        to: addDays(today, 1),
-      })),
-  }));
+  return ports.db.read(async (sql) => {
+    const namesakes = (await openNamesakes(sql, bill)).map(({ dueDate }) => dueDate);
+    if (!series) return { ...details, namesakes, justPaid: null };
+    const days = justPaidDays(series.recurrence);
+    const near = (day: Day): Promise<SeriesPayment | null> =>
+      latestPaymentBeside(sql, bill, { from: addDays(day, -days), to: addDays(day, days) });
+    const today = todayOf(ports);
+    return { ...details, namesakes, justPaid: (await near(today)) ?? (paidOn === today ? null : await near(paidOn)) };
+  });
 }
 
 /** A bill that the sentence names and the provider was not told about, and why not. */
@@ -62,27 +66,26 @@ export interface UnsentBill extends BillName {
 
 export async function findUnsentBill(ports: Ports, text: string, draft: Draft): Promise<UnsentBill | null> {
   const today = todayOf(ports);
-  const score = namingScore(text);
-  const best = (bills: BillName[]): BillName | undefined =>
-    bills.filter((bill) => score(bill) > 0).sort((a, b) => score(b) - score(a))[0];
+  const scoreOf = namingScore(text);
+  const best = (bills: BillName[]): { bill: BillName; score: number } | undefined =>
+    bills
+      .map((bill) => ({ bill, score: scoreOf(bill) }))
+      .filter(({ score }) => score > 0)
+      .sort((a, b) => b.score - a.score)[0];
   const sent = await loadContext(ports, today);
-  const bestSent = Math.max(0, ...sent.map(score));
+  const sentIds = sent.map(({ id }) => id);
+  const bestSent = best(sent)?.score ?? 0;
 
   return ports.db.read(async (sql) => {
-    const open = best(
-      await firstOpenOfEachName(
-        sql,
-        sent.map(({ id }) => id),
-      ),
-    );
+    const open = best(await firstOpenOfEachName(sql, namingWords(text), sentIds));
     if (open) {
-      const isOld = open.dueDate < addDays(today, -CONTEXT_DAYS_BACK);
+      const isOld = open.bill.dueDate < addDays(today, -CONTEXT_DAYS_BACK);
       // "paid October's rent" names the later rents just as well, but the model found that none of them fits.
-      const explainsUnclear = isOld && draft.action === 'unclear' && score(open) === bestSent;
-      if (score(open) > bestSent || explainsUnclear) return { ...open, reason: isOld ? 'old' : 'beyondLimit' };
+      const explainsUnclear = isOld && draft.action === 'unclear' && open.score === bestSent;
+      if (open.score > bestSent || explainsUnclear) return { ...open.bill, reason: isOld ? 'old' : 'beyondLimit' };
     }
     if (draft.action === 'create_bill') return null;
     const paid = best(await namesPaidSince(sql, addDays(today, -LATELY_PAID.days), LATELY_PAID.bills));
-    return paid && score(paid) > bestSent ? { ...paid, reason: 'paid' } : null;
+    return paid && paid.score > bestSent ? { ...paid.bill, reason: 'paid' } : null;
   });
 }

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/Confirm';
 import { Toggle } from '../../components/fields/Toggle';
@@ -10,7 +9,6 @@ import { useValidatedForm } from '../../components/fields/useValidatedForm';
 import { FormScreen, useFormFlow } from '../../components/FormScreen';
 import { Card, Inline, layout, Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
-import { useReveal } from '../../components/reveal';
 import { showToast } from '../../components/Toasts';
 import { Txt } from '../../components/Txt';
 import { toastProblem, useAction } from '../../components/useAction';
@@ -21,8 +19,9 @@ import { aiSettingsSchema, type AiSettingsInput } from '../../formats/ai/setting
 import { saveAiSetup, testConnection, turnOnAi, type AiSetup } from '../../services/aiEntry';
 import { removeApiKey } from '../../services/apiKey';
 import { updateSettings } from '../../services/settings';
+import { InSight } from './InSight';
 import { ProviderFields } from './ProviderFields';
-import { useRequest, type Request } from './useRequest';
+import { useRequest } from './useRequest';
 import { forgetSentence } from './useSentence';
 import { Waiting } from './Waiting';
 
@@ -96,6 +95,7 @@ export function AiSettingsForm({ initial, setup }: { initial: Settings; setup: A
   }
 
   const keyIsElsewhere = keyOrigin !== null && endpoint !== null && endpoint.origin !== keyOrigin && typedKey === '';
+  const outcome = request.succeeded ? t('ai.testOk') : request.problem;
   const hasNothingToStore = !formState.isDirty && !aiEnabled;
 
   return (
@@ -131,7 +131,16 @@ export function AiSettingsForm({ initial, setup }: { initial: Settings; setup: A
             style={layout.share}
           />
         </Inline>
-        <TestOutcome request={request} />
+        {request.busy && (
+          <InSight>
+            <Waiting onCancel={request.cancel} />
+          </InSight>
+        )}
+        {outcome && (
+          <InSight>
+            <Notice tone={request.succeeded ? 'primary' : 'overdue'} isAlert text={outcome} />
+          </InSight>
+        )}
         {keyIsElsewhere && !request.problem && (
           <Notice tone="soon" text={t('ai.keyElsewhere', { origin: keyOrigin })} />
         )}
@@ -143,21 +152,5 @@ export function AiSettingsForm({ initial, setup }: { initial: Settings; setup: A
         </Txt>
       </Stack>
     </FormScreen>
-  );
-}
-
-function TestOutcome({ request: { busy, problem, succeeded, cancel } }: { request: Request }): ReactElement | null {
-  const { t } = useTranslation();
-  const reveal = useReveal();
-  const view = useRef<View>(null);
-  if (!busy && !problem && !succeeded) return null;
-  return (
-    <View ref={view} onLayout={() => reveal(view.current ? [view.current] : [])}>
-      {busy ? (
-        <Waiting onCancel={cancel} />
-      ) : (
-        <Notice tone={problem ? 'overdue' : 'primary'} isAlert text={problem ?? t('ai.testOk')} />
-      )}
-    </View>
   );
 }

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/fields/TextField';
-import { Card, Inline, Stack } from '../../components/layout';
+import { Icon } from '../../components/Icon';
+import { Card, Inline, RowGroup, Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
+import { PressRow } from '../../components/Row';
 import { Sheet } from '../../components/sheet/Sheet';
 import { Txt } from '../../components/Txt';
 import { useAiSetup, useRequestPreview } from '../../context/ai';
 import { useServices } from '../../context/Services';
+import { usePalette } from '../../design/theme';
 import { describeProblem } from '../../i18n/problems';
 import { requestDraft, setupProblem } from '../../services/aiEntry';
 import { useRequest } from './useRequest';
@@ -20,6 +22,7 @@ export function AiSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { ports } = useServices();
   const navigation = useNavigation();
+  const palette = usePalette();
   const request = useRequest();
   const [text, setText] = useSentence();
   const [showRequest, setShowRequest] = useState(false);
@@ -75,15 +78,18 @@ export function AiSheet({ onClose }: { onClose: () => void }): ReactElement {
       {text === '' && (
         <Stack gap={8}>
           <Txt variant="label">{t('ai.examplesTitle')}</Txt>
-          {t('ai.examples', { returnObjects: true }).map((example) => (
-            <Button
-              key={example}
-              kind="outlined"
-              label={example}
-              onPress={() => onText(example)}
-              style={styles.start}
-            />
-          ))}
+          <RowGroup>
+            {t('ai.examples', { returnObjects: true }).map((example) => (
+              <PressRow
+                key={example}
+                name={example}
+                leading={<Icon name="corner-left-up" color={palette.primary} />}
+                onPress={() => onText(example)}
+              >
+                <Txt>{example}</Txt>
+              </PressRow>
+            ))}
+          </RowGroup>
         </Stack>
       )}
       <Inline wrap spread>
@@ -122,5 +128,3 @@ function RequestPreview({ text }: { text: string }): ReactElement | undefined {
     )
   );
 }
-
-const styles = StyleSheet.create({ start: { alignSelf: 'flex-start' } });

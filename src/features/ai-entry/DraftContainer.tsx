@@ -10,6 +10,7 @@ import { useServices } from '../../context/Services';
 import type { BillFormValues } from '../../domain/bill/billForm';
 import { decimalText } from '../../domain/money/amounts';
 import type { Draft } from '../../formats/ai/draft';
+import { figuresIn } from '../../formats/ai/sentence';
 import { formatDay } from '../../i18n/format';
 import { findUnsentBill, type UnsentBill } from '../../services/aiChecks';
 import type { RouteProps } from '../routes';
@@ -36,6 +37,7 @@ function DraftForms({ text, draft, unsent }: { text: string; draft: Draft; unsen
   const bill = draft.action === 'create_bill' ? draft.bill : undefined;
   const payment = draft.action === 'record_payment' ? draft : undefined;
   const [billId, setBillId] = useState(payment?.billId ?? '');
+  const [isPicked, setIsPicked] = useState(false);
   // Each keystroke is noted without a render, and handed over only when the kind changes.
   const latest = useRef<Typed>({});
   const [{ kind, typed }, setShown] = useState<{ kind: Kind; typed: Typed }>({
@@ -46,6 +48,7 @@ function DraftForms({ text, draft, unsent }: { text: string; draft: Draft; unsen
 
   function pick(id: string): void {
     setBillId(id);
+    setIsPicked(true);
     switchTo('payment');
   }
 
@@ -71,7 +74,9 @@ function DraftForms({ text, draft, unsent }: { text: string; draft: Draft; unsen
     </Stack>
   );
 
-  const draftedAmount = (bill ?? payment)?.amount;
+  const figures = figuresIn(text, grouping);
+  // Once the user has said which bill the sentence meant, its only figure is the amount.
+  const draftedAmount = (bill ?? payment)?.amount ?? (isPicked && figures.length === 1 ? figures[0] : undefined);
   const shared = {
     labels: { title: t(`ai.draft.${kind}`), save: t('ai.draft.confirm'), cancel: t('ai.draft.discard') },
     intro,
@@ -85,6 +90,7 @@ function DraftForms({ text, draft, unsent }: { text: string; draft: Draft; unsen
     <BillDraft {...shared} drafted={bill} typed={typed.bill} onTyped={(values) => (latest.current.bill = values)} />
   ) : (
     <PaymentDraft
+      key={String(isPicked)}
       {...shared}
       drafted={payment}
       typed={typed.payment}

@@ -1,7 +1,6 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../components/fields/SelectField';
-import { Card } from '../../components/layout';
 import { Loaded } from '../../components/states';
 import { Txt } from '../../components/Txt';
 import { useBillChoices, useBillToPay } from '../../context/ai';
@@ -18,6 +17,7 @@ import { PaymentForm } from '../payments/PaymentForm';
 import { paymentFormValues, type LiveResult } from '../payments/paymentFormValues';
 import { Cautions } from './Cautions';
 import type { DraftProps } from './draftProps';
+import { DraftSummary } from './DraftSummary';
 import { forgetSentence } from './useSentence';
 
 export interface TypedPayment {
@@ -62,11 +62,11 @@ function DraftForm({ first, ...props }: PaymentDraftProps & { first: BillToPay |
     const form = { amount: result?.amount, overpaid: result?.after.overpaid ?? 0, paidOn };
     return (
       <>
-        <Card gap={2}>
-          <Txt variant="strong">{bill.title}</Txt>
-          <Txt variant="caption" color="muted">
-            {[sentence(formatBillTiming(bill, today)), bill.company].filter(Boolean).join(' · ')}
-          </Txt>
+        <DraftSummary
+          bill={bill}
+          category={around.category}
+          facts={[sentence(formatBillTiming(bill, today)), bill.company]}
+        >
           {result && (
             <Txt>
               {t('ai.draft.balance', {
@@ -75,7 +75,7 @@ function DraftForm({ first, ...props }: PaymentDraftProps & { first: BillToPay |
               })}
             </Txt>
           )}
-        </Card>
+        </DraftSummary>
         <Cautions cautions={paymentCautions(said, fitted, form, around)} />
       </>
     );

@@ -80,21 +80,20 @@ export function saysInFull(text: string): boolean {
 
 const FILLER = new Set('the and for bill paid pay payment due der die das und rechnung del los las factura'.split(' '));
 
-function wordsOf(text: string): string[] {
+/** The words of a sentence or a name that can tell one bill from another. */
+export function namingWords(text: string): string[] {
   return text
-    .split(/[\s,.;:/()]+/)
+    .split(/[\s,.;:/()'’]+/)
     .map(letters)
     .filter((word) => !FILLER.has(word) && !/^(\d*|[a-z]{1,2})$/.test(word));
 }
 
 /** Makes a function that scores how well the sentence names a bill by its title or company. Zero is not at all. */
 export function namingScore(text: string): (bill: Pick<Bill, 'title' | 'company'>) => number {
-  const typed = new Set(wordsOf(text));
-  // Chinese and Japanese put no spaces between words.
-  const isTyped = (word: string): boolean => typed.has(word) || (word >= '\u3040' && text.includes(word));
+  const typed = new Set(namingWords(text));
   function score(name: string): number {
-    const words = wordsOf(name);
-    const found = words.filter(isTyped).length;
+    const words = namingWords(name);
+    const found = words.filter((word) => typed.has(word)).length;
     return found && found + found / words.length;
   }
   return ({ title, company }) => Math.max(score(title), score(company ?? ''));
