@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../design/theme';
-import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { layout, Stack } from './layout';
 import { Heading, Txt } from './Txt';
@@ -40,15 +39,6 @@ export function EmptyState({ icon, title, text, children }: EmptyStateProps): Re
 export function Pending(): ReactElement {
   const { t } = useTranslation();
   return <View role="progressbar" aria-label={t('loading')} style={layout.fill} />;
-}
-
-export function LoadFailed({ onRetry }: { onRetry: () => void }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <EmptyState icon="alert-circle" title={t('errors.loadFailed')}>
-      <Button label={t('actions.retry')} onPress={onRetry} />
-    </EmptyState>
-  );
 }
 
 /** Shows a query's data. Records that cannot be read lead to the recovery screen, never to figures out of date. */

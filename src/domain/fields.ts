@@ -2,9 +2,8 @@ import { addDays, isDay } from './calendar/days';
 import { LIMITS } from './limits';
 import { isCurrency } from './money/currencies';
 import { accepted, declined, type ProblemCode, type Reading } from './problems';
-import type { Day, Instant, Method, Recurrence } from './records';
-import { asRepeat } from './series/repeat';
-import { cleanText, excerpt, isVisible, letters, longerThan, westernDigits } from './text';
+import type { Day, Instant, Method } from './records';
+import { cleanText, isVisible, letters, longerThan, westernDigits } from './text';
 
 export type Reader<T> = (text: string) => Reading<T>;
 
@@ -80,18 +79,6 @@ export function readPaymentDay(text: string, today: Day, stored?: Day): Reading<
 function spellings<T extends string>(words: Record<T, string>): Map<string, T> {
   const entries = Object.entries(words) as [T, string][];
   return new Map(entries.flatMap(([value, list]) => list.split(' ').map((word) => [word, value] as const)));
-}
-
-const RECURRENCE_WORDS = spellings({
-  weekly: 'weekly week everyweek perweek',
-  none: 'none no never once onetime oneoff single na',
-  monthly: 'monthly month everymonth permonth 1month',
-  yearly: 'yearly year annual annually everyyear peryear 1year 12months',
-});
-
-export function readRecurrence(text: string): Reading<Recurrence> {
-  const recurrence = RECURRENCE_WORDS.get(letters(text) || 'none') ?? asRepeat(text.trim().toLowerCase());
-  return recurrence ? accepted(recurrence) : declined('input.recurrenceUnknown', { typed: excerpt(text) });
 }
 
 const METHOD_WORDS = spellings<Exclude<Method, 'other'>>({

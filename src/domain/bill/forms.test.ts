@@ -19,7 +19,13 @@ describe('the bill form', () => {
     category: 'Rent',
     company: ' ',
     notes: '',
+    icon: '',
     recurrence: 'monthly',
+    ends: 'never',
+    endDate: '',
+    endCount: '',
+    autopay: false,
+    amountVaries: false,
     reminderMode: 'global',
     reminderOffsets: [1],
   };
@@ -53,6 +59,11 @@ describe('the bill form', () => {
     '',
   ])('refuses the date "%s"', (dueDate) => {
     expect(problems(check({ dueDate }))).toEqual({ dueDate: expect.stringMatching(/real date/) });
+  });
+
+  it('refuses an amount typed in another currency than the chosen one', () => {
+    expect(problems(check({ amount: '20 EUR' }))).toEqual({ amount: expect.stringMatching(/must be in USD/) });
+    expect(check({ amount: '20 EUR', currency: 'EUR' }).data.amount).toBe(2000);
   });
 
   it('names each field that is wrong', () => {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { spendTap } from '../../components/taps/TapGuard';
 import { toastProblem, useAction } from '../../components/useAction';
 import { useServices } from '../../context/Services';
 import type { PayExtent } from '../../domain/ledger/paying';
@@ -15,6 +16,8 @@ export function usePayBill(): (bill: Bill, extent: PayExtent) => void {
   return (bill, extent) => {
     if (bill.isEstimate && (extent === 'balance' || bill.instalments.length === 0))
       return navigation.navigate('PaymentForm', { billId: bill.id, inFull: true });
+    // The same button goes on to the next instalment or bill, perhaps while a second tap is still down.
+    spendTap();
     action.run(async () => announcePayment(ports, await payBills(ports, [bill.id], { extent, shown: [bill] })));
   };
 }
