@@ -11,8 +11,10 @@ function project({ watchPlugins: _, ...preset }) {
     ...preset,
     testMatch: ['<rootDir>/test/phone/*.test.tsx'],
     transform: { ...preset.transform, [script]: [transformer, { ...options, plugins: ['dynamic-import-node'] }] },
-    // FlashList is published as ES modules.
-    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(@shopify|')),
+    // FlashList and @exodus/bytes are published as ES modules.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(@shopify|@exodus|'),
+    ),
     setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
   };
 }

@@ -57,5 +57,5 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: 32,
     paddingVertical: 64,
   },
-  button: { minWidth: 200, marginTop: 20 },
+  button: { minWidth: 200, marginTop: 20, borderWidth: 1, borderColor: palette.primary },
 }));

@@ -20,16 +20,18 @@ export function ReceiptPhoto({ uri, onError }: { uri: string; onError: () => voi
 
   return (
     <View style={layout.fill}>
-      <div ref={frame} tabIndex={0} style={FRAME}>
-        <img
-          src={uri}
-          alt={t('receipts.image')}
-          onError={onError}
-          style={{ display: 'block', width: size, height: size, objectFit: 'contain' }}
-        />
-      </div>
+      <View style={layout.fill}>
+        <div ref={frame} tabIndex={0} style={FRAME}>
+          <img
+            src={uri}
+            alt={t('receipts.image')}
+            onError={onError}
+            style={{ display: 'block', width: size, height: size, objectFit: 'contain' }}
+          />
+        </div>
+      </View>
       <Button
-        kind="tonal"
+        kind="text"
         icon={zoomed ? 'zoom-out' : 'zoom-in'}
         label={t(zoomed ? 'receipts.zoomOut' : 'receipts.zoomIn')}
         onPress={() => setZoomed(!zoomed)}
@@ -39,4 +41,4 @@ export function ReceiptPhoto({ uri, onError }: { uri: string; onError: () => voi
   );
 }
 
-const styles = StyleSheet.create({ zoom: { position: 'absolute', top: GUTTER, right: GUTTER } });
+const styles = StyleSheet.create({ zoom: { alignSelf: 'center', marginBottom: -GUTTER / 2, marginTop: GUTTER / 2 } });
