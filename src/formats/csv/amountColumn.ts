@@ -4,10 +4,11 @@ import { accepted, declined, problem, type Reading } from '../../domain/problems
 import type { Cents } from '../../domain/records';
 import { excerpt } from '../../domain/text';
 import { isLeftOpen, writtenAmount, type WrittenAmount } from './amounts';
-import { chosen, type ImportChoices } from './choices';
+import { chosen } from './choices';
 import { signInHeading } from './headings';
 import { Asked } from './questions';
-import { cellsOf, headingOf, type Sheet } from './sheet';
+
+import { cellsOf, headingOf, type Conventions, type Sheet } from './sheet';
 import { eachInSteps, type Steps } from './steps';
 
 export interface AmountColumn {
@@ -31,7 +32,7 @@ function groupingShownBy(figures: string): GroupingMark {
 }
 
 /** Reads a sheet's amounts by the marks and signs that the column as a whole shows, or else by the locale's. */
-export function* amountColumn(sheet: Sheet, choices: ImportChoices, localeGrouping: GroupingMark): Steps<AmountColumn> {
+export function* amountColumn(sheet: Sheet, { choices, grouping: localeGrouping }: Conventions): Steps<AmountColumn> {
   const known = new Map<string, WrittenAmount | null>();
   const [proven, signs, lone] = [new Set<GroupingMark>(), new Set<string>(), new Set<string>()];
   let showsThreeDecimals = false;

@@ -1,7 +1,7 @@
 import { splitAmount } from '../../domain/money/amounts';
 import type { Repeat } from '../../domain/records';
 import { recurrenceIn } from './recurrence';
-import { LONGEST_PHRASE, wordKey, wordTest } from './words';
+import { isBlank, LONGEST_PHRASE, wordTest } from './words';
 
 /** An amount cell taken apart. What its marks mean is for the whole column to say. */
 export interface WrittenAmount {
@@ -71,5 +71,5 @@ export function isAmount(cell: string): boolean {
 
 /** Empty, or only a word such as "varies". */
 export function isLeftOpen(cell: string): boolean {
-  return !wordKey(cell) || saysEstimate(cell);
+  return isBlank(cell) || saysEstimate(cell);
 }

@@ -17,18 +17,8 @@ import { dateColumn } from './dateColumn';
 import { sensesOf } from './headings';
 import { notBillFinder } from './notBills';
 import { Asked } from './questions';
-import {
-  readRows,
-  RowCells,
-  skip,
-  skipFor,
-  valueOf,
-  withFigures,
-  wordReader,
-  type Conventions,
-  type RowsRead,
-} from './rows';
-import { cellsOf, headingOf, type Sheet } from './sheet';
+import { readRows, RowCells, skip, skipFor, valueOf, withFigures, wordReader, type RowsRead } from './rows';
+import { headingOf, type Conventions, type Sheet } from './sheet';
 import { stretch, type Steps } from './steps';
 import { timingReader, type Timing } from './timing';
 import { answerOf, isAutomatic } from './words';
@@ -78,14 +68,10 @@ function readAutopay(cell: string): Reading<boolean> {
 }
 
 export function* readBillRows(sheet: Sheet, conventions: Conventions): Steps<RowsRead<BillRow>> {
-  const { choices, today, grouping } = conventions;
+  const { today } = conventions;
   const timing = yield* stretch(0, 0.1, timingReader(sheet, conventions));
-  const paidDays = yield* stretch(
-    0.1,
-    0.15,
-    dateColumn(cellsOf(sheet, 'paidOn'), { ...sheet, column: 'paidOn' }, choices, today),
-  );
-  const amounts = yield* stretch(0.15, 0.25, amountColumn(sheet, choices, grouping));
+  const paidDays = yield* stretch(0.1, 0.15, dateColumn(sheet, 'paidOn', conventions));
+  const amounts = yield* stretch(0.15, 0.25, amountColumn(sheet, conventions));
   const [readStatus, readMethod] = [wordReader(sheet, 'status'), wordReader(sheet, 'method', 'other')];
   const currencyAmong = currencyChooser(sheet, conventions);
   const whyNotBill = notBillFinder(sheet);
@@ -99,7 +85,8 @@ export function* readBillRows(sheet: Sheet, conventions: Conventions): Steps<Row
       'amountPaid',
       withFigures((cell) => amounts.read(cell, currency, true)),
     );
-    if (isPaid === false && !part) return null;
+    // A status outweighs the rest, so that no debt is hidden.
+    if (isPaid === false && (!part || part >= amount)) return null;
     const day = source.read('paidOn', withFigures(paidDays.read));
     // By itself, a day that is yet to come is a plan.
     if (!part && !isPaid && (part === 0 || !day || day > today)) return null;

@@ -18,6 +18,7 @@ export const COLUMNS = [
   'method',
   'reference',
   'autopay',
+  'startDate',
   'endDate',
   'endCount',
   'interval',

@@ -2,10 +2,11 @@ import { daysBetween } from '../../domain/calendar/days';
 import { accepted, declined, problem, type Reading } from '../../domain/problems';
 import type { Day } from '../../domain/records';
 import { excerpt } from '../../domain/text';
-import { chosen, type DateOrder, type ImportChoices } from './choices';
+import { chosen, type DateOrder } from './choices';
 import type { Column } from './columns';
 import { writtenDate, type WrittenDate } from './dates';
 import { Asked, type OptionsQuestion } from './questions';
+import { cellsOf, type Conventions, type Sheet } from './sheet';
 import { eachInSteps, type Steps } from './steps';
 
 /** The order that a column's dates were read in, with the question that would change it. */
@@ -72,11 +73,12 @@ function orderQuestion(
 
 /** Decides the order of day, month and year from the whole column, or asks when its values leave that open. */
 export function* dateColumn(
-  cells: readonly string[],
-  { key, name, column }: { key: string; name: string; column: Column },
-  choices: ImportChoices,
-  today: Day,
+  sheet: Sheet,
+  column: Column,
+  { choices, today }: Conventions,
+  cells = cellsOf(sheet, column),
 ): Steps<DateColumn> {
+  const { key, name } = sheet;
   const known = new Map<string, Typed>();
   yield* eachInSteps([...new Set(cells)], (typed) => known.set(typed, { ...writtenDate(typed, today), typed }));
   const all = [...known.values()];

@@ -69,3 +69,8 @@ export function exportDayOf(name: string): Day | null {
   const [, day = ''] = /^(?:bills|payments)-(.{10})/.exec(name) ?? [];
   return isDay(day) ? day : null;
 }
+
+/** The app's ids are UUIDs. Any other id may be no more than a row's number. */
+export function isMinted(id: string | null): boolean {
+  return id?.length === 36 && /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/i.test(id);
+}

@@ -1,28 +1,14 @@
-import { currenciesOfSign } from '../../domain/money/currencies';
 import type { Day } from '../../domain/records';
-import { isAmount } from './amounts';
 import { missingColumns, type Column, type Layout } from './columns';
-import { isDate, writtenDate, type WrittenDate } from './dates';
+import { writtenDate, type WrittenDate } from './dates';
 import { EXPORTED_COLUMNS } from './export';
+import { BILL_RULES, BY_VALUES_ALONE, PAYMENT_RULES, type Rule } from './guessRules';
 import { essentialsNamed, sensesOf, signInHeading, type HeadingSense } from './headings';
-import { daysOfMonthIn, periodNamedIn, recurrenceIn } from './recurrence';
+import { periodNamedIn } from './recurrence';
 import type { CsvTable } from './syntax';
 import { holdsValues, MOST_COLUMNS_READ } from './table';
-import {
-  answerOf,
-  isAutomatic,
-  isIncome,
-  isMoneyIn,
-  isMoneyOut,
-  methodNamed,
-  statusOf,
-  wordKey,
-  wordsIn,
-} from './words';
-import { monthNamed } from './words/calendar';
+import { isBlank, wordKey } from './words';
 import type { Heading } from './words/language';
-
-type Test = (cell: string) => unknown;
 
 interface Candidate {
   position: number;
@@ -31,123 +17,6 @@ interface Candidate {
   /** Its first cells that are not empty. */
   cells: string[];
 }
-
-interface Rule {
-  column: Column;
-  /** Headings that mean this column whatever it holds, unless a better one is there. */
-  named?: Heading[];
-  /** Headings that mean it when its values fit, the best first. "any" is one that is not listed. */
-  fitting: (Heading | 'any')[];
-  fits(cells: string[]): boolean;
-}
-
-const most = (test: Test) => (cells: string[]) => cells.length > 0 && 2 * cells.filter(test).length >= cells.length;
-const isDue: Test = (cell) => isDate(cell) || daysOfMonthIn(cell).length > 0;
-const isMonth: Test = (cell) => wordsIn(cell).some(monthNamed) || /^(?:\d{4}[-/])?(?:0?[1-9]|1[0-2])$/.test(cell);
-const isText = most((cell) => !isAmount(cell) && !isDate(cell));
-const isCount = most((cell) => /^\d{1,4}$/.test(cell));
-const isYesOrNo = most(answerOf);
-const repeats = (cells: string[]): boolean =>
-  most(recurrenceIn)(cells) && cells.some((cell) => (recurrenceIn(cell) ?? 'none') !== 'none');
-const saysPaid = (cells: string[]): boolean =>
-  most(statusOf)(cells) && cells.some((cell) => statusOf(cell)?.endsWith('paid'));
-
-const PAYMENT_DETAILS: Rule[] = [
-  { column: 'method', named: ['method'], fitting: ['method', 'type'], fits: most(methodNamed) },
-  { column: 'reference', named: ['reference'], fitting: [], fits: isText },
-  { column: 'notes', named: ['notes', 'description'], fitting: ['notes', 'description'], fits: isText },
-];
-const CURRENCY: Rule = {
-  column: 'currency',
-  named: ['currency'],
-  fitting: ['currency', 'any'],
-  fits: most((cell) => !/[a-z]|^.$/.test(cell.replace(/[$€£¥]/, '$&$&')) && currenciesOfSign(cell).length),
-};
-
-// In order: each rule chooses among the columns that the earlier ones have left.
-const BILL_RULES: Rule[] = [
-  { column: 'id', named: ['id', 'billId'], fitting: [], fits: isText },
-  {
-    column: 'dueDate',
-    named: ['dueDate', 'date'],
-    fitting: ['dueDate', 'date', 'paymentDate', 'expiry', 'startDate'],
-    fits: most(isDue),
-  },
-  { column: 'amount', named: ['amount'], fitting: ['amount', 'sum', 'dueDate', 'title'], fits: most(isAmount) },
-  {
-    column: 'type',
-    fitting: ['type', 'any'],
-    fits: most((cell) => isIncome(cell) || isMoneyIn(cell) || isMoneyOut(cell)),
-  },
-  { column: 'title', fitting: ['title', 'description', 'company'], fits: isText },
-  { column: 'title', fitting: ['type', 'category'], fits: (cells) => isText(cells) && !repeats(cells) },
-  {
-    column: 'recurrence',
-    named: ['recurrence'],
-    fitting: ['recurrence', 'period', 'type', 'method', 'dueDate', 'title', 'any'],
-    fits: repeats,
-  },
-  {
-    column: 'interval',
-    fitting: ['recurrence', 'period'],
-    fits: (cells) => isCount(cells) && most((cell) => Number(cell) <= 6)(cells),
-  },
-  { column: 'paidOn', named: ['paidOn'], fitting: ['paidOn', 'paymentDate', 'paid'], fits: most(isDate) },
-  {
-    column: 'amountPaid',
-    named: ['amountPaid'],
-    fitting: ['amountPaid', 'paid'],
-    fits: (cells) => most(isAmount)(cells) && !cells.every(answerOf),
-  },
-  { column: 'status', fitting: ['paid'], fits: isYesOrNo },
-  { column: 'status', named: ['paid', 'status'], fitting: ['paid', 'status', 'sum', 'any'], fits: saysPaid },
-  { column: 'active', fitting: ['active', 'status'], fits: most((cell) => answerOf(cell) ?? statusOf(cell)) },
-  { column: 'inactive', fitting: ['inactive'], fits: isYesOrNo },
-  {
-    column: 'autopay',
-    named: ['autopay'],
-    fitting: ['autopay'],
-    fits: most((cell) => answerOf(cell) ?? isAutomatic(cell)),
-  },
-  { column: 'endDate', named: ['endDate'], fitting: ['endDate'], fits: most(isDate) },
-  { column: 'endCount', fitting: ['endCount'], fits: isCount },
-  { column: 'month', fitting: ['month', 'period'], fits: most(isMonth) },
-  { column: 'year', fitting: ['year'], fits: isCount },
-  { column: 'type', fitting: ['type', 'any'], fits: (cells) => cells.some(isIncome) },
-  { column: 'category', named: ['category'], fitting: ['category', 'type'], fits: isText },
-  { column: 'type', named: ['type'], fitting: [], fits: isText },
-  { column: 'company', named: ['company'], fitting: ['company'], fits: isText },
-  CURRENCY,
-  ...PAYMENT_DETAILS,
-];
-
-const PAYMENT_RULES: Rule[] = [
-  { column: 'billId', named: ['billId'], fitting: [], fits: isText },
-  { column: 'id', named: ['id', 'paymentId'], fitting: [], fits: isText },
-  {
-    column: 'amount',
-    named: ['amountPaid', 'amount'],
-    fitting: ['amountPaid', 'amount', 'sum', 'paid'],
-    fits: most(isAmount),
-  },
-  {
-    column: 'paidOn',
-    named: ['paidOn', 'paymentDate', 'date'],
-    fitting: ['paidOn', 'paymentDate', 'date'],
-    fits: most(isDate),
-  },
-  CURRENCY,
-  ...PAYMENT_DETAILS,
-];
-
-/** Only ever a suggestion for the user to look over. */
-const BY_VALUES_ALONE: Rule[] = [
-  { column: 'dueDate', fitting: ['any'], fits: most(isDate) },
-  { column: 'amount', fitting: ['any'], fits: (cells) => most(isAmount)(cells) && !cells.every(isDue) },
-  { column: 'amount', fitting: ['any'], fits: most(isAmount) },
-  { column: 'dueDate', fitting: ['any'], fits: most(isDue) },
-  { column: 'title', fitting: ['any'], fits: isText },
-];
 
 const SAMPLE_ROWS = 200;
 const EXPORTED = new Set<Column>(Object.values(EXPORTED_COLUMNS).flat());
@@ -172,12 +41,12 @@ function assign(
   start: Layout['columns'] = [],
 ): Layout['columns'] {
   const columns = candidates.map(({ position }) => start[position] ?? null);
-  for (const { column, named = [], fitting, fits } of rules) {
+  for (const { column, named = [], fitting = [], fits, wholeOnly = false } of rules) {
     if (columns.includes(column)) continue;
     const free = candidates.filter(({ position }) => columns[position] === null);
     const found =
       free.find(({ heading }) => EXPORTED.has(column) && heading === column) ??
-      fitting.flatMap((heading) => withHeading(free, heading, false)).find(({ cells }) => fits(cells)) ??
+      fitting.flatMap((heading) => withHeading(free, heading, wholeOnly)).find(({ cells }) => fits?.(cells)) ??
       named.flatMap((heading) => withHeading(free, heading, true))[0];
     if (found) columns[found.position] = column;
   }
@@ -209,7 +78,7 @@ export function guessLayout({ rows }: CsvTable, today: Day): { layout: Layout; i
       position,
       heading,
       senses: sensesOf(heading),
-      cells: cells.filter((cell) => wordKey(cell) && cell !== heading),
+      cells: cells.filter((cell) => !isBlank(cell) && cell !== heading),
     };
   });
 

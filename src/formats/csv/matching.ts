@@ -7,8 +7,8 @@ import { fold } from '../../domain/text';
 import type { BillRow } from './billRows';
 import { daysPerPeriod } from './chains';
 import type { Draft } from './draft';
+import { isMinted } from './export';
 import { lookalikes } from './lookalikes';
-import { isMinted } from './rows';
 import { eachInSteps, mapInSteps, type Steps } from './steps';
 
 /** What a row may stand for among the stored records. */

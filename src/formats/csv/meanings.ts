@@ -3,7 +3,7 @@ import { WORD_COLUMNS, type Layout, type LEAVE_OUT, type WordColumn, type WordMe
 import { sensesOf } from './headings';
 import { periodNamedIn, recurrenceIn, unitOf } from './recurrence';
 import type { CsvTable } from './syntax';
-import { answerOf, methodNamed, statusOf, wordKey, wordsIn } from './words';
+import { answerOf, isBlank, methodNamed, statusOf, wordsIn } from './words';
 
 type Meaning<Column extends WordColumn> = WordMeaning[Column] | typeof LEAVE_OUT | undefined;
 
@@ -65,7 +65,7 @@ export function unknownWords({ rows }: CsvTable, { columns, hasHeader }: Omit<La
     const unknown = new Map<string, UnknownWord>();
     for (const { cells } of position < 0 ? [] : rows) {
       const cell = cells[position] ?? '';
-      if (meaningOf(cell) || !wordKey(cell) || cell === heading) continue;
+      if (meaningOf(cell) || isBlank(cell) || cell === heading) continue;
       // A row without a figure is a remark, and one with extra cells has shifted. Both are skipped anyway.
       if (cells.length > width || !cells.some((each) => /\d/.test(westernDigits(each)))) continue;
       const key = unknownWordKey(cell);

@@ -3,8 +3,8 @@ import { problem } from '../../domain/problems';
 import type { Cents, Day, Method } from '../../domain/records';
 import { amountColumn } from './amountColumn';
 import { dateColumn } from './dateColumn';
-import { readRows, skip, skipFor, valueOf, wordReader, type Conventions, type RowCells, type RowsRead } from './rows';
-import { cellsOf, headingOf, type Sheet } from './sheet';
+import { readRows, skip, skipFor, valueOf, wordReader, type RowCells, type RowsRead } from './rows';
+import { headingOf, type Conventions, type Sheet } from './sheet';
 import { stretch, type Steps } from './steps';
 import { isTotal } from './words';
 
@@ -23,15 +23,11 @@ export interface PaymentRow {
 /** `currencyOfBill` skips a row whose bill is not known. */
 export function* readPaymentRows(
   sheet: Sheet,
-  { choices, today, grouping }: Conventions,
+  conventions: Conventions,
   currencyOfBill: (id: string) => string,
 ): Steps<RowsRead<PaymentRow>> {
-  const days = yield* stretch(
-    0,
-    0.1,
-    dateColumn(cellsOf(sheet, 'paidOn'), { ...sheet, column: 'paidOn' }, choices, today),
-  );
-  const amounts = yield* stretch(0.1, 0.3, amountColumn(sheet, choices, grouping));
+  const days = yield* stretch(0, 0.1, dateColumn(sheet, 'paidOn', conventions));
+  const amounts = yield* stretch(0.1, 0.3, amountColumn(sheet, conventions));
   const readMethod = wordReader(sheet, 'method', 'other');
 
   function paymentIn(source: RowCells): PaymentRow {
@@ -39,6 +35,7 @@ export function* readPaymentRows(
     const [day, id] = [days.read(source.text('paidOn')), readId(source.text('billId'))];
     if (!day.ok && cell === headingOf(sheet, 'amount')) skip(problem('csv.repeatedHeader'));
     if (!(day.ok && id.ok) && source.row.cells.some(isTotal)) skip(problem('csv.totalsRow'));
+    if (!day.ok && !amounts.written(cell) && !id.ok) skip(problem('csv.headingRow'));
     const billId = valueOf(id, 'billId');
     const currency = currencyOfBill(billId);
     const allowed = valueOf(amounts.currencies(cell, source.text('currency').trim()), 'currency');

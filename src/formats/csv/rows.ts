@@ -1,24 +1,14 @@
 import { readId, type Reader } from '../../domain/fields';
-import type { GroupingMark } from '../../domain/money/amounts';
 import { accepted, declined, problem, type Problem, type Reading } from '../../domain/problems';
-import type { Day } from '../../domain/records';
 import { excerpt, westernDigits } from '../../domain/text';
-import type { ImportChoices } from './choices';
 import { LEAVE_OUT, type Column, type WordColumn, type WordMeaning } from './columns';
 import type { DateColumn } from './dateColumn';
+import { isMinted } from './export';
 import { meaningsIn } from './meanings';
 import { headingOf, rowKey, type Sheet, type SheetRow } from './sheet';
 import { shiftFinder } from './shifts';
 import { eachInSteps, type Steps } from './steps';
-import { wordKey } from './words';
-
-/** What reading a sheet depends on, besides the sheet. */
-export interface Conventions {
-  choices: ImportChoices;
-  today: Day;
-  currency: string;
-  grouping: GroupingMark;
-}
+import { isBlank } from './words';
 
 export interface SkippedRow {
   source: RowCells;
@@ -46,11 +36,6 @@ export function valueOf<T>(reading: Reading<T>, column: Column): T {
 
 export function skipFor(column: Column, reason: Problem): never {
   return skip(problem('csv.inColumn', { column: problem(`csv.columns.${column}`), problem: reason }));
-}
-
-/** The app's ids are UUIDs. Any other id may be no more than a row's number. */
-export function isMinted(id: string | null): boolean {
-  return id?.length === 36 && /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/i.test(id);
 }
 
 /** One row's cells, read by the same rules as the forms. */
@@ -92,7 +77,7 @@ export function wordReader<Column extends WordColumn>(
 ): Reader<WordMeaning[Column] | null> {
   const meaningOf = meaningsIn(column, headingOf(sheet, column), sheet.layout.words);
   return (cell) => {
-    const value = meaningOf(cell) ?? (wordKey(cell) ? otherwise : null);
+    const value = meaningOf(cell) ?? (isBlank(cell) ? null : otherwise);
     return value === undefined || value === LEAVE_OUT
       ? declined('csv.wordLeftOut', { typed: excerpt(cell) })
       : accepted(value as WordMeaning[Column] | null);

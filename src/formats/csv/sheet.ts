@@ -1,4 +1,5 @@
 import { LIMITS } from '../../domain/limits';
+import type { GroupingMark } from '../../domain/money/amounts';
 import { problem, Refusal, type Problem } from '../../domain/problems';
 import type { Day } from '../../domain/records';
 import { excerpt, longerThan, nameKey } from '../../domain/text';
@@ -30,6 +31,14 @@ export interface Sheet extends Omit<CsvTable, 'rows'> {
   /** It has exactly the columns that the app exports. */
   isOwnLayout: boolean;
   exportDay: Day | null;
+}
+
+/** What reading a sheet depends on, besides the sheet. */
+export interface Conventions {
+  choices: ImportChoices;
+  today: Day;
+  currency: string;
+  grouping: GroupingMark;
 }
 
 export function headerKey({ rows }: CsvTable): string {

@@ -7,8 +7,9 @@ import { applyEdit, compareRow } from './billEdits';
 import type { BillRow } from './billRows';
 import { chosen } from './choices';
 import type { Draft } from './draft';
+import { isMinted } from './export';
 import { matchBills, type Match } from './matching';
-import { isMinted, withoutRepeats } from './rows';
+import { withoutRepeats } from './rows';
 import { eachInSteps, stretch, type Steps } from './steps';
 
 function addBill(draft: Draft, row: BillRow): string {

@@ -8,10 +8,11 @@ import { excerpt } from '../../domain/text';
 import { keptText } from './billEdits';
 import type { MatchAnswer } from './choices';
 import type { Draft } from './draft';
+import { isMinted } from './export';
 import { lookalikes } from './lookalikes';
 import type { PaymentRow } from './paymentRows';
 import type { ShownValue, Update } from './questions';
-import { isMinted, skip, valueOf, withoutRepeats } from './rows';
+import { skip, valueOf, withoutRepeats } from './rows';
 import { eachInSteps, mapInSteps, stretch, type Steps } from './steps';
 
 type Editable = PaymentFields & Pick<Payment, 'billId'>;

@@ -32,7 +32,7 @@ function isValidIn(encoding: string, bytes: Uint8Array): boolean {
 
 /** Shows the first word that is not plain ASCII as each encoding would read it. */
 function encodingQuestion({ name, bytes }: CsvFile, key: string): OptionsQuestion {
-  const isTwoByte = bytes.subarray(0, 200).includes(0);
+  const isTwoByte = bytes.subarray(0, 200).filter((byte) => byte === 0).length > 3;
   const first = isTwoByte ? 0 : bytes.findIndex((byte) => byte > 127);
   const around = bytes.subarray(Math.max(first - 20, 0), first + 30);
   const options = (isTwoByte ? TWO_BYTE_ENCODINGS : ONE_BYTE_ENCODINGS).map((value) => {
@@ -49,7 +49,7 @@ export function textOf(file: CsvFile, key: string, encoding = 'utf-8'): string {
   if (WORKBOOK_STARTS.includes(bytes.subarray(0, 4).join())) throw new Refusal('csv.workbook', { name });
   const text = legacyHookDecode(bytes, encoding);
   const start = text.slice(0, 200);
-  if (start.includes('\0') || (text.includes('\ufffd') && !isValidIn(encoding, bytes))) {
+  if (start.slice(0, 2).includes('\0') || (text.includes('\ufffd') && !isValidIn(encoding, bytes))) {
     if (getBOMEncoding(bytes) || CONTROL_CHARACTERS.test(start)) throw new Refusal('csv.notText', { name });
     throw new Asked(encodingQuestion(file, key));
   }

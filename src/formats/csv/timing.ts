@@ -1,4 +1,4 @@
-import { addMonths, dayInMonth, monthOf } from '../../domain/calendar/days';
+import { addMonths, dayInMonth, FIRST_DAY, laterOf, monthOf } from '../../domain/calendar/days';
 import { readEnteredDay, readWholeNumber } from '../../domain/fields';
 import { LIMITS } from '../../domain/limits';
 import { problem } from '../../domain/problems';
@@ -7,9 +7,10 @@ import { repeatOf, ruleOf } from '../../domain/series/repeat';
 import { excerpt } from '../../domain/text';
 import { dateColumn, type DateColumn } from './dateColumn';
 import { daysOfMonthIn, periodNamedIn } from './recurrence';
-import { RowCells, skip, skipFor, valueOf, withFigures, wordReader, type Conventions } from './rows';
-import { cellsOf, headingOf, type Sheet } from './sheet';
+import { RowCells, skip, skipFor, valueOf, withFigures, wordReader } from './rows';
+import { headingOf, type Conventions, type Sheet } from './sheet';
 import { stretch, type Steps } from './steps';
+import { isBlank } from './words';
 
 /** When a row's bill is due, and how it goes on. */
 export interface Timing {
@@ -30,7 +31,7 @@ interface Hints {
 /** A date that is spread over day, month and year columns is put together again. */
 function dueText(source: RowCells): string {
   const [cell, month] = [source.text('dueDate'), source.text('month').trim()];
-  const [day, ...others] = month ? daysOfMonthIn(cell) : [];
+  const [day, ...others] = month && !isBlank(month) ? daysOfMonthIn(cell) : [];
   if (!day || others.length > 0) return cell;
   const year = source.text('year').trim();
   // Written the Japanese way, figures need no order.
@@ -48,15 +49,15 @@ const readCount = withFigures((cell) => readWholeNumber(cell, 0, LIMITS.seriesBi
 
 export function* timingReader(
   sheet: Sheet,
-  { choices, today }: Conventions,
+  conventions: Conventions,
 ): Steps<{ dates: DateColumn[]; read(source: RowCells, hints: Hints): Timing }> {
+  const { today } = conventions;
   const dueCells = sheet.rows.map((row) => dueText(new RowCells(sheet, row)));
-  const dueDays = yield* stretch(0, 0.8, dateColumn(dueCells, { ...sheet, column: 'dueDate' }, choices, today));
-  const endDays = yield* stretch(
-    0.8,
-    1,
-    dateColumn(cellsOf(sheet, 'endDate'), { ...sheet, column: 'endDate' }, choices, today),
-  );
+  const dueDays = yield* stretch(0, 0.8, dateColumn(sheet, 'dueDate', conventions, dueCells));
+  // A start date only makes up for what a due date leaves open, so it raises no question otherwise.
+  const needsStart = sheet.positions.startDate !== undefined && dueCells.some((cell) => !dueDays.read(cell).ok);
+  const startDays = yield* stretch(0.8, 0.9, dateColumn(sheet, 'startDate', conventions, needsStart ? undefined : []));
+  const endDays = yield* stretch(0.9, 1, dateColumn(sheet, 'endDate', conventions));
   const readRecurrence = wordReader(sheet, 'recurrence');
   const perHeading = periodNamedIn(headingOf(sheet, 'amount'));
 
@@ -71,31 +72,36 @@ export function* timingReader(
   }
 
   /** A day alone is its next occurrence, or this month's where the row says whether that is paid. */
-  function onDaysOfMonth(cell: string, days: number[], stated: Timing['recurrence'], hasStatus: boolean): Timing {
+  function onDaysOfMonth(source: RowCells, days: number[], stated: Timing['recurrence'], hasStatus: boolean): Timing {
     const [first = 1, second] = days;
     const implied = second ? repeatOf({ unit: 'twiceMonthly', first, second }) : 'monthly';
     const recurrence = !stated || stated === 'monthly' ? implied : stated;
-    if (!recurrence || !/^(?:none|monthly)/.test(recurrence))
-      skipFor('dueDate', problem('csv.monthMissing', { typed: excerpt(cell) }));
-    const dates = [0, 1]
-      .flatMap((ahead) => days.map((day) => dayInMonth(addMonths(monthOf(today), ahead), day)))
-      .sort();
-    return { dueDate: dates.find((day) => hasStatus || day >= today) ?? today, monthDay: first, recurrence };
+    const start = source.read('startDate', withFigures(startDays.read));
+    const isEachMonth = /^(?:none|monthly)/.test(recurrence ?? '');
+    if (!recurrence || !(isEachMonth || (start && /month|year/.test(recurrence)))) {
+      skipFor('dueDate', problem('csv.monthMissing', { typed: excerpt(source.text('dueDate')) }));
+    }
+    const saysIfPaid = hasStatus || /[1-9]/.test(source.text('paidOn') + source.text('amountPaid'));
+    const from = laterOf(
+      start ?? FIRST_DAY,
+      !isEachMonth ? FIRST_DAY : saysIfPaid ? dayInMonth(monthOf(today), 1) : today,
+    );
+    const dates = [0, 1].flatMap((ahead) => days.map((day) => dayInMonth(addMonths(monthOf(from), ahead), day)));
+    return { dueDate: dates.sort().find((day) => day >= from) ?? from, monthDay: first, recurrence };
   }
 
-  function read(source: RowCells, { hasStatus, per = perHeading }: Hints): Timing {
+  function firstDue(source: RowCells, { hasStatus, per = perHeading }: Hints): Timing {
     const cell = dueText(source);
     const reading = dueDays.read(cell);
     const days = reading.ok ? [] : daysOfMonthIn(cell);
-    const timing: Timing =
-      days.length > 0
-        ? onDaysOfMonth(
-            cell,
-            days,
-            recurrenceOf(source, per),
-            hasStatus || /[1-9]/.test(source.text('paidOn') + source.text('amountPaid')),
-          )
-        : { dueDate: valueOf(reading, 'dueDate'), recurrence: recurrenceOf(source, per) };
+    const recurrence = recurrenceOf(source, per);
+    if (days.length > 0) return onDaysOfMonth(source, days, recurrence, hasStatus);
+    const start = !reading.ok && isBlank(cell) && source.read('startDate', withFigures(startDays.read));
+    return { dueDate: start || valueOf(reading, 'dueDate'), recurrence };
+  }
+
+  function read(source: RowCells, hints: Hints): Timing {
+    const timing = firstDue(source, hints);
     if (!source.isExported) valueOf(readEnteredDay(timing.dueDate), 'dueDate');
     if (timing.recurrence === 'none') return timing;
     timing.endDate = source.read('endDate', withFigures(endDays.read));
@@ -104,5 +110,5 @@ export function* timingReader(
     return timing.recurrence && hasEnded ? skip(problem('csv.endedRow')) : timing;
   }
 
-  return { dates: [dueDays, endDays], read };
+  return { dates: [dueDays, startDays, endDays], read };
 }

@@ -85,6 +85,7 @@ export const en: Language = {
     bank_transfer: 'bank transfer, transfer, bank, wire, wire transfer, ach, standing order, net banking, upi',
     direct_debit: 'direct debit, dd, autopay, auto debit',
   },
+  blank: 'n/a, null, nan, none',
   automatic: 'auto, automatic, autopay, auto debit, auto draft, direct debit, enabled',
   income: `income, incomes, salary, wage, wages, paycheck, paycheque, payday, payroll, earnings, revenue, inflow, money in,
     refund, dividend, dividends`,

@@ -70,3 +70,9 @@ export const isIncome = wordTest(({ income }) => income);
 export const isTotal = wordTest(({ total }) => total);
 export const isMoneyIn = wordTest(({ moneyIn = '' }) => moneyIn);
 export const isMoneyOut = wordTest(({ moneyOut = '' }) => moneyOut);
+
+const saysBlank = wordTest(({ blank = '' }) => blank);
+
+export function isBlank(cell: string): boolean {
+  return !wordKey(cell) || saysBlank(cell);
+}

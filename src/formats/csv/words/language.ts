@@ -70,6 +70,8 @@ export interface Language {
   answers: Record<'yes' | 'no', List>;
   statuses: Record<RowStatus, List>;
   methods: Record<Exclude<Method, 'other'>, List>;
+  /** What stands in a cell that has no value. */
+  blank?: List;
   automatic: List;
   income: List;
   /** Income in a type column only: as a title or category, each could be a bill. */
