@@ -130,7 +130,7 @@ const useStyles = themedStyles((palette) => ({
     marginHorizontal: 0,
     backgroundColor: palette.card,
   },
-  body: { marginTop: 0 },
+  body: { marginTop: 0, borderRadius: 28 },
   content: { padding: 24, gap: 12 },
   actions: { flexDirection: 'row-reverse', flexWrap: 'wrap', gap: 8, marginTop: 8 },
   stacked: { gap: 8, marginTop: 8 },

@@ -5,10 +5,12 @@ import { lastMethods } from '../data/ledger';
 import { paymentsOf } from '../data/payments';
 import { billBefore, findSeries } from '../data/series';
 import { usualMethod } from '../domain/ledger/methods';
-import type { Attachment, Bill, Category, Method, Payment, Series } from '../domain/records';
-import type { Ports } from './ports';
+import type { Attachment, Bill, Category, Day, Method, Payment, Series } from '../domain/records';
+import { todayOf, type Ports } from './ports';
 
 export interface BillDetails {
+  /** The day it was read on. Judged by a later one, a bill that autopay has since paid would look overdue. */
+  today: Day;
   bill: Bill;
   series: Series | null;
   category: Category | undefined;
@@ -36,6 +38,7 @@ export function loadBill(ports: Ports, id: string): Promise<BillDetails | null> 
       lastMethods(sql, seriesIds),
     ]);
     return {
+      today: todayOf(ports),
       bill,
       series,
       category,

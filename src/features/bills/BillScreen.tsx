@@ -7,7 +7,6 @@ import { Inline, layout, RowGroup, Section, Stack } from '../../components/layou
 import { FactRow, LinkRow } from '../../components/Row';
 import { Scroll } from '../../components/Screen';
 import { Heading, Txt } from '../../components/Txt';
-import { useServices } from '../../context/Services';
 import { overdueAmount } from '../../domain/dues/dues';
 import { categoryLabel } from '../../i18n/categories';
 import { formatBillTiming, formatDay, formatOffset, sentence } from '../../i18n/format';
@@ -27,9 +26,8 @@ interface BillScreenProps {
 
 export function BillScreen({ details, onSkip, onDelete }: BillScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { today } = useServices();
   const navigation = useNavigation();
-  const { bill, category } = details;
+  const { bill, category, today } = details;
   const hasPlan = bill.instalments.length > 0;
   const openPlan = (): void => navigation.navigate('Instalments', { billId: bill.id });
 
@@ -49,7 +47,7 @@ export function BillScreen({ details, onSkip, onDelete }: BillScreenProps): Reac
         today={today}
         onConfirmAmount={() => navigation.navigate('ConfirmAmount', { billId: bill.id })}
       />
-      <PayButtons bill={bill} />
+      <PayButtons bill={bill} today={today} />
       <Timeline details={details} />
       {hasPlan && <PlanSection bill={bill} today={today} />}
       <RowGroup>

@@ -20,11 +20,11 @@ import { nextBillNote } from '../payments/announcePayment';
 /** The bill's place in its series, if it has one. */
 export function SeriesSection({ details, onSkip }: { details: BillDetails; onSkip: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { ports, today } = useServices();
+  const { ports } = useServices();
   const navigation = useNavigation();
   const action = useAction(toastProblem);
   const answering = useAnswering();
-  const { bill, series, earlier, later } = details;
+  const { bill, series, earlier, later, today } = details;
   if (!series) return null;
 
   async function createNext(): Promise<void> {

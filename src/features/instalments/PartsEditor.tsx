@@ -87,4 +87,4 @@ export function PartsEditor({ bill, parts, edits, onEdit }: PartsEditorProps): R
   );
 }
 
-const styles = StyleSheet.create({ fields: { padding: GUTTER, paddingTop: 0, paddingLeft: 48 } });
+const styles = StyleSheet.create({ fields: { padding: GUTTER, paddingTop: 0 } });

@@ -3,16 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/layout';
-import { useServices } from '../../context/Services';
 import { amountDueNow } from '../../domain/dues/dues';
-import type { Bill } from '../../domain/records';
+import type { Bill, Day } from '../../domain/records';
 import { formatDay, formatMoney } from '../../i18n/format';
 import { usePayBill } from './usePayBill';
 
 /** The main button pays the balance or, with instalments, what is due of it. */
-export function PayButtons({ bill }: { bill: Bill }): ReactElement {
+export function PayButtons({ bill, today }: { bill: Bill; today: Day }): ReactElement {
   const { t } = useTranslation();
-  const { today } = useServices();
   const navigation = useNavigation();
   const pay = usePayBill();
   const paysPart = bill.instalments.length > 0 && bill.remaining > 0;

@@ -27,8 +27,7 @@ const SHOWN_AT_FIRST = 20;
 /** Newest first, each payment with the balance that it left. */
 export function Timeline({ details }: { details: BillDetails }): ReactElement {
   const { t } = useTranslation();
-  const { today } = useServices();
-  const { bill, payments } = details;
+  const { bill, payments, today } = details;
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const [known] = useState(() => new Set(payments.map(({ id }) => id)));
 
@@ -73,7 +72,7 @@ function Entry({ details: { bill, attachments }, payment, after, isNew }: EntryP
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
-  const view = useRevealOnce(isNew);
+  const view = useRevealOnce(isNew && !payment.automatic);
   const { id, automatic, method, reference, notes } = payment;
   const amount = formatAmount(payment.amount, { ...bill, isEstimate: bill.isEstimate && automatic });
   const day = formatDay(payment.paidOn);
