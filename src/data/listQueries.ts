@@ -1,23 +1,24 @@
 import type { Bill, Day, Series } from '../domain/records';
+import { hasEnded } from '../domain/search/listing';
 import { allOf, term, type Selection } from './billQueries';
-import { HAS_PLAN, selectBills } from './bills';
-import type { Sql, SqlValue } from './database';
+import { HAS_PLAN, IN_DUE_ORDER, selectBills } from './bills';
+import type { Sql } from './database';
 import { selectSeries } from './series';
 
-/** The sort key of the last row of a page. */
+/** The sort key of the last row of a page. Going on from it costs the same however deep in the list it lies. */
 export type Cursor = readonly [first: string | number, title: string, id: string];
 
-/** Goes on from a sort key, so that a page costs the same however deep in the list it lies. */
-function paged(chosen: Selection, key: string[], after: Cursor | null, limit: number, backwards = false): [string, SqlValue[]] {
-  const { test, params } = allOf(after !== null && term(`(${key.join(', ')}) ${backwards ? '<' : '>'} (?, ?, ?)`, ...after), chosen);
-  const order = key.map((column) => (backwards ? `${column} DESC` : column)).join(', ');
-  return [`WHERE ${test} ORDER BY ${order} LIMIT ?`, [...params, limit]];
-}
-
 /** Bills without instalments, in due order. */
-export function plainBillPage(sql: Sql, chosen: Selection, after: Cursor | null, limit: number, newestFirst: boolean): Promise<Bill[]> {
-  const plain = allOf(chosen, term(`NOT ${HAS_PLAN}`));
-  return selectBills(sql, ...paged(plain, ['due_date', 'title', 'id'], after, limit, newestFirst));
+export function plainBillPage(
+  sql: Sql,
+  chosen: Selection,
+  after: Cursor | null,
+  limit: number,
+  newestFirst: boolean,
+): Promise<Bill[]> {
+  const [past, order] = newestFirst ? ['<', 'ORDER BY due_date DESC, title DESC, id DESC'] : ['>', IN_DUE_ORDER];
+  const { test, params } = allOf(after !== null && term(`(due_date, title, id) ${past} (?, ?, ?)`, ...after), chosen);
+  return selectBills(sql, `WHERE ${test} AND NOT ${HAS_PLAN} ${order} LIMIT ?`, [...params, limit]);
 }
 
 export function billCursor({ dueDate, title, id }: Bill): Cursor {
@@ -37,13 +38,24 @@ export function seriesWithBills({ test, params }: Selection): Selection {
   return term(`id IN (SELECT series_id FROM bills WHERE ${test})`, ...params);
 }
 
+/** `hasEnded` in SQL, given today. */
+const HAS_ENDED = 'create_on IS NULL AND coalesce(end_date, next_period) <= ?';
+const SERIES_ORDER = `${HAS_ENDED}, title COLLATE NOCASE, id`;
+
 /** Running series by title, and then those that have ended. */
-export function seriesPage(sql: Sql, chosen: Selection, after: Cursor | null, limit: number): Promise<Series[]> {
-  return selectSeries(sql, ...paged(chosen, ['create_on IS NULL', 'title COLLATE NOCASE', 'id'], after, limit));
+export function seriesPage(
+  sql: Sql,
+  chosen: Selection,
+  after: Cursor | null,
+  limit: number,
+  today: Day,
+): Promise<Series[]> {
+  const { test, params } = allOf(after !== null && term(`(${SERIES_ORDER}) > (?, ?, ?)`, today, ...after), chosen);
+  return selectSeries(sql, `WHERE ${test} ORDER BY ${SERIES_ORDER} LIMIT ?`, [...params, today, limit]);
 }
 
-export function seriesCursor({ createOn, title, id }: Series): Cursor {
-  return [Number(createOn === null), title, id];
+export function seriesCursor(series: Series, today: Day): Cursor {
+  return [Number(hasEnded(series, today)), series.title, series.id];
 }
 
 export interface SeriesPrice extends Pick<Series, 'amount' | 'currency' | 'recurrence'> {
@@ -51,12 +63,12 @@ export interface SeriesPrice extends Pick<Series, 'amount' | 'currency' | 'recur
   isRunning: number;
 }
 
-export async function seriesPrices(sql: Sql, { test, params }: Selection): Promise<SeriesPrice[]> {
+export async function seriesPrices(sql: Sql, { test, params }: Selection, today: Day): Promise<SeriesPrice[]> {
   const [row] = await sql.all<{ list: string }>(
     `SELECT json_group_array(json_object(
-       'amount', amount, 'currency', currency, 'recurrence', recurrence, 'autopay', autopay, 'isRunning', create_on IS NOT NULL
+       'amount', amount, 'currency', currency, 'recurrence', recurrence, 'autopay', autopay, 'isRunning', NOT (${HAS_ENDED})
      )) AS list FROM series WHERE ${test}`,
-    params,
+    [today, ...params],
   );
   return JSON.parse(row?.list ?? '[]') as SeriesPrice[];
 }

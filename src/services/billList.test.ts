@@ -22,7 +22,7 @@ async function household() {
 /** Each heading and row with its amounts. */
 async function lines(home, asked) {
   const { pages, request } = await wholeList(home, asked);
-  return listItems(pages, request).map((item) =>
+  return listItems(pages, request, home.today()).map((item) =>
     item.kind === 'bill'
       ? `${item.row.source.title} ${item.row.remaining || item.row.amount}`
       : `${item.kind === 'rest' ? `${item.count} ${item.of}` : item.month} ${item.totals.map(({ amount }) => amount)}`,
@@ -109,6 +109,8 @@ describe('a household of 15 bills', () => {
     );
     expect(before.summary).toMatchObject({ count: 14, totals: [{ perYear: 3993823, perMonth: 332818 }] });
     await setSeriesEnd(home.ports, (await home.bill(ids.Bins)).seriesId, { endDate: '2027-01-28', endCount: null });
+    expect((await wholeList(home, { view: 'recurring' })).summary).toEqual(before.summary);
+    await home.travelTo('2027-01-28');
     const after = await wholeList(home, { view: 'recurring', pageSize: 3 });
     expect(after.titles).toEqual([...before.titles.slice(1), 'Bins']);
     expect(after.summary.totals[0].perYear).toBe(3993823 - 6 * 5730);

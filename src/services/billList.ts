@@ -23,8 +23,6 @@ import {
 import type { Ports } from './ports';
 import { respell } from './respell';
 
-export type { Cursor };
-
 export interface ListRequest {
   view: ListView;
   filter: BillFilter;
@@ -114,11 +112,11 @@ async function readSeries(
 ): Promise<ListPage> {
   const chosen = allOf(isNarrowed(scope) && seriesWithBills(selection(scope.filter, today, scope.sought)));
   const [series, summary] = await Promise.all([
-    seriesPage(sql, chosen, after, limit),
-    after === null ? summariseSeries(sql, chosen) : undefined,
+    seriesPage(sql, chosen, after, limit, today),
+    after === null ? summariseSeries(sql, chosen, today) : undefined,
   ]);
   const last = series[limit - 1];
-  return { rows: [], months: [], otherParts: [], series, summary, next: last ? seriesCursor(last) : null };
+  return { rows: [], months: [], otherParts: [], series, summary, next: last ? seriesCursor(last, today) : null };
 }
 
 async function scopeOf(ports: Ports, { view, filter, words, forgiving }: ListRequest): Promise<ListScope> {

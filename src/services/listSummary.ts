@@ -95,8 +95,8 @@ export async function summariseHistory(
   return { kind: 'thisMonth', count, totals: await withOverdue(month, sums.flat(), today) };
 }
 
-export async function summariseSeries(sql: Sql, chosen: Selection): Promise<ListSummary> {
-  const prices = await seriesPrices(sql, chosen);
+export async function summariseSeries(sql: Sql, chosen: Selection, today: Day): Promise<ListSummary> {
+  const prices = await seriesPrices(sql, chosen, today);
   const costs = prices
     .filter(({ isRunning }) => isRunning)
     .map((price) => ({ ...costOf(price), autopay: price.autopay }));

@@ -40,6 +40,11 @@ export function listBill(bill: Bill, range: DayRange & { openOnly?: boolean }, t
   };
 }
 
+/** A series whose last bill is made already still costs something until its end has come. */
+export function hasEnded({ createOn, endDate, nextPeriod }: Series, today: Day): boolean {
+  return createOn === null && (endDate ?? nextPeriod) <= today;
+}
+
 export interface Cost {
   currency: string;
   perMonth: Cents;
@@ -49,5 +54,9 @@ export interface Cost {
 /** At its present amount, to the nearest cent. */
 export function costOf({ amount, currency, recurrence }: Pick<Series, 'amount' | 'currency' | 'recurrence'>): Cost {
   const { times, years } = timesPerYear(recurrence);
-  return { currency, perMonth: Math.round((amount * times) / (12 * years)), perYear: Math.round((amount * times) / years) };
+  return {
+    currency,
+    perMonth: Math.round((amount * times) / (12 * years)),
+    perYear: Math.round((amount * times) / years),
+  };
 }

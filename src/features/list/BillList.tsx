@@ -52,7 +52,7 @@ export const BillList = memo(function BillList(props: BillListProps): ReactEleme
   const { today } = useServices();
   const list = useRef<FlashListRef<ListItem>>(null);
   const frame = useRef<View>(null);
-  const items = useMemo(() => listItems(pages, request), [pages, request]);
+  const items = useMemo(() => listItems(pages, request, today), [pages, request, today]);
   const name = JSON.stringify(request);
   // Until it is scrolled or tabbed into, only the rows in sight are drawn, which keeps a keystroke cheap.
   const [browsed, setBrowsed] = useState<string>();

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { AmountRow, type RowWords } from '../../components/AmountRow';
 import { BillTile } from '../../components/BillTile';
 import type { Category, Cents, Day, Series } from '../../domain/records';
-import { costOf } from '../../domain/search/listing';
+import { costOf, hasEnded } from '../../domain/search/listing';
 import { formatAmount, formatDay } from '../../i18n/format';
 import { formatRecurrence } from '../../i18n/recurrence';
 import { t } from '../../i18n/t';
@@ -13,7 +13,7 @@ function seriesWords(series: Series, today: Day): RowWords {
   const figure = (cents: Cents): string => formatAmount(cents, { currency, isEstimate: amountVaries });
   const [schedule, amount] = [formatRecurrence(recurrence), figure(series.amount)];
   const plain: RowWords = { title, amount, spokenAmount: amount, state: schedule, tone: 'muted', details: [] };
-  if (series.createOn === null) return { ...plain, details: [t('series.ended')] };
+  if (hasEnded(series, today)) return { ...plain, details: [t('series.ended')] };
   const { perMonth, perYear } = costOf(series);
   return {
     ...plain,

@@ -3,8 +3,9 @@ import { groupBy, sumOf } from '../../domain/collections';
 import type { BillDue } from '../../domain/dues/dues';
 import type { DueTotal } from '../../domain/dues/totals';
 import type { Money } from '../../domain/money/amounts';
-import type { Month, Series } from '../../domain/records';
+import type { Day, Month, Series } from '../../domain/records';
 import { isOpenOnly } from '../../domain/search/filters';
+import { hasEnded } from '../../domain/search/listing';
 import type { ListPage, ListRequest } from '../../services/billList';
 
 export interface MonthHeading {
@@ -42,11 +43,11 @@ function moneyOf(totals: readonly DueTotal[], figure: 'amount' | 'remaining' | '
   return totals.flatMap((total) => (total[figure] > 0 ? { amount: total[figure], currency: total.currency } : []));
 }
 
-function seriesItems(series: Series[]): ListItem[] {
+function seriesItems(series: Series[], today: Day): ListItem[] {
   const cells = (ended: boolean): CellItem[] =>
     card(
       series
-        .filter(({ createOn }) => (createOn === null) === ended)
+        .filter((each) => hasEnded(each, today) === ended)
         .map((each) => ({ kind: 'series', key: `series ${each.id}`, series: each })),
     );
   const ended = cells(true);
@@ -54,8 +55,12 @@ function seriesItems(series: Series[]): ListItem[] {
 }
 
 /** The loaded pages as headings and rows. */
-export function listItems(pages: readonly ListPage[], { view, filter }: ListRequest): ListItem[] {
-  if (view === 'recurring') return seriesItems(pages.flatMap(({ series }) => series));
+export function listItems(pages: readonly ListPage[], { view, filter }: ListRequest, today: Day): ListItem[] {
+  if (view === 'recurring')
+    return seriesItems(
+      pages.flatMap(({ series }) => series),
+      today,
+    );
   const figure = view === 'open' || isOpenOnly(filter) ? 'remaining' : 'amount';
   const rows = groupBy(
     pages.flatMap((page) => page.rows),
