@@ -6,12 +6,15 @@ import { findBills, HAS_PLAN, IS_OPEN, selectBills } from './bills';
 import type { Sql } from './database';
 import { preference } from './preferences';
 import { findSeries } from './series';
-import { LISTED, upserter } from './table';
+import { LISTED, removeRows, selector, upserter } from './table';
 
 /** What "Remind me tomorrow" asked for. */
 export const postponements = preference<{ subject: Subject; until: Day }[]>('postponedReminders', []);
 
-const put = upserter<ScheduledReminder>('scheduled_reminders', REMINDER_FIELDS);
+const TABLE = 'scheduled_reminders';
+const put = upserter<ScheduledReminder>(TABLE, REMINDER_FIELDS);
+const selectIds = selector<{ id: string }>(TABLE, { id: REMINDER_FIELDS.id });
+const selectBillIds = selector<{ id: string }>('bills', { id: REMINDER_FIELDS.billId });
 
 const OWN_REMINDERS = `reminder_mode = 'custom' AND ${IS_OPEN}`;
 
@@ -55,15 +58,17 @@ export async function readSubjects(sql: Sql, subjects: readonly Subject[]): Prom
   return { bills: [...named, ...madeSince], series };
 }
 
-/** Leaves out any whose bill was deleted while they were being scheduled. */
+/** Writes only the difference, and leaves out any whose bill was deleted while they were being scheduled. */
 export async function replaceReminders(sql: Sql, reminders: readonly ScheduledReminder[]): Promise<void> {
-  const living = await sql.all<{ id: string }>(`SELECT id FROM bills WHERE id IN (${LISTED})`, [
-    JSON.stringify(reminders.map(({ billId }) => billId)),
+  const stale = new Set((await selectIds(sql, '')).map(({ id }) => id));
+  const fresh = reminders.filter(({ id }) => !stale.delete(id));
+  const bills = await selectBillIds(sql, `WHERE id IN (${LISTED})`, [
+    JSON.stringify(fresh.map(({ billId }) => billId)),
   ]);
-  const ids = new Set(living.map(({ id }) => id));
-  await sql.run('DELETE FROM scheduled_reminders');
+  const living = new Set(bills.map(({ id }) => id));
+  await removeRows(sql, TABLE, [...stale]);
   await put(
     sql,
-    reminders.filter(({ billId }) => ids.has(billId)),
+    fresh.filter(({ billId }) => living.has(billId)),
   );
 }

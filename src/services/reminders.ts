@@ -36,8 +36,8 @@ function signature(reminders: readonly Wanted[] = []): string {
 /** A row for each stored bill in each notification. An expected period has no bill to give a row. */
 function rowsOf({ osNotificationId, fireAt, subjects }: SystemReminder): ScheduledReminder[] {
   const billIds = new Set(subjects.filter(({ isExpected }) => !isExpected).map(({ id }) => id));
-  return [...billIds].map((billId, index) => ({
-    id: `${osNotificationId}-${index}`,
+  return [...billIds].map((billId) => ({
+    id: `${osNotificationId} ${billId}`,
     billId,
     fireAt,
     osNotificationId,

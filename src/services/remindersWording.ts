@@ -4,7 +4,7 @@ import type { Day } from '../domain/records';
 import type { PlannedReminder } from '../domain/reminders/plan';
 import { subjectOf } from '../domain/reminders/subjects';
 import { formatMoney } from '../i18n/format';
-import { t } from '../i18n/t';
+import { currentLanguage, t, translate } from '../i18n/t';
 import type { ReminderMessage } from '../native/contracts/reminders';
 
 const MOST_LINES = 5;
@@ -13,14 +13,26 @@ const MOST_SUBJECTS = 25;
 
 type Wording = Omit<ReminderMessage, 'subjects'>;
 
+const MOST_REMEMBERED = 2000;
+const remembered = new Map<string, string>();
+
+/** Hundreds of sentences are worded after every change, and nearly all are the same as the last time. */
+const word = ((key: string, values?: object): string => {
+  const id = JSON.stringify([currentLanguage(), key, values]);
+  const text = remembered.get(id) ?? translate(key, values);
+  if (remembered.size >= MOST_REMEMBERED) remembered.clear();
+  remembered.set(id, text);
+  return text;
+}) as typeof t;
+
 function amountAndTiming({ source, day, remaining, isEstimate, byAutopay }: Due, on: Day): string {
   const amount = formatMoney(remaining, source.currency);
   const daysLeft = daysBetween(on, day);
-  const values = { amount: isEstimate ? t('reminders.about', { amount }) : amount, count: Math.abs(daysLeft) };
-  if (byAutopay && daysLeft < 0) return t('reminders.automatic.past', values);
+  const values = { amount: isEstimate ? word('reminders.about', { amount }) : amount, count: Math.abs(daysLeft) };
+  if (byAutopay && daysLeft < 0) return word('reminders.automatic.past', values);
   const group = byAutopay ? 'automatic' : isEstimate ? 'estimate' : 'balance';
-  if (daysLeft < 0 && group !== 'automatic') return t(`reminders.${group}.overdue`, values);
-  return daysLeft === 0 ? t(`reminders.${group}.today`, values) : t(`reminders.${group}.in`, values);
+  if (daysLeft < 0 && group !== 'automatic') return word(`reminders.${group}.overdue`, values);
+  return daysLeft === 0 ? word(`reminders.${group}.today`, values) : word(`reminders.${group}.in`, values);
 }
 
 function partOf(due: Due): { part: number; parts: number } | null {
@@ -29,7 +41,7 @@ function partOf(due: Due): { part: number; parts: number } | null {
 
 function describeDue(due: Due, on: Day): string {
   const [text, part] = [amountAndTiming(due, on), partOf(due)];
-  return part ? `${text} ${t('reminders.part', part)}` : text;
+  return part ? `${text} ${word('reminders.part', part)}` : text;
 }
 
 /** With titles and amounts. */
@@ -41,21 +53,21 @@ export function describeReminder({ day, dues }: PlannedReminder): Wording {
   }
   const shown = dues.length > MOST_LINES ? dues.slice(0, MOST_LINES - 1) : dues;
   const lines: string[] = shown.map((due) =>
-    t('reminders.line', { title: due.source.title, text: describeDue(due, day) }),
+    word('reminders.line', { title: due.source.title, text: describeDue(due, day) }),
   );
-  if (shown !== dues) lines.push(t('reminders.more', { count: dues.length - shown.length }));
-  return { kind: 'notice', title: t('reminders.several', { count: dues.length }), body: lines.join('\n') };
+  if (shown !== dues) lines.push(word('reminders.more', { count: dues.length - shown.length }));
+  return { kind: 'notice', title: word('reminders.several', { count: dues.length }), body: lines.join('\n') };
 }
 
 export function messageOf(reminder: PlannedReminder, isDiscreet: boolean): ReminderMessage {
   const { dues, moreFollow } = reminder;
   const { kind, title, body }: Wording = isDiscreet
-    ? { kind: 'discreet', title: t('reminders.several', { count: dues.length }), body: t('reminders.discreet') }
+    ? { kind: 'discreet', title: word('reminders.several', { count: dues.length }), body: word('reminders.discreet') }
     : describeReminder(reminder);
   return {
     kind,
     title,
-    body: moreFollow ? `${body}\n${t('reminders.openApp')}` : body,
+    body: moreFollow ? `${body}\n${word('reminders.openApp')}` : body,
     subjects: dues.slice(0, MOST_SUBJECTS).map(subjectOf),
   };
 }

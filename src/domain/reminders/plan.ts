@@ -1,5 +1,4 @@
 import { addDays, atLocalTime, dayNumber, dayOf, type DayRange } from '../calendar/days';
-import { groupBy } from '../collections';
 import { inDueOrder, type Due } from '../dues/dues';
 import type { BillTemplate, Day, Settings } from '../records';
 
@@ -50,19 +49,28 @@ export function planReminders(
   { from, to, most }: DayRange & { most: number },
 ): PlannedReminder[] {
   const [first, last] = [dayNumber(from), dayNumber(to)];
-  const mentions = [
-    ...dues.flatMap((due) => daysBefore(due, settings).map((days) => ({ due, on: dayNumber(due.day) - days }))),
-    ...postponed.map(({ due, until }) => ({ due, on: dayNumber(until) })),
-  ].filter(({ on }) => on >= first && on <= last);
-  const days = [...groupBy(mentions, ({ on }) => on)].sort(([a], [b]) => a - b);
+  const byDay = new Map<number, Due[]>();
+  function mention(due: Due, on: number): void {
+    if (on < first || on > last) return;
+    if (!byDay.has(on)) byDay.set(on, []);
+    byDay.get(on)?.push(due);
+  }
+  for (const due of dues) {
+    const dueOn = dayNumber(due.day);
+    for (const days of daysBefore(due, settings)) mention(due, dueOn - days);
+  }
+  for (const { due, until } of postponed) {
+    const on = dayNumber(until);
+    if (!byDay.get(on)?.some((other) => inDueOrder(other, due) === 0)) mention(due, on);
+  }
+  const days = [...byDay].sort(([a], [b]) => a - b);
 
   return days.slice(0, most).map(([on, own], index) => {
     const day = addDays(from, on - first);
-    const distinct = new Map(own.map(({ due }) => [`${due.day} ${due.isExpected || due.part} ${due.source.id}`, due]));
     return {
       day,
       fireAt: atLocalTime(day, settings.reminderTime),
-      dues: [...distinct.values()].sort(inDueOrder),
+      dues: own.sort(inDueOrder),
       moreFollow: index === most - 1 && days.length > most,
     };
   });
