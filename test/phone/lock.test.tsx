@@ -220,6 +220,16 @@ describe('with the lock on', () => {
     expect([owner.prompts, owner.switcherIsBlank]).toEqual([2, false]);
   });
 
+  test('erasing everything takes the lock and every reminder with it', async () => {
+    jest.setSystemTime(atLocalTime('2027-01-07', '09:30'));
+    expect(system.deliver()).toHaveLength(1);
+    await settingsPage('Data');
+    await tap(/^Erase/);
+    await answer(/^Erase/);
+    await launch();
+    expect([owner.prompts, system.showing, system.pending]).toEqual([0, [], []]);
+  });
+
   test('it covers the recovery screen, and outlives a restore from there', async () => {
     await quit();
     disk.set(
