@@ -167,6 +167,16 @@ describe('instalments', () => {
     expect(await paid()).toEqual([1800]);
   });
 
+  it('are each dated on their own day when several late ones are recorded', async () => {
+    const id = await split(await home.add({ amount: 90000 }), { count: 3 });
+    await home.travelTo('2027-02-20');
+    await payBills(home.ports, [id], { extent: 'due', on: 'dueDate' });
+    expect(await home.payments(id)).toMatchObject([
+      { paidOn: '2027-01-10', amount: 30000 },
+      { paidOn: '2027-02-10', amount: 30000 },
+    ]);
+  });
+
   it('take a new amount in their last parts, and are not copied to a successor', async () => {
     const id = await split(await home.rent({ recurrence: 'yearly' }), { count: 3 });
     await home.edit(id, { amount: 100000 }, { scope: 'this' });

@@ -1,5 +1,5 @@
 import { automaticPaymentsAfter, markPaymentsSeen } from '../data/payments';
-import { addDays, earlierOf } from '../domain/calendar/days';
+import { addDays } from '../domain/calendar/days';
 import { takeBackAutomatic } from '../domain/ledger/autopay';
 import * as paying from '../domain/ledger/paying';
 import type { Answers } from '../domain/ledger/questions';
@@ -49,8 +49,7 @@ export function editPayment(ports: Ports, request: PaymentRequest, answers: Answ
 
 export interface PayOptions {
   extent?: paying.PayExtent;
-  /** "dueDate" dates each payment on its bill's due date, or today where that is still ahead. */
-  on?: 'today' | 'dueDate';
+  on?: paying.PayDating;
   /** The bills as the screen showed them. */
   shown?: readonly (ShownFigures & { id: string })[];
 }
@@ -62,11 +61,9 @@ export function payBills(
   { extent = 'balance', on = 'today', shown = [] }: PayOptions = {},
 ): Promise<Done> {
   return act(ports, { billIds }, (ledger) => {
-    const { today } = ledger.stamp;
     for (const figures of shown)
       if (ledger.bill(figures.id).remaining > 0) requireAsShown(ledger.bill(figures.id), figures);
-    for (const id of billIds)
-      paying.payOff(ledger, id, extent, on === 'today' ? today : earlierOf(ledger.bill(id).dueDate, today));
+    for (const id of billIds) paying.payOff(ledger, id, extent, on);
   });
 }
 

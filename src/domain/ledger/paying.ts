@@ -1,4 +1,5 @@
-import { amountDueNow } from '../dues/dues';
+import { sumOf } from '../collections';
+import { amountDueNow, duesOfBill } from '../dues/dues';
 import { readPaymentDay } from '../fields';
 import { LIMITS } from '../limits';
 import { newPayment } from '../newRecords';
@@ -82,16 +83,22 @@ export function deletePayment(ledger: Ledger, id: string): void {
 /** The whole balance, or with instalments only what is due now. */
 export type PayExtent = 'balance' | 'due';
 
+/** "dueDate" dates each bill or instalment on its own day, or today where that is still ahead. */
+export type PayDating = 'today' | 'dueDate';
+
 export function amountToPay(bill: Bill, extent: PayExtent, today: Day): Cents {
   return extent === 'balance' ? bill.remaining : amountDueNow(bill, today);
 }
 
 /** Pays without a form, by the usual method. An estimate stays one, and waits to be confirmed. */
-export function payOff(ledger: Ledger, billId: string, extent: PayExtent, paidOn: Day): Payment | null {
+export function payOff(ledger: Ledger, billId: string, extent: PayExtent, on: PayDating): void {
+  const { today, newId } = ledger.stamp;
   const bill = ledger.bill(billId);
-  const amount = amountToPay(bill, extent, ledger.stamp.today);
-  if (amount === 0) return null;
   const how = usualMethod(bill, ledger.payments.of(billId), ledger.methods);
-  const fields = { amount, paidOn, method: how.method, reference: null, notes: null };
-  return ledger.putPayment({ ...newPayment(ledger.stamp.newId(), billId, fields, ledger.stamp), ...how });
+  const late = on === 'dueDate' ? duesOfBill(bill, today).filter(({ day }) => day < today) : [];
+  const rest = { day: today, remaining: amountToPay(bill, extent, today) - sumOf(late, (due) => due.remaining) };
+  for (const { day, remaining } of [...late, rest]) {
+    const fields = { amount: remaining, paidOn: day, method: how.method, reference: null, notes: null };
+    if (remaining > 0) ledger.putPayment({ ...newPayment(newId(), billId, fields, ledger.stamp), ...how });
+  }
 }
