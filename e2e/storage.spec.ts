@@ -118,8 +118,6 @@ test('an archive brings receipts back byte for byte after an erase, which leaves
   await app.answer('Erase everything');
   await expect(app.text('All data was erased.')).toBeVisible();
   expect([await receiptFiles(page), await page.evaluate(() => localStorage.length)]).toEqual([0, 0]);
-  await app.tab('Bills');
-  await expect(app.field('Search bills')).not.toHaveValue('private clinic');
 
   await app.settingsPage('Data');
   await app.pick(/^Restore archive/, archive);
@@ -127,6 +125,8 @@ test('an archive brings receipts back byte for byte after an erase, which leaves
   await app.answer('Restore');
   await expect(app.text('1 receipt is attached.')).toBeVisible();
   await app.back();
+  await app.tab('Bills');
+  await expect(app.field('Search bills')).toHaveValue('');
   await app.tab('Home');
   await app.openBill('Water');
   await app.tap('Open receipt 1');

@@ -38,12 +38,3 @@ export function checkFileSize({ name, sizeBytes }: Pick<PickedFile, 'name' | 'si
 export function checkRowCount(name: string, rows: number): void {
   if (rows > LIMITS.fileRows) throw new Refusal('files.tooManyRows', { name, limit: LIMITS.fileRows });
 }
-
-/** Null when the bytes are not UTF-8. */
-export function decodeUtf8(bytes: Uint8Array): string | null {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    return null;
-  }
-}

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { outgoingFile, type OutgoingFile } from '../formats/files';
+import type { OutgoingFile } from '../formats/files';
 import { bestEffort } from '../log/log';
 import type { Delivery, Documents } from './contracts/documents';
 import { excursion } from './excursion';
@@ -83,7 +83,6 @@ export const documents: Documents = {
   },
   canShare: true,
   send: (files, destination) => (destination === 'folder' ? saveToFolder(files) : share(files)),
-  share: (name, mimeType, bytes) => share([outgoingFile(name, mimeType, bytes)]),
   async clearTemporary(which) {
     for (const name of which === 'picked' ? [PICKED] : [EXPORTS, ...CACHES]) {
       const folder = new Directory(Paths.cache, name);

@@ -1,5 +1,4 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { outgoingFile } from '../formats/files';
 import type { Documents } from './contracts/documents';
 import { download } from './download.web';
 
@@ -29,6 +28,5 @@ export const documents: Documents = {
     for (const file of whole) download(file.name, file);
     return 'saved';
   },
-  share: (name, mimeType, bytes) => documents.send([outgoingFile(name, mimeType, bytes)], 'folder'),
   clearTemporary: async () => undefined,
 };

@@ -100,6 +100,13 @@ it('works derived values out again, and creates no bill', async () => {
   });
 });
 
+it('reads a backup that an editor saved as UTF-16', async () => {
+  await home.restore(
+    Buffer.from(`\ufeff${backupOf([{ title: 'Müll 🏠', amount: 9, dueDate: '2027-01-31' }])}`, 'utf16le'),
+  );
+  expect(await home.bills()).toMatchObject([{ title: 'Müll 🏠' }]);
+});
+
 describe('a file that cannot be restored', () => {
   const good = backupOf(SAMPLE_BILLS);
   const spoilt = (spoil) => {
@@ -112,6 +119,7 @@ describe('a file that cannot be restored', () => {
     ['empty', '', /is empty/],
     ['truncated', good.slice(0, 900), /incomplete or damaged/],
     ['a CSV', 'id,title,amount\n1,Rent,5', /looks like a CSV/],
+    ['with a note above it', `// mine\n${good}`, /other text before/],
     ['binary', Uint8Array.of(0xff, 0xd8, 0xff), /not UTF-8/],
     ['other JSON', '{"name":"x"}', /not a backup/],
     ['null', 'null', /not a backup/],
@@ -124,7 +132,7 @@ describe('a file that cannot be restored', () => {
     ['with two categories of one name', spoilt((b) => (b.categories[1].name = 'RENT')), /two categories named/],
     ['one part of an archive', spoilt((b) => (b.parts = 2)), /whole zip file/],
     ['with three decimals', spoilt((b) => (b.bills[1].amount = 1.005)), /bills › #2 › amount: Use at most 2 decimal/],
-    ['with 30 February', spoilt((b) => (b.bills[0].dueDate = '2027-02-30')), /dueDate: Enter a real date/],
+    ['with 30 February', spoilt((b) => (b.bills[0].dueDate = '2027-02-30')), /dueDate: It must be a real date/],
     ['with too many rows', spoilt((b) => (b.payments = Array(200_001).fill(0))), /200,000 rows/],
     [
       'with too many reminder offsets',

@@ -14,8 +14,6 @@ import { bestEffort } from '../log/log';
 import type { Delivery, Destination } from '../native/contracts/documents';
 import { paced, stampNow, todayOf, transact, type OnProgress, type Ports } from './ports';
 
-export { eraseAllData } from './erase';
-
 export type DataStatus = DeviceState & RecordCounts;
 
 export function loadDataStatus(ports: Ports): Promise<DataStatus> {

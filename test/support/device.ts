@@ -30,11 +30,6 @@ export function fakeDevice(before = () => undefined) {
       list: async () => [...device.files],
     },
     documents: {
-      async share(name, _, bytes) {
-        before('share file');
-        device.shared.push(fileOf(name, bytes));
-        return 'saved';
-      },
       async send(files) {
         for (const { name, write } of files) {
           const pieces = [];

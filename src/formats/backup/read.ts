@@ -114,7 +114,7 @@ export function backupFrom(json: unknown, name: string): Backup {
   if (!outer.success) throw new Refusal('backup.notBackup', { name });
   const file = outer.data;
   const { version } = file;
-  if (version !== BACKUP_VERSION)
+  if (String(version) !== String(BACKUP_VERSION))
     throw new Refusal('backup.unknownVersion', { version: excerpt(JSON.stringify(version)) });
   if (file.parts !== undefined) throw new Refusal('backup.onlyPart', { name });
 

@@ -14,7 +14,10 @@ type Path = readonly (string | number)[];
 
 export function badValue(path: Path, cause: Problem): Refusal {
   const where = path.map((step) => (typeof step === 'number' ? `#${step + 1}` : step)).join(' › ');
-  return new Refusal('backup.badField', { where, problem: cause });
+  return new Refusal('backup.badField', {
+    where,
+    problem: cause.code === 'input.dateInvalid' ? problem('backup.badDay') : cause,
+  });
 }
 
 const INVALID = declined('input.invalid');

@@ -3,7 +3,6 @@ export const storage = {
     failed: 'That did not work, and nothing was changed. Try again.',
     damaged: 'Some of the stored data is damaged, so nothing was changed. To repair it, open Settings › Data.',
     storageFull: 'The device is out of storage, so nothing was changed. Free some space and try again.',
-    loadFailed: 'This part of the app could not be loaded.',
   },
   files: {
     empty: '“{{name}}” is empty.',
@@ -128,6 +127,8 @@ export const storage = {
     tooManyValues: '“{{name}}” has more than the limit of {{limit, number}} values.',
     valueTooLong: 'It is longer than the limit of {{limit, number}} characters.',
     cutShort: '“{{name}}” is incomplete or damaged: it is not whole JSON. Nothing was changed.',
+    strayText: '“{{name}}” has other text before the backup. It must start with { and end with }.',
+    badDay: 'It must be a real date, written as YYYY-MM-DD.',
     isCsv: '“{{name}}” looks like a CSV file, not a JSON backup. Use Import CSV instead.',
     notBackup: '“{{name}}” is not a backup from this app.',
     notText: '“{{name}}” is not UTF-8 text, so it is damaged or not a backup from this app.',

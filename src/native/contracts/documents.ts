@@ -12,7 +12,6 @@ export interface Documents {
   canShare: boolean;
   /** Writes every file whole, or leaves none behind and rejects. */
   send(files: readonly OutgoingFile[], destination: Destination): Promise<Delivery>;
-  share(name: string, mimeType: string, bytes: Uint8Array<ArrayBuffer>): Promise<Delivery>;
   /** Removes copies made for sharing and picking. */
   clearTemporary(which: 'picked' | 'stale' | 'all'): Promise<void>;
 }
