@@ -61,13 +61,11 @@ async function throughArchive(household) {
   return { sizeBytes: bytes.length, records, isPhotoWhole: (await receipts[0].bytes()).join() === photo.join() };
 }
 
-function imported(files, today) {
-  const choices = { passed: { '*': 'owed' }, encoding: { '*': 'windows-1252' } };
-  return planImport(
-    files.map(({ name, bytes }) => ({ name, bytes: Uint8Array.from(bytes) })),
-    choices,
-    stampOn(today),
-  );
+function imported(samples, today) {
+  const files = samples.map(({ name, bytes }) => ({ name, bytes: Uint8Array.from(bytes) }));
+  const plan = (answers) => planImport(files, { passed: { '*': 'owed' }, ...answers }, stampOn(today));
+  const first = plan();
+  return first.kind === 'encoding' ? plan({ encoding: { '*': first.options[0].value } }) : first;
 }
 
 export async function run({ releasedBackup, csvSamples }) {
