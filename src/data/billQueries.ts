@@ -15,6 +15,8 @@ import type { Sql, SqlValue } from './database';
 import { LISTED } from './table';
 
 export const IS_PAID = `status = 'paid'`;
+/** The + keeps SQLite on the index of due dates, where it would otherwise sort all paid history for each page. */
+export const IS_PAID_IN_ORDER = `+${IS_PAID}`;
 
 /** What a row must meet, as SQL. */
 export interface Selection {
@@ -33,7 +35,7 @@ export function allOf(...given: (Selection | false | undefined)[]): Selection {
 
 /** By the date, since a stored status is out of date when catch-up could not write. */
 function inStatuses(statuses: readonly Status[], today: Day): Selection {
-  if (statuses.every((status) => status === 'paid')) return term(IS_PAID);
+  if (statuses.every((status) => status === 'paid')) return term(IS_PAID_IN_ORDER);
   const status = `CASE WHEN ${IS_PAID} THEN 'paid' WHEN due_date < ? THEN 'overdue'
     WHEN paid_amount > 0 THEN 'partial' ELSE 'unpaid' END`;
   return term(`${status} IN (${LISTED})`, today, JSON.stringify(statuses));

@@ -4,8 +4,17 @@ import { mergeTotals, totalDues, type DueTotal } from '../domain/dues/totals';
 import type { Day } from '../domain/records';
 import { filterRange, isOpenOnly, overlapOf, type BillFilter, type SearchTerm } from '../domain/search/filters';
 import { listBill, type ListedBill, type ListView } from '../domain/search/listing';
-import { allOf, billTerms, IS_PAID, templateTerms, term, type Selection } from './billQueries';
-import { IS_OPEN } from './bills';
+import {
+  allOf,
+  billTerms,
+  countBills,
+  dueWithin,
+  IS_PAID_IN_ORDER,
+  templateTerms,
+  term,
+  type Selection,
+} from './billQueries';
+import { HAS_PLAN, IS_OPEN } from './bills';
 import type { Sql } from './database';
 import { sumPlainBills, type DueQuery } from './dues';
 import { billsInInstalments, seriesExpectedBy } from './listQueries';
@@ -22,6 +31,7 @@ export interface ListReader {
   range: DueQuery;
   /** The bills in instalments. Their rows' days are in no index, so they are placed apart from the rest. */
   plans: ListedBill[];
+  count(): Promise<number>;
   /** By month: the dues of stored bills on those days. */
   stored(days: DayRange, openOnly?: boolean): Promise<DueTotal[]>;
   /** By month: the periods that have no bill yet. `spans` are in order. */
@@ -40,7 +50,7 @@ export async function listReader(sql: Sql, scope: ListScope, today: Day): Promis
   const range = { ...filterRange(filter, today), openOnly: view === 'open' || isOpenOnly(filter) };
   const chosen = allOf(
     view === 'open' && term(IS_OPEN),
-    view === 'paid' && term(IS_PAID),
+    view === 'paid' && term(IS_PAID_IN_ORDER),
     billTerms(filter, today, sought),
   );
   const plans = (await billsInInstalments(sql, chosen)).flatMap((bill) => listBill(bill, range, today) ?? []);
@@ -49,6 +59,7 @@ export async function listReader(sql: Sql, scope: ListScope, today: Day): Promis
     chosen,
     range,
     plans,
+    count: async () => plans.length + (await countBills(sql, allOf(dueWithin(range), chosen, term(`NOT ${HAS_PLAN}`)))),
     async stored(days, openOnly = range.openOnly) {
       const { from, to } = overlapOf(days, range);
       const counts = ({ day, remaining }: BillDue): boolean => day >= from && day <= to && (!openOnly || remaining > 0);

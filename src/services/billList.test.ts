@@ -4,7 +4,7 @@ import { backupOf } from '../../test/support/backups';
 import { openHome } from '../../test/support/home';
 import { ENTERED_ON, enterHousehold } from '../../test/support/household';
 import { wholeList } from '../../test/support/listShortcuts';
-import { rowsOf } from '../../test/support/sqlite';
+import { driverOf, openMemory, rowsOf } from '../../test/support/sqlite';
 import { dueReader } from '../data/dues';
 import { addDays, atLocalTime, monthSpan } from '../domain/calendar/days';
 import { sumOf } from '../domain/collections';
@@ -152,14 +152,18 @@ it.each(['open', 'paid', 'all'])(
   'reads the pages of "%s" from an index, without sorting or scanning the bills',
   async (view) => {
     const statements = [];
-    const home = await openHome({ before: (source) => statements.push(source) });
+    const sqlite = await openMemory();
+    const driver = driverOf(sqlite);
+    const all = (source, params) => statements.push([source, params]) && driver.all(source, params);
+    const home = await openHome({ driver: { ...driver, all } });
     await home.restore(HISTORY);
     statements.length = 0;
     const request = { view, filter: {}, words: [], forgiving: false };
-    const { next } = await loadListPage(home.ports, request, home.today(), null, 2);
-    await loadListPage(home.ports, request, home.today(), next, 2);
-    const steps = statements.flatMap((source) =>
-      rowsOf(home.sqlite, `EXPLAIN QUERY PLAN ${source}`).map(({ detail }) => detail),
+    const size = view === 'open' ? 2 : undefined;
+    const { next } = await loadListPage(home.ports, request, home.today(), null, size);
+    await loadListPage(home.ports, request, home.today(), next, size);
+    const steps = statements.flatMap(([source, params]) =>
+      rowsOf(sqlite, `EXPLAIN QUERY PLAN ${source}`, params).map(({ detail }) => detail),
     );
     expect(steps.filter((step) => /^SCAN bills$|FOR .*ORDER BY/.test(step))).toEqual([]);
     if (view === 'open') expect(steps.filter((step) => /bills_in_order/.test(step))).toEqual([]);
@@ -196,6 +200,7 @@ describe('against a naive reference', () => {
   const sometimes = (arbitrary) => fc.oneof({ arbitrary: fc.constant(undefined), weight: 4 }, arbitrary);
   const asked = fc.record({
     view: fc.constantFrom('open', 'paid', 'all'),
+    typed: fc.constantFrom('', '', 'rent'),
     pageSize: fc.constantFrom(1, 3, 50),
     filter: fc.record({
       statuses: sometimes(fc.subarray([...STATUSES])),

@@ -13,8 +13,8 @@ import type { Bill, Day, Series } from '../domain/records';
 import { hasEnd, type BillFilter } from '../domain/search/filters';
 import type { ListView } from '../domain/search/listing';
 import {
+  addsUpList,
   isNarrowed,
-  showsHistory,
   summariseBills,
   summariseHistory,
   summariseSeries,
@@ -66,6 +66,11 @@ async function readRows(
   return { rows: newestFirst ? rows.reverse() : rows, next };
 }
 
+/** Of a list that fits on one page. Adding them up here spares a search a second pass over every note. */
+function allDues(rows: BillDue[], { plans }: ListReader): BillDue[] {
+  return [...rows.filter(({ source }) => source.instalments.length === 0), ...plans.flatMap(({ dues }) => dues)];
+}
+
 async function readBills(
   sql: Sql,
   scope: ListScope,
@@ -78,10 +83,12 @@ async function readBills(
   const inRows = [...new Set(rows.map(({ day }) => monthOf(day)))];
   const spans = inRows.sort().map(monthSpan);
   const ofRows = { from: spans[0]?.from ?? LAST_DAY, to: spans.at(-1)?.to ?? FIRST_DAY };
-  // The headline needs every month's sum, so the first page takes its own from those.
-  const addsAll = after === null && !showsHistory(scope);
+  // Where the headline needs every month's sum, the first page takes its own from those.
+  const addsAll = after === null && addsUpList(scope);
   const [stored, expected] = await Promise.all([
-    reader.stored(addsAll ? reader.range : ofRows),
+    after === null && next === null
+      ? totalDues(allDues(rows, reader), 'month')
+      : reader.stored(addsAll ? reader.range : ofRows),
     // Expected periods never end, so without a date filter they add no month of their own.
     reader.expected(hasEnd(reader.range) ? [reader.range] : spans),
   ]);
@@ -97,9 +104,11 @@ async function readBills(
     ).filter(isShown),
   };
   if (after !== null) return page;
+  if (scope.sought.length > 0)
+    return { ...page, summary: { kind: 'found', totals: [], count: next ? await reader.count() : rows.length } };
   const summary = addsAll
     ? summariseBills(sql, scope, reader, { stored, expected }, today)
-    : summariseHistory(sql, scope, reader, today);
+    : summariseHistory(sql, scope, today);
   return { ...page, summary: await summary };
 }
 

@@ -1,4 +1,4 @@
-import { countBills, selection, sumBills, type Selection } from '../data/billQueries';
+import { allOf, countBills, IS_PAID, selection, sumBills, term, type Selection } from '../data/billQueries';
 import type { Sql } from '../data/database';
 import { seriesPrices } from '../data/listQueries';
 import { listReader, type ListReader, type ListScope } from '../data/listReader';
@@ -15,8 +15,8 @@ export interface DuesSummary {
   totals: (DueTotal & { overdue: Cents })[];
 }
 
-export interface PaidSummary {
-  kind: 'paid' | 'recentlyPaid';
+export interface PlainSummary {
+  kind: 'paid' | 'recentlyPaid' | 'found';
   totals: Money[];
 }
 
@@ -26,15 +26,15 @@ export interface CostSummary {
 }
 
 /** The figure above the list, for each currency. `count` is of all its rows, loaded or not. */
-export type ListSummary = (DuesSummary | PaidSummary | CostSummary) & { count: number };
+export type ListSummary = (DuesSummary | PlainSummary | CostSummary) & { count: number };
 
 export function isNarrowed({ filter, sought }: ListScope): boolean {
   return activeFilters(filter).length + sought.length > 0;
 }
 
-/** A sum of all that was ever paid answers no question, and would take longer every year. */
-export function showsHistory(scope: ListScope): boolean {
-  return scope.view !== 'open' && !isNarrowed(scope);
+/** A sum of all that was ever paid answers no question, and neither does one of all that a letter or two finds. */
+export function addsUpList(scope: ListScope): boolean {
+  return scope.sought.length === 0 && (scope.view === 'open' || isNarrowed(scope));
 }
 
 async function withOverdue(reader: ListReader, months: DueTotal[], today: Day): Promise<DuesSummary['totals']> {
@@ -57,7 +57,7 @@ async function withOverdue(reader: ListReader, months: DueTotal[], today: Day): 
 /** `stored` and `expected` are by month, and `stored` covers the whole list. */
 export async function summariseBills(
   sql: Sql,
-  { view, filter, sought }: ListScope,
+  { view, filter }: ListScope,
   reader: ListReader,
   { stored, expected }: { stored: DueTotal[]; expected: DueTotal[] },
   today: Day,
@@ -68,7 +68,7 @@ export async function summariseBills(
     return {
       kind: 'recentlyPaid',
       count,
-      totals: await sumBills(sql, selection(filter, today, sought), 'paid_amount'),
+      totals: await sumBills(sql, selection(filter, today), 'paid_amount'),
     };
   const totals = await withOverdue(reader, hasEnd(range) ? [...stored, ...expected] : stored, today);
   if (view === 'paid') return { kind: 'paid', count, totals };
@@ -77,13 +77,8 @@ export async function summariseBills(
 }
 
 /** Paid opens with the last 30 days, and All with this month. */
-export async function summariseHistory(
-  sql: Sql,
-  scope: ListScope,
-  { chosen }: ListReader,
-  today: Day,
-): Promise<ListSummary> {
-  const count = await countBills(sql, chosen);
+export async function summariseHistory(sql: Sql, scope: ListScope, today: Day): Promise<ListSummary> {
+  const count = await countBills(sql, allOf(scope.view === 'paid' && term(IS_PAID)));
   if (scope.view === 'paid')
     return {
       kind: 'recentlyPaid',

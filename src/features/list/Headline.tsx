@@ -25,6 +25,7 @@ interface Figure extends Money {
 
 function figuresOf(summary: ListSummary): Figure[] {
   switch (summary.kind) {
+    case 'found':
     case 'paid':
     case 'recentlyPaid':
       return summary.totals.map((total) => ({ ...total, shares: {}, note: '' }));
@@ -105,7 +106,8 @@ interface HeadlineProps {
 
 export function Headline({ summary, count, isBrief, currency, today }: HeadlineProps): ReactElement {
   const { t } = useTranslation();
-  const label = t(`list.headline.${summary.kind}`, { month: formatMonthName(monthOf(today)) });
+  const label =
+    summary.kind === 'found' ? '' : t(`list.headline.${summary.kind}`, { month: formatMonthName(monthOf(today)) });
   const given = figuresOf(summary).sort((a, b) => Number(b.currency === currency) - Number(a.currency === currency));
   const figures = given.length > 0 || isBrief ? given : [{ amount: 0, currency, shares: {}, note: '' }];
   const amounts = figures.map((figure) => formatMoney(figure.amount, figure.currency));
