@@ -9,12 +9,14 @@ import { expect, test } from './fixtures';
 const at = (day) => new Date(`${day}T10:00:00-08:00`);
 test.use({ now: at(ENTERED_ON) });
 
+const backupFrom = async (home) => writeBackup(await home.household(), at(ENTERED_ON).toISOString());
+
 async function householdBackup(...moreBills) {
   const home = await openHome({ today: ENTERED_ON });
   await enterHousehold(home);
   await savePayday(home.ports, PAYDAY);
   for (const bill of moreBills) await home.add(bill);
-  return writeBackup(await home.household(), at(ENTERED_ON).toISOString());
+  return backupFrom(home);
 }
 
 async function reopenOn(page, day) {
@@ -81,6 +83,19 @@ test('after weeks away, Home lists what autopay recorded and gathers arrears by 
   await app.tap('Rent, $2,900.00 left, 4 overdue since Feb 1');
   await app.tap('Pay Rent, $725.00, due Mar 1');
   await expect(app.button(/^Pay Rent/)).toHaveCount(3);
+});
+
+test('an estimate that autopay paid waits to be confirmed, and then nothing is due', async ({ app, page }) => {
+  const home = await openHome({ today: ENTERED_ON });
+  await home.add({ title: 'Gas', dueDate: '2027-01-10', recurrence: 'monthly', autopay: true, amountVaries: true });
+  await app.restore(await backupFrom(home));
+  await reopenOn(page, '2027-02-20');
+  await app.tap('Confirm Gas, about $120.00, due Feb 10');
+  await page.getByRole('textbox').fill('131.50');
+  await app.button(/^(Save|Confirm)$/).click();
+  await expect(app.region('Recorded by autopay')).toContainText('2 payments · $251.50');
+  await expect(app.region('To confirm')).toHaveCount(0);
+  await expect(app.region('Left to pay')).toContainText('Nothing is due by Feb 28');
 });
 
 test('a clock set back offers to take back automatic payments', async ({ app, page }) => {

@@ -141,6 +141,7 @@ it('Home, Calendar, pay periods, the list and Statistics agree on any range, per
 
       const [from, to] = [...told.ends].sort();
       const page = await loadDues(ports, { from, to }, 5000, today);
+      checkOpen('any range, overdue', { from, to: to < past.to ? to : past.to }, page.overdue);
       check('any range', { from, to }, page.totals);
       check(
         'its rows',

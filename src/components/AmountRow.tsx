@@ -47,7 +47,9 @@ export function AmountLines({ title, amount, state, tone, icon, details }: RowWo
         <Txt variant="strong" numberOfLines={2}>
           {title}
         </Txt>
-        <Txt variant="money">{amount}</Txt>
+        <Txt variant="money" style={layout.trailing}>
+          {amount}
+        </Txt>
       </Inline>
       <Txt variant="caption" color="muted">
         {icon && <Icon name={icon} color={palette[tone]} size={12} />}

@@ -114,6 +114,12 @@ describe('pay periods', () => {
     expect((await periods(2)).periods[1].pay).toEqual([]);
   });
 
+  it('show what is still to pay when their bills do not all fit', async () => {
+    for (let count = 0; count < 12; count += 1) await home.pay(await home.add({ dueDate: ENTERED_ON }), 12000);
+    const [first] = (await periods(1)).periods;
+    expect([first.count, ...titles(first)]).toEqual([17, 'Gym', 'Car loan', 'Dentist', 'Daycare', 'Internet']);
+  });
+
   it('need a payday', async () => {
     await deletePayday(home.ports, PAYDAY.id);
     expect((await periods(3)).periods).toEqual([]);

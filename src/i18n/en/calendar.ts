@@ -12,7 +12,6 @@ export const calendar = {
     noneOpen: 'Nothing is left to pay here',
     shares: {
       paid: 'Paid',
-      left: 'Left to pay',
       overdue: 'Overdue',
       byAutopay: 'By autopay',
       byHand: 'By you',
@@ -32,7 +31,11 @@ export const calendar = {
     today: 'Today',
     marks: { overdue: 'Overdue', open: 'Open', expected: 'Expected', paid: 'Paid', payday: 'Payday' },
     monthTotal: 'Month total',
-    parts: { paid: '{{amount}} paid', expected: '{{amount}} expected', estimated: '{{amount}} estimated' },
+    parts: {
+      paid: '{{amount}}\u00a0paid',
+      expected: '{{amount}}\u00a0expected',
+      estimated: '{{amount}}\u00a0estimated',
+    },
     emptyMonth: 'No bill falls due in this month.',
     emptyDay: 'No bill falls due on this day.',
     emptyPeriod: 'No bill falls due in these days.',
