@@ -44,6 +44,7 @@ const CURED_IN_SETTINGS: readonly AiProblem[] = [
   'notFound',
   'badRequest',
   'notChat',
+  'serverStopped',
 ];
 
 export function isCuredInSettings(error: unknown): boolean {

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { asksForAutopay, figuresIn, namingScore, otherCurrencyIn, yearsIn } from './sentence';
+import { asksForAutopay, figuresIn, namingScore, otherCurrencyIn, saysInFull, yearsIn } from './sentence';
 
 it('finds the figures in a sentence, leaving out dates', () => {
   expect(figuresIn('paid $1,250.50 and 45, on the 15th or 3/4 or 2027-01-02.', ',')).toEqual([125050, 4500]);
@@ -52,6 +52,21 @@ it.each([
   ['Fitness 24 ohne Lastschrift', false],
 ])('"%s" asks for autopay: %s', (text, asks) => {
   expect(asksForAutopay(text)).toBe(asks);
+});
+
+it.each([
+  ['paid gas in full, 88', true],
+  ['paid off the dentist', true],
+  ['paid the rest of the dentist', true],
+  ['Strom vollständig bezahlt', true],
+  ['paid 45 off the gas', false],
+  ['paid off 45 of the gas', false],
+  ['paid gas 45, all I could afford', false],
+  ['paid gas 45, the rest on Friday', false],
+  ['paid gas 45, will pay in full on Friday', false],
+  ['paid gas 45, not in full', false],
+])('"%s" says in full: %s', (text, says) => {
+  expect(saysInFull(text)).toBe(says);
 });
 
 it('scores a bill by how fully the sentence names it', () => {

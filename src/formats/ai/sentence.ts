@@ -72,10 +72,14 @@ export function asksForAutopay(text: string): boolean {
   return ASKS_FOR_AUTOPAY.test(plain) && !DECLINES_AUTOPAY.test(plain);
 }
 
+const IN_FULL =
+  /\b(in full|fully|paid off [a-z]+|paid the (rest|remainder|balance|whole)|komplett|vollstandig|por completo)\b/;
+const DOUBT = /n't\b|\b(not|will|later|next|nicht|spater|no|luego)\b/;
+
+/** Errs toward no, because a wrong yes would hide what is still owed. */
 export function saysInFull(text: string): boolean {
-  return /\b(full|fully|off|rest|remainder|balance|whole|all|settled|komplett|vollstandig|alles|completo|resto|todo)\b/.test(
-    fold(text),
-  );
+  const plain = fold(text);
+  return IN_FULL.test(plain) && !DOUBT.test(plain);
 }
 
 const FILLER = new Set('the and for bill paid pay payment due der die das und rechnung del los las factura'.split(' '));
