@@ -9,7 +9,7 @@ import { signInHeading } from './headings';
 import { Asked } from './questions';
 
 import { cellsOf, headingOf, type Conventions, type Sheet } from './sheet';
-import { eachInSteps, type Steps } from './steps';
+import { eachInSteps, stretch, type Steps } from './steps';
 
 export interface AmountColumn {
   /** Its negative values are the costs. */
@@ -33,20 +33,39 @@ function groupingShownBy(figures: string): GroupingMark {
 
 /** Reads a sheet's amounts by the marks and signs that the column as a whole shows, or else by the locale's. */
 export function* amountColumn(sheet: Sheet, { choices, grouping: localeGrouping }: Conventions): Steps<AmountColumn> {
-  const known = new Map<string, WrittenAmount | null>();
+  const known = new Map<string, WrittenAmount>();
   const [proven, signs, lone] = [new Set<GroupingMark>(), new Set<string>(), new Set<string>()];
   let showsThreeDecimals = false;
-  const cells = cellsOf(sheet, 'amount');
-  yield* eachInSteps([...new Set(cells.concat(cellsOf(sheet, 'amountPaid')))], (cell) => {
-    const amount = writtenAmount(cell);
-    known.set(cell, amount);
+  const written = (cell: string): WrittenAmount | null => known.get(cell) ?? writtenAmount(cell);
+  let negativeLead = 0;
+
+  function survey(cell: string, weight: number): void {
+    // Most amounts in a large file are written so.
+    if (/^[1-9]\d*\.\d\d$/.test(cell)) {
+      negativeLead -= weight;
+      return void proven.add(',');
+    }
+    const amount = written(cell);
     if (!amount) return;
+    if (/[1-9]/.test(amount.figures)) negativeLead += amount.isNegative ? weight : -weight;
+    if (known.has(cell)) return;
+    known.set(cell, amount);
     const shown = groupingShownBy(amount.figures);
     if (shown) proven.add(shown);
     if (shown && amount.figures.at(-4) === OTHER_MARK[shown]) showsThreeDecimals ||= amount.figures.endsWith('0');
     if (amount.sign) signs.add(currenciesOfSign(amount.sign).join());
     if ((LONE_MARK.exec(amount.figures)?.[1] ?? localeGrouping) !== localeGrouping) lone.add(amount.figures);
-  });
+  }
+  yield* stretch(
+    0,
+    0.8,
+    eachInSteps(cellsOf(sheet, 'amount'), (cell) => survey(cell, 1)),
+  );
+  yield* stretch(
+    0.8,
+    1,
+    eachInSteps(cellsOf(sheet, 'amountPaid'), (cell) => survey(cell, 0)),
+  );
 
   let grouping = proven.size === 0 ? localeGrouping : proven.size === 1 ? ([...proven][0] ?? null) : null;
   const [typed] = lone;
@@ -79,16 +98,12 @@ export function* amountColumn(sheet: Sheet, { choices, grouping: localeGrouping 
 
   const ofHeading = currenciesOfSign(signInHeading(headingOf(sheet, 'amount')) ?? '');
   const unsigned = ofHeading.length > 0 || signs.size !== 1 ? ofHeading : [...signs].join().split(',');
-  const balance = cells.reduce((sum, cell) => {
-    const amount = known.get(cell);
-    return sum + (amount?.isNegative ? 1 : /[1-9]/.test(amount?.figures ?? '') ? -1 : 0);
-  }, 0);
 
   return {
-    isNegated: balance > 0,
-    written: (cell) => known.get(cell) ?? null,
+    isNegated: negativeLead > 0,
+    written,
     read(cell, currency, allowZero) {
-      const figures = known.get(cell)?.figures;
+      const figures = written(cell)?.figures;
       if (figures === undefined) {
         return declined(isLeftOpen(cell) ? 'csv.amountOpen' : 'input.amountUnreadable');
       }

@@ -108,7 +108,8 @@ export function* readBillRows(sheet: Sheet, conventions: Conventions): Steps<Row
     const currency = currencyAmong(allowed.ok ? allowed.value : []);
     const figure = amounts.read(cell, currency);
     const { isExported } = source;
-    const isVouchedFor = isExported || source.row.correctedFrom;
+    const { correctedFrom } = source.row;
+    const isVouchedFor = isExported || correctedFrom !== undefined;
     const notBill = isExported ? undefined : whyNotBill(source, figure.ok ? figure.value : null);
     if (notBill && !isVouchedFor) skip(problem(notBill));
     const status = source.read('status', readStatus);
@@ -124,7 +125,9 @@ export function* readBillRows(sheet: Sheet, conventions: Conventions): Steps<Row
       source,
       title,
       amount,
-      isEstimate: written?.isEstimate ?? isLeftOpen(source.row.correctedFrom?.[sheet.positions.amount ?? -1] ?? cell),
+      isEstimate:
+        written?.isEstimate ??
+        (correctedFrom !== undefined && isLeftOpen(correctedFrom[sheet.positions.amount ?? -1] ?? '')),
       currency,
       currencies: valueOf(allowed, 'currency'),
       category: source.read('category', source.id === null ? readCategoryName : readStoredCategoryName),

@@ -65,25 +65,23 @@ export function inDateGroups<T>(items: readonly T[], dayOf: (item: T) => Day): [
 export function* chainsOf(alike: readonly Link[]): Steps<Chain[]> {
   if (alike.length === 1) return alike.map(chainFrom);
   const chains: Chain[] = [];
-  const waiting = new Waiting<Chain>();
-  const nextDate = (schedule: Schedule, { last }: Chain): Day => firstDateFrom(schedule, addDays(last.bill.dueDate, 1));
+  const waiting = new Waiting<{ chain: Chain; after: Link; nextDays: Day[] }>();
 
   function extend(link: Link, key: string): Chain | undefined {
-    const { dueDate } = link.bill;
-    const chain = waiting.take(key, (each) => each.schedules.some((schedule) => nextDate(schedule, each) === dueDate));
-    if (!chain) return undefined;
-    if (chain.schedules.length > 1)
-      chain.schedules = chain.schedules.filter((schedule) => nextDate(schedule, chain) === dueDate);
+    const found = waiting.take(key, ({ chain, after }) => chain.last === after);
+    if (!found) return undefined;
+    const { chain, nextDays } = found;
+    chain.schedules = chain.schedules.filter((_, index) => nextDays[index] === link.bill.dueDate);
     chain.links.push(link);
     chain.last = link;
     return wait(chain);
   }
 
   function wait(chain: Chain): Chain {
-    for (const day of new Set(chain.schedules.map((schedule) => nextDate(schedule, chain)))) {
-      waiting.add(`${day} ${chain.last.bill.amount}`, chain);
-      waiting.add(day, chain);
-    }
+    const { dueDate, amount } = chain.last.bill;
+    const nextDays = chain.schedules.map((schedule) => firstDateFrom(schedule, addDays(dueDate, 1)));
+    const entry = { chain, after: chain.last, nextDays };
+    for (const day of nextDays) for (const key of [`${day} ${amount}`, day]) waiting.add(key, entry);
     return chain;
   }
 

@@ -6,7 +6,7 @@ import { newSeries } from '../../domain/newRecords';
 import { Refusal } from '../../domain/problems';
 import type { Bill, Day, Schedule, Series, SeriesTerms } from '../../domain/records';
 import { answerPassed, passedOf } from '../../domain/series/passed';
-import { isRunning, withLinks, withProgress } from '../../domain/series/periods';
+import { isRunning, withProgress } from '../../domain/series/periods';
 import { likenessKey } from '../../domain/series/review';
 import { firstDateFrom, scheduleFrom } from '../../domain/series/schedule';
 import { chainsOf, type Chain, type Link } from './chains';
@@ -111,9 +111,11 @@ export function* formSeries(draft: Draft, loose: readonly Bill[]): Steps<SeriesW
       const { bill: latest, row } = end.last;
       const { key } = row.source;
       const seriesId = stamp.newId();
-      const placed = withLinks(
-        run.flatMap((chain) => chain.links).map(({ bill }) => ({ ...bill, seriesId, period: bill.dueDate })),
-      );
+      const placed = run
+        .flatMap((chain) => chain.links)
+        .map(({ bill }, index, all) =>
+          Object.assign(bill, { seriesId, period: bill.dueDate, nextBillId: all[index + 1]?.bill.id ?? null }),
+        );
       const ended = hadEnded(end);
       const goesOn = ended || latest.status === 'paid' ? (chosen(choices, 'goesOn', key) ?? !ended) : undefined;
       const terms = {

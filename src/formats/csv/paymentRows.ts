@@ -1,6 +1,6 @@
 import { readId, readNotes, readReference } from '../../domain/fields';
 import { problem } from '../../domain/problems';
-import type { Cents, Day, Method } from '../../domain/records';
+import type { BillFacts, Cents, Day, Method } from '../../domain/records';
 import { amountColumn } from './amountColumn';
 import { dateColumn } from './dateColumn';
 import { readRows, skip, skipFor, valueOf, wordReader, type RowCells, type RowsRead } from './rows';
@@ -11,7 +11,6 @@ import { isTotal } from './words';
 /** What a row says about a payment. A value is undefined where the sheet has no such column, and null in an empty cell. */
 export interface PaymentRow {
   source: RowCells;
-  /** As the file has it. */
   billId: string;
   amount: Cents;
   paidOn: Day;
@@ -20,11 +19,11 @@ export interface PaymentRow {
   notes?: string | null;
 }
 
-/** `currencyOfBill` skips a row whose bill is not known. */
+/** `billNamed` skips a row whose bill is not known. */
 export function* readPaymentRows(
   sheet: Sheet,
   conventions: Conventions,
-  currencyOfBill: (id: string) => string,
+  billNamed: (id: string) => BillFacts,
 ): Steps<RowsRead<PaymentRow>> {
   const days = yield* stretch(0, 0.1, dateColumn(sheet, 'paidOn', conventions));
   const amounts = yield* stretch(0.1, 0.3, amountColumn(sheet, conventions));
@@ -36,8 +35,7 @@ export function* readPaymentRows(
     if (!day.ok && cell === headingOf(sheet, 'amount')) skip(problem('csv.repeatedHeader'));
     if (!(day.ok && id.ok) && source.row.cells.some(isTotal)) skip(problem('csv.totalsRow'));
     if (!day.ok && !amounts.written(cell) && !id.ok) skip(problem('csv.headingRow'));
-    const billId = valueOf(id, 'billId');
-    const currency = currencyOfBill(billId);
+    const { id: billId, currency } = billNamed(valueOf(id, 'billId'));
     const allowed = valueOf(amounts.currencies(cell, source.text('currency').trim()), 'currency');
     if (allowed.length > 0 && !allowed.includes(currency)) skip(problem('csv.otherCurrency', { currency }));
     const amount = valueOf(amounts.read(cell, currency), 'amount');

@@ -171,11 +171,11 @@ export function* planInSteps(
     askWhatIsOpen(draft, 'match');
 
     const ofPayments = sheets.filter(({ kind }) => kind === 'payments');
-    const currencyOf = (id: string): string => billNamed(draft, id).currency;
+
     const paymentRows = yield* stretch(
       0.6,
       0.7,
-      rowsOf(draft, ofPayments, (sheet) => readPaymentRows(sheet, conventions, currencyOf)),
+      rowsOf(draft, ofPayments, (sheet) => readPaymentRows(sheet, conventions, (id) => billNamed(draft, id))),
     );
     yield* stretch(0.7, 0.75, takePayments(draft, paymentRows));
     yield* stretch(0.75, 0.78, takePaidColumns(draft));

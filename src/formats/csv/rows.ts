@@ -63,8 +63,10 @@ export class RowCells {
 
   /** Undefined when the row has no such cell, so that an update keeps what is stored, and null when it is empty. */
   read<T>(column: Column, reader: Reader<T>): T | null | undefined {
-    if ((this.sheet.positions[column] ?? Infinity) >= Math.max(this.row.width, this.row.cells.length)) return undefined;
-    const cell = this.text(column);
+    const position = this.sheet.positions[column];
+    if (position === undefined) return undefined;
+    const cell = this.row.cells[position];
+    if (cell === undefined) return position < this.row.width ? null : undefined;
     return cell.trim() ? valueOf(reader(cell), column) : null;
   }
 }

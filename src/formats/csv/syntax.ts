@@ -78,6 +78,7 @@ export function* parseCsv(text: string, delimiter: string): Generator<CsvRow> {
     at += text[at] === '\r' && text[at + 1] === '\n' ? 2 : 1;
     let filled = cells.length;
     while (filled > 0 && !cells[filled - 1]?.trim()) filled -= 1;
-    if (filled > 0) yield { number, cells: cells.slice(0, filled), width: cells.length, end: at };
+    if (filled > 0)
+      yield { number, cells: filled < cells.length ? cells.slice(0, filled) : cells, width: cells.length, end: at };
   }
 }

@@ -44,12 +44,7 @@ function addRow(draft: Draft, row: PaymentRow): void {
   if (paidOn > draft.stamp.today && !source.isExported) valueOf(readPaymentDay(paidOn, draft.stamp.today), 'paidOn');
   const isTaken = source.id === null || draft.newPayments.has(source.id) || draft.ledger.payments.find(source.id);
   const fields = { amount, paidOn, method: method ?? 'other', reference, notes };
-  const payment = newPayment(
-    (!isTaken && source.id) || draft.stamp.newId(),
-    billNamed(draft, row.billId).id,
-    fields,
-    draft.stamp,
-  );
+  const payment = newPayment((!isTaken && source.id) || draft.stamp.newId(), row.billId, fields, draft.stamp);
   payment.methodAssumed = !method;
   addPayment(draft, payment);
 }
@@ -57,7 +52,7 @@ function addRow(draft: Draft, row: PaymentRow): void {
 function takeMatched(draft: Draft, row: PaymentRow, { by, payment }: Match): void {
   const { ledger, report } = draft;
   const edit = differences<Editable>(payment, {
-    billId: billNamed(draft, row.billId).id,
+    billId: row.billId,
     amount: row.amount,
     paidOn: row.paidOn,
     method: row.method ?? payment.method,
@@ -84,7 +79,7 @@ function takeMatched(draft: Draft, row: PaymentRow, { by, payment }: Match): voi
     day: payment.paidOn,
     changes,
   };
-  const followsNewBill = next.billId !== row.billId && draft.newBills.has(next.billId);
+  const followsNewBill = next.billId !== row.source.text('billId').trim() && draft.newBills.has(next.billId);
   const answer: MatchAnswer | undefined = by === 'id' ? 'update' : followsNewBill ? 'add' : draft.answerTo(update);
   if (answer !== 'update') return answer && addRow(draft, row);
 
@@ -101,14 +96,14 @@ function* matchPayments(rows: readonly PaymentRow[], draft: Draft): Steps<Map<Pa
   const { payments } = draft.stored;
   if (payments.length === 0) return matches;
   const claimed = new Set<string>();
-  const takeEqual = lookalikes(payments, claimed, ({ amount, paidOn, billId }) => `${amount} ${paidOn}${billId}`);
-  const takeAlike = lookalikes(payments, claimed, ({ paidOn, billId }) => paidOn + billId);
-  const lookOf = (row: PaymentRow): string => row.paidOn + billNamed(draft, row.billId).id;
+  const lookOf = ({ paidOn, billId }: Payment | PaymentRow): string => paidOn + billId;
+  const takeEqual = lookalikes(payments, claimed, (payment) => `${payment.amount} ${lookOf(payment)}`);
+  const takeAlike = lookalikes(payments, claimed, lookOf);
 
   function withId(row: PaymentRow, isEnough: boolean): Payment | undefined {
     const payment = draft.ledger.payments.asLoaded(row.source.id ?? '');
     if (!payment || claimed.has(payment.id)) return undefined;
-    if (!isEnough && payment.paidOn + payment.billId !== lookOf(row)) return undefined;
+    if (!isEnough && lookOf(payment) !== lookOf(row)) return undefined;
     claimed.add(payment.id);
     return payment;
   }
