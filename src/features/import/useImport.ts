@@ -71,7 +71,7 @@ export function useImport(picked: readonly PickedFile[], onClose: () => void): I
   async function undo(done: Imported): Promise<void> {
     await during(t('csv.undoing'), (onProgress) => undoImport(ports, done, onProgress));
     showToast({ text: t('csv.undone') });
-    setImported(undefined);
+    onClose();
   }
 
   const cancel = step?.label === t('csv.reading') ? () => reading.current?.abort() : undefined;
