@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { backupOf } from '../test/support/backups';
 import { openMemory, rowsOf } from '../test/support/sqlite';
 import { Driver } from './driver';
 import { expect, MORNING, test } from './fixtures';
@@ -72,6 +73,29 @@ for (const bytes of [1, 3000, 40_000]) {
     await expect(app.region('Next up')).toContainText('Water');
   });
 }
+
+test('a restore that runs out of space changes nothing, and works once there is room', async ({ page, baseURL }) => {
+  const [app, setQuota] = [new Driver(page), await quotaOf(page, baseURL)];
+  const bill = { title: 'Bill', amount: 1, dueDate: '2027-06-01', notes: 'n'.repeat(4000) };
+  const large = { 'large.json': backupOf(Array(1000).fill(bill)) };
+  await setQuota(5_000_000);
+  await page.goto('/');
+  await addBillWithReceipt(app);
+  await app.pick(/^Restore JSON Backup/, large);
+  await app.answer('Restore');
+  await expect(
+    app.text(/out of storage, so nothing was changed|nothing was changed. Check that the device has free space/),
+  ).toBeVisible();
+  await setQuota(undefined);
+  await app.pick(/^Restore JSON Backup/, large);
+  await expect(app.dialog()).toContainText('Replace 1 bill with 1,000?');
+  await app.answer('Restore');
+  await expect(app.text(/^Restored 1,000 bills/)).toBeVisible();
+  await page.reload();
+  await app.settingsPage('Data');
+  await app.tap(/^Restore points/);
+  await expect(app.button(/^Before a restore/)).toHaveAccessibleName(/1 bill · 1 payment · 1 receipt$/);
+});
 
 test('with storage full, a bill falls overdue, and backing up and erasing work', async ({ page, baseURL }) => {
   const [app, setQuota] = [new Driver(page), await quotaOf(page, baseURL)];

@@ -18,11 +18,16 @@ export async function readDeviceState(sql: Sql): Promise<DeviceState> {
 }
 
 export function noteChange(sql: Sql, at: Instant): Promise<void> {
-  return sql.run('UPDATE device_state SET changed_since = ? WHERE changed_since IS NULL', [at]);
+  return sql.run('UPDATE device_state SET changed_since = coalesce(changed_since, ?), last_change_at = ?', [at, at]);
 }
 
-export function noteBackup(sql: Sql, at: Instant): Promise<void> {
-  return sql.run('UPDATE device_state SET last_backup_at = ?, changed_since = NULL', [at]);
+/** A change that was made while the backup was being written is not in it. */
+export function noteBackup(sql: Sql, begunAt: Instant, at: Instant): Promise<void> {
+  return sql.run(
+    `UPDATE device_state SET last_backup_at = ?,
+       changed_since = iif(last_change_at > ? AND last_change_at <= ?, last_change_at, NULL)`,
+    [at, begunAt, at],
+  );
 }
 
 export function noteApiKey(sql: Sql, stored: boolean): Promise<void> {

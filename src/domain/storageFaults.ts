@@ -9,3 +9,8 @@ export function isDamage(error: unknown): boolean {
 export function isStorageFull(error: unknown): boolean {
   return /disk is full|SQLITE_FULL|ENOSPC|no space|enough space|out of space|quota/i.test(String(error));
 }
+
+/** Nearly always a full disk too, but SQLite does not say. */
+export function isWriteFailure(error: unknown): boolean {
+  return /disk I\/O error|unable to open database/.test(String(error));
+}

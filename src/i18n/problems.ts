@@ -1,5 +1,5 @@
 import { Refusal, type Problem, type ProblemParam } from '../domain/problems';
-import { isDamage, isStorageFull } from '../domain/storageFaults';
+import { isDamage, isStorageFull, isWriteFailure } from '../domain/storageFaults';
 import { formatDay, formatMoney } from './format';
 import { t, translate } from './t';
 
@@ -18,5 +18,6 @@ export function describeProblem({ code, params }: Problem): string {
 export function describeError(error: unknown): string {
   if (error instanceof Refusal) return describeProblem(error.problem);
   if (isDamage(error)) return t('errors.damaged');
-  return t(isStorageFull(error) ? 'errors.storageFull' : 'errors.failed');
+  if (isStorageFull(error)) return t('errors.storageFull');
+  return t(isWriteFailure(error) ? 'errors.notWritten' : 'errors.failed');
 }

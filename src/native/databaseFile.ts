@@ -1,4 +1,5 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
+import { isWriteFailure } from '../domain/storageFaults';
 import type { DatabaseFile } from './contracts/database';
 import { privateFolder } from './folders';
 import { DATABASE_NAME, openSqlite, REPLACEMENT_NAME } from './sqlite';
@@ -6,6 +7,7 @@ import { DATABASE_NAME, openSqlite, REPLACEMENT_NAME } from './sqlite';
 /** Where expo-sqlite keeps its files on both phones. */
 const FOLDER = 'SQLite';
 const SET_ASIDE = 'set-aside';
+const NEARLY_FULL_BYTES = 100_000_000;
 
 /** The main file comes first: once that has gone, the others mean nothing. */
 function filesOf(name: string): File[] {
@@ -42,7 +44,8 @@ export const databaseFile: DatabaseFile = {
     await settleReplacement();
     return openSqlite(DATABASE_NAME, remove);
   },
-  obstacle: async () => null,
+  obstacle: async (error) =>
+    isWriteFailure(error) && Paths.availableDiskSpace < NEARLY_FULL_BYTES ? 'storageFull' : null,
   contents: () =>
     Promise.all(
       filesOf(DATABASE_NAME)

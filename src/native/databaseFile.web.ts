@@ -1,4 +1,5 @@
 import { backupDatabaseAsync, deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { isStorageFull, isWriteFailure } from '../domain/storageFaults';
 import { bestEffort } from '../log/log';
 import type { DatabaseFile } from './contracts/database';
 import { restart } from './restart.web';
@@ -79,7 +80,7 @@ export const databaseFile: DatabaseFile = {
     if (error instanceof MissingCodeError) return 'missingCode';
     if (/NoModificationAllowedError|Access Handle|Invalid VFS state/.test(String(error))) return 'openElsewhere';
     if (!window.isSecureContext || /SecurityError|UnknownError/.test(String(error))) return 'noStorage';
-    if (!/Quota|unable to open|disk I\/O error/.test(String(error))) return null;
+    if (!isStorageFull(error) && !isWriteFailure(error)) return null;
     await bestEffort('complete the pool of files', completePool);
     return 'storageFull';
   },

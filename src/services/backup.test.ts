@@ -65,6 +65,14 @@ it('notes a change that is in no backup, and none for a question left unanswered
   expect((await loadDataStatus(home.ports)).changedSince).not.toBeNull();
 });
 
+it('does not count a change made while it was being written as backed up', async () => {
+  const begun = home.ports.now();
+  await home.travelTo(home.today(), '10:01');
+  await home.add();
+  await confirmBackupSaved(home.ports, begun);
+  expect((await loadDataStatus(home.ports)).changedSince).not.toBeNull();
+});
+
 it('is made when the database cannot be written', async () => {
   await home.add();
   home.sqlite.exec('PRAGMA query_only = ON');

@@ -78,6 +78,8 @@ export async function exportSpreadsheets(ports: Ports, to: Destination = 'folder
 }
 
 /** Never rejects: the backup is saved even when a full disk keeps its date from being noted. */
-export function confirmBackupSaved(ports: Ports): Promise<boolean> {
-  return bestEffort('note the backup', () => transact(ports, (sql, { at }) => noteBackup(sql, at)));
+export function confirmBackupSaved(ports: Ports, begun = ports.now()): Promise<boolean> {
+  return bestEffort('note the backup', () =>
+    transact(ports, (sql, { at }) => noteBackup(sql, begun.toISOString(), at)),
+  );
 }

@@ -41,5 +41,7 @@ export async function addRestorePoints(sql: SqlDriver): Promise<void> {
   INSERT INTO restore_points
     SELECT id, taken_at, 'restore', ${lengthOf('bills')}, ${lengthOf('payments')}, 1 FROM safety_copy;
   INSERT INTO restore_point_parts (point_id, source, content) SELECT id, 'backup', backup FROM safety_copy;
-  DROP TABLE safety_copy;`);
+  DROP TABLE safety_copy;
+
+  ALTER TABLE device_state ADD COLUMN last_change_at TEXT;`);
 }

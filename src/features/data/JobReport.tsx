@@ -5,6 +5,7 @@ import { Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
 import { Pinned } from '../../components/Screen';
+import { InBar } from '../../components/Txt';
 import type { Job } from './useJob';
 
 export function JobReport({ job: { step, cancel, report } }: { job: Job }): ReactElement | null {
@@ -22,7 +23,10 @@ export function PinnedJobReport({ job }: { job: Job }): ReactElement | null {
   return (
     (job.step ?? job.report) && (
       <Pinned>
-        <JobReport job={job} />
+        {/* It does not scroll, so its text must not grow to fill the screen. */}
+        <InBar>
+          <JobReport job={job} />
+        </InBar>
       </Pinned>
     )
   );

@@ -29,7 +29,7 @@ export function useDataActions(job: Job): Record<DataAction, Work> {
   const replace = useReplacing(job);
 
   /** Only the user knows what became of a shared file. */
-  async function countsAsBackup(delivery: Delivery): Promise<boolean> {
+  async function countsAsBackup(delivery: Delivery, begun: Date): Promise<boolean> {
     const question = {
       title: t('backup.savedTitle'),
       message: t('backup.savedMessage'),
@@ -37,7 +37,7 @@ export function useDataActions(job: Job): Record<DataAction, Work> {
       cancel: t('backup.savedNo'),
     };
     const isSaved = delivery === 'saved' || (delivery === 'unknown' && (await confirm(question)));
-    if (isSaved) await confirmBackupSaved(ports);
+    if (isSaved) await confirmBackupSaved(ports, begun);
     return isSaved;
   }
 
@@ -45,10 +45,11 @@ export function useDataActions(job: Job): Record<DataAction, Work> {
     async archive() {
       const to = await askWhere(t('archive.hint'));
       if (!to) return null;
+      const begun = ports.now();
       const { delivery, receipts, missing } = await job.stoppable(t('archive.creating'), (onProgress) =>
         createArchive(ports, to, onProgress),
       );
-      if (!(await countsAsBackup(delivery))) return null;
+      if (!(await countsAsBackup(delivery, begun))) return null;
       const text = receipts > 0 ? t('archive.createdWith', { count: receipts }) : t('archive.created');
       return missing > 0
         ? { text, tone: 'soon', detail: t('archive.leftOut', { count: missing }) }
@@ -57,9 +58,10 @@ export function useDataActions(job: Job): Record<DataAction, Work> {
     async backUp() {
       const to = await askWhere(t('backup.createHint'));
       if (!to) return null;
+      const begun = ports.now();
       const { receipts } = await loadDataStatus(ports);
       const delivery = await job.stoppable(t('backup.creating'), (onProgress) => createBackup(ports, to, onProgress));
-      if (!(await countsAsBackup(delivery))) return null;
+      if (!(await countsAsBackup(delivery, begun))) return null;
       return { text: receipts > 0 ? t('backup.createdWithout', { count: receipts }) : t('backup.created') };
     },
     async restore() {

@@ -2,6 +2,7 @@ export const storage = {
   errors: {
     failed: 'That did not work, and nothing was changed. Try again.',
     damaged: 'Some of the stored data is damaged, so nothing was changed. To repair it, open Settings › Data.',
+    notWritten: 'That did not work, and nothing was changed. Check that the device has free space, then try again.',
     storageFull: 'The device is out of storage, so nothing was changed. Free some space and try again.',
   },
   files: {
