@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../design/theme';
 import { RADIUS } from '../../design/tokens';
@@ -23,7 +23,6 @@ interface ColumnChartProps {
 const MOST_BUTTONS = 5;
 
 export function ColumnChart({ name, height = 120, onSelect, ...drawn }: ColumnChartProps): ReactElement {
-  const palette = usePalette();
   const { columns } = drawn;
   const hasButtons = onSelect && columns.length <= MOST_BUTTONS;
   const meaning = hasButtons
@@ -43,11 +42,11 @@ export function ColumnChart({ name, height = 120, onSelect, ...drawn }: ColumnCh
       {onSelect && (
         <View style={[StyleSheet.absoluteFill, styles.row]}>
           {columns.map((column) => (
-            <Pressable
+            <Target
               key={column.key}
-              {...(hasButtons ? { role: 'button', 'aria-label': column.name } : { accessible: false, tabIndex: -1 })}
-              onPress={() => onSelect(column.key)}
-              style={({ pressed }) => [styles.target, pressed && { backgroundColor: `${palette.primary}29` }]}
+              columnKey={column.key}
+              name={hasButtons ? column.name : undefined}
+              onSelect={onSelect}
             />
           ))}
         </View>
@@ -55,6 +54,24 @@ export function ColumnChart({ name, height = 120, onSelect, ...drawn }: ColumnCh
     </View>
   );
 }
+
+interface TargetProps {
+  columnKey: string;
+  /** Without one it is only a shortcut for the finger. */
+  name: string | undefined;
+  onSelect: (key: string) => void;
+}
+
+const Target = memo(function Target({ columnKey, name, onSelect }: TargetProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Pressable
+      {...(name ? { role: 'button', 'aria-label': name } : { accessible: false, tabIndex: -1 })}
+      onPress={() => onSelect(columnKey)}
+      style={({ pressed }) => [styles.target, pressed && { backgroundColor: `${palette.primary}29` }]}
+    />
+  );
+});
 
 /** A label wider than this many columns would hang too far over the chart's edge, and is set flush with it. */
 const MOST_CENTRED = 3;

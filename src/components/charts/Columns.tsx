@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Defs, G, Line, Rect } from 'react-native-svg';
 import { usePalette } from '../../design/theme';
 import type { Tone } from '../../design/tokens';
@@ -51,17 +51,19 @@ export function Columns({ columns, height, selectedKey, level }: ColumnsProps): 
       {selected >= 0 && (
         <Rect x={`${selected * slot}%`} width={`${slot}%`} height={height + 6} rx={6} fill={palette.fill} />
       )}
-      {columns.map(({ key, amount, hatched = 0, tone = 'primary' }, index) => {
-        // Each bar runs on below the drawing, which cuts off its lower corners.
-        const bar = { x: `${index * slot + (slot - width) / 2}%`, width: `${width}%`, height, rx: CORNER };
-        return (
-          <G key={key} opacity={selected < 0 || index === selected ? 1 : 0.68}>
-            {amount === 0 && <Rect {...bar} y={topOf(0)} fill={palette.border} />}
-            {hatched > 0 && <Rect {...bar} y={topOf(amount)} fill={`url(#${hatch}${tone})`} stroke={palette[tone]} />}
-            {amount > hatched && <Rect {...bar} y={topOf(amount - hatched)} fill={palette[tone]} />}
-          </G>
-        );
-      })}
+      {columns.map(({ key, amount, hatched = 0, tone = 'primary' }, index) => (
+        <ColumnBar
+          key={key}
+          left={index * slot + (slot - width) / 2}
+          width={width}
+          height={height}
+          color={amount > 0 ? palette[tone] : palette.border}
+          opacity={selected < 0 || index === selected ? 1 : 0.68}
+          hatch={hatch + tone}
+          hatchedTop={hatched > 0 ? topOf(amount) : undefined}
+          solidTop={hatched === 0 || amount > hatched ? topOf(amount - hatched) : undefined}
+        />
+      ))}
       {level ? (
         <Line x2="100%" y1={topOf(level)} y2={topOf(level)} stroke={palette.muted} strokeDasharray="4 4" />
       ) : null}
@@ -69,3 +71,34 @@ export function Columns({ columns, height, selectedKey, level }: ColumnsProps): 
     </Svg>
   );
 }
+
+interface ColumnBarProps {
+  left: number;
+  width: number;
+  height: number;
+  color: string;
+  opacity: number;
+  hatch: string;
+  hatchedTop: number | undefined;
+  solidTop: number | undefined;
+}
+
+const ColumnBar = memo(function ColumnBar({
+  left,
+  width,
+  color,
+  hatch,
+  hatchedTop,
+  solidTop,
+  height,
+  opacity,
+}: ColumnBarProps): ReactElement {
+  // It runs on below the drawing, which cuts off its lower corners.
+  const bar = { height, x: `${left}%`, width: `${width}%`, rx: CORNER };
+  return (
+    <G opacity={opacity}>
+      {hatchedTop !== undefined && <Rect {...bar} y={hatchedTop} fill={`url(#${hatch})`} stroke={color} />}
+      {solidTop !== undefined && <Rect {...bar} y={solidTop} fill={color} />}
+    </G>
+  );
+});

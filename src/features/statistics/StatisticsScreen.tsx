@@ -1,4 +1,5 @@
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, startTransition, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { optionsOf, SelectField } from '../../components/fields/SelectField';
 import { Stack } from '../../components/layout';
@@ -53,6 +54,14 @@ export function StatisticsScreen({ chosen, ...shown }: StatisticsScreenProps): R
   );
 }
 
+/** False while the tab is only being built ahead of use. */
+function useWasShown(): boolean {
+  const navigation = useNavigation();
+  const [wasShown, setWasShown] = useState(navigation.isFocused);
+  useEffect(() => navigation.addListener('focus', () => startTransition(() => setWasShown(true))), [navigation]);
+  return wasShown;
+}
+
 const Figures = memo(function Figures({
   statistics: { month, currencies },
   figures,
@@ -60,8 +69,8 @@ const Figures = memo(function Figures({
   onMonth,
 }: Omit<StatisticsScreenProps, 'chosen'> & { figures: CurrencyStatistics }): ReactElement {
   const { currency } = figures;
-  // What lies below the first screenful follows a frame later, and so do the queries that read paid history.
-  const later = useDeferredValue<CurrencyStatistics | null>(figures, null);
+  // What lies below the first screenful waits until that has been shown, and so do the queries that read payments.
+  const later = useDeferredValue(useWasShown() ? figures : null, null);
   return (
     <Stack gap={24}>
       <Stack role="region" aria-label={currency}>
