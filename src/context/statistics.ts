@@ -1,17 +1,11 @@
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Category, Month } from '../domain/records';
 import type { PaymentFilter, PaymentGrouping, PaymentLine, PaymentTotal } from '../domain/search/paymentFilter';
 import type { PriceRise } from '../domain/statistics/priceRises';
-import { loadPayments, loadPaymentTotals, loadRecentPayments, PAYMENTS_PER_PAGE } from '../services/paymentList';
+import { loadPaymentPage, loadPaymentTotals, loadRecentPayments, type PaymentPage } from '../services/paymentList';
 import { loadPriceRises, loadStatistics, type Statistics } from '../services/statistics';
-import { useCategories, useRecords } from './queries';
-import { useServices } from './Services';
+import { useCategories, usePages, useRecords, type Pages } from './queries';
 
 export type CategoriesById = ReadonlyMap<string, Category>;
 
@@ -49,17 +43,6 @@ export function usePaymentTotals(filter: PaymentFilter, by?: PaymentGrouping): U
   }));
 }
 
-const joinPages = ({ pages }: { pages: PaymentLine[][] }): PaymentLine[] => pages.flat();
-
-export function usePayments(filter: PaymentFilter): UseInfiniteQueryResult<PaymentLine[]> {
-  const { ports } = useServices();
-  return useInfiniteQuery({
-    queryKey: ['payments', filter],
-    queryFn: ({ pageParam }) => loadPayments(ports, filter, pageParam),
-    initialPageParam: undefined as PaymentLine | undefined,
-    getNextPageParam: (page) => page[PAYMENTS_PER_PAGE - 1],
-    select: joinPages,
-    placeholderData: keepPreviousData,
-    throwOnError: true,
-  });
+export function usePayments(filter: PaymentFilter): Pages<PaymentPage> {
+  return usePages<PaymentPage>(['payments', filter], (ports, _, after) => loadPaymentPage(ports, filter, after), 0);
 }

@@ -85,7 +85,7 @@ export function paymentLines(
   sql: Sql,
   { where, params }: PaymentSelection,
   limit: number,
-  after?: PaymentLine,
+  after: PaymentLine | null = null,
 ): Promise<PaymentLine[]> {
   const older = after ? '(p.paid_on, p.created_at, p.rowid) < (?, ?, ?) AND' : '';
   const place = after ? [after.paidOn, after.createdAt, after.sequence] : [];

@@ -24,6 +24,7 @@ const SAMPLES = `
       'recurrence', recurrence, 'amountVaries', json(iif(amount_varies, 'true', 'false'))
     ),
     'before', ${amountsUntil('s.baseline')},
+    'following', (SELECT amount ${COMPARABLE} AND period > s.baseline ORDER BY period LIMIT 1),
     'recent', ${amountsUntil('s.latest')},
     'since', iif(amount_varies, NULL, coalesce(
       (SELECT period ${COMPARABLE} AND period >= s.baseline AND amount = s.amount ORDER BY period LIMIT 1), next_period

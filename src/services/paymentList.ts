@@ -10,21 +10,31 @@ import {
 import { homeFirst } from '../domain/statistics/byCurrency';
 import type { Ports } from './ports';
 
-export const PAYMENTS_PER_PAGE = 40;
+const PAYMENTS_PER_PAGE = 40;
 const RECENT_PAYMENTS = 10;
 
-/** Newest first, from the line after `after`. */
-export function loadPayments(
-  ports: Ports,
-  filter: PaymentFilter,
-  after?: PaymentLine,
-  limit = PAYMENTS_PER_PAGE,
-): Promise<PaymentLine[]> {
-  return ports.db.read(async (sql) => paymentLines(sql, await paymentsMatching(sql, filter), limit, after));
+export interface PaymentPage {
+  filter: PaymentFilter;
+  /** Newest first. */
+  lines: PaymentLine[];
+  /** The line after which the next page starts. */
+  next: PaymentLine | null;
 }
 
-export function loadRecentPayments(ports: Ports): Promise<PaymentLine[]> {
-  return loadPayments(ports, ALL_TIME, undefined, RECENT_PAYMENTS);
+export function loadPaymentPage(
+  ports: Ports,
+  filter: PaymentFilter,
+  after: PaymentLine | null = null,
+  limit = PAYMENTS_PER_PAGE,
+): Promise<PaymentPage> {
+  return ports.db.read(async (sql) => {
+    const lines = await paymentLines(sql, await paymentsMatching(sql, filter), limit, after);
+    return { filter, lines, next: lines[limit - 1] ?? null };
+  });
+}
+
+export async function loadRecentPayments(ports: Ports): Promise<PaymentLine[]> {
+  return (await loadPaymentPage(ports, ALL_TIME, null, RECENT_PAYMENTS)).lines;
 }
 
 export function loadPaymentTotals(ports: Ports, filter: PaymentFilter, by?: PaymentGrouping): Promise<PaymentTotal[]> {

@@ -120,7 +120,7 @@ describe('the statement of payments', () => {
     const page = await pageOf({ filter: { from: '2027-01-01', to: '2027-12-31', method: 'card' } });
     expect(textsOf(page, 'header')[0]).toContain('Payments | 2027 · Card');
     expect(textsOf(page).filter((row) => !row.startsWith('Date'))).toEqual([
-      'Jan 7, 2027 | Rent | Balance after it $70.00 | Card | $30.00 | $30.00',
+      'Jan 7, 2027 | Rent | Left $70.00 to pay | Card | $30.00 | $30.00',
       'Jan 7, 2027 | Rent | Card | $70.00 | $100.00',
       'Total | $100.00',
       'Jan 7, 2027 | Flat | Alder | Card | €120.00 | €120.00',

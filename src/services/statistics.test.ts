@@ -178,6 +178,11 @@ describe('price rises', () => {
     expect(await rises()).toMatchObject([{ from: 90000, to: 94500, since: '2027-04-10', percent: 5, perYear: 54000 }]);
   });
 
+  it('are not hidden by a late fee just a year ago', async () => {
+    await liveThrough(15, {}, { 2: [{ amount: 95000 }, 'this'], 9: [{ amount: 94500 }, 'later'] });
+    expect(await rises()).toMatchObject([{ from: 90000, to: 94500, since: '2027-10-10' }]);
+  });
+
   it('include one that starts with the next bill', async () => {
     await home.edit(await liveThrough(2), { amount: 91000 }, { scope: 'later' });
     expect(await rises()).toMatchObject([{ from: 90000, to: 91000, since: '2027-03-10' }]);

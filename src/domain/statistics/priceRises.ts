@@ -13,6 +13,8 @@ export interface PriceSample {
   series: PricedSeries;
   /** Up to a year ago, latest first. A younger series with a fixed amount has its first bill here. */
   before: Cents[];
+  /** The bill after those. */
+  following: Cents | null;
   /** Only where the amount varies. Latest first. */
   recent: Cents[];
   /** Only where it is fixed: the first period at today's price. */
@@ -32,11 +34,12 @@ export interface PriceRise {
 /** Below this percentage, an amount that varies has only wobbled. */
 const WOBBLE = 5;
 
-function pricesOf({ series, before, recent }: PriceSample): [from: Cents, to: Cents] | null {
+function pricesOf({ series, before, following, recent }: PriceSample): [from: Cents, to: Cents] | null {
   if (!series.amountVaries) {
     const [then, previous] = before;
-    // The template is the price, so a late fee is no rise. Nor is the return from one cheap bill.
-    return then === undefined || previous === series.amount ? null : [then, series.amount];
+    // One odd bill between two equal ones, such as a late fee or a discount, was never the price.
+    const from = previous === (following ?? series.amount) ? previous : then;
+    return from === undefined ? null : [from, series.amount];
   }
   // The same bills a year apart, so that winter is never held against summer.
   const count = Math.min(before.length, recent.length);

@@ -49,8 +49,9 @@ interface PaymentListProps {
 function PaymentList({ filter, categories, onFilter }: PaymentListProps): ReactElement {
   const { t } = useTranslation();
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
-  const { data: lines, fetchNextPage, hasNextPage } = usePayments(filter);
-  const isEmpty = lines?.length === 0;
+  const { pages = [], loadMore } = usePayments(filter);
+  // The totals follow the first page, so that adding up a long history never holds back the rows.
+  const [first] = pages;
 
   function narrow(narrower: PaymentFilter): void {
     onFilter(narrower);
@@ -60,19 +61,21 @@ function PaymentList({ filter, categories, onFilter }: PaymentListProps): ReactE
   const header = (
     <Stack style={styles.header}>
       <PaymentControls filter={filter} categories={categories} onChange={onFilter} />
-      {isEmpty ? (
+      {first?.lines.length === 0 ? (
         <NoPayments filter={filter} onFilter={onFilter} />
       ) : (
-        lines && (
+        first && (
           <>
-            <TotalPaid filter={filter} />
+            <TotalPaid filter={first.filter} />
             <Segments
               label={t('paymentList.view')}
               options={optionsOf(VIEWS, (each) => t(`paymentList.views.${each}`))}
               value={view}
               onChange={setView}
             />
-            {view !== 'list' && <PaymentShares filter={filter} by={view} categories={categories} onOpen={narrow} />}
+            {view !== 'list' && (
+              <PaymentShares filter={first.filter} by={view} categories={categories} onOpen={narrow} />
+            )}
           </>
         )
       )}
@@ -82,9 +85,9 @@ function PaymentList({ filter, categories, onFilter }: PaymentListProps): ReactE
   return (
     <CardList
       header={header}
-      rows={view === 'list' ? (lines ?? []) : []}
+      rows={view === 'list' ? pages.flatMap(({ lines }) => lines) : []}
       keyOf={({ id }) => id}
-      onEndReached={view === 'list' && hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined}
+      onEndReached={view === 'list' ? loadMore : undefined}
     >
       {(line) => <PaymentRow line={line} />}
     </CardList>

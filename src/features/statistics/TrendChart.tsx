@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { ColumnChart, type Column } from '../../components/charts/ColumnChart';
 import { Legend, type LegendEntry } from '../../components/charts/Legend';
 import { Stack } from '../../components/layout';
@@ -9,9 +10,10 @@ import { averageMonth } from '../../domain/statistics/months';
 import { formatMoney, formatMonth, formatShortMonth } from '../../i18n/format';
 import { t } from '../../i18n/t';
 
-const MONTHS_PER_LABEL = 3;
+/** Below this width, large text leaves room to name only every sixth month. */
+const ROOMY = 360;
 
-function columnOf({ key, amount, expected, currency }: DueTotal, index: number): Column {
+function columnOf({ key, amount, expected, currency }: DueTotal, isLabelled: boolean): Column {
   const words = { month: formatMonth(key), amount: formatMoney(amount, currency) };
   return {
     key,
@@ -21,7 +23,7 @@ function columnOf({ key, amount, expected, currency }: DueTotal, index: number):
       expected > 0
         ? t('statistics.columnExpected', { ...words, expected: formatMoney(expected, currency) })
         : t('statistics.column', words),
-    label: index % MONTHS_PER_LABEL === 0 ? formatShortMonth(key).replace(/\s/, '\n') : undefined,
+    label: isLabelled ? formatShortMonth(key).replace(/\s/, '\n') : undefined,
   };
 }
 
@@ -33,6 +35,7 @@ interface TrendChartProps {
 
 export function TrendChart({ months, chosen, onMonth }: TrendChartProps): ReactElement {
   const { t } = useTranslation();
+  const monthsPerLabel = useWindowDimensions().width < ROOMY ? 6 : 3;
   const average = averageMonth(months);
   const entries: LegendEntry[] = [];
   if (months.some(({ amount, expected }) => amount > expected))
@@ -48,7 +51,7 @@ export function TrendChart({ months, chosen, onMonth }: TrendChartProps): ReactE
     <Stack gap={8}>
       <ColumnChart
         name={t('statistics.trend')}
-        columns={months.map(columnOf)}
+        columns={months.map((month, index) => columnOf(month, index % monthsPerLabel === 0))}
         height={104}
         selectedKey={chosen}
         level={average?.amount}

@@ -16,7 +16,7 @@ small { font-size: 8pt; font-weight: normal }
 dd small { display: block }
 td > bdi { margin-right: 2pt }
 small bdi { display: inline-block }
-dl { display: flex; flex-wrap: wrap; gap: 8pt; margin-top: 12pt; break-inside: avoid }
+dl { display: flex; flex-wrap: wrap; gap: 8pt; margin-top: 12pt; break-inside: avoid; break-after: avoid }
 dl div { flex: 1; padding: 8pt 10pt; border: 0.75pt solid #c9d0c8; border-radius: 6pt }
 dd { font-size: 15pt; font-weight: bold; overflow-wrap: normal }
 table { width: 100%; border-collapse: collapse }

@@ -39,7 +39,7 @@ export const statement = {
     notDue: 'Not due yet',
     noneOverdue: 'Nothing is overdue',
     overpaid: 'Overpaid by {{amount}}',
-    leftOnBill: 'Balance after it {{amount}}',
+    leftOnBill: 'Left {{amount}} to pay',
     notes: {
       automatic: 'Automatic: recorded by the app on the due date, for a bill on autopay.',
       estimate: 'Estimate: the real amount has not been confirmed yet.',
