@@ -5,7 +5,6 @@ import { openHome } from '../../test/support/home';
 import { wholeList } from '../../test/support/listShortcuts';
 import { driverOf, openMemory } from '../../test/support/sqlite';
 import { MIGRATIONS } from '../data/migrations';
-import { seed } from '../data/open';
 import { Vocabulary } from '../domain/search/vocabulary';
 import { deletePayment, editPayment } from './payments';
 import { undo } from './undo';
@@ -111,8 +110,9 @@ it('finds the hyphenated names and the references that version 1 stored', async 
   const sqlite = await openMemory();
   const driver = driverOf(sqlite);
   await MIGRATIONS[0](driver);
-  await seed(driver, 'USD');
   sqlite.exec(`PRAGMA user_version = 1;
+    INSERT INTO categories VALUES ('other', 'Other', 'other', '#626862', 1);
+    INSERT INTO settings VALUES (1, 'USD', 1, '[1]', '09:00', 1, 7, 0, 'openai', '', '');
     INSERT INTO bills VALUES ('b', 'Wi-Fi', 500, 'USD', '2027-01-09', 'other', 'Süd–Netz', NULL, 'none', NULL, 9, NULL,
       'global', '[]', 'partial', 100, 400, '2027-01-02', 'at', 'at', 'key', 'wi-fi' || char(10) || 'sud–netz' || char(10));
     INSERT INTO payments VALUES ('p', 'b', 100, '2027-01-02', 'card', 'ÉT-77', NULL, 'at')`);
