@@ -26,6 +26,7 @@ test('a part payment takes 3 taps, paying in full 2, Next up 1 and Undo 1', asyn
   await expect(app.text('$900.00 paid on “Rent”. Next bill due Feb 7.')).toBeVisible();
   await app.tap('Undo');
   await app.tab('Bills');
+  await app.choose('All');
   await expect(app.rows()).toHaveText([/Rent\$900.00Due tomorrow/, /Water.*Paid/]);
 });
 
@@ -97,8 +98,9 @@ test('an overpayment, a final amount, a changed currency and ending a series', a
   await app.tap('Edit');
   await app.fill({ Currency: 'EUR' });
   await app.tap('Save');
-  await expect(app.dialog()).toContainText('$71.05 already paid becomes €71.05');
+  await expect(app.dialog()).toContainText('$71.05 already paid will count as €71.05');
   await app.answer('Change currency');
+  await app.answer('This bill only');
   await app.tap(/^Next bill, /);
   await app.tap('Edit');
   await app.tap('Delete Bill');
@@ -139,5 +141,5 @@ test('categories are added, renamed and deleted with their bills moved', async (
   await app.tap('Save');
   await app.back();
   await app.tab('Statistics');
-  await expect(app.group('Dog: $5.00 · 100%')).toBeVisible();
+  await expect(app.button('Dog: $5.00 · 100%')).toBeVisible();
 });

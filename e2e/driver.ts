@@ -12,7 +12,7 @@ export class Driver {
   heading = (name) => this.page.getByRole('heading', { name, exact: true });
   toggle = (name) => this.page.getByRole('switch', { name });
   dialog = () => this.page.getByRole('dialog');
-  rows = () => this.page.getByRole('button', { name: /, .*(left|Paid).*, / });
+  rows = () => this.page.getByTestId('list-row').getByRole('button', { name: /( left|, Paid), / });
 
   tap = (name) => this.button(name).click();
   tab = (name) => this.page.getByRole('tab', { name }).click();

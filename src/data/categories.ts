@@ -18,16 +18,16 @@ export async function findCategory(sql: Sql, id: string): Promise<Category | und
   return (await select(sql, 'WHERE id = ?', [id]))[0];
 }
 
+/** A series counts as its next bill where none of its stored ones is in the category. */
 export async function countBillsIn(sql: Sql, categoryId: string): Promise<number> {
-  const [row] = await sql.all<{ count: number }>('SELECT count(*) AS count FROM bills WHERE category_id = ?', [
-    categoryId,
-  ]);
+  const [row] = await sql.all<{ count: number }>(
+    `SELECT (SELECT count(*) FROM bills WHERE category_id = ?1) + (
+       SELECT count(*) FROM series WHERE category_id = ?1
+       AND NOT EXISTS (SELECT 1 FROM bills WHERE series_id = series.id AND +category_id = ?1)
+     ) AS count`,
+    [categoryId],
+  );
   return row?.count ?? 0;
-}
-
-export async function isCategoryUsed(sql: Sql, id: string): Promise<boolean> {
-  const uses = 'SELECT 1 FROM bills WHERE category_id = ? UNION ALL SELECT 1 FROM series WHERE category_id = ? LIMIT 1';
-  return (await sql.all(uses, [id, id])).length > 0;
 }
 
 /** Series move too, or their next bills would have nowhere to go. */

@@ -23,10 +23,6 @@ export function allPayments(sql: Sql): Promise<Payment[]> {
   return selectPayments(sql, 'ORDER BY rowid');
 }
 
-export function latestPayments(sql: Sql, limit: number): Promise<Payment[]> {
-  return selectPayments(sql, `INDEXED BY payments_by_day ${NEWEST_FIRST} LIMIT ?`, [limit]);
-}
-
 /** What autopay recorded since Home's list was last dismissed, newest first. */
 export function unseenPayments(sql: Sql, limit = -1): Promise<Payment[]> {
   return selectPayments(sql, `INDEXED BY unseen_payments WHERE unseen ${NEWEST_FIRST} LIMIT ?`, [limit]);

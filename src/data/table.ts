@@ -6,6 +6,7 @@ import type { Sql, SqlValue } from './database';
 export type OnRows = (count: number) => void;
 
 const ROWS_PER_STATEMENT = 2000;
+const MANY_ROWS = 200;
 
 function columnOf(field: string): string {
   return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
@@ -47,26 +48,38 @@ export function upserter<Row>(
 ): (sql: Sql, rows: readonly Row[], onRows?: OnRows) => Promise<void> {
   const fields = fieldNames(rules);
   const columns = [...fields, ...Object.keys(computed)].map(columnOf);
-  const extras = Object.values(computed);
+  const readers = [...fields.map((field) => (row: Row) => row[field]), ...Object.values(computed)];
   const updates = columns.filter((column) => column !== 'id').map((column) => `${column} = excluded.${column}`);
-  // Materialised, or SQLite would write out and parse each row again for every column.
-  const statement = `WITH given AS MATERIALIZED (SELECT jsonb(value) AS item FROM json_each(?))
-    INSERT INTO ${table} (${columns.join(', ')})
-    SELECT ${columns.map((_, index) => `item ->> ${index}`).join(', ')} FROM given WHERE true
-    ON CONFLICT (id) DO UPDATE SET ${updates.join(', ')}`;
 
-  function valuesOf(row: Row): unknown[] {
-    const values: unknown[] = fields.map((field) => row[field]);
-    for (const compute of extras) values.push(compute(row));
-    return values;
+  function store(sql: Sql, rows: readonly Row[]): Promise<void> {
+    const varying: ((row: Row) => unknown)[] = [];
+    const shared: unknown[] = [];
+    // Among many rows, a value that all of them have travels once. A few rows keep to one statement, prepared once.
+    const values = readers.map((read) => {
+      const first = rows.length >= MANY_ROWS && rows[0] ? read(rows[0]) : undefined;
+      const isShared = first !== undefined && rows.every((row) => isSame(read(row), first));
+      return isShared ? `?2 ->> '$[${shared.push(first) - 1}]'` : `item ->> '$[${varying.push(read) - 1}]'`;
+    });
+    const list = JSON.stringify(rows.map((row) => varying.map((read) => read(row))));
+    // Materialised, or SQLite would write out and parse each row again for every column.
+    return sql.run(
+      `WITH given AS MATERIALIZED (SELECT jsonb(value) AS item FROM json_each(?1))
+       INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM given WHERE true
+       ON CONFLICT (id) DO UPDATE SET ${updates.join(', ')}`,
+      shared.length > 0 ? [list, JSON.stringify(shared)] : [list],
+    );
   }
 
   return async (sql, rows, onRows) => {
     for (const chunk of chunks(rows, ROWS_PER_STATEMENT)) {
-      await sql.run(statement, [JSON.stringify(chunk.map(valuesOf))]);
+      await store(sql, chunk);
       onRows?.(chunk.length);
     }
   };
+}
+
+function isSame(a: unknown, b: unknown): boolean {
+  return a === b || (Array.isArray(a) && Array.isArray(b) && a.length + b.length === 0);
 }
 
 export async function removeRows(sql: Sql, table: string, ids: readonly string[]): Promise<void> {

@@ -1,4 +1,4 @@
-import { isCategoryUsed, listCategories, removeCategory } from '../data/categories';
+import { countBillsIn, listCategories, removeCategory } from '../data/categories';
 import { revert } from '../domain/ledger/revert';
 import { added, removed } from '../domain/ledger/tracked';
 import { Refusal } from '../domain/problems';
@@ -31,7 +31,7 @@ export async function undo(ports: Ports, { day, changes, newCategoryId }: Done):
   await discardReceiptFiles(ports, added(changes.attachments));
   if (newCategoryId === undefined) return;
   await bestEffort('remove an unused category', () =>
-    transact(ports, async (sql) => (await isCategoryUsed(sql, newCategoryId)) || removeCategory(sql, newCategoryId)),
+    transact(ports, async (sql) => (await countBillsIn(sql, newCategoryId)) > 0 || removeCategory(sql, newCategoryId)),
   );
 }
 

@@ -1,7 +1,8 @@
 // The screens that no other phone test reaches.
 import { screen } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 import { backupOf, FILTER_BILLS } from '../support/backups';
-import { launch, named, restore, returnToApp, sees, seesNo, settingsPage, tab, tap, type, user } from './phone';
+import { launch, named, restore, returnToApp, sees, seesNo, settingsPage, stored, tab, tap, type, user } from './phone';
 
 beforeEach(async () => {
   await launch();
@@ -21,8 +22,9 @@ test('the list, built at launch, opens with what was paid since and can be searc
   await launch();
   await tap('Mark Paid in Full');
   await tab('Bills');
-  sees('5 bills');
-  expect(screen.getByRole('button', { name: /^Late gas, \$60\.00 Paid/ })).toBeOnTheScreen();
+  await tap('All', 'radio');
+  sees(/^5 bills/);
+  expect(screen.getByRole('button', { name: /^Late gas, \$60\.00, Paid/ })).toBeOnTheScreen();
   await type('Search bills', 'dent');
   sees('1 bill');
   sees('Dentist');
@@ -33,7 +35,8 @@ test('the list opens after a reload that changed nothing', async () => {
   await launch();
   await returnToApp();
   await tab('Bills');
-  sees('5 bills');
+  await tap('All', 'radio');
+  sees(/^5 bills/);
 });
 
 test('a category is added', async () => {
@@ -55,4 +58,25 @@ test('an import is previewed with its skipped rows', async () => {
 test('the privacy page opens', async () => {
   await settingsPage('Privacy');
   sees(/no account/i);
+});
+
+test('a series is entered from a chip, and a date is skipped on its page', async () => {
+  await tap('Add Bill');
+  await tap('Daycare');
+  await type('Amount', '210');
+  await tap('Save');
+  await tap(/^Weekly/);
+  await tap('Skip Jan 20');
+  expect(stored('SELECT title, recurrence, skips FROM series')).toEqual([
+    { title: 'Daycare', recurrence: 'weekly', skips: '["2027-01-20"]' },
+  ]);
+});
+
+test('a chosen appearance reaches the system, and outlives the app', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await tab('Settings');
+  await tap('Dark', 'radio');
+  setColorScheme.mockClear();
+  await launch();
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
 });

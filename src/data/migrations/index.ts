@@ -4,7 +4,6 @@ import { addSeries } from './002-series';
 import { addRestorePoints } from './003-restore-points';
 import { widenReminders } from './004-reminders';
 import { widenSearch } from './005-search';
-import { indexPayments } from './006-payment-index';
 
 export type Migration = (sql: SqlDriver) => Promise<void>;
 
@@ -15,5 +14,4 @@ export const MIGRATIONS: readonly Migration[] = [
   addRestorePoints,
   widenReminders,
   widenSearch,
-  indexPayments,
 ];

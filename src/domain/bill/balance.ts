@@ -55,7 +55,11 @@ export function withBalance<Facts extends BillFacts>(
 ): Facts & Bill {
   const dueDate = dueDateAt(facts, paidAmount);
   const { remaining, status } = balanceOf(facts, paidAmount, today);
-  return { ...facts, dueDate, paidAmount, lastPaidOn, remaining, status };
+  // Keys added after a spread would give each bill a shape of its own, which slows every later read.
+  return Object.assign(
+    { paidAmount, lastPaidOn, remaining, status, ...facts },
+    { dueDate, paidAmount, lastPaidOn, remaining, status },
+  );
 }
 
 /** Where the bill would stand after a payment, given what its other payments come to. */

@@ -62,7 +62,7 @@ function CategoryForm({
       flow.finish(navigation.goBack);
     } catch (thrown) {
       if (!(thrown instanceof Refusal)) throw thrown;
-      setError(thrown.message);
+      setError(describeProblem(thrown.problem));
     }
   }
 
