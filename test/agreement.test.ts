@@ -162,4 +162,4 @@ it('Home, Calendar, pay periods, the list and Statistics agree on any range, per
     }),
     { numRuns: 60 },
   );
-}, 120_000);
+});

@@ -266,6 +266,14 @@ describe('autopay', () => {
     expect((await home.overview()).toConfirm).toEqual(toConfirm);
   });
 
+  it('shows a bill once when it has paid several of its instalments', async () => {
+    const home = await openHome();
+    const instalments = ['2027-01-07', '2027-01-14', '2027-03-01'].map((day) => ({ day, amount: 4000 }));
+    await home.add({ autopay: true, dueDate: '2027-01-07', instalments });
+    await home.travelTo('2027-03-05');
+    expect((await home.overview()).autopaid).toMatchObject({ count: 3, rows: [{ payment: { paidOn: '2027-03-01' } }] });
+  });
+
   it('offers to take back what a clock set back left in the future', async () => {
     const home = await openHome();
     await home.add(INTERNET);

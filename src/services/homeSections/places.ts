@@ -26,8 +26,13 @@ export class Places {
 
   /** Places the first items whose bills have no place yet. */
   take<T>(items: readonly T[], billOf: (item: T) => Bill, limit: number): T[] {
-    const placed = items.filter((item) => !this.taken.has(billOf(item).id)).slice(0, limit);
-    for (const bill of placed.map(billOf)) this.taken.set(bill.id, bill);
+    const placed: T[] = [];
+    for (const item of items) {
+      const bill = billOf(item);
+      if (placed.length === limit || this.taken.has(bill.id)) continue;
+      this.taken.set(bill.id, bill);
+      placed.push(item);
+    }
     return placed;
   }
 
