@@ -9,6 +9,7 @@ import { FONT_FILES } from '../design/typography';
 import { CrashBoundary } from '../features/recovery/CrashBoundary';
 import { RecoveryScreen } from '../features/recovery/RecoveryScreen';
 import { ShellContext } from '../features/recovery/shell';
+import { bestEffort } from '../log/log';
 import { restart } from '../native/restart';
 import { launch, takeLaunch } from '../services/launch';
 import type { Launch } from '../services/open';
@@ -42,16 +43,17 @@ export function Root(): ReactElement | null {
     if (canDraw && launched) SplashScreen.hide();
   }, [canDraw, launched]);
 
-  function resetScreens(): void {
+  function launchAgain(): void {
     client.removeQueries();
     setDamage('none');
     setResets((count) => count + 1);
-  }
-
-  function launchAgain(): void {
-    resetScreens();
     setLaunched(null);
     setLaunching(launch());
+  }
+
+  async function startAfresh(): Promise<void> {
+    if (ports) await bestEffort('close the database', ports.db.close);
+    launchAgain();
   }
 
   if (!canDraw) return null;
@@ -80,7 +82,7 @@ export function Root(): ReactElement | null {
 
   return (
     <CrashBoundary key={resets} rescue={rescue}>
-      <ShellContext value={{ resetScreens, openRecovery: damage === 'putOff' ? () => setDamage('shown') : undefined }}>
+      <ShellContext value={{ startAfresh, openRecovery: damage === 'putOff' ? () => setDamage('shown') : undefined }}>
         <ServicesProvider ports={ports}>
           <Navigator reminders={ports?.reminders} />
         </ServicesProvider>

@@ -249,6 +249,28 @@ test('on a full disk, a bill still falls overdue, a backup can go to a folder, a
   expect([stored('SELECT * FROM bills'), filesIn('documents/notes')]).toEqual([[], []]);
 });
 
+test('an erase leaves no search text or AI sentence, and search works afterwards', async () => {
+  const SENTENCE = 'Describe a bill or a payment';
+  await launch();
+  for (const isAfterErase of [false, true]) {
+    await restore(backupOf(SAMPLE_BILLS));
+    await setUpAi('sk-old');
+    await tap('AI Entry');
+    expect(screen.getAllByLabelText(SENTENCE).at(-1)).toHaveDisplayValue('');
+    await type(SENTENCE, 'paid the clinic 40');
+    await tap('Close');
+    await tab('Bills');
+    expect(screen.queryByDisplayValue('electrcity')).toBeNull();
+    await type('Search bills', 'electrcity');
+    await wait();
+    sees('Electricity');
+    if (isAfterErase) return;
+    await settingsPage('Data');
+    await tap(/^Erase all data/);
+    await answer('Erase everything');
+  }
+});
+
 test.each(['an erase', 'a reinstall'])('the key is gone after %s', async (event) => {
   await launch();
   await setUpAi('sk-old');

@@ -23,7 +23,7 @@ export type DataAction = 'archive' | 'backUp' | 'restore' | 'export' | 'erase';
 export function useDataActions(job: Job): Record<DataAction, Work> {
   const { t } = useTranslation();
   const { ports } = useServices();
-  const { resetScreens } = useShell();
+  const { startAfresh } = useShell();
   const confirm = useConfirm();
   const askWhere = useDestination();
   const replace = useReplacing(job);
@@ -103,7 +103,7 @@ export function useDataActions(job: Job): Record<DataAction, Work> {
         return null;
       hideToast();
       await job.during(t('data.erasing'), () => eraseAllData(ports));
-      resetScreens();
+      await startAfresh();
       showToast({ text: t('data.erased') });
       return null;
     },
