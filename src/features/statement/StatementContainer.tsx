@@ -19,6 +19,8 @@ export function StatementContainer({ route, navigation }: RouteProps<'Statement'
     year && 'seriesId' in route.params ? { ...route.params, year: Number(year) } : route.params,
   );
 
+  const narrow = { label: t('statement.backToPayments'), onPress: navigation.goBack };
+
   function page(records: StatementRecords): ReactElement {
     const { currencies, years, refusal } = records;
     if (currencies.length === 0) {
@@ -41,7 +43,12 @@ export function StatementContainer({ route, navigation }: RouteProps<'Statement'
         )}
         <StatementSummary records={records} />
         {refusal ? (
-          <Notice tone="soon" isAlert text={describeProblem(refusal)} />
+          <Notice
+            tone="soon"
+            isAlert
+            text={describeProblem(refusal)}
+            action={'filter' in route.params ? narrow : undefined}
+          />
         ) : (
           <StatementActions records={records} />
         )}

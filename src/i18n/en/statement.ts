@@ -59,6 +59,7 @@ export const statement = {
     tooManyPhotos:
       'There are {{photos, number}} photos, and a statement holds {{limit}}. Choose a shorter period to include them.',
     tooLong: 'That is {{lines, number}} lines, and a statement holds {{limit, number}}. Choose a shorter period.',
+    backToPayments: 'Back to Payments',
     empty: 'There is nothing to put in a statement',
     create: 'Create PDF',
     print: 'Print',
