@@ -83,7 +83,8 @@ for (const hasTouch of [false, true]) {
         await shows(app.button('Pay $150.00 due Feb 10'));
         await tapAt(page, point);
       });
-      await app.tap('Pay $150.00 due Feb 10');
+      await app.pay('5');
+      await app.tap('Pay $145.00 due Feb 10');
       await expect(app.group('Remaining: $1,500.00')).toBeVisible();
     });
 

@@ -83,8 +83,8 @@ export function TapGuard({ children }: { children: ReactNode }): ReactNode {
     const listening = new AbortController();
     // Outside the body, where raising it is not a change to the page.
     document.documentElement.append(shield);
-    window.addEventListener('pointerdown', onPointerDown, { capture: true, signal: listening.signal });
-    window.addEventListener('click', onClick, { capture: true, signal: listening.signal });
+    document.addEventListener('pointerdown', onPointerDown, { capture: true, signal: listening.signal });
+    document.addEventListener('click', onClick, { capture: true, signal: listening.signal });
     return () => {
       listening.abort();
       release();

@@ -79,7 +79,6 @@ function PlanForm({ bill }: { bill: Bill }): ReactElement {
         hint={hasPlan ? t('plan.keepHint') : undefined}
         inputMode={typed.split === 'count' ? 'numeric' : 'decimal'}
         autoFocus={!hasPlan}
-        selectTextOnFocus
       />
       {!keepsPlan(bill, typed.size) && (
         <>
