@@ -43,8 +43,9 @@ export function Navigator({ reminders }: { reminders: ReminderScheduler | undefi
     const timer = setTimeout(() => {
       later.preload();
       sheetCode.preload();
-      // The list is the slowest screen to build, so that is done while Home is being read.
-      if (navigation.getCurrentRoute()?.name === 'Home') navigation.dispatch(CommonActions.preload('Bills'));
+      // These two are the slowest screens to build, so that is done while Home is being read.
+      if (navigation.getCurrentRoute()?.name === 'Home')
+        for (const tab of ['Bills', 'Statistics']) navigation.dispatch(CommonActions.preload(tab));
     }, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [reminders, navigation]);
