@@ -8,7 +8,7 @@ import { Driver } from './driver';
 const test = base.extend({
   serviceWorkers: 'allow',
   /** A copy of the build on a server of its own, to update, break and take away. */
-  async site({}, use, testInfo) {
+  async site({ context: _ }, use, testInfo) {
     const folder = testInfo.outputPath('site');
     cpSync('dist', folder, { recursive: true });
     const server = await serve(0, folder);

@@ -7,6 +7,7 @@ import { addDays } from '../domain/calendar/days';
 import { deleteBill, setInstalments } from './bills';
 import { deletePayment, payBills } from './payments';
 import { askToRemind, syncReminders } from './reminders';
+import { readPlan } from './remindersPlan';
 import { openReminder, payAsReminded, remindTomorrow } from './remindersResponse';
 import { updateSettings } from './settings';
 
@@ -185,6 +186,22 @@ describe('what reminders say and do', () => {
     scheduler.calls = [];
     await held();
     expect(scheduler.calls).toEqual([]);
+  });
+
+  it('are planned without reading paid history', async () => {
+    await enterHousehold(home);
+    await remindTomorrow(home.ports, (await held()).at(-1).subjects);
+    const steps = [];
+    await home.ports.db.read((sql) => {
+      async function all(query, params) {
+        steps.push(...(await sql.all(`EXPLAIN QUERY PLAN ${query}`, params)).map(({ detail }) => detail));
+        return sql.all(query, params);
+      }
+      return readPlan({ all }, home.ports.now());
+    });
+    const onRecords = steps.filter((step) => /^(SCAN|SEARCH) (bills|made|payments)\b/.test(step));
+    expect(onRecords).not.toEqual([]);
+    for (const step of onRecords) expect(step).toMatch(/open_bills|own_reminders|\((row)?id=\?\)|period=\?/);
   });
 
   it('come once for autopay, worded as automatic, and never again nearer the day', async () => {

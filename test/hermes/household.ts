@@ -72,7 +72,7 @@ function paidOnTimeUntilMarch() {
   for (let day = addDays(ENTERED_ON, 1); day <= '2027-03-20'; day = addDays(day, 1)) {
     household = visit(household, day, (ledger) => {
       for (const bill of ledger.bills.all())
-        if (!bill.autopay && bill.dueDate === day) payOff(ledger, bill.id, 'due', day);
+        if (!bill.autopay && bill.dueDate === day) payOff(ledger, bill.id, 'due', 'today');
     });
   }
   return household;
