@@ -99,6 +99,11 @@ describe('export, erase and import', () => {
       await editLatest({ dueDate: '2027-03-10' }, 'this');
       await home.travelTo('2027-03-28');
     },
+    'a moved date while the bill before is open': async () => {
+      await home.travelTo('2027-02-25');
+      await editLatest({ dueDate: '2027-03-02' });
+    },
+
     'a new schedule': async () => {
       await payLatest();
       await editLatest({ recurrence: 'every 2 weeks' });
@@ -134,6 +139,21 @@ describe('export, erase and import', () => {
       await home.importCsv(files);
       expect(await state()).toEqual(before);
     }
+  });
+
+  it('ends a weekly series whose next bill would have been made by the day in the file’s name', async () => {
+    await home.add({ recurrence: 'weekly', dueDate: '2027-01-06', endCount: 1 });
+    const files = await home.exportCsv();
+    await eraseAllData(home.ports);
+    expect(await home.importCsv(files)).toMatchObject({ series: [{ goesOn: false }], nextBills: [] });
+  });
+
+  it('lets a series go on whose overdue bill had no successor in version 1', async () => {
+    await home.add({ recurrence: 'monthly' });
+    const files = await edited('2027-01-31', '2026-12-10');
+    await eraseAllData(home.ports);
+    await home.importCsv(files);
+    expect(await lines()).toEqual(['Rent 120 2026-12-10 overdue', 'Rent 120 2027-01-10 unpaid']);
   });
 
   it.each(['together', 'one after the other'])(

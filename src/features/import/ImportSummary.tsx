@@ -5,6 +5,8 @@ import { RowGroup, Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { FactRow } from '../../components/Row';
 import { Txt } from '../../components/Txt';
+import { useCategories } from '../../context/queries';
+import type { Bill } from '../../domain/records';
 import { chosen, FOR_ALL } from '../../formats/csv/choices';
 import type { ImportReport } from '../../formats/csv/report';
 import { formatMoney } from '../../i18n/format';
@@ -68,6 +70,10 @@ interface ImportSummaryProps {
 export function ImportSummary({ report, notice, editing, children }: ImportSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { duplicates, currencyChanges, newCategories } = report;
+  const categories = (useCategories().data ?? []).concat(newCategories);
+  const billLine = (bill: Bill): ReactElement => (
+    <BillLine key={bill.id} bill={bill} category={categories.find(({ id }) => id === bill.categoryId)} />
+  );
   return (
     <>
       <Stack>
@@ -87,13 +93,13 @@ export function ImportSummary({ report, notice, editing, children }: ImportSumma
         {(update) => <UpdateLine key={update.key} update={update} editing={editing} />}
       </PagedSection>
       <PagedSection title={t('csv.removedBillsTitle')} items={report.removedBills}>
-        {(bill) => <BillLine key={bill.id} bill={bill} />}
+        {billLine}
       </PagedSection>
       <PagedSection title={t('csv.skippedTitle')} items={report.skipped}>
         {(skipped) => <SkippedLine key={skipped.source.key} skipped={skipped} editing={editing} />}
       </PagedSection>
       <PagedSection title={t('csv.newBillsTitle')} items={report.newBills}>
-        {(bill) => <BillLine key={bill.id} bill={bill} />}
+        {billLine}
       </PagedSection>
       <PagedSection title={t('csv.laterPaymentsTitle')} items={report.laterPayments}>
         {(line) => <PaymentLine key={line.payment.id} {...line} />}
@@ -102,7 +108,7 @@ export function ImportSummary({ report, notice, editing, children }: ImportSumma
         {(formed) => <SeriesLine key={formed.key} formed={formed} editing={editing} />}
       </PagedSection>
       <PagedSection title={t('csv.nextBillsTitle')} items={report.nextBills}>
-        {(bill) => <BillLine key={bill.id} bill={bill} />}
+        {billLine}
       </PagedSection>
       {newCategories.length > 0 && (
         <Notice tone="muted" text={t('csv.newCategories', { names: listed(newCategories.map(({ name }) => name)) })} />

@@ -2,15 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Toggle } from '../../components/fields/Toggle';
 import { Icon } from '../../components/Icon';
-import { Inline } from '../../components/layout';
+import { Inline, layout } from '../../components/layout';
 import { PressRow } from '../../components/Row';
 import { StatusChip } from '../../components/StatusChip';
 import { Txt } from '../../components/Txt';
 import { usePalette } from '../../design/theme';
-import type { Bill } from '../../domain/records';
+import { OTHER_CATEGORY_ID } from '../../domain/defaults';
+import type { Bill, Category } from '../../domain/records';
+import { isRunning } from '../../domain/series/periods';
 import { excerpt } from '../../domain/text';
 import type { FormedSeries, ImportReport } from '../../formats/csv/report';
 import type { SkippedRow } from '../../formats/csv/rows';
+import { categoryLabel } from '../../i18n/categories';
 import { formatAmount, formatDay, formatMoney } from '../../i18n/format';
 import { describeProblem } from '../../i18n/problems';
 import { formatRecurrence } from '../../i18n/recurrence';
@@ -22,7 +25,9 @@ function Titled({ title, amount }: { title: string; amount: string }): ReactElem
   return (
     <Inline spread>
       <Txt variant="strong">{title}</Txt>
-      <Txt variant="money">{amount}</Txt>
+      <Txt variant="money" style={layout.trailing}>
+        {amount}
+      </Txt>
     </Inline>
   );
 }
@@ -35,7 +40,7 @@ function Facts({ of }: { of: (string | false | null)[] }): ReactElement {
   );
 }
 
-export function BillLine({ bill }: { bill: Bill }): ReactElement {
+export function BillLine({ bill, category }: { bill: Bill; category: Category | undefined }): ReactElement {
   const { t } = useTranslation();
   const { status, paidAmount, recurrence } = bill;
   return (
@@ -51,6 +56,7 @@ export function BillLine({ bill }: { bill: Bill }): ReactElement {
               paidAmount !== bill.amount &&
               t('csv.partPaid', { amount: formatMoney(paidAmount, bill.currency) }),
             bill.company,
+            category !== undefined && category.id !== OTHER_CATEGORY_ID && categoryLabel(category),
           ]}
         />
         {status !== 'unpaid' && <StatusChip status={status} />}
@@ -109,6 +115,7 @@ export function SeriesLine({ formed, editing }: { formed: FormedSeries; editing?
         of={[
           formatRecurrence(series.recurrence),
           series.billCount > 1 && t('counts.bills', { count: series.billCount }),
+          isRunning(series) && t('csv.seriesNext', { day: formatDay(series.nextPeriod) }),
           endDate && t('csv.seriesEnds', { day: formatDay(endDate) }),
           endCount !== null && t('csv.seriesCount', { count: endCount }),
         ]}

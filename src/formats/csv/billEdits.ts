@@ -7,7 +7,6 @@ import type { Bill } from '../../domain/records';
 import { periodOf } from '../../domain/series/periods';
 import { nameKey } from '../../domain/text';
 import type { BillRow } from './billRows';
-import { chosen } from './choices';
 import type { Draft } from './draft';
 import { isSavedFormOf } from './escaping';
 import type { Match } from './matching';
@@ -101,8 +100,8 @@ export function applyEdit(
       rehearse(ledger, id, series.id, entry);
   } catch (error) {
     if (!(error instanceof Unanswered) || error.question.kind !== 'passed' || !series) throw error;
-    const answer = chosen(draft.choices, 'passed', key);
-    if (!answer) return void draft.unpassed.push({ ...error.question, key, title: bill.title });
+    const answer = draft.answerToPassed({ ...error.question, key, title: bill.title });
+    if (!answer) return;
     if (answer === 'ended')
       Object.assign(entry, { endDate: alsoLater ? entry.dueDate : periodOf(bill), endCount: null });
     else ledger.answers.passed = answer;

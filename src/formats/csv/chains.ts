@@ -1,10 +1,9 @@
-import { addDays, dayInMonth, dayOfMonth, monthOf } from '../../domain/calendar/days';
-import { compareText, groupBy } from '../../domain/collections';
+import { addDays, dayInMonth, dayOfMonth, FIRST_DAY, monthOf } from '../../domain/calendar/days';
 import type { Bill, Day, Repeat, Schedule } from '../../domain/records';
 import { timesPerYear } from '../../domain/series/repeat';
 import { firstDateFrom } from '../../domain/series/schedule';
 import type { BillRow } from './billRows';
-import { eachInSteps, type Steps } from './steps';
+import { addUnder, byDayInSteps, eachInSteps, mapInSteps, stretch, type Steps } from './steps';
 
 /** A recurring bill that is in no series yet. */
 export interface Link {
@@ -14,6 +13,8 @@ export interface Link {
 
 /** Bills in due order that will be one series. */
 export interface Chain {
+  /** Shared by the chains of look-alike bills. */
+  group: { id: number; lastStart: Day };
   links: Link[];
   first: Link;
   last: Link;
@@ -26,7 +27,7 @@ export function daysPerPeriod(recurrence: Repeat): number {
   return (365 * years) / times;
 }
 
-function chainFrom(link: Link): Chain {
+function chainFrom(link: Link, group: Chain['group']): Chain {
   const { dueDate: anchor, recurrence } = link.bill;
   const day = link.row.monthDay ?? dayOfMonth(anchor);
   const monthDays = [
@@ -34,6 +35,7 @@ function chainFrom(link: Link): Chain {
     ...[29, 30, 31].filter((later) => day >= 28 && later > day && dayInMonth(monthOf(anchor), later) === anchor),
   ];
   return {
+    group,
     links: [link],
     first: link,
     last: link,
@@ -46,8 +48,7 @@ export class Waiting<T> {
   private readonly queues = new Map<string, T[]>();
 
   add(key: string, item: T): void {
-    const queue = this.queues.get(key) ?? [];
-    if (queue.push(item) === 1) this.queues.set(key, queue);
+    addUnder(this.queues, key, item);
   }
 
   take(key: string, isStillWaiting: (item: T) => boolean): T | undefined {
@@ -57,13 +58,10 @@ export class Waiting<T> {
   }
 }
 
-export function inDateGroups<T>(items: readonly T[], dayOf: (item: T) => Day): [Day, T[]][] {
-  return [...groupBy(items, dayOf)].sort(([a], [b]) => compareText(a, b));
-}
-
 /** Puts each of these look-alike bills behind the one whose next scheduled date it has, preferring an equal amount. */
-export function* chainsOf(alike: readonly Link[]): Steps<Chain[]> {
-  if (alike.length === 1) return alike.map(chainFrom);
+export function* chainsOf(alike: readonly Link[], id: number): Steps<Chain[]> {
+  const group = { id, lastStart: FIRST_DAY };
+  if (alike.length === 1) return alike.map((link) => chainFrom(link, group));
   const chains: Chain[] = [];
   const waiting = new Waiting<{ chain: Chain; after: Link; nextDays: Day[] }>();
 
@@ -85,12 +83,26 @@ export function* chainsOf(alike: readonly Link[]): Steps<Chain[]> {
     return chain;
   }
 
-  yield* eachInSteps(
-    inDateGroups(alike, ({ bill }) => bill.dueDate),
-    ([day, links]) => {
-      const unequal = links.filter((link) => !extend(link, `${day} ${link.bill.amount}`));
-      for (const link of unequal) if (!extend(link, day)) chains.push(wait(chainFrom(link)));
-    },
+  function* takeDay([day, links]: [Day, Link[]]): Steps<void> {
+    const unequal: Link[] = [];
+    yield* stretch(
+      0,
+      0.5,
+      eachInSteps(links, (link) => extend(link, `${day} ${link.bill.amount}`) ?? unequal.push(link)),
+    );
+    yield* stretch(
+      0.5,
+      1,
+      eachInSteps(unequal, (link) => extend(link, day) ?? chains.push(wait(chainFrom(link, group)))),
+    );
+  }
+
+  const days = yield* stretch(
+    0,
+    0.1,
+    byDayInSteps(alike, ({ bill }) => bill.dueDate),
   );
+  yield* stretch(0.1, 1, mapInSteps(days, takeDay));
+  group.lastStart = chains.at(-1)?.first.bill.dueDate ?? FIRST_DAY;
   return chains;
 }

@@ -79,10 +79,18 @@ export function* dateColumn(
   cells = cellsOf(sheet, column),
 ): Steps<DateColumn> {
   const { key, name } = sheet;
-  const known = new Map<string, Typed>();
-  yield* eachInSteps([...new Set(cells)], (typed) => known.set(typed, { ...writtenDate(typed, today), typed }));
-  const all = [...known.values()];
-  const open = all.filter((date) => date.mark && (date.dayFirst ?? date.monthFirst ?? date.yearFirst));
+  const known = new Map<string, WrittenDate>();
+  // One day at several times is still a single value.
+  const distinct = new Map<string, Typed>();
+  yield* eachInSteps(cells, (typed) => {
+    if (known.has(typed)) return;
+    const date = writtenDate(typed, today);
+    known.set(typed, date);
+    const days = [date.dayFirst, date.monthFirst, date.yearFirst].join();
+    if ((date.mark || date.lacksYear) && days !== ',,' && !distinct.has(days)) distinct.set(days, { typed, ...date });
+  });
+  const all = [...distinct.values()];
+  const open = all.filter((date) => date.mark);
   const orders = ordersOf(open, today);
   const isAmbiguous = open.some((date) => orders.some((order) => date[order] !== date[orders[0] ?? order]));
 

@@ -1,7 +1,9 @@
 import { categoryResolver, type CategoryResolver } from '../../domain/categories';
 import { Ledger } from '../../domain/ledger/ledger';
+import { LIMITS } from '../../domain/limits';
 import { Refusal } from '../../domain/problems';
 import type { BillFacts, Household, Payment, Stamp } from '../../domain/records';
+import type { PassedAnswer } from '../../domain/series/passed';
 import type { BillRow } from './billRows';
 import { chosen, FOR_ALL, type ImportChoices, type MatchAnswer } from './choices';
 import type { PassedItem, Update } from './questions';
@@ -24,8 +26,10 @@ export class Draft {
   readonly rows = new Map<string, BillRow>();
   /** The bill that each id in the bills files stands for. Null when there is none, or more than one. */
   readonly billIds = new Map<string, string | null>();
+  /** What is still to be asked. */
   readonly unmatched: Update[] = [];
   readonly unpassed: PassedItem[] = [];
+  private owedPeriods = 0;
 
   constructor(
     readonly stored: Stored,
@@ -58,6 +62,14 @@ export class Draft {
   answerTo(update: Update): MatchAnswer | undefined {
     const answer = chosen(this.choices, 'match', update.key);
     if (!answer) this.unmatched.push(update);
+    return answer;
+  }
+
+  answerToPassed(item: PassedItem): PassedAnswer | undefined {
+    const answer = chosen(this.choices, 'passed', item.key);
+    if (!answer) this.unpassed.push(item);
+    if (answer === 'owed') this.owedPeriods += item.count;
+    if (this.owedPeriods > LIMITS.fileRows) throw new Refusal('rules.tooManyPeriods', { limit: LIMITS.fileRows });
     return answer;
   }
 

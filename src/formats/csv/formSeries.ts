@@ -1,9 +1,7 @@
 import { withBalance } from '../../domain/bill/balance';
 import { earlierOf } from '../../domain/calendar/days';
-import { groupBy } from '../../domain/collections';
 import { LIMITS } from '../../domain/limits';
 import { newSeries } from '../../domain/newRecords';
-import { Refusal } from '../../domain/problems';
 import type { Bill, Day, Schedule, Series, SeriesTerms } from '../../domain/records';
 import { answerPassed, passedOf } from '../../domain/series/passed';
 import { isRunning, withProgress } from '../../domain/series/periods';
@@ -12,8 +10,8 @@ import { firstDateFrom, scheduleFrom } from '../../domain/series/schedule';
 import { chainsOf, type Chain, type Link } from './chains';
 import { chosen } from './choices';
 import type { Draft } from './draft';
-import { datesAfter, runsOf, wouldHaveSuccessor, type Run } from './runs';
-import { eachInSteps, mapInSteps, stretch, type Steps } from './steps';
+import { datesAfter, lacksSuccessor, runsOf, type Run } from './runs';
+import { eachInSteps, groupInSteps, mapInSteps, stretch, type Steps } from './steps';
 import { lazily } from './words';
 
 export interface SeriesWithBills {
@@ -59,79 +57,71 @@ function startFromNext({ series, bills }: SeriesWithBills, today: Day): SeriesWi
   };
 }
 
-/** Gives a series to each of these bills that recurs. */
-export function* formSeries(draft: Draft, loose: readonly Bill[]): Steps<SeriesWithBills[]> {
-  const { stamp, choices, report } = draft;
-  const { today } = stamp;
-  const links = loose.flatMap((bill): Link[] => {
-    const row = draft.rows.get(bill.id);
-    return row && bill.recurrence !== 'none' ? [{ bill: bill as Link['bill'], row }] : [];
-  });
-  const groups = yield* stretch(
-    0,
-    0.3,
-    mapInSteps([...groupBy(links, ({ bill }) => likenessKey(bill)).values()], chainsOf),
-  );
-  const runs = yield* stretch(0.3, 0.6, runsOf(groups, today));
-
+/** Only an export says that a series has ended. `stopped` holds the day and title of each bill that does not recur. */
+function hadEnded(chain: Chain, stopped: () => Set<string>, today: Day): boolean {
+  const { bill, row } = chain.last;
+  if (!row.source.isExported) return false;
   // Stop repeating leaves the last bill without a recurrence.
-  const oneOffs = lazily(
-    () => new Set(loose.flatMap((bill) => (bill.recurrence === 'none' ? bill.dueDate + bill.title : []))),
-  );
-  function hadEnded(chain: Chain): boolean {
-    const { bill, row } = chain.last;
-    const { exportDay } = row.source.sheet;
-    if (!row.source.isExported) return false;
-    if (exportDay ? wouldHaveSuccessor(chain, exportDay) : bill.status === 'paid') return true;
-    return datesAfter(chain, 1).some((day) => oneOffs().has(day + bill.title));
-  }
+  if (bill.status === 'paid' || datesAfter(chain).some((day) => stopped().has(day + bill.title))) return true;
+  // Version 1 had these two schedules, and made no bill until the one before was paid.
+  const mayBeVersion1 = bill.recurrence === 'monthly' || bill.recurrence === 'yearly';
+  return !mayBeVersion1 && row.source.sheet.exportDay !== null && lacksSuccessor(chain, today);
+}
 
+function withPassedAnswered(draft: Draft, made: SeriesWithBills, { bill, row }: Link): SeriesWithBills {
+  const { today } = draft.stamp;
+  const passed = passedOf(made.series, today);
+  const answer = passed.count > 0 && draft.answerToPassed({ ...passed, key: row.source.key, title: bill.title });
+  if (!answer) return made;
+  const answered = { ...made, series: answerPassed(made.series, answer, today) };
+  // A bill that was stored, here or where it was exported, never moves. Nor does one that the sheet calls unpaid.
+  const stays = row.source.isExported || row.hasStatus || draft.ledger.bills.asLoaded(bill.id);
+  const { series, bills } = answer === 'next' && !stays ? startFromNext(answered, today) : answered;
+  return { series: withProgress([series], bills)[0] ?? series, bills };
+}
+
+function seriesOf(draft: Draft, run: Run, stopped: () => Set<string>): SeriesWithBills[] {
+  const { stamp, choices, report } = draft;
+  const [start, end] = [run[0], run.at(-1)];
+  if (!start || !end) return [];
+  const { bill: latest, row } = end.last;
+  const { key } = row.source;
+  const seriesId = stamp.newId();
+  const bills = run.flatMap(({ links }) => links.map(({ bill }) => bill));
+  bills.forEach((bill, index) =>
+    Object.assign(bill, { seriesId, period: bill.dueDate, nextBillId: bills[index + 1]?.id ?? null }),
+  );
+
+  const ended = hadEnded(end, stopped, stamp.today);
+  const isInDoubt = ended || latest.status === 'paid' || lacksSuccessor(end, stamp.today);
+  const goesOn = isInDoubt ? (chosen(choices, 'goesOn', key) ?? !ended) : undefined;
+  const terms = termsOf(start.first, end.last, bills.length);
+  if (goesOn === false) Object.assign(terms, { endDate: latest.dueDate, endCount: null });
+  const facts = newSeries(seriesId, latest, scheduleOf(run, end, stamp.today), terms, stamp);
+  return withProgress([facts], bills).map((series) => {
+    const formed = withPassedAnswered(draft, { series, bills }, end.last);
+    // One that its own end or the user's answer has ended needs no switch.
+    report.series.push({
+      key,
+      series: formed.series,
+      goesOn: goesOn && !isRunning(formed.series) ? undefined : goesOn,
+    });
+    return formed;
+  });
+}
+
+/** Gives a series to each of these bills. `oneOffs` are the import's other new bills. */
+export function* formSeries(draft: Draft, links: readonly Link[], oneOffs: readonly Bill[]): Steps<SeriesWithBills[]> {
+  const alike = yield* stretch(
+    0,
+    0.1,
+    groupInSteps(links, ({ bill }) => likenessKey(bill)),
+  );
+  const chains = yield* stretch(0.1, 0.3, mapInSteps([...alike.values()], chainsOf));
+  const runs = yield* stretch(0.3, 0.5, runsOf(chains.flat(), draft.stamp.today));
+  const stopped = lazily(() => new Set(oneOffs.map(({ dueDate, title }) => dueDate + title)));
   const formed: SeriesWithBills[] = [];
-  let owed = 0;
-  function withPassed(made: SeriesWithBills, { bill, row }: Link): SeriesWithBills {
-    const passed = passedOf(made.series, today);
-    if (passed.count === 0) return made;
-    const { key, isExported } = row.source;
-    const answer = chosen(choices, 'passed', key);
-    if (!answer) draft.unpassed.push({ ...passed, key, title: bill.title });
-    if (answer === 'owed' && (owed += passed.count) > LIMITS.fileRows)
-      throw new Refusal('rules.tooManyPeriods', { limit: LIMITS.fileRows });
-    const answered = { ...made, series: answerPassed(made.series, answer ?? 'ended', today) };
-    // A bill that was stored, here or where it was exported, never moves. Nor does one that the sheet calls unpaid.
-    const stays = isExported || row.hasStatus || draft.ledger.bills.asLoaded(bill.id);
-    return answer === 'next' && !stays ? startFromNext(answered, today) : answered;
-  }
-
-  yield* stretch(
-    0.6,
-    1,
-    eachInSteps(runs, (run) => {
-      const [start, end] = [run[0], run.at(-1)];
-      if (!start || !end) return;
-      const { bill: latest, row } = end.last;
-      const { key } = row.source;
-      const seriesId = stamp.newId();
-      const placed = run
-        .flatMap((chain) => chain.links)
-        .map(({ bill }, index, all) =>
-          Object.assign(bill, { seriesId, period: bill.dueDate, nextBillId: all[index + 1]?.bill.id ?? null }),
-        );
-      const ended = hadEnded(end);
-      const goesOn = ended || latest.status === 'paid' ? (chosen(choices, 'goesOn', key) ?? !ended) : undefined;
-      const terms = {
-        ...termsOf(start.first, end.last, placed.length),
-        ...(goesOn === false && { endDate: latest.dueDate, endCount: null }),
-      };
-      for (const begun of withProgress(
-        [newSeries(seriesId, latest, scheduleOf(run, end, today), terms, stamp)],
-        placed,
-      )) {
-        const { series: answered, bills } = withPassed({ series: begun, bills: placed }, end.last);
-        const [series = begun] = answered === begun ? [] : withProgress([answered], bills);
-        formed.push({ series, bills });
-        report.series.push({ key, series, goesOn });
-      }
-    }),
-  );
+  const form = (run: Run): number => formed.push(...seriesOf(draft, run, stopped));
+  yield* stretch(0.5, 1, eachInSteps(runs, form));
   return formed;
 }

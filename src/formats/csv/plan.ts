@@ -1,37 +1,23 @@
-import { tallyPayments, withBalance } from '../../domain/bill/balance';
-import { LAST_DAY } from '../../domain/calendar/days';
-import { compareText, groupBy, sumOf } from '../../domain/collections';
+import { sumOf } from '../../domain/collections';
 import { BUILT_IN_CATEGORIES, defaultSettings } from '../../domain/defaults';
-import { advanceSeries } from '../../domain/ledger/advance';
-import type { Changes } from '../../domain/ledger/ledger';
-import { added, removed } from '../../domain/ledger/tracked';
-import { totalsByCurrency, type GroupingMark } from '../../domain/money/amounts';
+import { type GroupingMark } from '../../domain/money/amounts';
 import { problem } from '../../domain/problems';
-import type { Bill, Day, Household, Stamp } from '../../domain/records';
+import type { Day, Stamp } from '../../domain/records';
 import { readBillRows } from './billRows';
 import { chosen, type ImportChoices } from './choices';
+import { conclude, looseBills, type ImportPlan } from './conclude';
 import { Draft, type Stored } from './draft';
-import { formSeries, type SeriesWithBills } from './formSeries';
+import { formSeries } from './formSeries';
 import { readPaymentRows } from './paymentRows';
 import { Asked, type ImportQuestion } from './questions';
-import type { ImportReport } from './report';
 import type { RowsRead } from './rows';
 import { sheetOf, type Conventions, type RememberedLayouts, type Sheet } from './sheet';
-import { eachInSteps, inOneGo, mapInSteps, stretch, type Steps } from './steps';
+import { inOneGo, mapInSteps, stretch, type Steps } from './steps';
 import type { CsvTable } from './syntax';
 import { readTable } from './table';
 import { takeBills } from './takeBills';
 import { billNamed, takePaidColumns, takePayments } from './takePayments';
 import type { CsvFile } from './text';
-
-export interface ImportPlan {
-  kind: 'plan';
-  report: ImportReport;
-  /** Records that have nothing to do with the stored ones. They are written first. */
-  additions: Pick<Household, 'categories' | 'series' | 'bills' | 'payments'>;
-  /** The rest, with what catch-up adds. */
-  changes: Changes;
-}
 
 /** What an import depends on, besides its files. Left out, it is an empty app in US English. */
 export interface Surroundings {
@@ -88,61 +74,6 @@ function askWhatIsOpen({ unmatched, unpassed }: Draft, kind: 'match' | 'passed')
   }
 }
 
-/** The new bills with their balances, and stored ones that a row makes recurring. */
-function* looseBills({ newBills, newPayments, rows, ledger, stamp }: Draft): Steps<Bill[]> {
-  const payments = groupBy(newPayments.values(), ({ billId }) => billId);
-  const loose: Bill[] = [];
-  yield* eachInSteps([...rows], ([id, { recurrence }]) => {
-    const [facts, held] = [newBills.get(id), ledger.bills.find(id)];
-    if (facts) loose.push(withBalance(facts, tallyPayments(payments.get(id) ?? []), stamp.today));
-    else if (held?.seriesId === null && recurrence && recurrence !== 'none') loose.push({ ...held, recurrence });
-  });
-  return loose;
-}
-
-/** Runs catch-up on every series that the import made or touched, and sums up. */
-function* conclude(draft: Draft, loose: readonly Bill[], formed: readonly SeriesWithBills[]): Steps<ImportPlan> {
-  const { ledger, report, rows, stamp } = draft;
-  const additions: ImportPlan['additions'] = {
-    categories: draft.categories.created,
-    series: [],
-    bills: loose.filter(({ recurrence }) => recurrence === 'none'),
-    payments: [],
-  };
-  for (const { series, bills } of formed) {
-    const needsLedger = (series.createOn ?? LAST_DAY) <= stamp.today || bills.some(({ id }) => ledger.bills.find(id));
-    if (needsLedger) ledger.series.put(series);
-    else additions.series.push(series);
-    for (const bill of bills) {
-      if (needsLedger) ledger.bills.put(bill);
-      else additions.bills.push(bill);
-    }
-  }
-  for (const payment of draft.newPayments.values()) {
-    if (ledger.bills.find(payment.billId)) ledger.payments.put(payment);
-    else additions.payments.push(payment);
-  }
-  const touched = new Set(ledger.bills.difference().after.flatMap(({ seriesId }) => seriesId ?? []));
-  for (const { id } of ledger.series.difference().after) touched.add(id);
-  yield* eachInSteps([...touched], (id) => advanceSeries(ledger, id));
-
-  const changes = ledger.changes();
-  const madeInLedger = added(changes.bills);
-  const inDueOrder = (a: Bill, b: Bill): number => compareText(a.dueDate, b.dueDate);
-  report.newBills = additions.bills.concat(madeInLedger.filter(({ id }) => rows.has(id))).sort(inDueOrder);
-  report.nextBills = madeInLedger.filter(({ id }) => !rows.has(id)).sort(inDueOrder);
-  report.removedBills = removed(changes.bills);
-  report.newCategories = additions.categories;
-  report.totals = {
-    amount: totalsByCurrency(report.newBills),
-    remaining: totalsByCurrency(report.newBills.map(({ currency, remaining }) => ({ currency, amount: remaining }))),
-  };
-  report.skipped.sort(
-    ({ source: a }, { source: b }) => Number(a.sheet.key) - Number(b.sheet.key) || a.row.number - b.row.number,
-  );
-  return { kind: 'plan', report, additions, changes };
-}
-
 /** Everything that importing these files would do, or the question that must be answered first. */
 export function* planInSteps(
   files: readonly CsvFile[],
@@ -180,10 +111,10 @@ export function* planInSteps(
     yield* stretch(0.7, 0.75, takePayments(draft, paymentRows));
     yield* stretch(0.75, 0.78, takePaidColumns(draft));
 
-    const loose = yield* stretch(0.78, 0.85, looseBills(draft));
-    const formed = yield* stretch(0.85, 0.95, formSeries(draft, loose));
+    const { recurring, oneOffs } = yield* stretch(0.78, 0.85, looseBills(draft));
+    const formed = yield* stretch(0.85, 0.95, formSeries(draft, recurring, oneOffs));
     askWhatIsOpen(draft, 'passed');
-    return yield* stretch(0.95, 1, conclude(draft, loose, formed));
+    return yield* stretch(0.95, 1, conclude(draft, oneOffs, formed));
   } catch (error) {
     if (error instanceof Asked) return error.question;
     throw error;

@@ -30,14 +30,15 @@ function isValidIn(encoding: string, bytes: Uint8Array): boolean {
   }
 }
 
-/** Shows the first word that is not plain ASCII as each encoding would read it. */
+/** Shows the first words that are not plain ASCII as each encoding would read them. */
 function encodingQuestion({ name, bytes }: CsvFile, key: string): OptionsQuestion {
   const isTwoByte = bytes.subarray(0, 200).filter((byte) => byte === 0).length > 3;
   const first = isTwoByte ? 0 : bytes.findIndex((byte) => byte > 127);
-  const around = bytes.subarray(Math.max(first - 20, 0), first + 30);
+  const around = bytes.subarray(Math.max(first - 20, 0), first + 2000);
   const options = (isTwoByte ? TWO_BYTE_ENCODINGS : ONE_BYTE_ENCODINGS).map((value) => {
-    const cells = legacyHookDecode(around, value).split(/[\t\r\n,;|"]/);
-    const sample = excerpt(cells.find((cell) => /[^ -~]/.test(cell)) ?? cells.join(' '));
+    const words = legacyHookDecode(around, value).split(/[ \t\r\n,;|"]/);
+    const telling = new Set(words.filter((word) => isTwoByte || /[^ -~]/.test(word)));
+    const sample = excerpt([...telling].slice(0, 3).join(', '));
     return { value, label: problem('csv.encodingOption', { sample, encoding: problem(`csv.encodings.${value}`) }) };
   });
   return { kind: 'encoding', key, text: problem('csv.encodingQuestion', { name }), options };

@@ -8,8 +8,8 @@ import { excerpt } from '../../domain/text';
 import { dateColumn, type DateColumn } from './dateColumn';
 import { daysOfMonthIn, periodNamedIn } from './recurrence';
 import { RowCells, skip, skipFor, valueOf, withFigures, wordReader } from './rows';
-import { headingOf, type Conventions, type Sheet } from './sheet';
-import { stretch, type Steps } from './steps';
+import { headingOf, type Conventions, type Sheet, type SheetRow } from './sheet';
+import { eachInSteps, stretch, type Steps } from './steps';
 import { isBlank } from './words';
 
 /** When a row's bill is due, and how it goes on. */
@@ -52,8 +52,10 @@ export function* timingReader(
   conventions: Conventions,
 ): Steps<{ dates: DateColumn[]; read(source: RowCells, hints: Hints): Timing }> {
   const { today } = conventions;
-  const dueCells = sheet.rows.map((row) => dueText(new RowCells(sheet, row)));
-  const dueDays = yield* stretch(0, 0.8, dateColumn(sheet, 'dueDate', conventions, dueCells));
+  const dueCells: string[] = [];
+  const collect = (row: SheetRow): number => dueCells.push(dueText(new RowCells(sheet, row)));
+  yield* stretch(0, 0.1, eachInSteps(sheet.rows, collect));
+  const dueDays = yield* stretch(0.1, 0.8, dateColumn(sheet, 'dueDate', conventions, dueCells));
   // A start date only makes up for what a due date leaves open, so it raises no question otherwise.
   const needsStart = sheet.positions.startDate !== undefined && dueCells.some((cell) => !dueDays.read(cell).ok);
   const startDays = yield* stretch(0.8, 0.9, dateColumn(sheet, 'startDate', conventions, needsStart ? undefined : []));

@@ -129,6 +129,7 @@ export const csv = {
     values: { empty: 'empty', on: 'On', off: 'Off' },
     partPaid: '{{amount}} paid',
     alsoLater: 'This and later bills',
+    seriesNext: 'goes on {{day}}',
     seriesEnds: 'ends {{day}}',
     seriesCount_one: '{{count}} bill in all',
     seriesCount_other: '{{count, number}} bills in all',

@@ -42,7 +42,7 @@ export function dictionary<Meaning extends string>(
     const lists = LANGUAGES.flatMap((language) => Object.entries(listsOf(language)) as [Meaning, List][]);
     return new Map(lists.flatMap(([meaning, list]) => keysOf(list).map((key) => [key, meaning] as const)).reverse());
   });
-  return (text) => meanings().get(wordKey(text));
+  return (text) => (text ? meanings().get(wordKey(text)) : undefined);
 }
 
 export function wordTest(listOf: (language: Language) => List): (text: string) => boolean {
