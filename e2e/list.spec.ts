@@ -242,8 +242,8 @@ test.describe('a household that was left alone until 20 March', () => {
     await app.toggle('Only a chosen month').click();
     await app.tap('Next year');
     await app.tap('Apply');
-    await expect(rows(app)).toHaveText([/expected, no bills yet/]);
-    await rows(app).click();
+    await expect(rows(app)).toHaveText([/Cloud storage/, /expected, no bills yet/]);
+    await rows(app).last().click();
     await expect(page.getByRole('tab', { name: 'Calendar', selected: true })).toBeVisible();
     await expect(app.text('March 2028').first()).toBeVisible();
   });

@@ -49,7 +49,8 @@ export function useListing(asked: Omit<ListRequest, 'forgiving'>): { listing?: L
 
   const first = pages?.[0];
   if (!pages || !first?.summary) return { isStale };
-  const isSearching = first.summary.count === 0 && !first.request.forgiving && first.request.words.some(isForgiven);
+  const isSearching =
+    first.summary.count + first.months.length === 0 && !first.request.forgiving && first.request.words.some(isForgiven);
   if (missed !== undefined && missed !== name) setMissed(undefined);
   else if (missed === undefined && isSearching && !isStale) setMissed(name);
   return { listing: { request: first.request, pages, summary: first.summary, isSearching, loadMore }, isStale };

@@ -2,7 +2,7 @@ import { type DayRange } from '../domain/calendar/days';
 import { duesOfSeries, type BillDue } from '../domain/dues/dues';
 import { mergeTotals, totalDues, type DueTotal } from '../domain/dues/totals';
 import type { Day } from '../domain/records';
-import { filterRange, isOpenOnly, overlapOf, type BillFilter, type SearchTerm } from '../domain/search/filters';
+import { filterRange, hasEnd, isOpenOnly, overlapOf, type BillFilter, type SearchTerm } from '../domain/search/filters';
 import { listBill, type ListedBill, type ListView } from '../domain/search/listing';
 import {
   allOf,
@@ -17,7 +17,7 @@ import {
 import { HAS_PLAN, IS_OPEN } from './bills';
 import type { Sql } from './database';
 import { sumPlainBills, type DueQuery } from './dues';
-import { billsInInstalments, seriesExpectedBy } from './listQueries';
+import { billsInInstalments, seriesExpectedBy, seriesWithBills } from './listQueries';
 
 export interface ListScope {
   view: ListView;
@@ -38,9 +38,9 @@ export interface ListReader {
   expected(spans: readonly DayRange[]): Promise<DueTotal[]>;
 }
 
-/** An expected period has no payment, and no text of its own to search. */
-function expectsPeriods({ view, filter, sought }: ListScope): boolean {
-  return view !== 'paid' && sought.length === 0 && !filter.partialOnly && !filter.recentlyPaid;
+/** An expected period has no payment. A search without a date filter asks for bills only. */
+function expectsPeriods({ view, filter, sought }: ListScope, range: DayRange): boolean {
+  return view !== 'paid' && !filter.partialOnly && !filter.recentlyPaid && (sought.length === 0 || hasEnd(range));
 }
 
 /** Adds up the dues that a view, its filters and its search select. */
@@ -74,8 +74,12 @@ export async function listReader(sql: Sql, scope: ListScope, today: Day): Promis
     },
     async expected(spans) {
       const last = spans.at(-1);
-      if (!last || !expectsPeriods(scope)) return [];
-      const wanted = allOf(templateTerms(filter), seriesId !== undefined && term('id = ?', seriesId));
+      if (!last || !expectsPeriods(scope, range)) return [];
+      const wanted = allOf(
+        templateTerms(filter),
+        seriesId !== undefined && term('id = ?', seriesId),
+        sought.length > 0 && seriesWithBills(billTerms({}, today, sought)),
+      );
       const dues = (await seriesExpectedBy(sql, wanted, last.to))
         .flatMap((series) => spans.flatMap((span) => duesOfSeries(series, overlapOf(span, range), today)))
         .filter(({ day }) => statuses.length === 0 || statuses.includes(day < today ? 'overdue' : 'unpaid'));

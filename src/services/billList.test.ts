@@ -56,6 +56,10 @@ describe('a household of 15 bills', () => {
       '2028-02 145000',
       '2 expected 145000',
     ]);
+    expect(await lines(home, { filter: { month: '2027-04' }, typed: 'water' })).toEqual([
+      '2027-04 14275',
+      '1 expected 14275',
+    ]);
     expect((await wholeList(home, { filter: { dueWindow: 30 } })).summary).toMatchObject({
       kind: 'toPay',
       count: 13,

@@ -83,8 +83,8 @@ async function readBills(
   const inRows = [...new Set(rows.map(({ day }) => monthOf(day)))];
   const spans = inRows.sort().map(monthSpan);
   const ofRows = { from: spans[0]?.from ?? LAST_DAY, to: spans.at(-1)?.to ?? FIRST_DAY };
-  // Where the headline needs every month's sum, the first page takes its own from those.
-  const addsAll = after === null && addsUpList(scope);
+  // Where the headline or a date filter needs every month's sum, the first page takes its own from those.
+  const addsAll = after === null && (addsUpList(scope) || hasEnd(reader.range));
   const [stored, expected] = await Promise.all([
     after === null && next === null
       ? totalDues(allDues(rows, reader), 'month')

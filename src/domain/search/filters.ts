@@ -26,8 +26,6 @@ export interface BillFilter {
 
 export type FilterName = keyof BillFilter;
 
-export const OPEN_STATUSES: Status[] = ['unpaid', 'partial', 'overdue'];
-
 export function activeFilters(filter: BillFilter): FilterName[] {
   return (Object.keys(filter) as FilterName[]).filter((name) => {
     const value = filter[name];
