@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { stylesByKey, usePalette } from '../design/theme';
 import { RADIUS } from '../design/tokens';
-import type { BillIcon } from '../domain/bill/kinds';
+import type { KindIcon } from '../domain/bill/kinds';
 import type { BillTemplate, Category } from '../domain/records';
 import { guessKind } from '../i18n/kinds';
 import { Icon, type IconName } from './Icon';
 import { CategoryTile, Tile } from './Row';
 
 /** A Feather icon or, where it has none, an outline drawn on its 24-point grid. */
-const DRAWINGS: Record<BillIcon, IconName | { path: string }> = {
+const DRAWINGS: Record<KindIcon, IconName | { path: string }> = {
   home: 'home',
   power: 'zap',
   flame: { path: 'M12 2c1 4 7 7 7 13a7 7 0 0 1-14 0c0-2.5 1-4.5 2.5-6 .3 1.8 1 2.7 2 3C9 8 10 4.5 12 2z' },
@@ -40,7 +40,7 @@ const DRAWINGS: Record<BillIcon, IconName | { path: string }> = {
   document: 'file-text',
 };
 
-export function BillGlyph({ icon, color }: { icon: BillIcon; color: string }): ReactElement {
+export function KindDrawing({ icon, color }: { icon: KindIcon; color: string }): ReactElement {
   const drawing = DRAWINGS[icon];
   if (typeof drawing === 'string') return <Icon name={drawing} color={color} />;
   return (
@@ -60,14 +60,14 @@ export function BillTile({
 }): ReactElement {
   const palette = usePalette();
   const icon =
-    bill.icon !== null && Object.hasOwn(DRAWINGS, bill.icon) ? (bill.icon as BillIcon) : guessKind(bill.title)?.icon;
+    bill.icon !== null && Object.hasOwn(DRAWINGS, bill.icon) ? (bill.icon as KindIcon) : guessKind(bill.title)?.icon;
   if (!icon) return <CategoryTile category={category} />;
   const color = category?.color ?? palette.muted;
   const drawing = DRAWINGS[icon];
   if (typeof drawing === 'string') return <Tile icon={drawing} color={color} />;
   return (
     <View style={tileOf(color)}>
-      <BillGlyph icon={icon} color={color} />
+      <KindDrawing icon={icon} color={color} />
     </View>
   );
 }

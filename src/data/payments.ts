@@ -9,10 +9,6 @@ const NEWEST_FIRST = 'ORDER BY paid_on DESC, created_at DESC, rowid DESC';
 export const selectPayments = selector<Payment>('payments', PAYMENT_FIELDS);
 export const putPayments = upserter<Payment>('payments', PAYMENT_FIELDS, { searchText: searchableReference });
 
-export async function findPayment(sql: Sql, id: string): Promise<Payment | null> {
-  return (await selectPayments(sql, 'WHERE id = ?', [id]))[0] ?? null;
-}
-
 /** Oldest first. */
 export function paymentsOf(sql: Sql, billId: string): Promise<Payment[]> {
   return selectPayments(sql, 'WHERE bill_id = ? ORDER BY paid_on, created_at, rowid', [billId]);

@@ -16,7 +16,3 @@ export function preference<T>(id: string, initial: T): Preference<T> {
       sql.run('INSERT OR REPLACE INTO preferences (id, value) VALUES (?, ?)', [id, JSON.stringify(value)]),
   };
 }
-
-export function removePreferences(sql: Sql): Promise<void> {
-  return sql.run('DELETE FROM preferences');
-}

@@ -2,7 +2,7 @@ import { allBills, findBill } from '../../src/data/bills';
 import { dueReader } from '../../src/data/dues';
 import { readHousehold } from '../../src/data/household';
 import { openDatabase } from '../../src/data/open';
-import { findPayment, paymentsOf } from '../../src/data/payments';
+import { paymentsOf, selectPayments } from '../../src/data/payments';
 import { allSeries } from '../../src/data/series';
 import { atLocalTime } from '../../src/domain/calendar/days';
 import { entryOf } from '../../src/domain/ledger/editing';
@@ -83,7 +83,7 @@ export async function openHome({ today = '2027-01-06', time = '10:00', bytes, be
       if (outcome.question) return outcome;
       return {
         ...outcome,
-        payment: await ports.db.read((sql) => findPayment(sql, id)),
+        payment: (await ports.db.read((sql) => selectPayments(sql, 'WHERE id = ?', [id])))[0],
         after: await home.bill(billId),
       };
     },

@@ -27,10 +27,10 @@ export const BILL_ICONS = [
   'document',
 ] as const;
 
-export type BillIcon = (typeof BILL_ICONS)[number];
+export type KindIcon = (typeof BILL_ICONS)[number];
 
 export interface BillKind {
-  icon: BillIcon;
+  icon: KindIcon;
   categoryId: string;
   recurrence?: Recurrence;
   amountVaries?: true;

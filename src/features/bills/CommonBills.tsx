@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView } from 'react-native';
-import { BillGlyph } from '../../components/BillTile';
+import { KindDrawing } from '../../components/BillTile';
 import { Inline, layout, Stack } from '../../components/layout';
 import { Txt } from '../../components/Txt';
 import { themedStyles, usePalette } from '../../design/theme';
@@ -40,7 +40,7 @@ export const CommonBills = memo(function CommonBills({
                   onPress={() => onPick(title, COMMON_BILLS[name])}
                   style={({ pressed }) => [styles.chip, pressed && layout.pressed]}
                 >
-                  <BillGlyph icon={COMMON_BILLS[name].icon} color={palette.primary} />
+                  <KindDrawing icon={COMMON_BILLS[name].icon} color={palette.primary} />
                   <Txt variant="label">{title}</Txt>
                 </Pressable>
               );
