@@ -100,6 +100,14 @@ for (const hasTouch of [false, true]) {
   });
 }
 
+test('a row can be paid while the one before it is still being stored', async ({ app }) => {
+  await app.restore(BILLS);
+  const buttons = app.button(/^Pay .*(Rent|Water)/);
+  await expect(buttons).toHaveCount(2);
+  await buttons.evaluateAll((all) => all.forEach((button) => button.click()));
+  await expect(app.region('Recently paid')).toContainText('2 bills · $203.00');
+});
+
 test('the keyboard works at once on what a tap has uncovered', async ({ app, page }) => {
   await app.restore(BILLS);
   const point = await middleOf(app.button(/^Gym, /));

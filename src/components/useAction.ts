@@ -4,8 +4,8 @@ import { describeError } from '../i18n/problems';
 import { showToast } from './Toasts';
 
 export interface Action {
-  /** Ignored while the previous one is running, which makes a double tap harmless. */
-  run(work: () => Promise<unknown>): void;
+  /** Ignored while the previous one on that subject is running, which makes a double tap harmless. */
+  run(work: () => Promise<unknown>, subject?: string): void;
   busy: boolean;
   /** Why the last run failed. */
   problem: string | null;
@@ -18,17 +18,17 @@ export function toastProblem(text: string): void {
 
 export function useAction(onProblem?: (text: string) => void): Action {
   // A second tap can come before the render that would show `isPending`.
-  const running = useRef(false);
+  const running = useRef(new Set<string>());
   const { mutate, isPending, error } = useMutation({
-    mutationFn: (work: () => Promise<unknown>) => work(),
+    mutationFn: ({ work }: { work: () => Promise<unknown>; subject: string }) => work(),
     onError: (failure) => onProblem?.(describeError(failure)),
-    onSettled: () => (running.current = false),
+    onSettled: (_result, _failure, { subject }) => running.current.delete(subject),
   });
 
-  function run(work: () => Promise<unknown>): void {
-    if (running.current) return;
-    running.current = true;
-    mutate(work);
+  function run(work: () => Promise<unknown>, subject = ''): void {
+    if (running.current.has(subject)) return;
+    running.current.add(subject);
+    mutate({ work, subject });
   }
   return { run, busy: isPending, problem: error && describeError(error) };
 }

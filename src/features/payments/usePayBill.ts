@@ -18,6 +18,9 @@ export function usePayBill(): (bill: Bill, extent: PayExtent) => void {
       return navigation.navigate('PaymentForm', { billId: bill.id, inFull: true });
     // The same button goes on to the next instalment or bill, perhaps while a second tap is still down.
     spendTap();
-    action.run(async () => announcePayment(ports, await payBills(ports, [bill.id], { extent, shown: [bill] })));
+    action.run(
+      async () => announcePayment(ports, await payBills(ports, [bill.id], { extent, shown: [bill] })),
+      bill.id,
+    );
   };
 }
