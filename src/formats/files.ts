@@ -20,7 +20,7 @@ export type Pace = (fraction: number) => Promise<void>;
 export interface OutgoingFile {
   name: string;
   mimeType: string;
-  write(append: (bytes: Uint8Array) => void): Promise<void>;
+  write(append: (bytes: Uint8Array) => Promise<void>): Promise<void>;
 }
 
 export function outgoingFile(name: string, mimeType: string, content: string | Uint8Array): OutgoingFile {

@@ -3,6 +3,7 @@ import { isStorageFull, isWriteFailure } from '../domain/storageFaults';
 import { bestEffort } from '../log/log';
 import type { DatabaseFile } from './contracts/database';
 import { restart } from './restart.web';
+import { siteFolder } from './siteFolder.web';
 import { DATABASE_NAME, openSqlite, REPLACEMENT_NAME } from './sqlite';
 import { MissingCodeError, noticingMissingCode } from './sqliteCode.web';
 
@@ -13,13 +14,9 @@ const HEADER_BYTES = 4096;
 const PATH_BYTES = 512;
 const SET_ASIDE = 'set-aside';
 
-async function folder(name: string): Promise<FileSystemDirectoryHandle> {
-  return (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
-}
-
 async function pooledFiles(): Promise<{ name: string; content: Blob }[]> {
   const found = [];
-  for await (const handle of (await folder(POOL)).values()) {
+  for await (const handle of (await siteFolder(POOL)).values()) {
     if (handle.kind !== 'file') continue;
     const file = await handle.getFile();
     const name = (await file.slice(0, PATH_BYTES).text()).split('\0')[0]?.split('/').pop() ?? '';
@@ -53,7 +50,7 @@ async function copyInReplacement(): Promise<void> {
 async function completePool(): Promise<void> {
   const missing = POOL_SIZE - (await pooledFiles()).length;
   if (missing <= 0 || missing === POOL_SIZE) return;
-  const pool = await folder(POOL);
+  const pool = await siteFolder(POOL);
   for (let made = 0; made < missing; made += 1) await pool.getFileHandle(crypto.randomUUID(), { create: true });
   restart();
 }
@@ -90,7 +87,7 @@ export const databaseFile: DatabaseFile = {
     return openSqlite(REPLACEMENT_NAME, remove);
   },
   async setAside() {
-    const [target, time] = [await folder(SET_ASIDE), Date.now()];
+    const [target, time] = [await siteFolder(SET_ASIDE), Date.now()];
     for (const { name, bytes } of await contents()) {
       const copy = await (await target.getFileHandle(`${time}-${name}`, { create: true })).createWritable();
       await copy.write(bytes);
@@ -99,7 +96,7 @@ export const databaseFile: DatabaseFile = {
     await remove(DATABASE_NAME);
   },
   async removeSetAside() {
-    const target = await folder(SET_ASIDE);
+    const target = await siteFolder(SET_ASIDE);
     await (await navigator.storage.getDirectory()).removeEntry(target.name, { recursive: true });
   },
 };

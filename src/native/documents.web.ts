@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { Documents } from './contracts/documents';
 import { download } from './download.web';
+import { clearSpool, spool } from './spool.web';
 
 export const documents: Documents = {
   async pick({ multiple }) {
@@ -16,17 +17,9 @@ export const documents: Documents = {
   canShare: false,
   async send(files) {
     const whole: File[] = [];
-    for (const { name, mimeType, write } of files) {
-      // The browser keeps a blob outside the page's memory, and on disk when it is large.
-      const pieces: Blob[] = [];
-      await write((bytes) => pieces.push(new Blob([bytes as Uint8Array<ArrayBuffer>])));
-      const file = new File(pieces, name, { type: mimeType });
-      // A blob that found no room fails only when it is read.
-      await file.slice(-1).arrayBuffer();
-      whole.push(file);
-    }
+    for (const file of files) whole.push(await spool(file));
     for (const file of whole) download(file.name, file);
     return 'saved';
   },
-  clearTemporary: async () => undefined,
+  clearTemporary: (which) => clearSpool(which === 'all'),
 };

@@ -6,7 +6,7 @@ export async function fillFile(file: File, write: OutgoingFile['write']): Promis
   const handle = file.open(FileMode.WriteOnly);
   let written = 0;
   try {
-    await write((bytes) => {
+    await write(async (bytes) => {
       handle.writeBytes(bytes);
       written += bytes.length;
     });

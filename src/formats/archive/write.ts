@@ -63,7 +63,7 @@ function receiptNamer({ bills, payments }: Household): (attachment: Attachment) 
 export function archiveFile(name: string, contents: ArchiveContents, pace: Pace): OutgoingFile {
   const { household, at, spreadsheets, attachments } = contents;
 
-  async function write(append: (bytes: Uint8Array) => void): Promise<void> {
+  async function write(append: (bytes: Uint8Array) => Promise<void>): Promise<void> {
     if (attachments.length > MOST_RECEIPTS) throw new Refusal('archive.tooManyReceipts', { limit: MOST_RECEIPTS });
     checkArchiveSize(
       name,
@@ -72,13 +72,13 @@ export function archiveFile(name: string, contents: ArchiveContents, pace: Pace)
     const parts = backupParts(household, at);
     await readParts(async (part) => parts.get(part) ?? new Uint8Array());
 
-    // Passed on afterwards, since fflate would catch what `append` throws inside its callback.
+    // Passed on afterwards, since fflate's callback cannot wait.
     const ready: (Uint8Array | Error)[] = [];
     const zip = new Zip((error, piece) => ready.push(error ?? piece));
-    function passOn(): void {
+    async function passOn(): Promise<void> {
       for (const piece of ready.splice(0)) {
         if (piece instanceof Error) throw piece;
-        append(piece);
+        await append(piece);
       }
     }
 
@@ -89,10 +89,10 @@ export function archiveFile(name: string, contents: ArchiveContents, pace: Pace)
     ): Promise<void> {
       await pace((added += 1) / (parts.size + spreadsheets.length + attachments.length + 1));
       zip.add(entry);
-      await file.write((bytes) => {
+      await file.write(async (bytes) => {
         checkArchiveSize(name, (unpackedBytes += bytes.length + HEADER_ALLOWANCE));
         entry.push(bytes);
-        passOn();
+        await passOn();
       });
       entry.push(new Uint8Array(), true);
     }
@@ -111,7 +111,7 @@ export function archiveFile(name: string, contents: ArchiveContents, pace: Pace)
     }
     await add(outgoingFile(RECEIPT_LIST_NAME, 'application/json', JSON.stringify({ receipts })));
     zip.end();
-    passOn();
+    await passOn();
   }
   return { name, mimeType: 'application/zip', write };
 }
