@@ -76,7 +76,7 @@ export function writtenDate(cell: string, today: Day): WrittenDate {
     .replace(/\s+/g, ' ')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(TIME, '')
-    .replace(/ ?\(.\)$/, '');
+    .replace(/ ?(?:\(.\)|.曜日|星期.|周.)$/, '');
   const words = text.match(/[a-z]+/g) ?? [];
   if (words.length === 0) return inFigures(text, today);
   // The last one, since "mar" is a Tuesday as well.

@@ -1,5 +1,5 @@
 import { fold, westernDigits } from '../../domain/text';
-import { monthNamed } from './words/calendar';
+import { isWeekday, monthNamed } from './words/calendar';
 
 const FORMULA = /^[=+\-@\t\r＝＋－＠]/;
 const TRUTH_OR_ERROR = /^(?:true|false|wahr|falsch|vrai|faux|verdade?i?ro|vero|falso|(?:on)?waar|#n\/a)$/;
@@ -17,7 +17,7 @@ function isFragile(text: string): boolean {
   const folded = fold(text);
   if (!/\d/.test(westernDigits(folded))) return TRUTH_OR_ERROR.test(folded);
   return (folded.match(/[a-z\u3040-\u9fff]+/g) ?? []).every(
-    (word) => BESIDE_FIGURES.test(word) || monthNamed(word) > 0,
+    (word) => BESIDE_FIGURES.test(word) || monthNamed(word) > 0 || isWeekday(word),
   );
 }
 

@@ -1,4 +1,4 @@
-import { LANGUAGES, lazily, wordKey } from '.';
+import { LANGUAGES, lazily, wordKey, wordsIn } from '.';
 
 /** Each name with its shortenings down to three letters. One that fits two names, as "jui" does, fits neither. */
 function byBeginning(lists: readonly (readonly string[] | undefined)[]): Map<string, number> {
@@ -20,7 +20,12 @@ const months = lazily(() =>
   ),
 );
 const weekdays = lazily(() => byBeginning(LANGUAGES.map(({ calendar }) => calendar.weekdays)));
-const shortestWeekdays = lazily(() => LANGUAGES.flatMap(({ calendar }) => calendar.weekdaysMin ?? []).map(wordKey));
+/** "Mo", and each half of "segunda-feira". */
+const weekdayWords = lazily(() =>
+  LANGUAGES.flatMap(({ calendar: { weekdays = [], weekdaysMin = [] } }) => [...weekdays, ...weekdaysMin]).flatMap(
+    wordsIn,
+  ),
+);
 
 /** From 1 to 12 for a month's folded name, and 0 for any other word. */
 export function monthNamed(word: string): number {
@@ -28,5 +33,5 @@ export function monthNamed(word: string): number {
 }
 
 export function isWeekday(word: string): boolean {
-  return weekdays().has(word) || shortestWeekdays().includes(word);
+  return weekdays().has(word) || weekdayWords().includes(word);
 }
