@@ -180,6 +180,15 @@ describe('values', () => {
     expect((await read([content], { [kind]: answer })).bills).toContain(bill);
   });
 
+  it.each(['Paid (half)', 'Paid - $20', 'Paid: no', 'TRUE'])('asks what the status %s means', async (status) => {
+    await expect(read(`Bill,Amount,Due,Status\nA,50,2027-02-01,${status}`)).rejects.toRefuse(/does not know what/);
+  });
+
+  it('a last payment starts the series where there is no due date', async () => {
+    const { bills } = await read('Name,Price,Currency,Months Between Payments,Last Paid\nA,5,$ (CAD),3,2026-12-01');
+    expect(bills).toEqual(['A 500 CAD 2026-12-01 every 3 months', 'A 500 CAD 2027-03-01 every 3 months']);
+  });
+
   it('obeys a UTF-16 byte-order mark', async () => {
     const content = Buffer.from('\ufefftitle|amount|dueDate\nBär|5|2027-01-31', 'utf16le');
     expect((await read([content])).bills).toEqual(['Bär 500 USD 2027-01-31 none']);
@@ -197,6 +206,7 @@ describe('values', () => {
 
   it.each([
     ['Paid,2026-12-14,', [[5000, '2026-12-14']]],
+    ['PAID - for December,,', [[5000, '2026-12-15']]],
     ['Paid,,', [[5000, '2026-12-15']]],
     ['Paid,2027-03-01,', [[5000, '2027-01-07']]],
     [',2026-12-14,', [[5000, '2026-12-14']]],
@@ -231,6 +241,7 @@ describe('rows that are not bills', () => {
   it.each([
     'Name,Amount,Date\nAcme,2000,2027-03-01\nA,-1,2027-03-01\nB,(1.00),2027-03-01',
     'Name,Amount,Date\nINCOME,,\nAcme,2000,2027-03-01\nBILLS,,\nA,1,2027-03-01\nB,1,2027-03-01',
+    'Name,Amount,Date\nA,1,2027-03-01\nB,1,2027-03-01\nAcme,20,2027-03-01\nLodger,5,2027-03-01\nTotal income,25,',
     'Bill,Amount,Date\nA,1,2027-03-01\nB,1,2027-03-01\n\nIncome,Amount,Date\nAcme,2000,2027-03-01',
   ])('income is told by its sign or its place in %j', async (sheet) => {
     expect((await read(sheet)).bills).toEqual(['A 100 USD 2027-03-01 none', 'B 100 USD 2027-03-01 none']);

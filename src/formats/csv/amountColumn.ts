@@ -5,7 +5,7 @@ import type { Cents } from '../../domain/records';
 import { excerpt } from '../../domain/text';
 import { isLeftOpen, writtenAmount, type WrittenAmount } from './amounts';
 import { chosen } from './choices';
-import { signInHeading } from './headings';
+import { signWithin } from './headings';
 import { Asked } from './questions';
 
 import { cellsOf, headingOf, type Conventions, type Sheet } from './sheet';
@@ -96,7 +96,7 @@ export function* amountColumn(sheet: Sheet, { choices, grouping: localeGrouping 
     return mark !== grouping || (proven.size === 0 && mark === ',' && sheet.delimiter === ';');
   }
 
-  const ofHeading = currenciesOfSign(signInHeading(headingOf(sheet, 'amount')) ?? '');
+  const ofHeading = currenciesOfSign(signWithin(headingOf(sheet, 'amount')) ?? '');
   const unsigned = ofHeading.length > 0 || signs.size !== 1 ? ofHeading : [...signs].join().split(',');
 
   return {
@@ -115,7 +115,7 @@ export function* amountColumn(sheet: Sheet, { choices, grouping: localeGrouping 
     currencies(cell, named) {
       const sign = known.get(cell)?.sign;
       if (!named && !sign) return accepted(unsigned);
-      const stated = named ? currenciesOfSign(named) : ofHeading;
+      const stated = named ? currenciesOfSign(named.length > 3 ? (signWithin(named) ?? '') : named) : ofHeading;
       if (named && stated.length === 0) return declined('csv.currencyUnknown', { typed: excerpt(named) });
       if (!sign) return accepted(stated);
       const both = currenciesOfSign(sign).filter((code) => stated.includes(code));

@@ -74,7 +74,8 @@ export function* readBillRows(sheet: Sheet, conventions: Conventions): Steps<Row
   const amounts = yield* stretch(0.15, 0.25, amountColumn(sheet, conventions));
   const [readStatus, readMethod] = [wordReader(sheet, 'status'), wordReader(sheet, 'method', 'other')];
   const currencyAmong = currencyChooser(sheet, conventions);
-  const whyNotBill = notBillFinder(sheet);
+  const income = new Set<RowCells>();
+  const whyNotBill = notBillFinder(sheet, (source) => source.row.correctedFrom ?? income.add(source));
 
   function paymentIn(
     source: RowCells,
@@ -113,7 +114,7 @@ export function* readBillRows(sheet: Sheet, conventions: Conventions): Steps<Row
     const notBill = isExported ? undefined : whyNotBill(source, figure.ok ? figure.value : null);
     if (notBill && !isVouchedFor) skip(problem(notBill));
     const status = source.read('status', readStatus);
-    if (status === 'inactive' && !isVouchedFor) skip(problem('csv.inactiveRow'));
+    if ((status === 'inactive' || status === 'income') && !isVouchedFor) skip(problem(`csv.${status}Row`));
 
     const title = valueOf((source.id === null ? readTitle : readStoredTitle)(source.text('title')), 'title');
     const amount = valueOf(figure, 'amount');
@@ -140,5 +141,7 @@ export function* readBillRows(sheet: Sheet, conventions: Conventions): Steps<Row
     };
   }
 
-  return { ...(yield* stretch(0.25, 1, readRows(sheet, billIn))), dates: [...timing.dates, paidDays] };
+  const { rows, skipped } = yield* stretch(0.25, 1, readRows(sheet, billIn));
+  for (const { source } of rows) if (income.has(source)) skipped.push({ source, reason: problem('csv.incomeRow') });
+  return { rows: rows.filter(({ source }) => !income.has(source)), skipped, dates: [...timing.dates, paidDays] };
 }

@@ -3,7 +3,7 @@ import { missingColumns, type Column, type Layout } from './columns';
 import { writtenDate, type WrittenDate } from './dates';
 import { EXPORTED_COLUMNS } from './export';
 import { BILL_RULES, BY_VALUES_ALONE, PAYMENT_RULES, type Rule } from './guessRules';
-import { essentialsNamed, sensesOf, signInHeading, type HeadingSense } from './headings';
+import { essentialsNamed, sensesOf, signWithin, type HeadingSense } from './headings';
 import { periodNamedIn } from './recurrence';
 import type { CsvTable } from './syntax';
 import { holdsValues, MOST_COLUMNS_READ } from './table';
@@ -41,8 +41,8 @@ function assign(
   start: Layout['columns'] = [],
 ): Layout['columns'] {
   const columns = candidates.map(({ position }) => start[position] ?? null);
-  for (const { column, named = [], fitting = [], fits, wholeOnly = false } of rules) {
-    if (columns.includes(column)) continue;
+  for (const { column, unless = column, named = [], fitting = [], fits, wholeOnly = false } of rules) {
+    if (columns.includes(column) || columns.includes(unless)) continue;
     const free = candidates.filter(({ position }) => columns[position] === null);
     const found =
       free.find(({ heading }) => EXPORTED.has(column) && heading === column) ??
@@ -92,7 +92,7 @@ export function guessLayout({ rows }: CsvTable, today: Day): { layout: Layout; i
   const due = candidates[columns.indexOf('dueDate')];
   if (due && isHistory(due, columns, today)) columns[due.position] = 'paidOn';
 
-  const keys = candidates.map(({ heading }) => wordKey(heading) + (signInHeading(heading) ?? ''));
+  const keys = candidates.map(({ heading }) => wordKey(heading) + (signWithin(heading) ?? ''));
   const isRepeated = columns.some(
     (column, position) => column && keys[position] && keys.indexOf(keys[position]) !== keys.lastIndexOf(keys[position]),
   );

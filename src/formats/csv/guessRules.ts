@@ -11,6 +11,8 @@ import type { Heading } from './words/language';
 /** How to find the column for one use. */
 export interface Rule {
   column: Column;
+  /** The rule does not hold once that column has been found. */
+  unless?: Column;
   /** Headings that mean it when its values fit, the best first. "any" is a heading that is not listed. */
   fitting?: (Heading | 'any')[];
   fits?(cells: string[]): boolean;
@@ -73,6 +75,7 @@ export const BILL_RULES: Rule[] = [
   },
   { column: 'interval', fitting: ['recurrence', 'period'], fits: most((cell) => /^[1-6]$/.test(cell)) },
   { column: 'paidOn', fitting: ['paidOn', 'paymentDate', 'paid'], wholeOnly: true, fits: dates, named: ['paidOn'] },
+  { column: 'paidOn', unless: 'dueDate', fitting: ['lastPaid'], fits: dates },
   { column: 'amountPaid', fitting: ['amountPaid'], fits: amounts, named: ['amountPaid'] },
   {
     column: 'amountPaid',
@@ -82,6 +85,11 @@ export const BILL_RULES: Rule[] = [
   },
   { column: 'status', fitting: ['paid'], fits: answers },
   { column: 'status', fitting: ['paid', 'status', 'sum', 'any'], fits: paidOrNot, named: ['paid', 'status'] },
+  {
+    column: 'status',
+    fitting: ['paid', 'status'],
+    fits: (cells) => cells.some((cell) => wordsIn(cell).map(statusOf).includes('paid')),
+  },
   {
     column: 'autopay',
     fitting: ['autopay'],

@@ -26,13 +26,14 @@ const senses = lazily(() => {
 /** Codes that are also ordinary words count only in capitals. */
 const WORDLIKE_CODES = /^(?:[Aa]ll|[Tt]op|[Tt]ry|[Cc]up|[Bb]ob|[Rr]on)$/;
 
-/** The currency sign or code anywhere in a heading: "Amount (in EUR)", "Cost (€/month)", "priceUsd". */
-export function signInHeading(heading: string): string | undefined {
+/** The currency sign or code anywhere in a short text: "Amount (in EUR)", "Cost (€/month)", "priceUsd". */
+export function signWithin(heading: string): string | undefined {
   const text = heading.slice(0, LONGEST_PHRASE).normalize('NFKC');
   const pieces = text.replace(/([a-z])([A-Z])/g, '$1 $2').split(/[\s()[\]/_,:-]+/);
   const isSign = (piece: string): boolean =>
     isCurrency(piece.toUpperCase()) ? !WORDLIKE_CODES.test(piece) : currenciesOfSign(piece).length > 0;
-  return pieces.find(isSign) ?? [...text.replace(/\w/g, '')].find(isSign);
+  const signs = pieces.filter(isSign);
+  return signs.find((sign) => isCurrency(sign.toUpperCase())) ?? signs[0] ?? [...text.replace(/\w/g, '')].find(isSign);
 }
 
 /** Listed phrases inside a heading, the last and longest first: "Subscription Due Date" is about its due date. */
@@ -62,7 +63,7 @@ function endingOf(key: string): HeadingSense[] {
 /** What a heading may say about its column, the likeliest first. */
 export function sensesOf(heading: string): HeadingSense[] {
   const text = heading.slice(0, LONGEST_PHRASE);
-  const sign = signInHeading(text);
+  const sign = signWithin(text);
   const words = wordsIn(text.replace(/(?!^)[([（].*/s, '')).filter((word) => word !== sign?.toLowerCase());
   const whole = senses().get(wordKey(text)) ?? senses().get(words.join(''));
   if (whole) return [whole];

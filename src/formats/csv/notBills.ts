@@ -14,6 +14,7 @@ function namesOnlyTotal(words: readonly string[]): boolean {
   return words.every(
     (word) =>
       isTotal(word) ||
+      isIncome(word) ||
       isFiller(word) ||
       /^\d/.test(word) ||
       monthNamed(word) ||
@@ -35,12 +36,24 @@ function isInactive(source: RowCells): boolean {
 
 /**
  * Makes a function that says why a row is no bill, if so. It is given the rows in order, with the amount of each that
- * has one, since a total or an income can also be told by what stands above it.
+ * has one, since a total or an income can also be told by what stands above it. Rows that only a later
+ * "Total income" shows to be income go to `onIncomeAbove`.
  */
-export function notBillFinder(sheet: Sheet): (source: RowCells, amount: Cents | null) => ProblemCode | undefined {
+export function notBillFinder(
+  sheet: Sheet,
+  onIncomeAbove: (source: RowCells) => void,
+): (source: RowCells, amount: Cents | null) => ProblemCode | undefined {
   const heading = sheet.titleRows.at(-1)?.cells.filter((cell) => cell.trim()) ?? [];
   let underIncome = namesIncome(headingOf(sheet, 'title')) || (heading.length === 1 && heading.some(isIncome));
   const sums = { all: 0, section: 0, rows: 0 };
+
+  let sinceTotal: { source: RowCells; amount: Cents }[] = [];
+
+  function findRowsOf(total: Cents): void {
+    let [start, left] = [sinceTotal.length, total];
+    while (start > 0 && left > 0) left -= sinceTotal[(start -= 1)]?.amount ?? 0;
+    if (left === 0) for (const { source } of sinceTotal.slice(start)) onIncomeAbove(source);
+  }
 
   function isTotalRow(source: RowCells, amount: Cents | null): boolean {
     const title = source.text('title');
@@ -63,14 +76,18 @@ export function notBillFinder(sheet: Sheet): (source: RowCells, amount: Cents | 
       essentialsNamed(filled.slice(0, 20)) > 1;
     if (isHeader || (filled.length === 1 && !isTotalRow(source, amount))) {
       // A header that is repeated under "Income" leaves that standing.
-      underIncome = filled.some(namesIncome) || (isHeader && underIncome && sums.section === 0);
+      // "Paycheck 2" heads the bills that are paid from it.
+      underIncome =
+        filled.some((cell) => namesIncome(cell) && !/\d/.test(cell)) || (isHeader && underIncome && sums.section === 0);
       sums.section = 0;
       return isHeader ? 'csv.repeatedHeader' : 'csv.headingRow';
     }
     if (isTotalRow(source, amount)) {
-      [underIncome, sums.section] = [false, 0];
+      if (amount && wordsIn(source.text('title')).some(isIncome)) findRowsOf(amount);
+      [underIncome, sums.section, sinceTotal] = [false, 0, []];
       return 'csv.totalsRow';
     }
+    if (amount) sinceTotal.push({ source, amount });
     sums.all += amount ?? 0;
     sums.section += amount ?? 0;
     sums.rows += 1;

@@ -63,6 +63,7 @@ export const de: Language = {
   answers: { yes: 'ja, j, wahr', no: 'nein, falsch' },
   statuses: {
     paid: 'bezahlt, gezahlt, beglichen, erledigt, überwiesen, abgebucht',
+    income: 'erhalten',
     unpaid: 'offen, unbezahlt, nicht bezahlt, fällig, überfällig, ausstehend, teilweise bezahlt',
     active: 'aktiv, laufend',
     inactive: 'gekündigt, inaktiv, storniert, beendet, pausiert',

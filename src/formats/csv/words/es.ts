@@ -54,6 +54,7 @@ export const es: Language = {
   answers: { yes: 'sí, verdadero', no: 'falso' },
   statuses: {
     paid: 'pagado, pagada, abonado',
+    income: 'recibido',
     unpaid: 'pendiente, no pagado, sin pagar, por pagar, impagado, vencido, vencida',
     active: 'activo, activa',
     inactive: 'cancelado, cancelada, inactivo, inactiva, anulado, baja',

@@ -51,6 +51,7 @@ export const fr: Language = {
   answers: { yes: 'oui, vrai', no: 'non, faux' },
   statuses: {
     paid: 'payé, payée, réglé, réglée, prélevé',
+    income: 'reçu',
     unpaid: 'impayé, impayée, non payé, non payée, à payer, en attente, en retard, à venir',
     active: 'actif, en cours',
     inactive: 'résilié, résiliée, annulé, annulée, inactif, terminé',

@@ -5,7 +5,7 @@ import { es } from './es';
 import { fr } from './fr';
 import { it } from './it';
 import { ja } from './ja';
-import type { Language, List } from './language';
+import type { Language, List, RowStatus } from './language';
 import { nl } from './nl';
 import { pt } from './pt';
 import { zh } from './zh';
@@ -63,7 +63,7 @@ export function wordsIn(text: string): string[] {
 }
 
 export const answerOf = dictionary(({ answers }) => answers);
-export const statusOf = dictionary(({ statuses }) => statuses);
+const statusNamed = dictionary(({ statuses }) => statuses);
 export const methodNamed = dictionary(({ methods }) => methods);
 export const isAutomatic = wordTest(({ automatic }) => automatic);
 export const isIncome = wordTest(({ income }) => income);
@@ -75,4 +75,16 @@ const saysBlank = wordTest(({ blank = '' }) => blank);
 
 export function isBlank(cell: string): boolean {
   return !wordKey(cell) || saysBlank(cell);
+}
+
+/** A remark may follow the status, as in "Paid - for January", unless it casts doubt on it, as in "Paid (half)". */
+export function statusOf(cell: string): RowStatus | undefined {
+  const whole = statusNamed(cell);
+  if (whole || cell.length > LONGEST_PHRASE) return whole;
+  const [, start = '', remark = ''] = /^(.*?)(?: [-–] |[(:,])(.*)$/.exec(cell) ?? [];
+  const status = statusNamed(start);
+  const doubts = (word: string): boolean =>
+    (statusNamed(word) ?? status) !== status ||
+    (status === 'paid' && (/^(?:\d|not)/.test(word) || answerOf(word) === 'no'));
+  return wordsIn(remark).some(doubts) ? undefined : status;
 }

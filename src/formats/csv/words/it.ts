@@ -52,6 +52,7 @@ export const it: Language = {
   answers: { yes: 'sì, vero', no: 'falso' },
   statuses: {
     paid: 'pagato, pagata, saldato',
+    income: 'ricevuto',
     unpaid: 'da pagare, non pagato, non pagata, scaduto, scaduta, in attesa',
     active: 'attivo, attiva',
     inactive: 'disdetto, annullato, inattivo',

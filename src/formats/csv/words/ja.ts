@@ -30,8 +30,8 @@ export const ja: Language = {
   unrelated: '作成日, 登録日',
   recurrences: {
     none: 'なし, 一回, 単発',
-    monthly: '月額, 月払い, 月次',
-    yearly: '年額, 年払い, 年次, 年間',
+    monthly: '月額, 月払い, 月次, 月更新',
+    yearly: '年額, 年払い, 年次, 年間, 年更新',
     'every 2 weeks': '隔週',
     'every 2 months': '隔月',
     'every 3 months': '四半期',

@@ -35,6 +35,8 @@ export type Heading =
   | 'status'
   | 'amountPaid'
   | 'paidOn'
+  /** The date paid if there is no due date, and otherwise that of an earlier bill. */
+  | 'lastPaid'
   | 'method'
   | 'reference'
   | 'autopay'
@@ -44,7 +46,7 @@ export type Heading =
   | 'inactive';
 
 /** "Active" says nothing about whether a bill is paid. */
-export type RowStatus = 'paid' | 'unpaid' | 'active' | 'inactive';
+export type RowStatus = 'paid' | 'unpaid' | 'active' | 'inactive' | 'income';
 
 /** Everything that the import knows of one language. */
 export interface Language {

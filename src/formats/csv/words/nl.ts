@@ -48,6 +48,7 @@ export const nl: Language = {
   answers: { yes: 'waar', no: 'nee, onwaar' },
   statuses: {
     paid: 'betaald, voldaan',
+    income: 'ontvangen',
     unpaid: 'onbetaald, niet betaald, openstaand, te betalen',
     active: 'actief',
     inactive: 'opgezegd, geannuleerd, inactief',
