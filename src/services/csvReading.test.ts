@@ -381,6 +381,7 @@ describe('a file that cannot be read', () => {
     ['without due dates', 'title,amount\nRent,5', /no column .* for: Due date/],
     ['payments without bill ids', 'amount,paidOn,method\n5,2027-01-01,cash', /no column .* for: Title/],
     ['with two amount columns', 'title,amount,Amount,dueDate', /stand twice/],
+    ['with two likely amount columns', 'title,amount min,amount max,dueDate\nA,4,9,2027-02-01', /stand twice/],
     ['past the row limit', `title,amount,dueDate\n${'a\n'.repeat(200_001)}`, /limit of 200,000 rows/],
     ['past the limit on values', `title,amount,dueDate\nA,"${'""'.repeat(20_001)}",`, /Row 2 .* 20,000 characters/],
     ['a picture', Uint8Array.of(137, 80, 78, 71, 13, 10, 26, 10, 0, 0, 0, 13, 1), /not a text file/],

@@ -1,4 +1,5 @@
 import type { Day } from '../../domain/records';
+import { isAmount } from './amounts';
 import { missingColumns, type Column, type Layout } from './columns';
 import { writtenDate, type WrittenDate } from './dates';
 import { EXPORTED_COLUMNS } from './export';
@@ -64,6 +65,20 @@ function isHistory({ senses, cells }: Candidate, columns: Layout['columns'], tod
   );
 }
 
+/** "Amount min" and "Amount max", or "Gas amount" and "Water amount": nothing says which one is meant. */
+function hasRivalAmounts(candidates: readonly Candidate[], columns: Layout['columns']): boolean {
+  const taken = candidates[columns.indexOf('amount')];
+  const sense = taken?.senses.find(({ heading }) => heading === 'amount');
+  if (!taken || !sense || sense.isWhole) return false;
+  return candidates.some(
+    ({ position, heading, senses, cells }) =>
+      !columns[position] &&
+      cells.some(isAmount) &&
+      periodNamedIn(heading) === periodNamedIn(taken.heading) &&
+      senses.some((other) => other.heading === sense.heading && other.rank === sense.rank),
+  );
+}
+
 /** The app's guess at how a file is read. It is sure of it when the headings name all that is needed, once each. */
 export function guessLayout({ rows }: CsvTable, today: Day): { layout: Layout; isSure: boolean } {
   const sample = rows.slice(0, SAMPLE_ROWS);
@@ -99,6 +114,6 @@ export function guessLayout({ rows }: CsvTable, today: Day): { layout: Layout; i
   const isComplete = missingColumns({ columns }).length === 0;
   return {
     layout: { hasHeader, columns: isComplete ? columns : assign(candidates, BY_VALUES_ALONE, columns), words: [] },
-    isSure: isComplete && !isRepeated,
+    isSure: isComplete && !isRepeated && !hasRivalAmounts(candidates, columns),
   };
 }

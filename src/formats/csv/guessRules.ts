@@ -65,7 +65,7 @@ export const BILL_RULES: Rule[] = [
   { column: 'type', fitting: ['type'], fits: inOrOut },
   { column: 'type', fitting: ['any'], fits: (cells) => inOrOut(cells) && cells.some(isMoneyOut) },
   { column: 'title', fitting: ['title', 'description', 'company'], fits: texts },
-  { column: 'title', fitting: ['type', 'category'], fits: (cells) => texts(cells) && !repeats(cells) },
+  { column: 'title', fitting: ['type', 'category', 'account'], fits: (cells) => texts(cells) && !repeats(cells) },
   { column: 'title', fitting: ['title', 'description'], fits: (cells) => cells.length === 0 },
   {
     column: 'recurrence',

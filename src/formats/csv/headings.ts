@@ -75,9 +75,9 @@ export function sensesOf(heading: string): HeadingSense[] {
 }
 
 const ESSENTIALS: Heading[][] = [
-  ['title', 'description', 'company', 'category', 'billId'],
+  ['title', 'description', 'company', 'category', 'account', 'billId'],
   ['amount', 'sum', 'amountPaid'],
-  ['dueDate', 'date', 'paymentDate', 'startDate', 'expiry', 'paidOn'],
+  ['dueDate', 'date', 'paymentDate', 'startDate', 'expiry', 'paidOn', 'lastPaid'],
 ];
 
 /** How many of a name, an amount and a date these cells are the headings of. */

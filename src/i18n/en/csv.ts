@@ -19,7 +19,7 @@ export const csv = {
     columnsIntro: 'Say what each column of “{{name}}” holds. Your choices are remembered for these headings.',
     missingColumn: 'The app found no column in “{{name}}” for: {{column}}. Say which one it is.',
     noHeader: '“{{name}}” has no header row. Check what each column holds.',
-    unclearHeader: 'The headings in “{{name}}” are unknown or stand twice. Check what each column holds.',
+    unclearHeader: 'Some headings in “{{name}}” are unknown or stand twice. Check what each column holds.',
     unknownWords_one: 'The app does not know what {{words}} means in “{{name}}”.',
     unknownWords_other: 'The app does not know what {{words}} mean in “{{name}}”.',
     hasHeader: 'The first row holds headings',

@@ -11,6 +11,8 @@ export type Heading =
   | 'title'
   /** The title if nothing better is there, and otherwise notes. */
   | 'description'
+  /** The title if there is not even a company. */
+  | 'account'
   | 'amount'
   /** The amount if nothing better is there. */
   | 'sum'
@@ -70,7 +72,7 @@ export interface Language {
   and: List;
   lastDay: List;
   answers: Record<'yes' | 'no', List>;
-  statuses: Record<RowStatus, List>;
+  statuses: Partial<Record<RowStatus, List>>;
   methods: Record<Exclude<Method, 'other'>, List>;
   /** What stands in a cell that has no value. */
   blank?: List;
