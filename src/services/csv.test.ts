@@ -3,6 +3,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { billWithPayments, enter } from '../../test/support/arbitraries';
 import { fileOf } from '../../test/support/device';
 import { openHome, RECEIPT } from '../../test/support/home';
+import { sumOf } from '../domain/collections';
+import { withLinks, withProgress } from '../domain/series/periods';
 import { withColumn } from '../formats/csv/columns';
 import { csvExports } from '../formats/csv/export';
 import { commitImport, previewImport, undoImport } from './csv';
@@ -415,6 +417,61 @@ it('takes a skipped row once it is corrected', async () => {
     { amount: 9000, isEstimate: true },
     { title: 'Total', isEstimate: false },
   ]);
+});
+
+it('offers to mark past bills as paid where the sheet does not say', async () => {
+  const file =
+    'Date,Bill,Direction,Amount\n2026-12-01,Gas,expense,5\n2026-12-02,Acme,deposit,9\n2027-02-01,Gas,expense,5';
+  expect((await home.preview(file)).outcome.report).toMatchObject({ maybePaid: 1, paymentTally: { created: 0 } });
+  await home.importCsv(file, { pastPaid: true });
+  expect(await lines()).toEqual(['Gas 5 2026-12-01 paid', 'Gas 5 2027-02-01 unpaid']);
+});
+
+it('leaves sound series and every payment, with nothing for catch-up to add, whatever sheets follow each other', () => {
+  const ids = [1, 2, 3].map((digit) => '00000000-0000-4000-8000-00000000000' + digit);
+  const row = fc.tuple(
+    fc.constantFrom('', '', 1, 2, ...ids),
+    fc.constantFrom('A', 'A', 'B'),
+    fc.constantFrom(5, 6),
+    fc.constantFrom(
+      '2026-10-31',
+      '2026-11-30',
+      '2026-12-10',
+      '2026-12-31',
+      '2027-01-07',
+      '2027-01-10',
+      '2027-02-28',
+      '10th',
+    ),
+    fc.constantFrom('', 'monthly', 'monthly', 'weekly'),
+    fc.constantFrom('', '', 'paid', 'unpaid'),
+    fc.constantFrom('', '', '', '2027-01-31'),
+  );
+  const answers = fc.record({
+    match: fc.constantFrom('update', 'update', 'add'),
+    passed: fc.constantFrom('owed', 'next', 'ended'),
+    alsoLater: fc.boolean(),
+  });
+  return fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.tuple(fc.array(row, { minLength: 1, maxLength: 5 }), answers), { minLength: 3, maxLength: 4 }),
+      async (imports) => {
+        const own = await openHome({ today: '2027-01-07' });
+        let paid = [];
+        for (const [rows, given] of imports) {
+          await own.importCsv(`ID,Name,Cost,Due,Repeats,Status,End Date\n${rows.join('\n')}`, given);
+          const { series, bills, payments } = await own.household();
+          expect([series, bills]).toEqual([withProgress(series, bills), withLinks(bills)]);
+          expect(bills.filter(({ recurrence, seriesId }) => recurrence !== 'none' && !seriesId)).toEqual([]);
+          expect(payments).toEqual(expect.arrayContaining(paid));
+          expect(sumOf(bills, ({ paidAmount }) => paidAmount)).toBe(sumOf(payments, ({ amount }) => amount));
+          expect(await own.travelTo('2027-01-07')).toMatchObject({ addedBills: 0, failed: false });
+          paid = payments;
+        }
+      },
+    ),
+    { numRuns: 40, seed: 7 },
+  );
 });
 
 it('creates each unknown category once, and none for a skipped row', async () => {

@@ -87,6 +87,14 @@ export function ImportSummary({ report, notice, editing, children }: ImportSumma
             onChange={(leaveOut) => editing.choose({ addDuplicates: { [FOR_ALL]: !leaveOut } })}
           />
         )}
+        {editing && report.maybePaid > 0 && (
+          <Toggle
+            label={t('csv.pastPaid', { count: report.maybePaid })}
+            hint={t('csv.pastPaidHint')}
+            value={chosen(editing.choices, 'pastPaid', FOR_ALL) ?? false}
+            onChange={(paid) => editing.choose({ pastPaid: { [FOR_ALL]: paid } })}
+          />
+        )}
         {children}
       </Stack>
       <PagedSection title={t('csv.updatesTitle')} items={report.updates}>

@@ -24,6 +24,8 @@ export interface Choice {
   passed: PassedAnswer;
   /** Rows that equal a stored record without having its id. */
   addDuplicates: boolean;
+  /** New bills whose day has passed, in sheets that say nothing about paying. */
+  pastPaid: boolean;
 }
 
 export type ImportChoices = { [Kind in keyof Choice]?: Readonly<Partial<Record<string, Choice[Kind]>>> };

@@ -16,7 +16,8 @@ import { inOneGo, mapInSteps, stretch, type Steps } from './steps';
 import type { CsvTable } from './syntax';
 import { readTable } from './table';
 import { takeBills } from './takeBills';
-import { billNamed, takePaidColumns, takePayments } from './takePayments';
+import { takePaid } from './takePaid';
+import { billNamed, takePayments } from './takePayments';
 import type { CsvFile } from './text';
 
 /** What an import depends on, besides its files. Left out, it is an empty app in US English. */
@@ -109,7 +110,7 @@ export function* planInSteps(
       rowsOf(draft, ofPayments, (sheet) => readPaymentRows(sheet, conventions, (id) => billNamed(draft, id))),
     );
     yield* stretch(0.7, 0.75, takePayments(draft, paymentRows));
-    yield* stretch(0.75, 0.78, takePaidColumns(draft));
+    yield* stretch(0.75, 0.78, takePaid(draft));
 
     const { recurring, oneOffs } = yield* stretch(0.78, 0.85, looseBills(draft));
     const formed = yield* stretch(0.85, 0.95, formSeries(draft, recurring, oneOffs));

@@ -38,6 +38,8 @@ export interface ImportReport {
   skipped: SkippedRow[];
   /** Rows that equal a stored record without having its id. */
   duplicates: number;
+  /** New bills whose day has passed, in sheets that say nothing about paying. */
+  maybePaid: number;
   /** Bills with payments whose currency changes. */
   currencyChanges: number;
   newCategories: Category[];
@@ -58,6 +60,7 @@ export function emptyReport(): ImportReport {
     removedBills: [],
     skipped: [],
     duplicates: 0,
+    maybePaid: 0,
     currencyChanges: 0,
     newCategories: [],
     sheets: [],

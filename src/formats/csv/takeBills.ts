@@ -63,13 +63,7 @@ function takeMatched(draft: Draft, row: BillRow, match: Match): string | null {
     ledger.addBill(bill);
   }
   const isEdited = Object.keys(edit).length > 0;
-  const offersLater =
-    isEdited &&
-    series &&
-    isRunning(series) &&
-    !edit.recurrence &&
-    bill.nextBillId === null &&
-    ledger.billsAfter(bill).length === 0;
+  const offersLater = isEdited && series && isRunning(series) && !edit.recurrence && bill.nextBillId === null;
   const alsoLater = offersLater ? (chosen(draft.choices, 'alsoLater', update.key) ?? match.by === 'series') : undefined;
   if (isEdited) applyEdit(draft, bill.id, edit, update.key, alsoLater ?? false);
 

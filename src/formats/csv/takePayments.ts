@@ -1,4 +1,4 @@
-import { differences, groupBy, sumOf } from '../../domain/collections';
+import { differences } from '../../domain/collections';
 import { readPaymentDay } from '../../domain/fields';
 import { savePayment } from '../../domain/ledger/paying';
 import { newPayment } from '../../domain/newRecords';
@@ -29,7 +29,7 @@ export function billNamed(draft: Draft, id: string): BillFacts {
   return draft.bill(taken ?? id) ?? skip(problem('csv.unknownBill', { id: excerpt(id) }));
 }
 
-function addPayment(draft: Draft, payment: Payment): void {
+export function addPayment(draft: Draft, payment: Payment): void {
   const { ledger, report, stamp } = draft;
   report.paymentTally.created += 1;
   if (draft.newBills.has(payment.billId)) return void draft.newPayments.set(payment.id, payment);
@@ -142,16 +142,4 @@ export function* takePayments(draft: Draft, bySheet: readonly PaymentRow[][]): S
   const take = (row: PaymentRow, match = matches.get(row)): void =>
     draft.attempt(row.source, () => (match ? takeMatched(draft, row, match) : addRow(draft, row)));
   yield* stretch(0.3, 1, eachInSteps(rows, take));
-}
-
-/** Makes up what bill rows say was paid. Payments that the bill has count first, so the same sheet adds none again. */
-export function* takePaidColumns(draft: Draft): Steps<void> {
-  const paying = [...draft.rows].filter(([, row]) => row.paid);
-  const added = groupBy(paying.length > 0 ? draft.newPayments.values() : [], ({ billId }) => billId);
-  yield* eachInSteps(paying, ([id, { paid }]) => {
-    const already = draft.ledger.bills.find(id)?.paidAmount ?? sumOf(added.get(id) ?? [], ({ amount }) => amount);
-    if (!paid || paid.amount <= already || !draft.bill(id)) return;
-    const payment = newPayment(draft.stamp.newId(), id, { ...paid, amount: paid.amount - already }, draft.stamp);
-    addPayment(draft, Object.assign(payment, { methodAssumed: paid.methodAssumed }));
-  });
 }

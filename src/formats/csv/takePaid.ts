@@ -1,0 +1,41 @@
+import { sumOf } from '../../domain/collections';
+import { newPayment } from '../../domain/newRecords';
+import type { BillRow } from './billRows';
+import { chosen, FOR_ALL } from './choices';
+import type { Draft } from './draft';
+import { eachInSteps, groupInSteps, stretch, type Steps } from './steps';
+import { addPayment } from './takePayments';
+
+/** A list of past spending looks just like a list of overdue bills. */
+function mayBePaid({ choices, stamp, newBills }: Draft, id: string, { source, dueDate }: BillRow): boolean {
+  const { status, paidOn, amountPaid } = source.sheet.positions;
+  const isSilent = !source.isExported && (status ?? paidOn ?? amountPaid) === undefined;
+  return isSilent && dueDate < stamp.today && newBills.has(id) && chosen(choices, 'passed', source.key) !== 'next';
+}
+
+function paidOnTime({ amount, dueDate }: BillRow): BillRow['paid'] {
+  return { amount, paidOn: dueDate, method: 'other', methodAssumed: true, reference: null, notes: null };
+}
+
+/** Makes up what bill rows, or the user, say was paid. Payments that the bill has count first, so none is added twice. */
+export function* takePaid(draft: Draft): Steps<void> {
+  const { ledger, report, stamp } = draft;
+  const paying = [...draft.rows].filter(([id, row]) => row.paid ?? mayBePaid(draft, id, row));
+  if (paying.length === 0) return;
+  const added = yield* stretch(
+    0,
+    0.2,
+    groupInSteps([...draft.newPayments.values()], ({ billId }) => billId),
+  );
+
+  function take([id, row]: [string, BillRow]): void {
+    const already = ledger.bills.find(id)?.paidAmount ?? sumOf(added.get(id) ?? [], ({ amount }) => amount);
+    const isInDoubt = !row.paid && already === 0;
+    if (isInDoubt) report.maybePaid += 1;
+    const paid = isInDoubt && chosen(draft.choices, 'pastPaid', FOR_ALL) ? paidOnTime(row) : row.paid;
+    if (!paid || paid.amount <= already || !draft.bill(id)) return;
+    const payment = newPayment(stamp.newId(), id, { ...paid, amount: paid.amount - already }, stamp);
+    addPayment(draft, Object.assign(payment, { methodAssumed: paid.methodAssumed }));
+  }
+  yield* stretch(0.2, 1, eachInSteps(paying, take));
+}
