@@ -13,6 +13,7 @@ import { deletePayment, deleteReceipt, editPayment, payBills, recordPayment } fr
 import { createNextBill, skipBills } from '../src/services/series';
 import { deleteCategory, saveCategory, updateSettings } from '../src/services/settings';
 import { letUndoPass, undo } from '../src/services/undo';
+import { withReceipts } from './support/arbitraries';
 import { backupOf, SAMPLE_BILLS } from './support/backups';
 import { openHome, RECEIPT } from './support/home';
 import { PAYDAY } from './support/household';

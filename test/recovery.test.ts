@@ -168,14 +168,25 @@ describe.each([
     ['one failure', false],
     ['a kill', true],
   ])('is whole or absent after %s at each operation in turn', async (_, kill) => {
-    const clean = await prepare();
-    const earlierFiles = filesIn('receipts');
-    const before = await stateOf(clean, earlierFiles);
-    await act(clean);
-    const after = await stateOf(clean, earlierFiles);
+    const run = await prepare();
+    const [earlierFiles, wasOpen] = [filesIn('receipts'), engine.db !== null];
+    engine.quit();
+    const image = [...disk];
+    async function rewind() {
+      engine.quit();
+      disk.clear();
+      for (const entry of image) disk.set(...entry);
+      delete run.home.ports.db;
+      if (wasOpen) await run.home.launch();
+    }
+
+    const before = await stateOf(run, earlierFiles);
+    await rewind();
+    await act(run);
+    const after = await stateOf(run, earlierFiles);
 
     for (let nth = 1; ; nth += 1) {
-      const run = await prepare();
+      await rewind();
       let count = 0;
       disk.before = () => {
         if ((count += 1) === nth || (kill && count > nth)) throw new Error('database or disk is full');

@@ -22,9 +22,8 @@ const RescueActions = later.component((screens) => screens.RescueActions);
 /** Opens the records, then shows the app or says why it cannot. */
 export function Root(): ReactElement | null {
   const client = useQueryClient();
-  const [launching, setLaunching] = useState(takeLaunch);
+  const [opening, setOpening] = useState({ attempt: 0, open: takeLaunch });
   const [launched, setLaunched] = useState<Launch | null>(null);
-  const [resets, setResets] = useState(0);
   const [damage, setDamage] = useState<'none' | 'shown' | 'putOff'>('none');
   const [fontsLoaded, fontError] = useFonts(FONTS);
   // A browser swaps fonts in as they arrive; a phone must have them first.
@@ -32,8 +31,8 @@ export function Root(): ReactElement | null {
   const ports = launched?.ports;
 
   useEffect(() => {
-    void launching.then(setLaunched);
-  }, [launching]);
+    void opening.open().then(setLaunched);
+  }, [opening]);
 
   useEffect(() => {
     void ports?.db.damaged.then(() => setDamage('shown'));
@@ -43,18 +42,16 @@ export function Root(): ReactElement | null {
     if (canDraw && launched) SplashScreen.hide();
   }, [canDraw, launched]);
 
-  function launchAgain(): void {
+  /** `open` runs once the present screens have gone, so that none of them meets a closed database. */
+  function reopenWith(open: () => Promise<Launch>): void {
     client.removeQueries();
     setDamage('none');
-    setResets((count) => count + 1);
     setLaunched(null);
-    setLaunching(launch());
+    setOpening(({ attempt }) => ({ attempt: attempt + 1, open }));
   }
-
-  async function startAfresh(): Promise<void> {
-    if (ports) await bestEffort('close the database', ports.db.close);
-    launchAgain();
-  }
+  const launchAgain = (): void => reopenWith(launch);
+  const startAfresh = (): void =>
+    reopenWith(() => bestEffort('close the database', async () => ports?.db.close()).then(launch));
 
   if (!canDraw) return null;
   const rescue = launched && <RescueActions device={launched.ports ?? launched.device} onClosed={launchAgain} />;
@@ -81,7 +78,7 @@ export function Root(): ReactElement | null {
   }
 
   return (
-    <CrashBoundary key={resets} rescue={rescue}>
+    <CrashBoundary key={opening.attempt} rescue={rescue}>
       <ShellContext value={{ startAfresh, openRecovery: damage === 'putOff' ? () => setDamage('shown') : undefined }}>
         <ServicesProvider ports={ports}>
           <Navigator reminders={ports?.reminders} />

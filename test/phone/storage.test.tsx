@@ -4,6 +4,7 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import * as statistics from '../../src/features/statistics/StatisticsScreen';
+import { readLog } from '../../src/log/log';
 import { backupOf, SAMPLE_BILLS } from '../support/backups';
 import { DATABASE_URI } from './os/sqlite';
 import {
@@ -246,7 +247,7 @@ test('on a full disk, a bill still falls overdue, a backup can go to a folder, a
   await tap(/^Erase all data/);
   await answer('Erase everything');
   sees('All data was erased.');
-  expect([stored('SELECT * FROM bills'), filesIn('documents/notes')]).toEqual([[], []]);
+  expect([stored('SELECT * FROM bills'), filesIn('documents/notes'), readLog()]).toEqual([[], [], []]);
 });
 
 test('an erase leaves no search text or AI sentence, and search works afterwards', async () => {

@@ -103,7 +103,7 @@ export function useDataActions(job: Job): Record<DataAction, Work> {
         return null;
       hideToast();
       await job.during(t('data.erasing'), () => eraseAllData(ports));
-      await startAfresh();
+      startAfresh();
       showToast({ text: t('data.erased') });
       return null;
     },
