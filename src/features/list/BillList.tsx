@@ -10,7 +10,7 @@ import { useServices } from '../../context/Services';
 import { GUTTER } from '../../design/tokens';
 import type { Category, Settings } from '../../domain/records';
 import { activeFilters } from '../../domain/search/filters';
-import { formatMonth } from '../../i18n/format';
+import { formatMonth, sentence } from '../../i18n/format';
 import { t } from '../../i18n/t';
 import { BillRow } from './BillRow';
 import { FilterChips } from './FilterChips';
@@ -78,7 +78,7 @@ export const BillList = memo(function BillList(props: BillListProps): ReactEleme
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if (item.kind === 'ended') return <GroupHeading title={t('series.ended')} />;
     if (item.kind === 'month')
-      return <GroupHeading title={formatMonth(item.month)} totals={item.totals} left={item.left} />;
+      return <GroupHeading title={sentence(formatMonth(item.month))} totals={item.totals} left={item.left} />;
     return (
       <CardCell first={item.first} last={item.last}>
         {cellOf(item)}
