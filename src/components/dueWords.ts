@@ -27,6 +27,11 @@ function detailsOf(due: Due, today: Day): string[] {
   return details;
 }
 
+/** Says which bill was paid, since a series' bills share their title and several may be paid on one day. */
+export function paidFor(dueDate: Day | null, paidOn: Day, today: Day): string[] {
+  return dueDate === null || dueDate === paidOn ? [] : [t('due.on', { day: formatDay(dueDate, today) })];
+}
+
 export function dueWords(due: Due, today: Day, dueSoonDays: number): RowWords {
   const amount = formatAmount(due.remaining || due.amount, {
     currency: due.source.currency,

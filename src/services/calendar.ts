@@ -1,6 +1,6 @@
 import { dueReader, type DueQuery, type DueReader } from '../data/dues';
 import { listPaydays } from '../data/paydays';
-import { addDays, earlierOf, FIRST_DAY, monthOf, monthSpan } from '../domain/calendar/days';
+import { addDays, daysBefore, earlierOf, monthOf, monthSpan } from '../domain/calendar/days';
 import { sumOf } from '../domain/collections';
 import type { Due } from '../domain/dues/dues';
 import { mergeTotals, type DueTotal } from '../domain/dues/totals';
@@ -105,7 +105,7 @@ export function loadPayPeriods(ports: Ports, count: number, today: Day): Promise
     const from = spans[0]?.from ?? today;
     // Open instalment plans are read whatever their dates, so this reader answers for the earlier days too.
     const reader = dueReader(sql, { from, to: spans.at(-1)?.to ?? today }, today);
-    const query = { from: FIRST_DAY, to: addDays(from, -1), openOnly: true };
+    const query = { ...daysBefore(from), openOnly: true };
     const [totals, ...periods] = await Promise.all([
       reader.totals(query),
       ...spans.map(async (period) => {

@@ -1,6 +1,6 @@
 import { findCategory } from '../data/categories';
 import { billsOfSeries, findSeries, runningTitles, type RunningTitle } from '../data/series';
-import { LAST_DAY } from '../domain/calendar/days';
+import { daysBefore, LAST_DAY, type DayRange } from '../domain/calendar/days';
 import { duesBetween, duesOfSeries, type ExpectedDue } from '../domain/dues/dues';
 import { totalDues, type DueTotal } from '../domain/dues/totals';
 import type { Bill, Category, Day, Series } from '../domain/records';
@@ -17,6 +17,8 @@ export interface SeriesDetails {
   coming: ExpectedDue[];
   /** This calendar year's dues, expected ones included. */
   year: DueTotal[];
+  /** From any year. */
+  overdue: DueTotal[];
 }
 
 export function loadSeries(ports: Ports, id: string, today: Day): Promise<SeriesDetails | null> {
@@ -24,12 +26,14 @@ export function loadSeries(ports: Ports, id: string, today: Day): Promise<Series
     const [[series], bills] = await Promise.all([findSeries(sql, [id]), billsOfSeries(sql, [id])]);
     if (!series) return null;
     const year = { from: `${today.slice(0, 4)}-01-01`, to: `${today.slice(0, 4)}-12-31` };
+    const totalsIn = (range: DayRange): DueTotal[] => totalDues(duesBetween({ bills, series: [series] }, range, today));
     return {
       series,
       bills,
       category: await findCategory(sql, series.categoryId),
       coming: duesOfSeries(series, { from: series.nextPeriod, to: LAST_DAY }, today, COMING_DATES),
-      year: totalDues(duesBetween({ bills, series: [series] }, year, today)),
+      year: totalsIn(year),
+      overdue: totalsIn(daysBefore(today)).filter(({ remaining }) => remaining > 0),
     };
   });
 }

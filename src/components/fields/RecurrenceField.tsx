@@ -21,6 +21,7 @@ const TWICE = 'twice';
 interface RecurrenceFieldProps extends FieldProps, ValueProps<string> {
   /** The first date, as typed. */
   start: string;
+  today: Day;
   /** The dates to show after it, where they do not simply follow from it. */
   nextDates?: readonly Day[];
   /** Offers None as well. */
@@ -74,7 +75,7 @@ function CustomRule({ value, onChange, start, error, focusRef }: Omit<Recurrence
 /** Any schedule, with its next three dates. `readRepeat` checks the value. */
 export function RecurrenceField({ label, canBeNone, nextDates, ...rule }: RecurrenceFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { value, onChange, start } = rule;
+  const { value, onChange, start, today } = rule;
   const usual = USUAL_RECURRENCES.filter((each) => canBeNone || each !== 'none');
   const [choseCustom, setChoseCustom] = useState(false);
   const isCustom = !usual.some((each) => each === value) || (choseCustom && value.includes(' '));
@@ -105,7 +106,7 @@ export function RecurrenceField({ label, canBeNone, nextDates, ...rule }: Recurr
       )}
       {dates.length > 0 && (
         <Txt variant="caption" color="muted" aria-live="polite">
-          {t('recurrence.next', { dates: dates.map((day) => formatDay(day, start)).join(' · ') })}
+          {t('recurrence.next', { dates: dates.map((day) => formatDay(day, today)).join(' · ') })}
         </Txt>
       )}
     </Stack>

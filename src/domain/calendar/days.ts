@@ -90,6 +90,10 @@ export function dayInMonth(month: Month, date: number): Day {
   return `${month}-${twoDigits(clamped)}`;
 }
 
+export function daysBefore(day: Day): DayRange {
+  return { from: FIRST_DAY, to: addDays(day, -1) };
+}
+
 export function monthSpan(month: Month): DayRange {
   return { from: dayInMonth(month, 1), to: dayInMonth(month, 31) };
 }

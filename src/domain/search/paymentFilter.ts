@@ -38,6 +38,8 @@ export interface PaymentLine
   extends
     Pick<Payment, 'id' | 'billId' | 'amount' | 'paidOn' | 'method' | 'reference' | 'automatic' | 'createdAt'>,
     Pick<Bill, 'title' | 'company' | 'currency' | 'categoryId' | 'isEstimate'> {
+  /** Null for a bill in instalments, whose due date moves on as it is paid. */
+  dueDate: Day | null;
   /** The bill's amount less its payments up to this one. Negative once it is overpaid. */
   balance: Cents;
   /** Orders payments that were recorded in the same instant. */

@@ -1,4 +1,4 @@
-import { addDays, FIRST_DAY, type DayRange } from '../calendar/days';
+import { addDays, daysBefore, type DayRange } from '../calendar/days';
 import { compareText, groupBy } from '../collections';
 import { mergeTotals, type DueTotal } from '../dues/totals';
 import type { Day, Month } from '../records';
@@ -42,7 +42,7 @@ const NOTHING = {
 type OpenDues = DayRange & { openOnly: true };
 
 export function overdueDues(today: Day): OpenDues {
-  return { from: FIRST_DAY, to: addDays(today, -1), openOnly: true };
+  return { ...daysBefore(today), openOnly: true };
 }
 
 export function upcomingDues(today: Day): OpenDues {

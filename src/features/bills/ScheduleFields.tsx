@@ -5,6 +5,7 @@ import { FormCalendar, FormOneOf, FormText, FormToggle } from '../../components/
 import { FormRecurrence } from '../../components/fields/RecurrenceField';
 import { optionsOf } from '../../components/fields/SelectField';
 import { Card } from '../../components/layout';
+import { useServices } from '../../context/Services';
 import { ENDINGS } from '../../domain/bill/billForm';
 import { addDays, LAST_DAY } from '../../domain/calendar/days';
 import type { Day } from '../../domain/records';
@@ -20,6 +21,7 @@ function unchangedDates({ bill, series }: StoredBill, recurrence: string, dueDat
 
 export function ScheduleFields({ control, stored }: { control: BillControl; stored?: StoredBill }): ReactElement {
   const { t } = useTranslation();
+  const { today } = useServices();
   const [recurrence, dueDate, ends] = useWatch({ control, name: ['recurrence', 'dueDate', 'ends'] });
   const repeats = recurrence !== 'none';
   return (
@@ -29,6 +31,7 @@ export function ScheduleFields({ control, stored }: { control: BillControl; stor
         name="recurrence"
         canBeNone
         label={t('billForm.recurrence')}
+        today={today}
         start={dueDate}
         nextDates={stored && unchangedDates(stored, recurrence, dueDate)}
       />

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { AmountRow, type RowAction, type RowWords } from '../../components/AmountRow';
 import { BillTile } from '../../components/BillTile';
 import { payAction, payWords, type OnPay } from '../../components/DueRow';
-import { dueWords } from '../../components/dueWords';
-import { addDays, FIRST_DAY } from '../../domain/calendar/days';
+import { dueWords, paidFor } from '../../components/dueWords';
+import { daysBefore } from '../../domain/calendar/days';
 import { sumOf } from '../../domain/collections';
 import type { Due } from '../../domain/dues/dues';
 import type { Bill, Payment } from '../../domain/records';
@@ -65,8 +65,7 @@ export function OpenRow({ dues, overview, onPay }: OpenRowsProps & { dues: Due[]
               title,
               seriesId,
               currency,
-              from: FIRST_DAY,
-              to: addDays(today, -1),
+              ...daysBefore(today),
               openOnly: true,
             })
           : navigation.navigate('Bill', { id })
@@ -87,16 +86,16 @@ interface PaidRowProps {
 export function PaidRow({ bill, payment, overview, action }: PaidRowProps): ReactElement {
   const navigation = useNavigation();
   const amount = formatAmount(payment?.amount ?? bill.paidAmount, bill);
-  const day = formatDay(payment?.paidOn ?? bill.lastPaidOn ?? bill.dueDate, overview.today);
+  const paidOn = payment?.paidOn ?? bill.lastPaidOn ?? bill.dueDate;
   return (
     <AmountRow
       title={bill.title}
       amount={amount}
       spokenAmount={amount}
-      state={t('home.paidOn', { day })}
+      state={t('home.paidOn', { day: formatDay(paidOn, overview.today) })}
       tone="primary"
       icon="check-circle"
-      details={[]}
+      details={paidFor(bill.instalments.length > 0 ? null : bill.dueDate, paidOn, overview.today)}
       leading={<BillTile bill={bill} category={categoryOf(bill, overview)} />}
       onPress={() => navigation.navigate('Bill', { id: bill.id })}
       action={action}

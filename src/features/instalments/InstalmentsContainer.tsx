@@ -34,7 +34,7 @@ export function InstalmentsContainer({ route }: RouteProps<'Instalments'>): Reac
 
 function PlanForm({ bill }: { bill: Bill }): ReactElement {
   const { t } = useTranslation();
-  const { ports } = useServices();
+  const { ports, today } = useServices();
   const { grouping } = ports.locale;
   const navigation = useNavigation();
   const answering = useAnswering();
@@ -87,6 +87,7 @@ function PlanForm({ bill }: { bill: Bill }): ReactElement {
             control={control}
             name="recurrence"
             label={t('plan.schedule')}
+            today={today}
             start={typed.start}
             nextDates={[]}
           />

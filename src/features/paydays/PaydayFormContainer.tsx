@@ -70,7 +70,7 @@ function PaydayForm({ id, currency, stored }: PaydayFormProps): ReactElement {
     <FormScreen labels={{ title: t(stored ? 'paydays.edit' : 'paydays.add') }} flow={flow} onSave={handleSubmit(save)}>
       <FormText control={control} name="name" label={t('paydays.name')} autoCapitalize="sentences" selectTextOnFocus />
       <FormCalendar control={control} name="next" mode="date" label={t('paydays.next')} />
-      <FormRecurrence control={control} name="recurrence" label={t('paydays.recurrence')} start={next} />
+      <FormRecurrence control={control} name="recurrence" label={t('paydays.recurrence')} today={today} start={next} />
       <FormText
         control={control}
         name="amount"

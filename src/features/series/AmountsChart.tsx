@@ -17,19 +17,25 @@ export function AmountsChart({ details: { series, bills, coming } }: { details: 
   const { currency } = series;
   const stored = bills.filter((bill) => bill.currency === currency).slice(-PAST_COLUMNS);
   const points = [
-    ...stored.map(({ id, dueDate, amount, isEstimate }) => ({ key: id, day: dueDate, amount, unsure: isEstimate })),
+    ...stored.map(({ id, dueDate, amount, isEstimate }) => ({
+      key: id,
+      day: dueDate,
+      amount,
+      isEstimate,
+      unsure: isEstimate,
+    })),
     ...coming
       .slice(0, Math.max(COMING_COLUMNS, 6 - stored.length))
-      .map(({ day, amount }) => ({ key: day, day, amount, unsure: true })),
+      .map(({ day, amount, isEstimate }) => ({ key: day, day, amount, isEstimate, unsure: true })),
   ];
   if (points.length < 2) return null;
 
   const labelEvery = Math.ceil(points.length / 3);
-  const columns = points.map(({ key, day, amount, unsure }, index) => ({
+  const columns = points.map(({ key, day, amount, isEstimate, unsure }, index) => ({
     key,
     amount,
     hatched: unsure ? amount : 0,
-    name: `${formatDay(day)}: ${formatAmount(amount, { currency, isEstimate: unsure })}`,
+    name: `${formatDay(day)}: ${formatAmount(amount, { currency, isEstimate })}`,
     label: index % labelEvery === 0 ? formatDay(day, today) : undefined,
   }));
   const amounts = points.map(({ amount }) => amount);

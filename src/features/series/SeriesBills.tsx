@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Inline } from '../../components/layout';
+import { Inline, Stack } from '../../components/layout';
 import { PressRow } from '../../components/Row';
 import { StatusChip } from '../../components/StatusChip';
 import { Txt } from '../../components/Txt';
@@ -24,10 +24,12 @@ export function SeriesBills({ bills }: { bills: readonly Bill[] }): ReactElement
       row={(bill) => {
         const { status } = balanceOf(bill, bill.paidAmount, today);
         const [day, amount] = [formatDay(bill.dueDate, today), formatAmount(bill.amount, bill)];
+        const left =
+          bill.paidAmount > 0 && bill.remaining > 0 && t('dues.left', { amount: formatAmount(bill.remaining, bill) });
         return (
           <PressRow
             key={bill.id}
-            name={`${day}, ${amount}, ${t(`status.${status}`)}`}
+            name={[day, amount, t(`status.${status}`), left].filter(Boolean).join(', ')}
             leading={null}
             onPress={() => navigation.navigate('Bill', { id: bill.id })}
           >
@@ -36,7 +38,14 @@ export function SeriesBills({ bills }: { bills: readonly Bill[] }): ReactElement
                 <Txt variant="strong">{day}</Txt>
                 <StatusChip status={status} />
               </Inline>
-              <Txt variant="money">{amount}</Txt>
+              <Stack gap={0} style={{ alignItems: 'flex-end' }}>
+                <Txt variant="money">{amount}</Txt>
+                {left !== false && (
+                  <Txt variant="caption" color="muted">
+                    {left}
+                  </Txt>
+                )}
+              </Stack>
             </Inline>
           </PressRow>
         );

@@ -9,8 +9,13 @@ import { isRunning } from '../../domain/series/periods';
 import { formatAmount, formatDay, formatMoney } from '../../i18n/format';
 import { formatRecurrence } from '../../i18n/recurrence';
 import type { SeriesDetails } from '../../services/seriesDetail';
+import { SeriesArrears } from './SeriesArrears';
 
-export function SeriesSummary({ details: { series, category, year } }: { details: SeriesDetails }): ReactElement {
+export function SeriesSummary({
+  details: { series, category, year, overdue },
+}: {
+  details: SeriesDetails;
+}): ReactElement {
   const { t } = useTranslation();
   const { today } = useServices();
   const { endDate, endCount } = series;
@@ -37,6 +42,9 @@ export function SeriesSummary({ details: { series, category, year } }: { details
           {ending !== false && <Chip tone="muted" icon="flag" label={ending} />}
         </Inline>
       )}
+      {overdue.map((total) => (
+        <SeriesArrears key={total.currency} series={series} total={total} />
+      ))}
       {year.map(({ currency, amount, remaining, expected }) => (
         <Card key={currency} gap={2} role="group" aria-label={`${yearLabel}: ${formatMoney(amount, currency)}`}>
           <Txt variant="label" color="muted">

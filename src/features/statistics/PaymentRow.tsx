@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { AmountRow } from '../../components/AmountRow';
+import { paidFor } from '../../components/dueWords';
 import { Tile } from '../../components/Row';
 import { useServices } from '../../context/Services';
 import { usePalette } from '../../design/theme';
@@ -24,7 +25,7 @@ export const PaymentRow = memo(function PaymentRow({ line }: { line: PaymentLine
       spokenAmount={amount}
       state={formatDay(line.paidOn, today)}
       tone="muted"
-      details={details}
+      details={[...details, ...paidFor(line.dueDate, line.paidOn, today)]}
       leading={<Tile icon={METHOD_ICONS[line.method]} color={usePalette().primary} />}
       onPress={() => navigation.navigate('Bill', { id: line.billId })}
     />

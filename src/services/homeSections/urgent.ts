@@ -2,7 +2,7 @@ import { openBillsDueFrom } from '../../data/bills';
 import type { Sql } from '../../data/database';
 import { dueReader } from '../../data/dues';
 import { oldestArrears, openPlans } from '../../data/home';
-import { addDays, FIRST_DAY, laterOf, type DayRange } from '../../domain/calendar/days';
+import { addDays, daysBefore, FIRST_DAY, laterOf, type DayRange } from '../../domain/calendar/days';
 import { sumOf } from '../../domain/collections';
 import { duesOfBill, type Due } from '../../domain/dues/dues';
 import type { DueTotal } from '../../domain/dues/totals';
@@ -34,7 +34,7 @@ export async function readUrgent(
   places: Places,
 ): Promise<Urgent> {
   const horizon = horizonOf(paydays, today);
-  const late = { from: FIRST_DAY, to: addDays(today, -1), openOnly: true };
+  const late = { ...daysBefore(today), openOnly: true };
   const soon = { from: today, to: addDays(today, settings.dueSoonDays), openOnly: true };
   const coming = { ...soon, to: [horizon.until, horizon.chartUntil].reduce(laterOf, soon.to) };
   const reader = dueReader(sql, { ...coming, from: FIRST_DAY }, today);
