@@ -87,6 +87,7 @@ describe('autopay', () => {
     await home.travelTo('2027-01-16');
     await deletePayment(home.ports, (await lastPayment()).id);
     await home.edit(id, { dueDate: '2027-01-20' }, { scope: 'this' });
+    expect(await home.owed('2027-01-16', '2027-01-31')).toMatchObject([{ remaining: 3990, byAutopay: 0 }]);
     for (const day of ['2027-01-14', '2027-02-20']) await home.travelTo(day);
     expect([await paidDays(), await home.overdue()]).toEqual([['02-15 39.9'], 3990]);
   });
@@ -133,7 +134,7 @@ describe('autopay', () => {
     for (const alreadyPaid of [true, false]) {
       home = await openWithRent();
       await leaveInThePast({ alreadyPaid });
-      for (const day of ['2026-12-01', '2027-01-05']) await home.travelTo(day);
+      for (const day of ['2027-01-27', '2026-12-01', '2027-01-05']) await home.travelTo(day);
       expect(await home.overdue()).toBe(alreadyPaid ? 0 : 3990);
     }
   });
