@@ -4,16 +4,18 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ConfirmProvider } from './src/components/Confirm';
 import { TapGuard } from './src/components/taps/TapGuard';
 import { Toasts } from './src/components/Toasts';
-import { useDisplay } from './src/context/display';
+import { useDisplay, useHasLanguage } from './src/context/display';
 import { QueryProvider } from './src/context/QueryProvider';
 import { Themed } from './src/design/Themed';
 import { LockGate } from './src/features/lock/LockGate';
 import { Root } from './src/navigation/Root';
 
-export default function App(): ReactElement {
+export default function App(): ReactElement | null {
+  const { appearance } = useDisplay();
+  if (!useHasLanguage()) return null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <Themed appearance={useDisplay().appearance}>
+      <Themed appearance={appearance}>
         <StatusBar style="light" />
         <QueryProvider>
           <TapGuard>

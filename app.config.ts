@@ -13,11 +13,14 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   updates: { enabled: false },
+  // The permission texts, which the system shows in its own language.
+  locales: { de: './assets/locales/de.json', es: './assets/locales/es.json' },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
       NSPhotoLibraryAddUsageDescription: 'A receipt is added to your photos only when you choose Save Image.',
     },
   },
@@ -65,7 +68,7 @@ const config: ExpoConfig = {
     // Without scene support, an app built with Xcode 27 crashes at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: { ios: ['en', 'de', 'es'] } }],
     'expo-sqlite',
     '@react-native-community/datetimepicker',
   ],

@@ -84,7 +84,7 @@ test('an overpayment, a final amount, a changed currency and ending a series', a
   await app.tap('Record Payment');
   await app.fill({ Amount: '100' });
   await app.tap('Save');
-  await expect(app.dialog()).toContainText('$15.80 more than the bill');
+  await expect(app.dialog()).toContainText('$15.80 more than is left on the bill');
   await app.answer('Record overpayment');
   await expect(app.text('Overpaid by $15.80').first()).toBeVisible();
   await app.tap('Undo');

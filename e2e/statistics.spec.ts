@@ -27,7 +27,7 @@ test('the sample household’s figures show, and each opens the bills that add u
   const home = await openHome({ today: ENTERED_ON });
   await enterHousehold(home);
   await openStatistics(app, writeBackup(await home.household(), '2027-01-07T12:00:00.000Z'));
-  await expect(app.button('Overdue total: $0.00, 0 bills as of today')).toBeVisible();
+  await expect(app.button('Overdue total: $0.00, 0 overdue as of today')).toBeVisible();
 
   for (const [figure, title, total, count] of [
     [/^Total for January: \$2,470\.68, 15 bills/, 'Total for January', '$2,470.68', 15],

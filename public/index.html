@@ -26,7 +26,7 @@
       #root {
         display: flex;
       }
-      #missing {
+      .missing {
         box-sizing: border-box;
         height: 100%;
         padding: 30vh 32px 0;
@@ -35,10 +35,14 @@
           sans-serif;
         text-align: center;
       }
-      #missing h1 {
+      /* The app can do without a language that did not load. */
+      .missing:has(~ #root > *) {
+        display: none;
+      }
+      .missing h1 {
         font-size: 1.25rem;
       }
-      #missing button {
+      .missing button {
         padding: 12px 32px;
         border: 0;
         border-radius: 12px;
@@ -54,21 +58,49 @@
     </style>
   </head>
   <body>
-    <noscript>This app needs JavaScript.</noscript>
-    <main id="missing" hidden>
+    <noscript>
+      <p>This app needs JavaScript.</p>
+      <p lang="de">Diese App braucht JavaScript.</p>
+      <p lang="es">Esta app necesita JavaScript.</p>
+    </noscript>
+    <main class="missing" lang="en" hidden>
       <h1>Part of the app did not load</h1>
       <p>Your records are untouched. Check the connection and try again.</p>
       <button onclick="location.reload()">Try again</button>
     </main>
+    <main class="missing" lang="de" hidden>
+      <h1>Ein Teil der App wurde nicht geladen</h1>
+      <p>Deine Daten sind unberührt. Prüfe die Verbindung und versuch es noch einmal.</p>
+      <button onclick="location.reload()">Erneut versuchen</button>
+    </main>
+    <main class="missing" lang="es" hidden>
+      <h1>Parte de la app no se ha cargado</h1>
+      <p>Tus datos están intactos. Revisa la conexión y vuelve a intentarlo.</p>
+      <button onclick="location.reload()">Reintentar</button>
+    </main>
     <div id="root"></div>
     <script>
+      function chosenLanguage() {
+        try {
+          return JSON.parse(localStorage.getItem('bills.display')).language;
+        } catch {
+          return 'system';
+        }
+      }
+
+      function showMissing() {
+        const messages = [...document.querySelectorAll('.missing')];
+        const tags = [chosenLanguage(), ...navigator.languages, 'en'];
+        tags.flatMap((tag) => messages.filter(({ lang }) => lang === tag.split('-')[0]))[0].hidden = false;
+      }
+
       // Until the app has drawn something, it cannot speak for itself. A server may answer a missing script with a page.
       addEventListener(
         'error',
         ({ target, error }) => {
           const isScript = target instanceof HTMLScriptElement || error instanceof SyntaxError;
           if (isScript && document.readyState !== 'complete' && !document.getElementById('root').firstChild)
-            document.getElementById('missing').hidden = false;
+            showMissing();
         },
         true,
       );

@@ -92,6 +92,11 @@ describe('the generated native configuration', () => {
     for (const key of keys) expect(ios.infoPlist[key]).not.toContain('PRODUCT_NAME');
   });
 
+  it.each(['de', 'es'])('gives every iOS reason in %s too', (language) => {
+    expect(ios.infoPlist.CFBundleLocalizations).toContain(language);
+    expect(Object.keys(JSON.parse(read(config.locales[language])).ios).sort()).toEqual(documented('iOS'));
+  });
+
   it('declares the scene that iOS needs to launch the app', () => {
     expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication).toEqual([
       { UISceneConfigurationName: 'Default Configuration', UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addMonths, dayInMonth, isDay } from '../domain/calendar/days';
 import type { Month } from '../domain/records';
-import { formatMonth } from '../i18n/format';
+import { formatMonth, sentence } from '../i18n/format';
 import { IconButton } from './Button';
 import { Inline, layout } from './layout';
 import { InBar, Txt } from './Txt';
@@ -19,7 +19,7 @@ export function MonthStepper({ month, onChange }: { month: Month; onChange: (mon
       <IconButton icon="chevron-left" name={t('calendar.previousMonth')} onPress={step(-1)} />
       <InBar>
         <Txt variant="strong" aria-live="polite" style={[layout.grow, layout.centered]}>
-          {formatMonth(month)}
+          {sentence(formatMonth(month))}
         </Txt>
       </InBar>
       <IconButton icon="chevron-right" name={t('calendar.nextMonth')} onPress={step(1)} />

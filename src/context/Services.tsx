@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { addDays, atLocalTime } from '../domain/calendar/days';
 import type { Day } from '../domain/records';
 import { catchUp } from '../services/catchUp';
+import { applyDisplay } from '../services/display';
 import { tidyUp } from '../services/housekeeping';
 import { todayOf, type Ports } from '../services/ports';
 import { syncReminders } from '../services/reminders';
@@ -28,7 +29,7 @@ function followClock(ports: Ports, onDay: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   async function refresh(): Promise<void> {
     followTimeZone();
-    await catchUp(ports);
+    await Promise.all([applyDisplay(ports), catchUp(ports)]);
     onDay();
     ports.changes.announce();
   }

@@ -1,22 +1,37 @@
 import { dayNumber, dayOf, daysBetween } from '../domain/calendar/days';
 import { majorUnits, type Money } from '../domain/money/amounts';
 import type { Bill, Cents, Day, Instant, Month } from '../domain/records';
-import { t } from './t';
+import { currentLanguage, i18n, t } from './t';
 
+/** The device's. Figures and times are written its way in every language. */
 let locale = 'en-US';
 // Building a formatter is slow on Hermes, so each is built once.
+let numberFormat: Intl.NumberFormat | undefined;
 const moneyFormats = new Map<string, { whole: Intl.NumberFormat; fraction: Intl.NumberFormat }>();
 const dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
 
+i18n.services.formatter?.add('number', (value: number) =>
+  (numberFormat ??= new Intl.NumberFormat(locale)).format(value),
+);
+i18n.on('languageChanged', () => dateFormats.clear());
+
 export function setFormatLocale(tag: string): void {
   try {
-    locale = new Intl.NumberFormat(tag).resolvedOptions().locale;
+    numberFormat = new Intl.NumberFormat(tag);
   } catch {
     // Some systems report a tag that Intl refuses, such as "en-US@posix".
-    locale = 'en-US';
+    numberFormat = new Intl.NumberFormat('en-US');
   }
+  locale = numberFormat.resolvedOptions().locale;
   moneyFormats.clear();
   dateFormats.clear();
+}
+
+/** The language in use, as it is written in the device's region. */
+function dateLocale(): string {
+  const [language, ...subtags] = locale.split('-');
+  if (language === currentLanguage()) return locale;
+  return [currentLanguage(), ...subtags.filter((subtag) => /^([A-Z]{2}|\d{3})$/.test(subtag))].join('-');
 }
 
 /** In the currency's own style, except that a fraction is never hidden. */
@@ -62,7 +77,8 @@ type DateStyle = keyof typeof DATE_STYLES;
 function formatAs(style: DateStyle, day: Day, minutes = 0): string {
   let format = dateFormats.get(style);
   if (!format) {
-    format = new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], calendar: 'gregory', timeZone: 'UTC' });
+    const tag = style === 'time' ? locale : dateLocale();
+    format = new Intl.DateTimeFormat(tag, { ...DATE_STYLES[style], calendar: 'gregory', timeZone: 'UTC' });
     dateFormats.set(style, format);
   }
   return format.format((dayNumber(day) * 1440 + minutes) * 60_000);

@@ -3,13 +3,13 @@ import type { Category } from '../domain/records';
 import { ALL_TIME, isSameRange, unitOf, type PaymentFilter } from '../domain/search/paymentFilter';
 import { yearOf } from '../domain/statistics/months';
 import { categoryLabel } from './categories';
-import { formatDay, formatMonth } from './format';
+import { formatDay, formatMonth, sentence } from './format';
 import { t } from './t';
 
 /** "2027", "March 2027", "All time", or both days with their years. */
 export function formatPeriod(range: DayRange): string {
   const unit = unitOf(range);
-  if (unit) return unit === 'year' ? String(yearOf(range.from)) : formatMonth(monthOf(range.from));
+  if (unit) return unit === 'year' ? String(yearOf(range.from)) : sentence(formatMonth(monthOf(range.from)));
   return isSameRange(range, ALL_TIME)
     ? t('paymentList.ranges.allTime')
     : t('paymentList.between', { from: formatDay(range.from), to: formatDay(range.to) });

@@ -1,3 +1,5 @@
+// Modules run at first use, and this one installs the loader with which the launch fetches a language.
+import 'expo';
 import { getLocales } from 'expo-localization';
 import { currencyOfRegion, isCurrency } from '../domain/money/currencies';
 import type { DeviceLocale } from './contracts/locale';
@@ -11,6 +13,7 @@ export function readLocale(): DeviceLocale {
   const [{ languageTag, currencyCode, regionCode, decimalSeparator, digitGroupingSeparator: grouping }] = getLocales();
   return {
     tag: languageTag,
+    languages: () => getLocales().map((each) => each.languageTag),
     currency: currencyCode && isCurrency(currencyCode) ? currencyCode : currencyOfRegion(regionCode),
     decimalMark: decimalSeparator === ',' ? ',' : '.',
     grouping: grouping === ',' || grouping === '.' ? grouping : null,

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { WhenOpen } from '../context/Services';
 import type { Routes, TabRoutes } from '../features/routes';
 import { HomeTab } from './HomeTab';
@@ -49,10 +50,19 @@ function whenOpen({ children }: { children: ReactElement }): ReactElement {
   );
 }
 
+/** Built afresh in a new language, since memoised rows keep their words. */
+function Reworded({ children }: { children: ReactElement }): ReactElement {
+  return <Fragment key={useTranslation().i18n.language}>{whenOpen({ children })}</Fragment>;
+}
+
+function reworded({ children }: { children: ReactElement }): ReactElement {
+  return <Reworded>{children}</Reworded>;
+}
+
 function Tabs(): ReactElement {
   return (
     <Tab.Navigator
-      screenLayout={whenOpen}
+      screenLayout={reworded}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >
@@ -60,7 +70,8 @@ function Tabs(): ReactElement {
       <Tab.Screen name="Bills" component={Later.Bills} />
       <Tab.Screen name="Calendar" component={Later.Calendar} />
       <Tab.Screen name="Statistics" component={Later.Statistics} />
-      <Tab.Screen name="Settings" component={Later.Settings} />
+      {/* The language is chosen here, so this one keeps its place and focus. */}
+      <Tab.Screen name="Settings" component={Later.Settings} layout={whenOpen} />
     </Tab.Navigator>
   );
 }

@@ -9,6 +9,7 @@ import type { Answers } from '../domain/ledger/questions';
 import { requireAsShown, type ShownFigures } from '../domain/ledger/shown';
 import * as skipping from '../domain/ledger/skipping';
 import type { Cents, Instalment } from '../domain/records';
+import { categoryLabel } from '../i18n/categories';
 import { act, actOrAsk, type Done, type Outcome } from './act';
 import type { Ports } from './ports';
 
@@ -21,7 +22,7 @@ async function saveEntry(
 ): Promise<Outcome> {
   let newCategoryId: string | undefined;
   const outcome = await actOrAsk(ports, { billIds: [id], withHistory: true }, answers, async (ledger, sql) => {
-    const categories = categoryResolver(await listCategories(sql), ports.newId);
+    const categories = categoryResolver(await listCategories(sql), ports.newId, categoryLabel);
     apply(ledger, { ...fields, categoryId: categories.idOf(category) });
     askIfAlreadyPaid(ledger);
     await putCategories(sql, categories.created);

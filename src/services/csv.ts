@@ -14,6 +14,7 @@ import { headerKey, type RememberedLayouts } from '../formats/csv/sheet';
 import type { Steps } from '../formats/csv/steps';
 import type { CsvFile } from '../formats/csv/text';
 import { checkFileSize, type PickedFile } from '../formats/files';
+import { categoryLabel } from '../i18n/categories';
 import { requireCaughtUp } from './act';
 import { ensureCaughtUp } from './catchUp';
 import { change, rowProgress, stampNow, yieldToScreen, type OnProgress, type Ports } from './ports';
@@ -56,7 +57,12 @@ async function inTurns<T>(steps: Steps<T>, { onProgress, signal }: Watch): Promi
 }
 
 async function readSurroundings({ locale }: Ports, sql: Sql): Promise<Surroundings> {
-  return { stored: await readHousehold(sql), remembered: await rememberedLayouts.read(sql), grouping: locale.grouping };
+  return {
+    stored: await readHousehold(sql),
+    remembered: await rememberedLayouts.read(sql),
+    grouping: locale.grouping,
+    labelOf: categoryLabel,
+  };
 }
 
 /** Changes no record. Null if it was cancelled. */

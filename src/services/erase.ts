@@ -1,6 +1,6 @@
 import { bestEffort, clearLog } from '../log/log';
 import { catchUp } from './catchUp';
-import { applyDisplay } from './display';
+import { resetDisplay } from './display';
 import type { Ports } from './ports';
 import { syncReminders } from './reminders';
 
@@ -16,7 +16,7 @@ export async function eraseAllData(ports: Ports): Promise<void> {
   await bestEffort('clear temporary files', () => ports.documents.clearTemporary('all'));
   await bestEffort('remove set-aside files', ports.databaseFile.removeSetAside);
   await catchUp(ports);
-  await bestEffort('reset the display', () => applyDisplay(ports));
+  await bestEffort('reset the display', () => resetDisplay(ports));
   await syncReminders(ports);
   clearLog();
 }

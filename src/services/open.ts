@@ -2,7 +2,7 @@ import { MIGRATIONS } from '../data/migrations';
 import { NewerDatabaseError, openDatabase } from '../data/open';
 import { isStorageFull } from '../domain/storageFaults';
 import { setFormatLocale } from '../i18n/format';
-import { bestEffort, keepLogIn, logFailure } from '../log/log';
+import { keepLogIn, logFailure } from '../log/log';
 import type { Obstacle } from '../native/contracts/database';
 import { catchUp } from './catchUp';
 import { applyDisplay } from './display';
@@ -21,16 +21,19 @@ async function problemOf(device: Device, error: unknown): Promise<LaunchProblem>
 /** Opens the records and wires the services to the device. It never resets a database that will not open. */
 export async function openOn(device: Device): Promise<Launch> {
   keepLogIn(device.notes);
+  const displaying = applyDisplay(device);
   try {
     const driver = await device.databaseFile.open();
     setFormatLocale(device.locale.tag);
     const db = await openDatabase(driver, device.locale.currency, MIGRATIONS, (sql) => keepNotedReceipts(device, sql));
     const ports: Ports = { ...device, db, changes: new ChangeFeed() };
-    await Promise.all([bestEffort('read the display', () => applyDisplay(ports)), catchUp(ports)]);
+    await catchUp(ports);
     return { ports };
   } catch (error) {
     logFailure('open the database', error);
     const detail = error instanceof Error ? error.message : String(error);
     return { device, problem: await problemOf(device, error), detail };
+  } finally {
+    await displaying;
   }
 }

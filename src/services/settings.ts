@@ -3,6 +3,7 @@ import { putSettings, readSettings } from '../data/settings';
 import { categoryNamed } from '../domain/categories';
 import { Refusal } from '../domain/problems';
 import type { Category, Settings } from '../domain/records';
+import { categoryLabel } from '../i18n/categories';
 import { change, type Ports } from './ports';
 
 export function loadSettings(ports: Ports): Promise<Settings> {
@@ -25,8 +26,9 @@ export function countCategoryBills(ports: Ports, id: string): Promise<number> {
 export function saveCategory(ports: Ports, { id, name, color }: Omit<Category, 'builtIn'>): Promise<void> {
   return change(ports, async (sql) => {
     const categories = await listCategories(sql);
-    const namesake = categoryNamed(categories, name);
-    if (namesake && namesake.id !== id) throw new Refusal('categories.nameTaken', { name: namesake.name });
+    const namesake = categoryNamed(categories, name, categoryLabel);
+    if (namesake && namesake.id !== id)
+      throw new Refusal('categories.nameTaken', { name: categoryLabel(namesake, categories) });
     const builtIn = categories.some((category) => category.id === id && category.builtIn);
     await putCategories(sql, [{ id, name, color, builtIn }]);
   });

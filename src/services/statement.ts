@@ -13,7 +13,7 @@ import { categoryLabel } from '../i18n/categories';
 import { formatDay, formatMoney } from '../i18n/format';
 import { formatPeriod, narrowingsOf } from '../i18n/paymentFilter';
 import { formatRecurrence } from '../i18n/recurrence';
-import { t } from '../i18n/t';
+import { currentLanguage, t } from '../i18n/t';
 import { logFailure } from '../log/log';
 import type { Printer } from '../native/contracts/printer';
 import type { Ports } from './ports';
@@ -25,7 +25,7 @@ const PHOTO_PIXELS = 1200;
 
 function wording(): Wording {
   return {
-    language: t('statement.language'),
+    language: currentLanguage(),
     say: t as Wording['say'],
     money: formatMoney,
     day: (day) => formatDay(day),
@@ -62,7 +62,7 @@ export function headingOf({
 export function accountsOf(records: StatementRecords, shown: readonly Attachment[] = []): Account[] {
   const { subject, today, categories } = records;
   const numbers = groupBy(shown.keys(), (index) => shown[index]?.paymentId);
-  const categoryNames = new Map(categories.map((category) => [category.id, categoryLabel(category)]));
+  const categoryNames = new Map(categories.map((category) => [category.id, categoryLabel(category, categories)]));
   return records.currencies.map((currency) => {
     const own = <Item extends { currency: string }>(items: Item[]): Item[] =>
       items.filter((item) => item.currency === currency);

@@ -69,9 +69,10 @@ export async function quit() {
   engine.quit();
 }
 
-export async function launch() {
+export async function launch(beforeDrawing) {
   await quit();
   AppState.currentState = 'active';
+  beforeDrawing?.();
   await renderAsync(<App />);
   await screen.findAllByRole('heading', {}, { timeout: 30_000 });
   await wait(600);

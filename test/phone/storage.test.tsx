@@ -288,9 +288,9 @@ test.each(['an erase', 'a reinstall'])('the key is gone after %s', async (event)
   expect(user.keychain.size).toBe(0);
 });
 
-test('a German phone starts in euros, and reads its own way of writing them', async () => {
+test('a phone in Germany starts in euros, and reads its own way of writing them', async () => {
   getLocales.mockReturnValue([
-    { languageTag: 'de-DE', currencyCode: 'EUR', regionCode: 'DE', decimalSeparator: ',', digitGroupingSeparator: '.' },
+    { languageTag: 'en-DE', currencyCode: 'EUR', regionCode: 'DE', decimalSeparator: ',', digitGroupingSeparator: '.' },
   ]);
   await launch();
   await addBill({ ...WATER, amount: '1.250' });

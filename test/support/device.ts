@@ -12,7 +12,14 @@ export function fakeDevice(before = () => undefined) {
     key: null,
     now: () => new Date(device.clock),
     newId: () => `id-${String((ids += 1)).padStart(6, '0')}`,
-    locale: { tag: 'en-US', currency: 'USD', decimalMark: '.', grouping: ',', firstWeekday: 0 },
+    locale: {
+      tag: 'en-US',
+      languages: () => ['en-US'],
+      currency: 'USD',
+      decimalMark: '.',
+      grouping: ',',
+      firstWeekday: 0,
+    },
     receipts: {
       copyIn: ({ uri, sizeBytes }, name) => device.receipts.write(name, Buffer.alloc(sizeBytes, uri + name)),
       async write(name, bytes) {

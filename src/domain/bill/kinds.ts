@@ -74,6 +74,14 @@ type KindName = keyof typeof BILL_KINDS;
 
 const KIND_NAMES = Object.keys(BILL_KINDS) as KindName[];
 
+/** The same in every language. */
+const BRANDS: Partial<Record<KindName, string[]>> = {
+  creditCard: ['visa', 'mastercard', 'amex'],
+  streaming: ['netflix', 'disney', 'hulu', 'hbo', 'dazn', 'prime video', 'youtube'],
+  music: ['spotify', 'deezer', 'apple music'],
+  cloud: ['dropbox', 'onedrive'],
+};
+
 /** A word this long counts inside another too, as in a German compound. A shorter one, like "rent", must stand alone. */
 const COMPOUND_LETTERS = 5;
 
@@ -86,9 +94,10 @@ function spaced(text: string): string {
 /** Makes a guesser from each kind's comma-separated words. The longest word found in a title decides. */
 export function kindGuesser(wordsOf: (name: KindName) => string): (title: string) => BillKind | undefined {
   const clues = KIND_NAMES.flatMap((name) =>
-    wordsOf(name)
-      .split(',')
-      .map((word) => ({ word: spaced(word), kind: BILL_KINDS[name] })),
+    [...wordsOf(name).split(','), ...(BRANDS[name] ?? [])].map((word) => ({
+      word: spaced(word),
+      kind: BILL_KINDS[name],
+    })),
   )
     .sort((a, b) => b.word.length - a.word.length)
     .map(({ word, kind }) => ({ clue: word.length >= COMPOUND_LETTERS ? word : ` ${word} `, kind }));

@@ -19,7 +19,7 @@ interface CategoryFieldProps extends ValueProps<string> {
 function CategoryField({ categories, onChosen, ...name }: CategoryFieldProps): ReactElement {
   const { t } = useTranslation();
   const [adding, setAdding] = useState(!categories.some((category) => category.name === name.value));
-  const options = categories.map((category) => ({ value: category.name, label: categoryLabel(category) }));
+  const options = categories.map((category) => ({ value: category.name, label: categoryLabel(category, categories) }));
   return (
     <>
       <SelectField

@@ -4,6 +4,7 @@ import { categoryNamed, fallbackCategoryName } from '../../domain/categories';
 import { entryOf, type BillEntry } from '../../domain/ledger/editing';
 import { decimalText } from '../../domain/money/amounts';
 import type { Bill, Category, Day, Series, Settings } from '../../domain/records';
+import { categoryLabel } from '../../i18n/categories';
 import type { Ports } from '../../services/ports';
 import { loadCategories, loadSettings } from '../../services/settings';
 
@@ -36,7 +37,7 @@ export function billFormValues(
   { settings, categories, today, decimalMark }: BillFormContext,
 ): BillFormValues {
   const stored = bill.category
-    ? categoryNamed(categories, bill.category)
+    ? categoryNamed(categories, bill.category, categoryLabel)
     : categories.find(({ id }) => id === bill.categoryId);
   return {
     title: bill.title ?? '',

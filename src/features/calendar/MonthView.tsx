@@ -9,7 +9,7 @@ import { useMonth } from '../../context/calendar';
 import { GUTTER } from '../../design/tokens';
 import { monthSpan } from '../../domain/calendar/days';
 import type { Day, Month } from '../../domain/records';
-import { formatFullDay, formatMonth } from '../../i18n/format';
+import { formatFullDay, formatMonth, sentence } from '../../i18n/format';
 import type { MonthOverview } from '../../services/calendar';
 import { PaydayRow } from '../paydays/PaydayRow';
 import { DueGroup, TotalRow } from './DueGroup';
@@ -39,7 +39,7 @@ export function MonthView({ place, onMove }: { place: Place; onMove: (place: Pla
                 <TotalRow
                   key={total.currency}
                   label={t('calendar.monthTotal')}
-                  title={formatMonth(overview.month)}
+                  title={sentence(formatMonth(overview.month))}
                   range={monthSpan(overview.month)}
                   total={total}
                 />
@@ -61,7 +61,7 @@ export function MonthView({ place, onMove }: { place: Place; onMove: (place: Pla
 function ChosenDay({ overview }: { overview: MonthOverview }): ReactElement {
   const { t } = useTranslation();
   const { chosen, today } = overview;
-  const title = formatFullDay(chosen.day, today);
+  const title = sentence(formatFullDay(chosen.day, today));
   return (
     <Section title={title}>
       {chosen.count + chosen.paydays.length === 0 ? (

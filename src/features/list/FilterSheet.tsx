@@ -73,7 +73,7 @@ export function FilterSheet({ initial, categories, onApply, onClose }: FilterShe
         label={t('list.category')}
         options={[
           { value: '', label: t('list.anyCategory') },
-          ...categories.map((category) => ({ value: category.id, label: categoryLabel(category) })),
+          ...categories.map((category) => ({ value: category.id, label: categoryLabel(category, categories) })),
         ]}
         value={filter.categoryId ?? ''}
         onChange={(id) => set({ categoryId: id || undefined })}

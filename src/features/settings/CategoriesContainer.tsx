@@ -27,7 +27,7 @@ export function CategoriesContainer({ navigation }: RouteProps<'Categories'>): R
                 <LinkRow
                   key={category.id}
                   icon={<CategoryTile category={category} />}
-                  title={categoryLabel(category)}
+                  title={categoryLabel(category, categories)}
                   caption={category.builtIn ? t('categories.builtInTag') : undefined}
                   onPress={() => navigation.navigate('CategoryForm', { id: category.id })}
                 />

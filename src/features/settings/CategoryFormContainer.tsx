@@ -45,7 +45,7 @@ function CategoryForm({
   const stored = categories.find((category) => category.id === id);
   const others = categories.filter((category) => category !== stored);
   const initial = stored
-    ? { ...stored, name: categoryLabel(stored) }
+    ? { ...stored, name: categoryLabel(stored, categories) }
     : { name: '', color: colorForCategory(categories.length) };
   const [name, setName] = useState(initial.name);
   const [color, setColor] = useState(initial.color);
@@ -69,7 +69,10 @@ function CategoryForm({
   async function remove(to: Category): Promise<void> {
     const message =
       billCount > 0
-        ? t('categories.deleteMoves', { bills: t('counts.bills', { count: billCount }), name: categoryLabel(to) })
+        ? t('categories.deleteMoves', {
+            bills: t('counts.bills', { count: billCount }),
+            name: categoryLabel(to, categories),
+          })
         : t('categories.deleteEmpty');
     if (
       !(await confirm({
@@ -106,7 +109,7 @@ function CategoryForm({
           {billCount > 0 && (
             <SelectField
               label={t('categories.moveTo')}
-              options={others.map((other) => ({ value: other.id, label: categoryLabel(other) }))}
+              options={others.map((other) => ({ value: other.id, label: categoryLabel(other, categories) }))}
               value={heir.id}
               onChange={setHeirId}
             />

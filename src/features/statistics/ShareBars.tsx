@@ -26,7 +26,9 @@ interface Look {
 export function lookOf(by: PaymentGrouping, key: string, categories: CategoriesById): Look {
   if (by === 'method') return { label: t(`method.${key as Method}`) };
   const category = by === 'categoryId' ? categories.get(key) : undefined;
-  return category ? { label: categoryLabel(category), color: category.color } : { label: key };
+  return category
+    ? { label: categoryLabel(category, [...categories.values()]), color: category.color }
+    : { label: key };
 }
 
 interface ShareBarsProps {

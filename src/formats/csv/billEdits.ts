@@ -5,7 +5,6 @@ import { Ledger } from '../../domain/ledger/ledger';
 import { Unanswered } from '../../domain/ledger/questions';
 import type { Bill } from '../../domain/records';
 import { periodOf } from '../../domain/series/periods';
-import { nameKey } from '../../domain/text';
 import type { BillRow } from './billRows';
 import type { Draft } from './draft';
 import { isSavedFormOf } from './escaping';
@@ -52,7 +51,7 @@ export function compareRow(draft: Draft, row: BillRow, bill: Bill, by: Match['by
     autopay: either(row.autopay, old.autopay, false),
     ...(setsEnd && { endDate: row.endDate ?? null, endCount: row.endCount ?? null }),
   });
-  if (edit.category && nameKey(edit.category) === nameKey(old.category)) delete edit.category;
+  if (edit.category && draft.categories.find(edit.category)?.id === bill.categoryId) delete edit.category;
 
   const next = { ...old, ...edit };
   const changes = (Object.keys(edit) as (keyof Editable)[]).map((column): Update['changes'][number] => {

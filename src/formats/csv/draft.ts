@@ -1,4 +1,4 @@
-import { categoryResolver, type CategoryResolver } from '../../domain/categories';
+import { categoryResolver, type CategoryResolver, type LabelOf } from '../../domain/categories';
 import { Ledger } from '../../domain/ledger/ledger';
 import { LIMITS } from '../../domain/limits';
 import { Refusal } from '../../domain/problems';
@@ -35,11 +35,12 @@ export class Draft {
     readonly stored: Stored,
     readonly choices: ImportChoices,
     readonly stamp: Stamp,
+    labelOf?: LabelOf,
   ) {
     // The preview shows what these questions are about.
     const answers = { currency: true, removal: true, surplus: 'overpay' } as const;
     this.ledger = new Ledger({ ...stored, attachments: [], methods: new Map() }, stamp, answers);
-    this.categories = categoryResolver(stored.categories, stamp.newId);
+    this.categories = categoryResolver(stored.categories, stamp.newId, labelOf);
     this.categoryNames = new Map(stored.categories.map(({ id, name }) => [id, name]));
   }
 

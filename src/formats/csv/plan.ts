@@ -1,3 +1,4 @@
+import type { LabelOf } from '../../domain/categories';
 import { sumOf } from '../../domain/collections';
 import { BUILT_IN_CATEGORIES, defaultSettings } from '../../domain/defaults';
 import { type GroupingMark } from '../../domain/money/amounts';
@@ -25,6 +26,7 @@ export interface Surroundings {
   stored?: Stored;
   grouping?: GroupingMark;
   remembered?: RememberedLayouts;
+  labelOf?: LabelOf;
 }
 
 // Each answer plans afresh, and a large file should be taken apart only once.
@@ -80,7 +82,7 @@ export function* planInSteps(
   files: readonly CsvFile[],
   choices: ImportChoices,
   stamp: Stamp,
-  { stored = emptyApp(), grouping = ',', remembered = [] }: Surroundings = {},
+  { stored = emptyApp(), grouping = ',', remembered = [], labelOf }: Surroundings = {},
 ): Steps<ImportPlan | ImportQuestion> {
   try {
     const sheets = yield* stretch(
@@ -88,7 +90,7 @@ export function* planInSteps(
       0.2,
       mapInSteps(files, (file, index) => sheetFrom(file, String(index), choices, remembered, stamp.today)),
     );
-    const draft = new Draft(stored, choices, stamp);
+    const draft = new Draft(stored, choices, stamp, labelOf);
     draft.report.rowCount = sumOf(sheets, ({ rows }) => rows.length);
     const conventions: Conventions = { choices, grouping, today: stamp.today, currency: stored.settings.currency };
 

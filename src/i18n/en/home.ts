@@ -42,6 +42,8 @@ export const home = {
     payAmount: 'Pay {{amount}}',
     payOldest: 'Pay\noldest',
     payOldestName: 'Pay oldest: {{title}}, {{amount}}, due {{day}}',
+    payNext: 'Pay\nnext',
+    payNextName: 'Pay next: {{title}}, {{amount}}, due {{day}}',
     paidOn: 'Paid {{day}}',
     autopaid: 'Recorded by autopay',
     bouncedName: "Didn't go through: {{title}}, {{amount}}, {{day}}",

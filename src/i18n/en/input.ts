@@ -21,6 +21,5 @@ export const input = {
     dateInFuture: 'A payment date can be at most 1 day in the future.',
     instantInvalid: 'Expected a date and time.',
     offsetsMissing: 'Choose at least one day, or turn reminders off.',
-    recurrenceUnknown: '“{{typed}}” is not supported. Use a schedule such as none, weekly, monthly or every 2 weeks.',
   },
 } as const;

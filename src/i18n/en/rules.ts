@@ -61,7 +61,8 @@ export const rules = {
     },
     surplus: {
       title: 'Record an overpayment?',
-      message: 'This is {{amount}} more than the bill. As an overpayment, the remaining balance will show 0.',
+      message:
+        'This is {{amount}} more than is left on the bill. As an overpayment, the remaining balance will show 0.',
       split: 'Toward later bills, it is recorded as:',
       share: '{{amount}} for {{day}}',
       overpay: 'Record overpayment',

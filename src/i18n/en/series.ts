@@ -8,7 +8,7 @@ export const series = {
     endsAfter_one: 'Ends after {{count}} bill',
     endsAfter_other: 'Ends after {{count}} bills',
     yearTotal: 'Total in {{year}}',
-    yearPaid: '{{amount}} paid so far',
+    yearPaid: '{{amount}} of it is paid',
     yearExpected: '{{amount}} of it is expected',
     amounts: 'Amounts',
     steady: '{{amount}} each time',

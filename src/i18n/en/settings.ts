@@ -4,6 +4,9 @@ export const settings = {
     paydaysHint: 'See what you need before the next one',
     lock: 'App lock',
     lockHint: 'Face, fingerprint or passcode',
+    language: 'Language',
+    deviceLanguage: 'Same as the device',
+    languageFailed: 'That language could not be loaded. Check the connection and try again.',
     appearance: 'Appearance',
     appearances: { system: 'System', light: 'Light', dark: 'Dark' },
     general: 'General',
@@ -62,6 +65,6 @@ export const settings = {
     aiTitle: 'What AI Entry sends',
     ai: 'Nothing, unless you turn it on. When you tap Send, your sentence, today’s date and up to 50 open bills (id, title, company, amount, remaining balance and due date) go straight to the provider you chose. Your API key stays in the device keychain and goes only to that provider.',
     moveTitle: 'A new phone needs a backup',
-    move: 'Your records are left out of iCloud and Google backups. Create a JSON backup in Settings › Data, keep it somewhere safe, and restore it on the new phone. It holds neither receipts nor your API key, and it is not encrypted.',
+    move: 'Your records are left out of iCloud and Google backups. Create an archive in Settings › Data, keep it somewhere safe, and restore it on the new phone. It holds your receipts but not your API key, and it is not encrypted.',
   },
 } as const;

@@ -1,7 +1,5 @@
 export const statement = {
   statement: {
-    /** The tag of the language that these words are in. */
-    language: 'en',
     title: 'Statement',
     name: 'Statement: {{title}}',
     madeOn: 'As of {{day}}',

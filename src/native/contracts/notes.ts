@@ -1,4 +1,4 @@
-export type NoteName = 'log' | 'receipts';
+export type NoteName = 'log' | 'receipts' | 'display';
 
 /** Small texts that are kept outside the database, because they are needed when it will not open. */
 export interface Notes {

@@ -1,0 +1,160 @@
+import type { ai as english } from '../en/ai';
+import type { Translation } from '../messages';
+
+export const ai: Translation<typeof english> = {
+  ai: {
+    title: 'KI-Eingabe',
+    toggleHint: 'Schreib einen Satz, statt ein Formular auszufüllen. Gespeichert wird erst, wenn du bestätigst.',
+    consentTitle: 'KI-Eingabe einschalten?',
+    consent:
+      'Wenn du auf „Senden“ tippst, gehen dein Satz, das heutige Datum und bis zu 50 offene Rechnungen (ID, Titel, Empfänger, Betrag, Restbetrag und Fälligkeit) an {{host}}. Mehr wird nicht gesendet, und vorher gar nichts.',
+    consentWithoutAddress:
+      'Wenn du auf „Senden“ tippst, gehen dein Satz, das heutige Datum und bis zu 50 offene Rechnungen (ID, Titel, Empfänger, Betrag, Restbetrag und Fälligkeit) an den Anbieter deiner Wahl. Mehr wird nicht gesendet, und vorher gar nichts.',
+    turnOn: 'Einschalten',
+    provider: 'Anbieter',
+    chooseProvider: 'Anbieter wählen',
+    customProvider: 'Anderer (OpenAI-kompatibel)',
+    baseUrl: 'Basis-URL',
+    baseUrlHint: 'Jede Adresse, die Chat Completions annimmt.',
+    model: 'Modellname',
+    modelHint: 'So, wie dein Anbieter ihn nennt.',
+    apiKey: 'API-Schlüssel',
+    keyMask: '••••••••••••',
+    keyStored: 'Für {{origin}} ist ein Schlüssel gespeichert. Lass das Feld leer, um ihn zu behalten.',
+    noKeyStored: 'Kein Schlüssel gespeichert.',
+    keyHint: 'Bleibt im Schlüsselbund des Geräts und kommt in kein Backup.',
+    keyHintBrowser: 'Ein Browser behält den Schlüssel nur, bis du die Seite schließt oder neu lädst.',
+    keyHintOwnServer: 'Verlangt dein Server keinen Schlüssel, gib irgendein Wort ein.',
+    removeKey: 'Schlüssel entfernen',
+    removeKeyTitle: 'API-Schlüssel entfernen?',
+    removeKeyMessage:
+      'Der Schlüssel für {{origin}} wird von diesem Gerät gelöscht. Die KI-Eingabe kann erst wieder senden, wenn du einen Schlüssel eingibst.',
+    remove: 'Entfernen',
+    ownServerOnPhone: '{{name}} läuft auf deinem Computer. Ein Handy erreicht ihn nur über eine HTTPS-Adresse.',
+    ownServerSteps:
+      'Zum Beispiel so: Installiere Tailscale auf beiden Geräten, führe am Computer „tailscale serve {{port}}“ aus und gib die angezeigte Adresse mit /v1 am Ende ein.',
+    ollamaStep: 'Starte Ollama mit OLLAMA_HOST=0.0.0.0, sonst lehnt es diese Adresse ab.',
+    thisPhone: 'Diese Adresse ist das Handy selbst. Gib für einen Server auf deinem Computer dessen HTTPS-Adresse ein.',
+    openSettings: 'KI-Einstellungen öffnen',
+    recipient: 'Deine Sätze und offenen Rechnungen gehen an {{host}}.',
+    test: 'Testen',
+    testOff: 'Zum Testen muss die KI-Eingabe eingeschaltet sein.',
+    testHint: '„Testen“ speichert diese Einstellungen und sendet eine kurze Anfrage ohne Rechnungen.',
+    testOk: 'Es klappt: Das Modell hat geantwortet.',
+    saved: 'KI-Einstellungen gespeichert.',
+    urlMissing: 'Gib die Basis-URL des Anbieters ein.',
+    urlInvalid: 'Gib eine einfache Adresse wie https://api.example.com/v1 ein, ohne Passwort und ohne „?“-Teil.',
+    urlNotHttps: 'Die Adresse muss mit https:// beginnen, außer sie liegt auf diesem Gerät (localhost).',
+    modelMissing: 'Gib einen Modellnamen ein.',
+    keyInvalid:
+      'Das ist kein API-Schlüssel: Er enthält Leerzeichen, Anführungszeichen oder Sonderzeichen oder ist zu lang.',
+    off: 'Die KI-Eingabe ist ausgeschaltet.',
+    notSetUp: 'Die KI-Eingabe braucht einen Anbieter und einen Modellnamen.',
+    noKey: 'Die KI-Eingabe braucht deinen API-Schlüssel.',
+    keyElsewhere:
+      'Der gespeicherte Schlüssel gehört zu {{origin}} und wird nicht an diese Adresse gesendet. Gib ihn noch einmal ein.',
+    setUp: 'KI-Eingabe einrichten',
+    text: 'Beschreib eine Rechnung oder Zahlung',
+    textMissing: 'Schreib zuerst einen Satz.',
+    send: 'Senden',
+    clear: 'Leeren',
+    waiting: 'Warten auf den Anbieter…',
+    textHint: 'Du bekommst einen Entwurf zum Prüfen. Gespeichert wird erst, wenn du bestätigst.',
+    request: 'Die Anfrage',
+    requestHead: 'Modell: {{model}}. Dein API-Schlüssel steht im Authorization-Header.',
+    roles: { user: 'Deine Daten', system: 'Die Anweisung, für alle gleich' },
+    examplesTitle: 'Zum Beispiel',
+    examples: [
+      'heute 45 für Strom bezahlt',
+      'Wasser 38,20 fällig am 15.',
+      'Miete 900 monatlich, immer am 1.',
+      'Fitnessstudio 24 alle zwei Wochen ab Freitag, per Lastschrift',
+    ],
+    showRequest: 'Zeigen, was gesendet wird',
+    hideRequest: 'Anfrage ausblenden',
+    problems: {
+      cancelled: 'Die Anfrage wurde abgebrochen.',
+      timeout: 'Keine Antwort nach 20 Sekunden. Versuch es noch einmal.',
+      offline: 'Die KI-Eingabe erreicht deinen Anbieter nicht. Prüfe, ob du online bist und die Basis-URL stimmt.',
+      serverStopped:
+        'Unter der Adresse deines Servers antwortet nichts. Er läuft wohl nicht: Starte ihn oder prüfe die Basis-URL.',
+      originRefused:
+        'Der Server läuft, lehnt aber Anfragen von dieser Seite ab. Erlaube sie in seinen CORS-Einstellungen (bei Ollama: OLLAMA_ORIGINS und OLLAMA_HOST).',
+      connectionLost: 'Die Verbindung ist abgerissen, bevor die Antwort ganz da war. Sende noch einmal.',
+      tooLarge: 'Die Antwort war größer als die erlaubten 256 KB.',
+      keyRejected: 'API-Schlüssel abgelehnt. Prüfe ihn unter Einstellungen › KI-Eingabe.',
+      keyLimit: 'Dieser API-Schlüssel hat sein Ausgabenlimit erreicht. Erhöhe es bei deinem Anbieter.',
+      keyNotAllowed:
+        'Dieser API-Schlüssel darf das Modell nicht nutzen. Prüfe seine Rechte oder wähle ein anderes Modell.',
+      workspaceMissing:
+        'Dieser API-Schlüssel gehört zu keinem bestimmten Workspace. Erstelle beim Anbieter einen Schlüssel für einen Workspace und gib diesen ein.',
+      noCredit: 'Dein Guthaben beim Anbieter ist aufgebraucht.',
+      spendLimit:
+        'Dein Konto oder Workspace beim Anbieter hat das Ausgabenlimit erreicht. Erhöhe es oder warte, bis es zurückgesetzt wird.',
+      quotaUsed:
+        'Dein Kontingent beim Anbieter ist aufgebraucht. Warte, bis es zurückgesetzt wird, oder prüfe deinen Tarif.',
+      rateLimited: 'Zu viele Anfragen an den Anbieter. Warte eine Minute und sende dann noch einmal.',
+      promptTooLong:
+        'Die Anfrage ist für dieses Modell zu lang. Vergrößere seinen Kontext auf dem Server oder wähle ein anderes Modell.',
+      modelLoading: 'Das Modell lädt noch. Warte kurz und sende dann noch einmal.',
+      noModelLoaded: 'Auf dem Server ist kein Modell geladen. Lade eines und sende dann noch einmal.',
+      notFound: 'Der Anbieter kennt das Modell oder die Adresse nicht. Prüfe Modellname und Basis-URL.',
+      forbidden: 'Der Anbieter hat die Anfrage abgelehnt, vielleicht wegen deiner Region oder seiner Inhaltsregeln.',
+      badRequest: 'Der Anbieter konnte die Anfrage nicht verarbeiten. Prüfe, ob das Modell ein Chat-Modell ist.',
+      providerTimeout: 'Das Modell hat dem Anbieter nicht rechtzeitig geantwortet. Versuch es noch einmal.',
+      serverError: 'Der Anbieter meldet einen Serverfehler. Sende später noch einmal.',
+      notChat: 'Diese Adresse antwortet nicht wie ein KI-Anbieter. Prüfe die Basis-URL.',
+      empty: 'Die Antwort des Modells war leer.',
+      filtered: 'Der Inhaltsfilter des Anbieters hat die Antwort zurückgehalten.',
+      cutShort: 'Die Antwort wurde abgeschnitten. Das Modell braucht wohl ein höheres Ausgabelimit oder mehr Kontext.',
+    },
+    draft: {
+      bill: 'Entwurf: Rechnung',
+      payment: 'Entwurf: Zahlung',
+      confirm: 'Bestätigen',
+      discard: 'Verwerfen',
+      notSaved: 'Noch nicht gespeichert. Prüfe alles und tippe auf „Bestätigen“.',
+      youTyped: 'Deine Eingabe: „{{text}}“',
+      unclear: 'Das war unklar, deshalb wurde nichts ausgefüllt.',
+      invalid: 'Die Antwort war unbrauchbar, deshalb wurde nichts ausgefüllt.',
+      whatNext: 'Trag es hier ein oder tippe auf „Verwerfen“ und sende noch einmal. Dein Satz bleibt erhalten.',
+      kind: 'Eintragen als',
+      kinds: { bill: 'Neue Rechnung', payment: 'Zahlung' },
+      forBill: 'Rechnung',
+      chooseBill: 'Rechnung wählen',
+      billMissing: 'Wähle die Rechnung, die bezahlt wurde.',
+      balance: 'Offen: vorher {{before}}, danach {{after}}',
+      defaulted: 'Mit Standardwerten ausgefüllt: {{fields}}.',
+    },
+    unsent: {
+      old: '„{{title}}“ war am {{due}} fällig. Rechnungen, die älter als 60 Tage sind, werden nicht gesendet. Der Anbieter kannte sie daher nicht.',
+      beyondLimit:
+        '„{{title}}“ ist am {{due}} fällig. Gesendet werden nur die 50 Rechnungen, deren Fälligkeit am nächsten liegt. Der Anbieter kannte sie daher nicht.',
+      paid: '„{{title}}“ ist schon bezahlt, zuletzt am {{paidOn}}. Bezahlte Rechnungen werden nicht gesendet.',
+      choose: 'Diese Rechnung wählen',
+    },
+    caution: {
+      justPaid:
+        'Für diese Serie wurde gerade erst gezahlt: {{amount}} am {{day}}, für die Rechnung zum {{paidDue}}. Mit „Bestätigen“ bezahlst du auch die zum {{due}}.',
+      justAutopaid:
+        'Für diese Serie wurde gerade erst abgebucht: {{amount}} am {{day}}, für die Rechnung zum {{paidDue}}. Mit „Bestätigen“ bezahlst du auch die zum {{due}}.',
+      likePayment: 'Für diese Rechnung ist schon eine Zahlung über {{amount}} am {{day}} erfasst.',
+      overpays: 'Das sind {{amount}} mehr, als noch offen ist.',
+      namesakes_one: 'Eine weitere offene Rechnung heißt genauso, fällig am {{day}}. Prüfe, ob dies die richtige ist.',
+      namesakes_other:
+        '{{count}} weitere offene Rechnungen heißen genauso, die erste fällig am {{day}}. Prüfe, ob dies die richtige ist.',
+      otherAmount: 'Der Betrag weicht von den Zahlen in deinem Satz ab.',
+      noAmount: 'Du hast keine Zahl genannt. Prüfe den Betrag.',
+      estimateOnly:
+        'Du hast keine Zahl genannt, und {{amount}} ist nur geschätzt. Gib ein, was du wirklich bezahlt hast.',
+      instalmentOnly: 'Du hast keine Zahl genannt. Laut Ratenplan sind jetzt {{amount}} fällig.',
+      otherCurrency:
+        'Du hast „{{typed}}“ geschrieben, die Rechnung lautet aber auf {{currency}}. Beträge werden nie umgerechnet.',
+      otherYear: 'Das Datum ist der {{day}}, du hast aber {{year}} geschrieben. Prüfe das Jahr.',
+      farDay: 'Der {{day}} liegt weit weg von heute. Prüfe das Jahr.',
+      autopay:
+        'Die Abbuchung ist eingeschaltet, obwohl du sie nicht genannt hast. Die Rechnung würde von selbst als bezahlt gelten und nie überfällig werden.',
+      duplicate: 'Vielleicht doppelt: „{{title}}“ über {{amount}} ist schon zum {{day}} eingetragen.',
+    },
+  },
+};

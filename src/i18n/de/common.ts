@@ -1,0 +1,57 @@
+import type { common as english } from '../en/common';
+import type { Translation } from '../messages';
+
+export const common: Translation<typeof english> = {
+  appName: 'Household Bills',
+  and: ' und ',
+  about: 'ca. {{amount}}',
+  actions: {
+    save: 'Speichern',
+    cancel: 'Abbrechen',
+    back: 'Zurück',
+    close: 'Schließen',
+    done: 'Fertig',
+    edit: 'Ändern',
+    delete: 'Löschen',
+    remove: 'Entfernen',
+    undo: 'Rückgängig',
+    retry: 'Erneut versuchen',
+    dismiss: 'Ausblenden',
+    openSettings: 'Einstellungen öffnen',
+  },
+  tabs: {
+    Home: 'Start',
+    Bills: 'Rechnungen',
+    Calendar: 'Kalender',
+    Statistics: 'Statistik',
+    Settings: 'Einstellungen',
+  },
+  loading: 'Lädt',
+  optional: 'optional',
+  counts: {
+    bills_one: '{{count}} Rechnung',
+    bills_other: '{{count, number}} Rechnungen',
+    payments_one: '{{count}} Zahlung',
+    payments_other: '{{count, number}} Zahlungen',
+    days_one: '{{count}} Tag',
+    days_other: '{{count}} Tage',
+  },
+  leave: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingaben sind noch nicht gespeichert.',
+    discard: 'Verwerfen',
+    stay: 'Weiter bearbeiten',
+  },
+  status: { unpaid: 'Unbezahlt', partial: 'Teilweise', paid: 'Bezahlt', overdue: 'Überfällig' },
+  reminderMode: { global: 'Standard', off: 'Aus', custom: 'Eigene' },
+  method: { cash: 'Bar', card: 'Karte', bank_transfer: 'Überweisung', direct_debit: 'Lastschrift', other: 'Sonstige' },
+  due: {
+    today: 'heute fällig',
+    in_one: 'morgen fällig',
+    in_other: 'in {{count}} Tagen fällig',
+    on: 'fällig am {{day}}',
+    overdue_one: '1 Tag überfällig',
+    overdue_other: '{{count}} Tage überfällig',
+    overdueSince: 'überfällig seit {{day}}',
+  },
+};

@@ -1,0 +1,57 @@
+import type { common as english } from '../en/common';
+import type { Translation } from '../messages';
+
+export const common: Translation<typeof english> = {
+  appName: 'Household Bills',
+  and: ' y ',
+  about: 'aprox. {{amount}}',
+  actions: {
+    save: 'Guardar',
+    cancel: 'Cancelar',
+    back: 'Atrás',
+    close: 'Cerrar',
+    done: 'Listo',
+    edit: 'Editar',
+    delete: 'Eliminar',
+    remove: 'Quitar',
+    undo: 'Deshacer',
+    retry: 'Reintentar',
+    dismiss: 'Ocultar',
+    openSettings: 'Abrir ajustes del sistema',
+  },
+  tabs: { Home: 'Inicio', Bills: 'Facturas', Calendar: 'Calendario', Statistics: 'Estadísticas', Settings: 'Ajustes' },
+  loading: 'Cargando',
+  optional: 'opcional',
+  counts: {
+    bills_one: '{{count}} factura',
+    bills_other: '{{count, number}} facturas',
+    payments_one: '{{count}} pago',
+    payments_other: '{{count, number}} pagos',
+    days_one: '{{count}} día',
+    days_other: '{{count}} días',
+  },
+  leave: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que has escrito no se ha guardado.',
+    discard: 'Descartar',
+    stay: 'Seguir editando',
+  },
+  status: { unpaid: 'Sin pagar', partial: 'Parcial', paid: 'Pagada', overdue: 'Vencida' },
+  reminderMode: { global: 'Generales', off: 'Ninguno', custom: 'Propios' },
+  method: {
+    cash: 'Efectivo',
+    card: 'Tarjeta',
+    bank_transfer: 'Transferencia',
+    direct_debit: 'Domiciliación',
+    other: 'Otro',
+  },
+  due: {
+    today: 'vence hoy',
+    in_one: 'vence mañana',
+    in_other: 'vence en {{count}} días',
+    on: 'para el {{day}}',
+    overdue_one: 'venció ayer',
+    overdue_other: 'venció hace {{count}} días',
+    overdueSince: 'venció el {{day}}',
+  },
+};
