@@ -1,92 +1,226 @@
 import { readFileSync } from 'node:fs';
+import { de } from '../src/i18n/de';
+import { es } from '../src/i18n/es';
+import { i18n } from '../src/i18n/t';
 import { GOOD_KEY, payTheNamedBill } from '../test/support/provider';
+import { tourHousehold } from './tourHousehold';
 
-/** Walks through every screen, from a fresh install, and calls `visit` with the name of each. */
-export async function tour(app, provider, backup, visit) {
-  await app.heading('No bills yet').waitFor();
+const SHEET = 'Name,Cost,Due Date,Paid,Category\nSauna,25,03/04/2027,no,Sport\nSwim club,free,04/05/2027,no,\n';
+
+/** The driver's actions by message key, so that one walk serves every language. */
+function speaking(app, language) {
+  for (const [name, words] of Object.entries({ de, es })) i18n.addResourceBundle(name, 'translation', words);
+  const say = i18n.getFixedT(language);
+  const starting = (key, values) => new RegExp(`^${say(key, values)}(,|$)`);
+  const button = (key, values) => app.button(starting(key, values)).first();
+  return {
+    say,
+    button,
+    tap: (key, values) => button(key, values).click(),
+    ready: (key, values) => button(key, values).click({ trial: true }),
+    sees: (key, values) => app.text(say(key, values)).first().waitFor(),
+    tab: (name) => app.tab(say(`tabs.${name}`)),
+    choose: (key) =>
+      app.page
+        .getByRole('radio', { name: say(key), exact: true })
+        .first()
+        .click(),
+    answer: (key) => app.answer(say(key)),
+    fill: (key, value) => app.fill({ [say(key)]: value }),
+    pick: (key, files) => app.pick(starting(key), files),
+    back: () => app.tap(say('actions.back')),
+  };
+}
+
+async function setUp({ app, provider, backup, visit, say, tap, ready, sees, tab, answer, fill, pick, back }) {
+  await sees('home.emptyTitle');
   await visit('empty');
-  await app.restore(backup);
+  await tab('Settings');
+  await tap('data.title');
+  await pick('backup.restore', { 'backup.json': backup });
+  await app.dialog().waitFor();
+  await visit('restore');
+  await answer('backup.replaceConfirm');
+  await ready('data.erase');
+  await back();
+
   provider.reply = payTheNamedBill;
-  await app.setUpAi(provider.url, GOOD_KEY);
-  await app.tap('Dismiss');
-  await app.region('Next up').waitFor();
+  await tap('ai.title');
+  await fill('ai.baseUrl', provider.url);
+  await fill('ai.model', 'test-model');
+  await fill('ai.apiKey', GOOD_KEY);
+  await app.toggle(say('ai.title')).click();
+  await answer('ai.turnOn');
+  await visit('ai-settings');
+  await tap('actions.save');
+  await tap('actions.dismiss');
+}
+
+async function home({ app, visit, say, tap, ready, sees, tab, answer, fill, pick, back }) {
+  await tab('Home');
+  await sees('home.nextUp');
   await visit('home');
 
-  await app.region('Partially paid').getByRole('button', { name: /^Rent/ }).first().click();
-  await app.button('Edit').waitFor();
-  await visit('bill');
-  await app.tap('Record Payment');
-  await app.fill({ Amount: '200' });
-  await app.pick('Attach file', { 'receipt.png': readFileSync('assets/icon.png') });
-  await app.button('Remove receipt 1').waitFor();
-  await app.field('Amount').scrollIntoViewIfNeeded();
+  await tap('ai.title');
+  await ready('ai.send');
+  await visit('ai-sheet');
+  await fill('ai.text', say('ai.examples.0'));
+  await tap('ai.send');
+  await sees('ai.draft.payment');
+  await visit('ai-draft');
+  await tap('ai.draft.discard');
+
+  await tap('billForm.titles.electricity');
+  await sees('estimate.note');
+  await visit('estimate');
+  await tap('estimate.confirm');
+  await sees('estimate.paysNothing');
+  await visit('confirm-amount');
+  await tap('actions.cancel');
+  await back();
+
+  await app.region(say('home.nextUp')).getByRole('button').first().click();
+  await sees('bill.details');
+  await visit('overdue-bill');
+  await tap('payment.record');
+  await fill('payment.amount', '200');
+  await pick('receipts.file', { 'receipt.png': readFileSync('assets/icon.png') });
+  await ready('receipts.removeNumber', { number: 1 });
   await visit('payment');
-  await app.tap('Save');
-  await app.button('Undo').click({ trial: true });
+  await tap('actions.save');
+  await ready('actions.undo');
   await visit('toast');
-  await app.tap('Dismiss');
-  await app.tap('Open receipt 1');
-  await app.button('Share').waitFor();
+  await tap('receipts.open', { number: 1 });
+  await ready('receipts.share');
   await visit('receipt');
-  await app.back();
-  await app.tap('Delete');
+  await back();
+  await tap('actions.delete');
   await app.dialog().waitFor();
   await visit('dialog');
-  await app.answer('Cancel');
-  await app.back();
+  await answer('actions.cancel');
+  await back();
+}
 
-  await app.tap('Add Bill');
-  await app.choose('Custom');
-  await app.tap('Save');
-  await app.text('Enter a title.').waitFor();
-  await visit('bill-form');
-  await app.tap('Cancel');
-  await app.answer('Discard');
-
-  await app.tap('AI Entry');
-  await app.button('Send').click({ trial: true });
-  await visit('ai-sheet');
-  await app.field('Describe a bill or a payment').fill('paid electricity 45 today');
-  await app.tap('Send');
-  await app.text(/^Balance /).waitFor();
-  await visit('ai-draft');
-  await app.tap('Discard');
-
-  await app.tab('Bills');
-  await app.rows().first().waitFor();
+async function bills({ visit, say, tap, ready, sees, tab, choose, answer, fill, back }) {
+  await tab('Bills');
+  await sees('list.select.start');
   await visit('bills');
-  await app.tap('Filters');
-  await app.button('Apply').click({ trial: true });
+  await tap('list.filters');
+  await ready('list.apply');
   await visit('filters');
-  await app.tap('Close');
-  await app.tab('Statistics');
-  await app.heading('Recent payments').waitFor();
-  await visit('statistics');
-  await app.tab('Settings');
-  await app.toggle('Global reminders').waitFor();
-  await visit('settings');
+  await tap('actions.close');
 
-  await app.settingsPage('Categories');
-  await app.button('Add Category').waitFor();
-  await visit('categories');
-  await app.tap('Add Category');
-  await app.field('Name').waitFor();
-  await visit('category-form');
-  await app.tap('Cancel');
-  await app.back();
-  await app.settingsPage('AI Entry');
-  await app.field('Base URL').waitFor();
-  await visit('ai-settings');
-  await app.tap('Close');
-  await app.settingsPage('Privacy');
-  await visit('privacy');
-  await app.back();
-  await app.settingsPage('Data');
-  await app.button(/^Import CSV/).waitFor();
-  await visit('data');
-  await app.pick(/^Import CSV/, {
-    'sheet.csv': 'Name,Cost,Due Date,Paid,Category\nGym,25,2027-04-01,no,Sport\nSwim club,free,2027-04-02,no,\n',
-  });
-  await app.button('Import').click({ trial: true });
+  await fill('list.search', say('billForm.titles.dentist'));
+  await tap('billForm.titles.dentist');
+  await sees('plan.change');
+  await visit('bill');
+  await tap('plan.change');
+  await sees('plan.editHint');
+  await visit('instalments');
+  await tap('actions.cancel');
+  await tap('bill.statement');
+  await ready('statement.printOrSave');
+  await visit('statement');
+  await back();
+  await back();
+  await tap('list.clearSearch');
+
+  await tap('list.select.start');
+  await tap('list.select.named', { which: '.*' });
+  await visit('selection');
+  await tap('list.select.pay');
+  await sees('list.select.payToday');
+  await visit('pay-selected');
+  await answer('actions.cancel');
+  await tap('actions.cancel');
+
+  await choose('list.views.recurring');
+  await sees('list.headline.cost');
+  await visit('recurring');
+  await fill('list.search', say('billForm.titles.streaming'));
+  await tap('billForm.titles.streaming');
+  await sees('series.coming');
+  await visit('series');
+  await back();
+
+  await tap('bill.add');
+  await sees('billForm.more');
+  await visit('new-bill');
+  await choose('recurrence.custom');
+  await tap('billForm.more');
+  await tap('actions.save');
+  await sees('input.titleMissing');
+  await visit('bill-form');
+  await tap('actions.cancel');
+  await answer('leave.discard');
+}
+
+async function overviews({ visit, tap, ready, sees, tab, choose, back }) {
+  await tab('Calendar');
+  await sees('calendar.monthTotal');
+  await visit('calendar');
+  await tap('calendar.monthTotal');
+  await ready('actions.back');
+  await visit('dues');
+  await back();
+  await choose('calendar.views.periods');
+  await sees('calendar.periodTotal');
+  await visit('pay-periods');
+
+  await tab('Statistics');
+  await sees('statistics.categories');
+  await visit('statistics');
+  await tap('statistics.allPayments');
+  await sees('paymentList.total');
+  await visit('payments');
+  await tap('paymentList.filters');
+  await ready('paymentList.apply');
+  await visit('payment-filters');
+  await tap('actions.close');
+  await back();
+}
+
+async function settings({ app, visit, tap, ready, sees, tab, pick, back }) {
+  async function open(key, sign, screen) {
+    await tap(key);
+    await sees(sign);
+    await visit(screen);
+  }
+  await tab('Settings');
+  await sees('reminders.global');
+  await visit('settings');
+  await open('paydays.title', 'paydays.add', 'paydays');
+  await open('paydays.usualName', 'paydays.delete', 'payday-form');
+  await tap('actions.cancel');
+  await back();
+  await open('categories.title', 'categories.builtInTag', 'categories');
+  await open('categories.add', 'categories.colors.green', 'category-form');
+  await tap('actions.cancel');
+  await back();
+  await open('lock.title', 'lock.unavailable', 'lock');
+  await back();
+  await open('privacy.title', 'privacy.aiTitle', 'privacy');
+  await back();
+
+  await open('data.title', 'data.csvSection', 'data');
+  await open('log.title', 'log.about', 'log');
+  await back();
+  await pick('csv.import', { 'sheet.csv': SHEET });
+  await app.page.getByRole('radio').first().click();
+  await visit('import-question');
+  await tap('csv.continue');
+  await ready('csv.confirm');
   await visit('import');
+  await open('csv.columnsTitle', 'csv.hasHeader', 'import-columns');
+  await tap('csv.continue');
+  await open('csv.confirm', 'csv.doneTitle', 'import-done');
+  await tap('actions.done');
+  await open('points.title', 'points.causes.import', 'restore-points');
+}
+
+/** Walks through every screen, from a fresh install, and calls `visit` with the name of each. */
+export async function tour(app, provider, { language = 'en', ...household }, visit) {
+  const actions = speaking(app, language);
+  const walk = { app, provider, visit, backup: await tourHousehold(actions.say, household), ...actions };
+  for (const part of [setUp, bills, overviews, home, settings]) await part(walk);
 }

@@ -1,18 +1,18 @@
-// Usage: screenshots.ts [FOLDER [WIDTH [TEXT_PERCENT]]]. Without a folder it writes the README's pictures.
+// Usage: screenshots.ts [FOLDER [WIDTH [TEXT_PERCENT [LOCALE]]]]. Without a folder it writes the README's pictures.
 import { chromium } from '@playwright/test';
 import { Driver } from '../e2e/driver';
 import { tour } from '../e2e/tour';
-import { backupOf, SAMPLE_BILLS, withExtremes } from '../test/support/backups';
+import { TOUR_DAY } from '../e2e/tourHousehold';
 import { startProvider } from '../test/support/provider';
 import { launchOptions } from './chromium';
 import { serve } from './serve';
 
-const [folder, width = '390', textPercent = '100'] = process.argv.slice(2);
-const IN_README = ['light-home', 'light-bill', 'dark-ai-draft', 'dark-statistics'];
+const [folder, width = '390', textPercent = '100', locale = 'en-US'] = process.argv.slice(2);
+const IN_README = ['light-home', 'light-calendar', 'light-bill', 'light-bills', 'dark-ai-draft', 'dark-statistics'];
 
 async function main() {
   const [site, provider, browser] = await Promise.all([serve(0), startProvider(), chromium.launch(launchOptions())]);
-  const bills = width === '390' && textPercent === '100' ? SAMPLE_BILLS : withExtremes(SAMPLE_BILLS);
+  const household = { language: locale.slice(0, 2), extremes: width !== '390' || textPercent !== '100' };
   try {
     await Promise.all(
       (['light', 'dark'] as const).map(async (colorScheme) => {
@@ -20,12 +20,12 @@ async function main() {
           colorScheme,
           viewport: { width: Number(width), height: 844 },
           deviceScaleFactor: folder ? 1 : 1.5,
-          locale: 'en-US',
+          locale,
         });
-        await page.clock.install({ time: new Date(2027, 2, 12, 10) });
+        await page.clock.install({ time: new Date(`${TOUR_DAY}T10:00`) });
         await page.goto(site.url);
         await page.addStyleTag({ content: `html { font-size: ${textPercent}% }` });
-        await tour(new Driver(page), provider, backupOf(bills), async (screen) => {
+        await tour(new Driver(page), provider, household, async (screen) => {
           const name = `${colorScheme}-${screen}`;
           await page.waitForTimeout(300);
           if (folder || IN_README.includes(name))
