@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { backupOf } from '../test/support/backups';
 import { openMemory, rowsOf } from '../test/support/sqlite';
+import { expectAccessible } from './billPage';
 import { Driver } from './driver';
 import { expect, MORNING, test } from './fixtures';
-import { damageDatabase, expectAccessible, quotaOf } from './storageTools';
+import { damageDatabase, quotaOf } from './storageTools';
 
 /** Resolves to its JSON backup. */
 async function addBillWithReceipt(app) {
@@ -32,24 +33,27 @@ const startOf = (table) => async (bytes) => {
   return (rootpage - 1) * 16384;
 };
 
-test('a database that will not open can be saved, and makes way for a backup with its receipts', async ({
-  app,
-  page,
-}) => {
-  const backup = await addBillWithReceipt(app);
-  await damageDatabase(page, () => 0);
-  await expect(app.heading('Your records could not be opened')).toBeVisible();
-  expect((await app.download('Save the database file'))['bills.db'].includes('Water')).toBe(true);
-  await app.pick('Restore JSON Backup', backup);
-  await app.answer('Restore');
-  await expectRestored(app);
-});
+for (const [heading, position, data] of [
+  ['Your records could not be opened', 0],
+  // The last byte of the header's user version.
+  ['These records are from a newer version', 63, 'z'],
+]) {
+  test(`“${heading}” saves the file, and makes way for a backup with its receipts`, async ({ app, page }) => {
+    const backup = await addBillWithReceipt(app);
+    await damageDatabase(page, () => position, data);
+    await expect(app.heading(heading)).toBeVisible();
+    expect((await app.download('Save the database file'))['bills.db'].includes('Water')).toBe(true);
+    await app.pick('Restore JSON Backup', backup);
+    await app.answer('Restore');
+    await expectRestored(app);
+  });
+}
 
 test('one damaged table is called that, and is repaired', async ({ app, page }) => {
   await addBillWithReceipt(app);
   await damageDatabase(page, startOf('attachments'));
   await expect(app.heading('Some of the stored data is damaged')).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(app);
   await app.tap('Continue for now');
   await app.settingsPage('Data');
   await app.tap('Repair or restore');

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { backupOf, SAMPLE_BILLS } from '../test/support/backups';
+import { expectAccessible } from './billPage';
 import { Driver } from './driver';
 import { expect, test } from './fixtures';
-import { expectAccessible } from './storageTools';
 
 const PHOTO = readFileSync('assets/favicon.png');
 
@@ -97,7 +97,7 @@ test('a restore shows its counts, and a restore point undoes two in a row', asyn
   await app.answer('Restore');
   await expect(app.text('Restored 8 bills and 6 payments.')).toBeVisible();
   await expect(app.button(/^Before going back, .*2 bills/)).toBeEnabled();
-  await expectAccessible(page);
+  await expectAccessible(app);
 });
 
 test('an archive brings receipts back byte for byte after an erase, which leaves nothing', async ({ app, page }) => {
@@ -145,7 +145,7 @@ test('Home’s backup prompt makes an archive, and then goes', async ({ app, pag
   await page.reload();
   expect(Object.keys(await app.download('Create archive'))).toEqual(['bills-archive-2027-03-12.zip']);
   await expect(app.text('You have changed nothing since.')).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(app);
   await app.back();
   await expect(app.button('Create archive')).toBeHidden();
 });
@@ -158,7 +158,7 @@ test('the log outlives a reload, and holds no file name', async ({ app, page }) 
   await app.settingsPage('Data');
   await app.tap(/^Error log/);
   await expect(app.text('Refusal: archive.damaged')).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(app);
   const [log] = Object.values(await app.download('Share the log'));
   expect(String(log)).toMatch(/^\S+\trun an action\tRefusal: archive.damaged\n$/);
 });

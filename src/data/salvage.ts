@@ -9,7 +9,7 @@ export async function isSound(sql: Sql, table?: 'attachments' | 'kept_receipts')
 /** What belongs to the installation and not to its records: the app lock, appearance and whether there is a key. */
 export const INSTALLATION_TABLES = ['preferences', 'device_state'] as const;
 
-type InstallationTable = (typeof INSTALLATION_TABLES)[number];
+export type InstallationTable = (typeof INSTALLATION_TABLES)[number];
 export type RawRow = Record<string, SqlValue>;
 
 export function rawRows(sql: Sql, table: InstallationTable): Promise<RawRow[]> {

@@ -5,7 +5,14 @@ import { countRecords, readHousehold } from '../data/household';
 import { keepStrayReceipts } from '../data/keptReceipts';
 import { MIGRATIONS } from '../data/migrations';
 import { openDatabase } from '../data/open';
-import { INSTALLATION_TABLES, isSound, putRawRows, rawRows } from '../data/salvage';
+import {
+  INSTALLATION_TABLES,
+  isSound,
+  putRawRows,
+  rawRows,
+  type InstallationTable,
+  type RawRow,
+} from '../data/salvage';
 import type { Attachment } from '../domain/records';
 import { backupFrom } from '../formats/backup/read';
 import { backupJson } from '../formats/backup/write';
@@ -77,14 +84,18 @@ export async function recoverFrom(
     return device.db.close;
   }
 
+  // All read beforehand, since opening the troubled database discards an unfinished replacement.
   const strays = await strayReceipts(device);
+  const installation = new Map<InstallationTable, RawRow[]>();
+  for (const table of INSTALLATION_TABLES)
+    installation.set(table, (await salvage(device, (sql) => rawRows(sql, table))) ?? []);
+
   const { at, today } = stampNow(device);
   const driver = await device.databaseFile.openReplacement();
   const db = await openDatabase(driver, device.locale.currency, MIGRATIONS, (sql) => keepStrayReceipts(sql, strays));
   try {
     await db.write(async (sql) => {
-      for (const table of INSTALLATION_TABLES)
-        await putRawRows(sql, table, (await salvage(device, (old) => rawRows(old, table))) ?? []);
+      for (const [table, rows] of installation) await putRawRows(sql, table, rows);
       await storeBackup(device, sql, backup, today, onProgress);
       await noteChange(sql, at);
     });

@@ -1,5 +1,6 @@
 // Repeats one kind of step without end. Before each step it logs the state that it should leave, and afterwards that it has.
 import { strToU8, zipSync } from 'fflate';
+import assert from 'node:assert/strict';
 import { randomInt, randomUUID } from 'node:crypto';
 import { appendFileSync, readFileSync, writeFileSync } from 'node:fs';
 import { countRecords } from '../../src/data/household';
@@ -106,6 +107,7 @@ export async function writeForever(aim) {
     const { mark, run } = await STEPS[next](home);
     log(next, mark);
     await run();
+    assert.equal(await stateOf(home), mark, next);
     log('rest', mark);
   }
 }

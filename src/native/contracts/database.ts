@@ -23,7 +23,7 @@ export interface DatabaseFile {
   obstacle(error: unknown): Promise<Obstacle | null>;
   /** The raw files, read without SQLite. */
   contents(): Promise<{ name: string; bytes: Uint8Array<ArrayBuffer> }[]>;
-  /** An empty database beside the real one. */
+  /** An empty database beside the real one. `open` discards it, unless the real one has been set aside. */
   openReplacement(): Promise<SqlDriver>;
   /** Moves the real one's files out of the way, whole. From then on, `open` gives the replacement. */
   setAside(): Promise<void>;

@@ -11,8 +11,8 @@ function close(uri) {
   const db = connections.get(uri);
   if (!db) throw new Error('Access to closed resource');
   const header = Buffer.from(disk.get(uri)?.subarray(0, 6) ?? []).toString();
-  // Bytes that are not a database stay as they are.
-  if (['', 'SQLite'].includes(header)) {
+  // Bytes that are not a database stay as they are, and a file that was deleted meanwhile stays deleted.
+  if (disk.has(uri) && ['', 'SQLite'].includes(header)) {
     db.exec('SAVEPOINT ending; ROLLBACK');
     disk.set(uri, db.export());
   }
