@@ -176,7 +176,7 @@ test('a year behind on the rent, paying each week what there is', async ({ app, 
     },
     '03-19': async function aLateFee() {
       await openSeries(app, 'Rent');
-      await expect(app.button('Overdue, $2,779.50, 4 bills')).toBeVisible();
+      await expect(app.button('Overdue, $2,779.50, 4 overdue since Dec 1, 2026')).toBeVisible();
       await expect(app.button('Dec 1, 2026, $900.00, Overdue, $79.50 left')).toBeVisible();
       await app.tap(/^Feb 1, /);
       await edit(app, 'Rent', { Amount: '950' }, 'This bill only');

@@ -7,11 +7,11 @@ import { listReader, type ListReader, type ListScope } from '../data/listReader'
 import { findSeries } from '../data/series';
 import { FIRST_DAY, LAST_DAY, monthOf, monthSpan } from '../domain/calendar/days';
 import { compareText } from '../domain/collections';
-import { duesOfBill, inDueOrder, type BillDue } from '../domain/dues/dues';
+import { inDueOrder, type BillDue } from '../domain/dues/dues';
 import { mergeTotals, totalDues, type DueTotal } from '../domain/dues/totals';
 import type { Bill, Day, Series } from '../domain/records';
 import { hasEnd, type BillFilter } from '../domain/search/filters';
-import type { ListView } from '../domain/search/listing';
+import { listBill, type ListedRow, type ListView } from '../domain/search/listing';
 import {
   addsUpList,
   isNarrowed,
@@ -33,7 +33,7 @@ export interface ListRequest {
 
 export interface ListPage {
   /** One for each bill. */
-  rows: BillDue[];
+  rows: ListedRow[];
   series: Series[];
   /** The whole totals of the months that the rows are in. With a date filter, the first page has every month's. */
   months: DueTotal[];
@@ -62,7 +62,7 @@ async function readRows(
   const plans = reader.plans
     .map(({ row }) => row)
     .filter(({ day }) => (!after || isPast(day, after)) && !(next && isPast(day, next)));
-  const rows = [...plain.flatMap((bill) => duesOfBill(bill, today)), ...plans].sort(inDueOrder);
+  const rows = [...plain.flatMap((bill) => listBill(bill, reader.range, today)?.row ?? []), ...plans].sort(inDueOrder);
   return { rows: newestFirst ? rows.reverse() : rows, next };
 }
 

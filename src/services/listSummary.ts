@@ -23,6 +23,8 @@ export interface PlainSummary {
 export interface CostSummary {
   kind: 'cost';
   totals: (Cost & { byAutopay: Cents })[];
+  /** Series that have ended are listed, but cost nothing. */
+  hasEnded: boolean;
 }
 
 /** The figure above the list, for each currency. `count` is of all its rows, loaded or not. */
@@ -101,5 +103,10 @@ export async function summariseSeries(sql: Sql, chosen: Selection, today: Day): 
     perYear: sumOf(own, ({ perYear }) => perYear),
     byAutopay: sumOf(own, ({ perMonth, autopay }) => perMonth * autopay),
   }));
-  return { kind: 'cost', count: prices.length, totals: totals.sort((a, b) => compareText(a.currency, b.currency)) };
+  return {
+    kind: 'cost',
+    count: prices.length,
+    hasEnded: costs.length < prices.length,
+    totals: totals.sort((a, b) => compareText(a.currency, b.currency)),
+  };
 }

@@ -7,9 +7,13 @@ import { timesPerYear } from '../series/repeat';
 export const LIST_VIEWS = ['open', 'paid', 'recurring', 'all'] as const;
 export type ListView = (typeof LIST_VIEWS)[number];
 
+/** What a bill's row says. For several instalments, their sum. */
+export interface ListedRow extends BillDue {
+  dueCount: number;
+}
+
 export interface ListedBill {
-  /** What its row says. For several instalments, their sum. */
-  row: BillDue;
+  row: ListedRow;
   /** All that it adds to the list's totals. */
   dues: BillDue[];
   /** Instalments that count in a month's total, but are not in a row of that month. */
@@ -34,6 +38,7 @@ export function listBill(bill: Bill, range: DayRange & { openOnly?: boolean }, t
       amount: sumOf(shown, ({ amount }) => amount),
       remaining: sumOf(shown, ({ remaining }) => remaining),
       part: shown.length === 1 ? lead.part : null,
+      dueCount: shown.length,
     },
     dues,
     others: dues.filter((due) => monthOf(due.day) !== monthOf(lead.day) || !shown.includes(due)),

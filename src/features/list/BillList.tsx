@@ -36,13 +36,17 @@ interface BillListProps extends Listing, Pick<ListChoices, 'setView' | 'setFilte
   onToggle: (id: string) => void;
 }
 
-function countOf({ request, summary: { kind, count }, isSearching }: Listing): string {
+function countOf({ request, summary, isSearching }: Listing): string {
+  const { kind, count } = summary;
   if (isSearching) return t('list.searching');
   const bills = t(kind === 'cost' ? 'list.seriesCount' : 'counts.bills', { count });
   if (count === 0) return bills;
   if (request.forgiving) return t('list.nearMatches', { bills });
-  // These two figures are of some of the bills only.
-  const isOfSome = kind === 'thisMonth' || (kind === 'recentlyPaid' && !request.filter.recentlyPaid);
+  // These figures are of some of the bills only.
+  const isOfSome =
+    kind === 'thisMonth' ||
+    (kind === 'recentlyPaid' && !request.filter.recentlyPaid) ||
+    (summary.kind === 'cost' && summary.hasEnded);
   return isOfSome ? t('list.inAll', { bills }) : bills;
 }
 

@@ -10,13 +10,13 @@ import { layout, Stack } from '../../components/layout';
 import { pressOnSpace } from '../../components/pressOnSpace';
 import { themedStyles, usePalette } from '../../design/theme';
 import { GUTTER } from '../../design/tokens';
-import type { BillDue } from '../../domain/dues/dues';
 import type { Category, Day } from '../../domain/records';
+import type { ListedRow } from '../../domain/search/listing';
 import { formatMoney } from '../../i18n/format';
 import { t } from '../../i18n/t';
 
 interface BillRowProps {
-  row: BillDue;
+  row: ListedRow;
   category: Category | undefined;
   today: Day;
   dueSoonDays: number;
@@ -25,10 +25,11 @@ interface BillRowProps {
   onToggle: ((id: string) => void) | undefined;
 }
 
-function billWords(row: BillDue, today: Day, dueSoonDays: number): RowWords {
+function billWords(row: ListedRow, today: Day, dueSoonDays: number): RowWords {
   const { company, remaining, currency, autopay } = row.source;
   const words = dueWords(row, today, dueSoonDays);
   const more = [
+    row.dueCount > 1 && t('home.instalments', { count: row.dueCount }),
     row.remaining < remaining && t('list.leftInAll', { amount: formatMoney(remaining, currency) }),
     row.remaining === 0 && autopay && t('dues.autopay'),
     company ?? false,

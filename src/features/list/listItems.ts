@@ -1,11 +1,10 @@
 import { monthOf } from '../../domain/calendar/days';
 import { groupBy, sumOf } from '../../domain/collections';
-import type { BillDue } from '../../domain/dues/dues';
 import type { DueTotal } from '../../domain/dues/totals';
 import type { Money } from '../../domain/money/amounts';
 import type { Day, Month, Series } from '../../domain/records';
 import { isOpenOnly } from '../../domain/search/filters';
-import { hasEnded } from '../../domain/search/listing';
+import { hasEnded, type ListedRow } from '../../domain/search/listing';
 import type { ListPage, ListRequest } from '../../services/billList';
 
 export interface MonthHeading {
@@ -25,7 +24,7 @@ export interface MonthRest {
   totals: Money[];
 }
 
-type Cell = ({ kind: 'bill'; row: BillDue } | { kind: 'series'; series: Series } | MonthRest) & { key: string };
+type Cell = ({ kind: 'bill'; row: ListedRow } | { kind: 'series'; series: Series } | MonthRest) & { key: string };
 
 export type CellItem = Cell & { first: boolean; last: boolean };
 export type ListItem = CellItem | ((MonthHeading | { kind: 'ended' }) & { key: string });

@@ -7,16 +7,20 @@ import { Tile } from '../../components/Row';
 import { useServices } from '../../context/Services';
 import { usePalette } from '../../design/theme';
 import { daysBefore } from '../../domain/calendar/days';
-import type { DueTotal } from '../../domain/dues/totals';
+import type { Due } from '../../domain/dues/dues';
+import { totalDues } from '../../domain/dues/totals';
 import type { Series } from '../../domain/records';
-import { formatAmount } from '../../i18n/format';
+import { formatAmount, formatDay } from '../../i18n/format';
 
 /** How far behind the household is on this series. It opens those bills. */
-export function SeriesArrears({ series: { id, title }, total }: { series: Series; total: DueTotal }): ReactElement {
+export function SeriesArrears({ series: { id, title }, dues }: { series: Series; dues: Due[] }): ReactElement | null {
   const { t } = useTranslation();
   const { today } = useServices();
   const navigation = useNavigation();
-  const { currency, remaining, estimated, openCount } = total;
+  const palette = usePalette();
+  const [[first], [total]] = [dues, totalDues(dues)];
+  if (!first || !total) return null;
+  const { currency, remaining, estimated, count } = total;
   const amount = formatAmount(remaining, { currency, isEstimate: estimated > 0 });
   return (
     <RowGroup>
@@ -24,10 +28,10 @@ export function SeriesArrears({ series: { id, title }, total }: { series: Series
         title={t('status.overdue')}
         amount={amount}
         spokenAmount={amount}
-        state={t('counts.bills', { count: openCount })}
+        state={t('home.overdueSince', { count, day: formatDay(first.day, today) })}
         tone="overdue"
         details={[]}
-        leading={<Tile icon="alert-circle" color={usePalette().overdue} />}
+        leading={<Tile icon="alert-circle" color={palette.overdue} />}
         onPress={() =>
           navigation.navigate('Dues', {
             title,

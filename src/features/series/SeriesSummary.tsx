@@ -5,6 +5,7 @@ import { Card, Inline, layout, Stack } from '../../components/layout';
 import { Chip } from '../../components/StatusChip';
 import { Heading, Txt } from '../../components/Txt';
 import { useServices } from '../../context/Services';
+import { groupBy } from '../../domain/collections';
 import { isRunning } from '../../domain/series/periods';
 import { formatAmount, formatDay, formatMoney } from '../../i18n/format';
 import { formatRecurrence } from '../../i18n/recurrence';
@@ -42,8 +43,8 @@ export function SeriesSummary({
           {ending !== false && <Chip tone="muted" icon="flag" label={ending} />}
         </Inline>
       )}
-      {overdue.map((total) => (
-        <SeriesArrears key={total.currency} series={series} total={total} />
+      {[...groupBy(overdue, ({ source }) => source.currency)].map(([currency, dues]) => (
+        <SeriesArrears key={currency} series={series} dues={dues} />
       ))}
       {year.map(({ currency, amount, remaining, expected }) => (
         <Card key={currency} gap={2} role="group" aria-label={`${yearLabel}: ${formatMoney(amount, currency)}`}>
