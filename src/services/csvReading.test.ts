@@ -247,6 +247,10 @@ describe('rows that are not bills', () => {
     expect((await read(sheet)).bills).toEqual(['A 100 USD 2027-03-01 none', 'B 100 USD 2027-03-01 none']);
   });
 
+  it('wages that the sheet calls an expense are a bill', async () => {
+    expect((await read('Name,Amount,Due,Type\nNanny wages,9,2027-03-01,Expense')).bills).toHaveLength(1);
+  });
+
   it.each(['2,400.00', '84,20', '2,400,'])('an unquoted %s is not read as its first part', async (amount) => {
     const { bills, skipped } = await read(`title,dueDate,amount,notes\nFlat,2027-03-01,${amount}`);
     expect([bills, skipped]).toEqual([[], [expect.stringMatching(/comma/)]]);

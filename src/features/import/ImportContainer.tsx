@@ -36,6 +36,8 @@ export function ImportContainer({ files, onClose }: { files: PickedFile[]; onClo
 
   function content(): ReactElement | null {
     if (!preview) return problem ? <Button kind="tonal" label={t('actions.close')} onPress={onClose} /> : null;
+    // Drawing the preview again at each step of the bar would slow the writing down.
+    if (step && !cancel) return null;
     if (imported) {
       return (
         <ImportSummary report={imported.report} notice={<Notice tone="primary" isAlert text={t('csv.doneTitle')} />}>

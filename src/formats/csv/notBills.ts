@@ -4,7 +4,7 @@ import { essentialsNamed, sensesOf } from './headings';
 import { recurrenceIn } from './recurrence';
 import type { RowCells } from './rows';
 import { headingOf, type Sheet } from './sheet';
-import { answerOf, isIncome, isMoneyIn, isTotal, statusOf, wordKey, wordsIn, wordTest } from './words';
+import { answerOf, isIncome, isMoneyIn, isMoneyOut, isTotal, statusOf, wordKey, wordsIn, wordTest } from './words';
 import { monthNamed } from './words/calendar';
 
 const isFiller = wordTest(({ every, aroundDay, besideTotal = '' }) => `${every},${aroundDay},${besideTotal}`);
@@ -92,8 +92,9 @@ export function notBillFinder(
     sums.section += amount ?? 0;
     sums.rows += 1;
     const type = source.text('type');
-    if (underIncome || isMoneyIn(type) || [type, source.text('category'), source.text('title')].some(namesIncome))
-      return 'csv.incomeRow';
+    const seemsIncome =
+      underIncome || isMoneyIn(type) || [type, source.text('category'), source.text('title')].some(namesIncome);
+    if (seemsIncome && !isMoneyOut(type)) return 'csv.incomeRow';
     return isInactive(source) ? 'csv.inactiveRow' : undefined;
   };
 }
