@@ -2,8 +2,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { withProgress } from '../src/domain/series/periods';
+import { deleteBill } from '../src/services/bills';
 import { catchUp } from '../src/services/catchUp';
 import { finishReview, loadReview } from '../src/services/review';
+import { createNextBill, skipBills } from '../src/services/series';
 import { backupOf } from './support/backups';
 import { openHome } from './support/home';
 import { dump, openMemory } from './support/sqlite';
@@ -96,4 +98,43 @@ it.each([
   await answerAll(home, passed);
   expect(await lines(home)).toEqual(months.map((month) => `Rent ${month}-01 900`));
   expect(await home.owed('2027-05-01', '2027-05-31')).toHaveLength(inMay);
+});
+
+describe('a series that still waits for its review', () => {
+  async function openWithTwoRents() {
+    const home = await openHome();
+    const rent = (dueDate) => ({ id: dueDate, title: 'Rent', amount: 900, dueDate, recurrence: 'monthly' });
+    await home.restore(backupOf(['2027-02-01', '2027-03-01'].map(rent)));
+    return home;
+  }
+
+  it('goes with its only bill', async () => {
+    const home = await openWithTwoRents();
+    await deleteBill(home.ports, '2027-03-01');
+    await answerAll(home, 'owed');
+    expect(await home.series()).toMatchObject([{ anchor: '2027-02-01', billCount: 1 }]);
+  });
+
+  it('goes on after its only bill is skipped', async () => {
+    const home = await openWithTwoRents();
+    await deleteBill(home.ports, '2027-03-01');
+    await skipBills(home.ports, ['2027-02-01']);
+    await catchUp(home.ports);
+    expect(await lines(home)).toEqual(['Rent 2027-03-01 900']);
+  });
+
+  it('counts a bill that was made ahead only once', async () => {
+    const home = await openWithTwoRents();
+    await deleteBill(home.ports, '2027-03-01');
+    await createNextBill(home.ports, '2027-02-01');
+    await catchUp(home.ports);
+    expect(await home.owed('2027-03-01', '2027-03-31')).toMatchObject([{ count: 1, remaining: 90000 }]);
+  });
+
+  it('makes no bill when one is paid', async () => {
+    const home = await openWithTwoRents();
+    await home.pay('2027-02-01', 90000);
+    expect(await catchUp(home.ports)).toMatchObject({ needsReview: true });
+    expect(await lines(home)).toEqual(['Rent 2027-02-01 900', 'Rent 2027-03-01 900']);
+  });
 });
