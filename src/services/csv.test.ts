@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { billWithPayments, enter } from '../../test/support/arbitraries';
+import { backupOf } from '../../test/support/backups';
 import { fileOf } from '../../test/support/device';
 import { openHome, RECEIPT } from '../../test/support/home';
 import { sumOf } from '../domain/collections';
@@ -301,6 +302,13 @@ describe('numbered rows', () => {
 });
 
 describe('rows without an id', () => {
+  it('go to "Other" without a category, whatever id a backup gave that', async () => {
+    const categories = [{ id: 'misc', name: 'Other', color: '#6B7A80', builtIn: true }];
+    await home.restore(JSON.stringify({ ...JSON.parse(backupOf([])), categories }));
+    await home.importCsv('Name,Amount,Due\nPlumber,80,2027-02-01');
+    expect(await home.bills()).toMatchObject([{ title: 'Plumber', categoryId: 'misc' }]);
+  });
+
   it('that are already stored are left out, unless the user says otherwise', async () => {
     const file = 'title,amount,dueDate\nGym,25,2027-02-01\nGym,25,2027-02-01';
     await home.add({ title: 'Gym', amount: 2500, dueDate: '2027-02-01' });

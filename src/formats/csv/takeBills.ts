@@ -1,5 +1,5 @@
 import { NOTHING_PAID, withBalance } from '../../domain/bill/balance';
-import { OTHER_CATEGORY_ID } from '../../domain/defaults';
+import { fallbackCategoryName } from '../../domain/categories';
 import { billForPeriod, newBill } from '../../domain/newRecords';
 import type { Bill } from '../../domain/records';
 import { isRunning } from '../../domain/series/periods';
@@ -25,7 +25,7 @@ function addBill(draft: Draft, row: BillRow): string {
       amount,
       currency,
       dueDate,
-      categoryId: row.category ? draft.categories.idOf(row.category) : OTHER_CATEGORY_ID,
+      categoryId: draft.categories.idOf(row.category ?? fallbackCategoryName(draft.stored.categories)),
       company: row.company ?? null,
       notes: row.notes ?? null,
       recurrence: row.recurrence ?? 'none',
