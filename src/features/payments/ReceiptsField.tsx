@@ -9,7 +9,7 @@ import { LIMITS } from '../../domain/limits';
 import { checkReceipt, checkReceiptCount, type PickedReceipt } from '../../domain/receipts';
 import type { Attachment } from '../../domain/records';
 import { describeError } from '../../i18n/problems';
-import { bestEffort } from '../../log/log';
+import { bestEffort, logFailure } from '../../log/log';
 import { openSystemSettings } from '../../native/systemSettings';
 import type { ReceiptChanges } from '../../services/receipts';
 import { StoredThumbnail, Thumbnail, type ThumbnailPress } from './Thumbnail';
@@ -47,6 +47,7 @@ export function ReceiptsField({
       onChange({ ...value, added: [...value.added, ...picked] });
       if (picked === recovered) setRecovered([]);
     } catch (thrown) {
+      logFailure('pick a receipt', thrown);
       setError(describeError(thrown));
     }
   }

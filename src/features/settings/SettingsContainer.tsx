@@ -8,6 +8,7 @@ import { useSettings } from '../../context/queries';
 import { useServices } from '../../context/Services';
 import type { Settings } from '../../domain/records';
 import { describeError } from '../../i18n/problems';
+import { logFailure } from '../../log/log';
 import { updateSettings } from '../../services/settings';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -26,6 +27,7 @@ export function SettingsContainer(): ReactElement {
       await updateSettings(ports, changes);
       await query.refetch();
     } catch (error) {
+      logFailure('save a setting', error);
       toastProblem(describeError(error));
     }
     setAhead((now) => (now === pending ? {} : now));
