@@ -138,6 +138,7 @@ export const PAYMENT_FIELDS = {
   automatic: FLAG,
   unseen: FLAG,
   methodAssumed: FLAG,
+  amountAssumed: FLAG,
   replacedAmount: { ...AMOUNT, absent: null },
   replacedEstimate: FLAG,
   replacedSeriesAmount: { ...AMOUNT, absent: null },

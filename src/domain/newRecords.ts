@@ -82,6 +82,7 @@ export function newPayment(id: string, billId: string, fields: PaymentFields, { 
     automatic: false,
     unseen: false,
     methodAssumed: false,
+    amountAssumed: false,
     ...NOTHING_REPLACED,
     createdAt: at,
   };

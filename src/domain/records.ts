@@ -137,6 +137,8 @@ export interface Payment extends PaymentFields, Replaced {
   unseen: boolean;
   /** Nobody chose the method, so it says nothing about the next payment's. */
   methodAssumed: boolean;
+  /** An estimate was marked as paid without a figure, so the amount is that guess. */
+  amountAssumed: boolean;
   createdAt: Instant;
 }
 

@@ -84,6 +84,34 @@ describe('an amount that varies', () => {
     expect((await home.lines()).slice(1)).toEqual(['02-01 110 paid', '03-01 ~110 paid', '04-01 ~110 unpaid']);
     expect(await paid()).toEqual([96.4, 110, 110, 0]);
   });
+
+  it.each([11000, 8000])('stays paid when it was marked so without an amount, and turns out to be %i', async (real) => {
+    await home.payOff(await power());
+    const id = await home.on('02-01');
+    await home.pay(id, 2000);
+    await home.payOff(id);
+    await home.restore(await home.backUp());
+    await confirmAmount(home.ports, id, real);
+    expect(await home.bill(id)).toMatchObject({ status: 'paid', amount: real });
+    expect(await home.payments(id)).toMatchObject([{ amount: 2000 }, { amount: real - 2000 }]);
+    await home.edit(id, { amount: real + 500 });
+    expect(await home.bill(id)).toMatchObject({ remaining: 500 });
+  });
+
+  it('keeps a share of a typed payment as it is, so that what is missing shows', async () => {
+    await home.pay(await power(), 2 * 9640, { surplus: 'later' });
+    await confirmAmount(home.ports, await home.on('02-01'), 11000);
+    expect((await home.lines())[1]).toBe('02-01 110 partial');
+  });
+
+  it.each([
+    ['Status', 'Paid', 'paid'],
+    ['Amount paid', '45', 'overdue'],
+  ])('follows a sheet’s "%s: %s" to the real amount only if that names no figure', async (heading, cell, status) => {
+    await home.importCsv(`Name,Amount,Due,${heading}\nGas,~45,2026-12-20,${cell}`);
+    await confirmAmount(home.ports, (await home.bills())[0].id, 5000);
+    expect(await home.lines()).toEqual([`2026-12-20 50 ${status}`]);
+  });
 });
 
 describe('a payment toward later bills', () => {

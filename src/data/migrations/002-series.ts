@@ -76,6 +76,7 @@ const TABLES = `
   ALTER TABLE payments ADD COLUMN ${flag('automatic')};
   ALTER TABLE payments ADD COLUMN ${flag('unseen')};
   ALTER TABLE payments ADD COLUMN ${flag('method_assumed')};
+  ALTER TABLE payments ADD COLUMN ${flag('amount_assumed')};
   ALTER TABLE payments ADD COLUMN replaced_amount INTEGER;
   ALTER TABLE payments ADD COLUMN ${flag('replaced_estimate')};
   ALTER TABLE payments ADD COLUMN replaced_series_amount INTEGER;

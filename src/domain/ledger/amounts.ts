@@ -19,16 +19,21 @@ function untie(ledger: Ledger, payments: readonly Payment[]): void {
     if (payment.replacedAmount !== null) ledger.putPayment({ ...payment, ...NOTHING_REPLACED });
 }
 
-/** A new amount that no payment brought about. What autopay took for a bill that it settled changes with it. */
+/** Nobody gave the payment's amount, so it changes with that of the bill that it settled. */
+export function followsAmount(payment: Payment, bill: Bill): boolean {
+  return bill.status === 'paid' && (payment.automatic || (payment.amountAssumed && bill.isEstimate));
+}
+
+/** A new amount that no payment brought about. */
 export function reprice(ledger: Ledger, bill: Bill, amount: Cents, isEstimate: boolean): Bill {
   if (amount !== bill.amount) {
     untie(ledger, ledger.payments.of(bill.id));
-    const automatic = bill.status === 'paid' ? ledger.payments.of(bill.id).filter((payment) => payment.automatic) : [];
-    automatic.sort((a, b) => compareText(a.paidOn, b.paidOn));
-    const taken = sumOf(automatic, (payment) => payment.amount) + amount - bill.amount;
-    const fitted = fitToTotal(automatic, Math.max(Math.min(taken, amount), 0));
+    const following = ledger.payments.of(bill.id).filter((payment) => followsAmount(payment, bill));
+    following.sort((a, b) => compareText(a.paidOn, b.paidOn));
+    const taken = sumOf(following, (payment) => payment.amount) + amount - bill.amount;
+    const fitted = fitToTotal(following, Math.max(Math.min(taken, amount), 0));
     for (const payment of fitted) ledger.putPayment(payment);
-    for (const { id } of automatic.slice(fitted.length)) ledger.removePayment(id);
+    for (const { id } of following.slice(fitted.length)) ledger.removePayment(id);
   }
   return storeAmount(ledger, bill.id, amount, isEstimate);
 }

@@ -86,7 +86,7 @@ export type PayExtent = 'balance' | 'due';
 /** "dueDate" dates each bill or instalment on its own day, or today where that is still ahead. */
 export type PayDating = 'today' | 'dueDate';
 
-export function amountToPay(bill: Bill, extent: PayExtent, today: Day): Cents {
+function amountToPay(bill: Bill, extent: PayExtent, today: Day): Cents {
   return extent === 'balance' ? bill.remaining : amountDueNow(bill, today);
 }
 
@@ -94,7 +94,7 @@ export function amountToPay(bill: Bill, extent: PayExtent, today: Day): Cents {
 export function payOff(ledger: Ledger, billId: string, extent: PayExtent, on: PayDating): void {
   const { today, newId } = ledger.stamp;
   const bill = ledger.bill(billId);
-  const how = usualMethod(bill, ledger.payments.of(billId), ledger.methods);
+  const how = { ...usualMethod(bill, ledger.payments.of(billId), ledger.methods), amountAssumed: bill.isEstimate };
   const late = on === 'dueDate' ? duesOfBill(bill, today).filter(({ day }) => day < today) : [];
   const rest = { day: today, remaining: amountToPay(bill, extent, today) - sumOf(late, (due) => due.remaining) };
   for (const { day, remaining } of [...late, rest]) {

@@ -7,6 +7,7 @@ import { FormScreen, useFormFlow } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
 import { useServices } from '../../context/Services';
 import { amountFormSchema } from '../../domain/bill/paymentForm';
+import { followsAmount } from '../../domain/ledger/amounts';
 import { decimalText } from '../../domain/money/amounts';
 import type { Cents } from '../../domain/records';
 import { formatMoney } from '../../i18n/format';
@@ -31,7 +32,7 @@ function AmountForm({ details: { bill, payments } }: { details: BillDetails }): 
   const initial = { amount: decimalText(bill.amount, decimalMark) };
   const { control, handleSubmit, formState } = useValidatedForm(schema, initial);
   const flow = useFormFlow(formState.isDirty);
-  const isAutopaid = bill.remaining === 0 && payments.some(({ automatic }) => automatic);
+  const paymentFollows = payments.some((payment) => followsAmount(payment, bill));
 
   async function save({ amount }: { amount: Cents }): Promise<void> {
     const done = await confirmAmount(ports, bill.id, amount);
@@ -51,7 +52,7 @@ function AmountForm({ details: { bill, payments } }: { details: BillDetails }): 
         autoFocus
         selectTextOnFocus
       />
-      <Notice tone="muted" text={t(isAutopaid ? 'estimate.autopayFollows' : 'estimate.paysNothing')} />
+      <Notice tone="muted" text={t(paymentFollows ? 'estimate.autopayFollows' : 'estimate.paysNothing')} />
     </FormScreen>
   );
 }

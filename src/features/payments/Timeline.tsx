@@ -74,7 +74,10 @@ function Entry({ details: { bill, attachments }, payment, after, isNew }: EntryP
   const navigation = useNavigation();
   const view = useRevealOnce(isNew && !payment.automatic);
   const { id, automatic, method, reference, notes } = payment;
-  const amount = formatAmount(payment.amount, { ...bill, isEstimate: bill.isEstimate && automatic });
+  const amount = formatAmount(payment.amount, {
+    ...bill,
+    isEstimate: bill.isEstimate && (automatic || payment.amountAssumed),
+  });
   const day = formatDay(payment.paidOn);
   const name = t('payment.rowName', { amount, day });
   const balance = balanceText(after, bill);

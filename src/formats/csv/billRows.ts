@@ -9,7 +9,7 @@ import {
   readTitle,
 } from '../../domain/fields';
 import { accepted, problem, type Reading } from '../../domain/problems';
-import type { Cents, PaymentFields } from '../../domain/records';
+import type { Cents, Payment, PaymentFields } from '../../domain/records';
 import { amountColumn } from './amountColumn';
 import { isLeftOpen } from './amounts';
 import { chosen } from './choices';
@@ -39,7 +39,7 @@ export interface BillRow extends Timing {
   /** It says that the bill is paid, or that it is not. */
   hasStatus: boolean;
   /** All that has been paid on it. */
-  paid: (PaymentFields & { methodAssumed: boolean }) | null;
+  paid: (PaymentFields & Pick<Payment, 'methodAssumed' | 'amountAssumed'>) | null;
 }
 
 /** Nearly everyone who writes $, £ or Rs without having it as their own currency means these. */
@@ -79,7 +79,7 @@ export function* readBillRows(sheet: Sheet, conventions: Conventions): Steps<Row
 
   function paymentIn(
     source: RowCells,
-    { amount, currency, dueDate }: Pick<BillRow, 'amount' | 'currency' | 'dueDate'>,
+    { amount, isEstimate, currency, dueDate }: Pick<BillRow, 'amount' | 'isEstimate' | 'currency' | 'dueDate'>,
     isPaid?: boolean,
   ): BillRow['paid'] {
     const part = source.read(
@@ -97,6 +97,7 @@ export function* readBillRows(sheet: Sheet, conventions: Conventions): Steps<Row
       paidOn: earlierOf(day ?? dueDate, today),
       method: method ?? 'other',
       methodAssumed: !method,
+      amountAssumed: isEstimate && !part,
       reference: source.read('reference', readReference) ?? null,
       notes: null,
     };
@@ -121,14 +122,15 @@ export function* readBillRows(sheet: Sheet, conventions: Conventions): Steps<Row
     if (written?.isNegative && !amounts.isNegated) skipFor('amount', problem('input.amountNotPositive'));
     if (!written?.isNegative && amounts.isNegated && !isVouchedFor) skip(problem('csv.incomeBySign'));
     const hasStatus = status === 'paid' || status === 'unpaid';
+    const isEstimate =
+      written?.isEstimate ??
+      (correctedFrom !== undefined && isLeftOpen(correctedFrom[sheet.positions.amount ?? -1] ?? ''));
     const when = timing.read(source, { hasStatus, per: written?.per });
     return {
       source,
       title,
       amount,
-      isEstimate:
-        written?.isEstimate ??
-        (correctedFrom !== undefined && isLeftOpen(correctedFrom[sheet.positions.amount ?? -1] ?? '')),
+      isEstimate,
       currency,
       currencies: valueOf(allowed, 'currency'),
       category: source.read('category', source.id === null ? readCategoryName : readStoredCategoryName),
@@ -136,7 +138,11 @@ export function* readBillRows(sheet: Sheet, conventions: Conventions): Steps<Row
       notes: source.read('notes', readNotes),
       autopay: source.read('autopay', readAutopay),
       hasStatus,
-      paid: paymentIn(source, { amount, currency, dueDate: when.dueDate }, hasStatus ? status === 'paid' : undefined),
+      paid: paymentIn(
+        source,
+        { amount, isEstimate, currency, dueDate: when.dueDate },
+        hasStatus ? status === 'paid' : undefined,
+      ),
       ...when,
     };
   }

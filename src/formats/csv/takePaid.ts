@@ -1,4 +1,4 @@
-import { sumOf } from '../../domain/collections';
+import { pick, sumOf } from '../../domain/collections';
 import { newPayment } from '../../domain/newRecords';
 import type { BillRow } from './billRows';
 import { chosen, FOR_ALL } from './choices';
@@ -13,8 +13,16 @@ function mayBePaid({ choices, stamp, newBills }: Draft, id: string, { source, du
   return isSilent && dueDate < stamp.today && newBills.has(id) && chosen(choices, 'passed', source.key) !== 'next';
 }
 
-function paidOnTime({ amount, dueDate }: BillRow): BillRow['paid'] {
-  return { amount, paidOn: dueDate, method: 'other', methodAssumed: true, reference: null, notes: null };
+function paidOnTime({ amount, isEstimate, dueDate }: BillRow): BillRow['paid'] {
+  return {
+    amount,
+    paidOn: dueDate,
+    method: 'other',
+    methodAssumed: true,
+    amountAssumed: isEstimate,
+    reference: null,
+    notes: null,
+  };
 }
 
 /** Makes up what bill rows, or the user, say was paid. Payments that the bill has count first, so none is added twice. */
@@ -35,7 +43,7 @@ export function* takePaid(draft: Draft): Steps<void> {
     const paid = isInDoubt && chosen(draft.choices, 'pastPaid', FOR_ALL) ? paidOnTime(row) : row.paid;
     if (!paid || paid.amount <= already || !draft.bill(id)) return;
     const payment = newPayment(stamp.newId(), id, { ...paid, amount: paid.amount - already }, stamp);
-    addPayment(draft, Object.assign(payment, { methodAssumed: paid.methodAssumed }));
+    addPayment(draft, Object.assign(payment, pick(paid, ['methodAssumed', 'amountAssumed'])));
   }
   yield* stretch(0.2, 1, eachInSteps(paying, take));
 }

@@ -1,4 +1,4 @@
-import { differences } from '../../domain/collections';
+import { differences, pick } from '../../domain/collections';
 import { readPaymentDay } from '../../domain/fields';
 import { savePayment } from '../../domain/ledger/paying';
 import { newPayment } from '../../domain/newRecords';
@@ -35,7 +35,7 @@ export function addPayment(draft: Draft, payment: Payment): void {
   if (draft.newBills.has(payment.billId)) return void draft.newPayments.set(payment.id, payment);
   // Its day has been checked already, and an exported one may lie ahead.
   savePayment(ledger, payment.id, payment.billId, { ...payment, paidOn: stamp.today, isFinal: false });
-  ledger.putPayment({ ...ledger.payment(payment.id), paidOn: payment.paidOn, methodAssumed: payment.methodAssumed });
+  ledger.putPayment({ ...ledger.payment(payment.id), ...pick(payment, ['paidOn', 'methodAssumed', 'amountAssumed']) });
   report.laterPayments.push({ payment, bill: ledger.bill(payment.billId) });
 }
 
