@@ -5,6 +5,8 @@ import { i18n } from '../src/i18n/t';
 import { GOOD_KEY, payTheNamedBill } from '../test/support/provider';
 import { tourHousehold } from './tourHousehold';
 
+/** For a placeholder in a button's name. */
+const ANY = '.*';
 const SHEET = 'Name,Cost,Due Date,Paid,Category\nSauna,25,03/04/2027,no,Sport\nSwim club,free,04/05/2027,no,\n';
 
 /** The driver's actions by message key, so that one walk serves every language. */
@@ -126,7 +128,7 @@ async function bills({ visit, say, tap, ready, sees, tab, choose, answer, fill, 
   await tap('list.clearSearch');
 
   await tap('list.select.start');
-  await tap('list.select.named', { which: '.*' });
+  await tap('list.select.named', { which: ANY });
   await visit('selection');
   await tap('list.select.pay');
   await sees('list.select.payToday');
@@ -180,7 +182,7 @@ async function overviews({ visit, tap, ready, sees, tab, choose, back }) {
   await back();
 }
 
-async function settings({ app, visit, tap, ready, sees, tab, pick, back }) {
+async function settings({ visit, tap, ready, sees, tab, pick, back }) {
   async function open(key, sign, screen) {
     await tap(key);
     await sees(sign);
@@ -206,9 +208,9 @@ async function settings({ app, visit, tap, ready, sees, tab, pick, back }) {
   await open('log.title', 'log.about', 'log');
   await back();
   await pick('csv.import', { 'sheet.csv': SHEET });
-  await app.page.getByRole('radio').first().click();
+  await ready('csv.orders.dayFirst', { day: ANY });
   await visit('import-question');
-  await tap('csv.continue');
+  await tap('csv.orders.dayFirst', { day: ANY });
   await ready('csv.confirm');
   await visit('import');
   await open('csv.columnsTitle', 'csv.hasHeader', 'import-columns');
