@@ -97,11 +97,15 @@ export function latestPaidBills(sql: Sql, { test, params }: Selection, limit: nu
   return selectBills(sql, `WHERE ${test} ORDER BY last_paid_on DESC, updated_at DESC LIMIT ?`, [...params, limit]);
 }
 
+export interface CountedMoney extends Money {
+  count: number;
+}
+
 export function sumBills(
   sql: Sql,
   { test, params }: Selection,
   column: 'remaining' | 'paid_amount',
-): Promise<(Money & { count: number })[]> {
+): Promise<CountedMoney[]> {
   return sql.all(
     `SELECT currency, sum(${column}) AS amount, count(*) AS count FROM bills WHERE ${test} GROUP BY currency ORDER BY currency`,
     params,

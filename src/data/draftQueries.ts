@@ -2,6 +2,7 @@ import type { DayRange } from '../domain/calendar/days';
 import { BILL_FIELDS } from '../domain/fieldTables';
 import type { Bill, Day } from '../domain/records';
 import type { SeriesPayment } from '../formats/ai/cautions';
+import { IS_PAID } from './billQueries';
 import { IN_DUE_ORDER, IS_OPEN } from './bills';
 import type { Sql } from './database';
 import { LISTED, selector } from './table';
@@ -44,10 +45,7 @@ export function firstOpenOfEachName(
 
 /** Latest first. */
 export function namesPaidSince(sql: Sql, day: Day, limit: number): Promise<BillName[]> {
-  return selectNames(sql, `WHERE status = 'paid' AND last_paid_on >= ? ORDER BY last_paid_on DESC LIMIT ?`, [
-    day,
-    limit,
-  ]);
+  return selectNames(sql, `WHERE ${IS_PAID} AND last_paid_on >= ? ORDER BY last_paid_on DESC LIMIT ?`, [day, limit]);
 }
 
 /** The latest payment in that range on another bill of this one's series. */

@@ -1,10 +1,12 @@
 import type { DayRange } from '../domain/calendar/days';
-import { duesBetween, inDueOrder, type Due } from '../domain/dues/dues';
+import { duesBetween, inDueOrder, seriesIdOf, type Due } from '../domain/dues/dues';
 import { mergeTotals, totalDues, type DueGrouping, type DueTotal } from '../domain/dues/totals';
 import type { Day } from '../domain/records';
+import { allOf, term, type Selection } from './billQueries';
 import { HAS_PLAN, IN_DUE_ORDER, IS_OPEN, selectBills } from './bills';
-import type { Sql, SqlValue } from './database';
+import type { Sql } from './database';
 import { seriesReaching } from './series';
+import { selectItems } from './table';
 
 export interface DueQuery extends DayRange {
   /** Leaves out what is paid, and so never reads paid history. */
@@ -29,21 +31,15 @@ const KEYS: Record<DueGrouping, string> = {
   category: 'category_id',
 };
 
-function plainBills({ from, to, openOnly, currency, categoryId, seriesId }: DueQuery): {
-  where: string;
-  params: string[];
-} {
-  const given = Object.entries({ currency, category_id: categoryId, series_id: seriesId }).filter(
-    (entry): entry is [string, string] => entry[1] !== undefined,
+function plainBills({ from, to, openOnly, currency, categoryId, seriesId }: DueQuery): Selection {
+  return allOf(
+    term(`due_date BETWEEN ? AND ? AND NOT ${HAS_PLAN}`, from, to),
+    openOnly && term(IS_OPEN),
+    // The + keeps SQLite on the index of due dates.
+    currency !== undefined && term('+currency = ?', currency),
+    categoryId !== undefined && term('+category_id = ?', categoryId),
+    seriesId !== undefined && term('+series_id = ?', seriesId),
   );
-  // The + keeps SQLite on the index of due dates.
-  const terms = [
-    'due_date BETWEEN ? AND ?',
-    `NOT ${HAS_PLAN}`,
-    ...(openOnly ? [IS_OPEN] : []),
-    ...given.map(([column]) => `+${column} = ?`),
-  ];
-  return { where: `WHERE ${terms.join(' AND ')}`, params: [from, to, ...given.map(([, value]) => value)] };
 }
 
 function wanted(dues: Due[], { openOnly, storedOnly, currency, categoryId, seriesId }: DueQuery): Due[] {
@@ -53,29 +49,29 @@ function wanted(dues: Due[], { openOnly, storedOnly, currency, categoryId, serie
       !(storedOnly && due.isExpected) &&
       (currency === undefined || currency === due.source.currency) &&
       (categoryId === undefined || categoryId === due.source.categoryId) &&
-      (seriesId === undefined || seriesId === (due.isExpected ? due.source.id : due.source.seriesId)),
+      (seriesId === undefined || seriesId === seriesIdOf(due)),
   );
 }
 
 /** A plain bill is its own due, so SQL can add up any number of them without handing them over. */
-export async function sumPlainBills(
+export function sumPlainBills(
   sql: Sql,
   query: DueQuery,
   by: DueGrouping,
   today: Day,
-  only: { test: string; params: readonly SqlValue[] } = { test: 'true', params: [] },
+  only?: Selection,
 ): Promise<DueTotal[]> {
-  const { where, params } = plainBills(query);
-  const [row] = await sql.all<{ list: string }>(
-    `SELECT json_group_array(json(total)) AS list FROM (SELECT json_object(
+  const { test, params } = allOf(plainBills(query), only);
+  return selectItems(
+    sql,
+    `SELECT json_object(
        'key', ${KEYS[by]}, 'currency', currency, 'count', count(*), 'amount', sum(amount),
        'openCount', sum(remaining > 0), 'remaining', sum(remaining),
        'byAutopay', sum(remaining * (autopay AND due_date >= ? AND autopaid = '[]')),
        'estimated', sum(remaining * is_estimate), 'expectedCount', 0, 'expected', 0
-     ) AS total FROM bills ${where} AND ${only.test} GROUP BY ${KEYS[by]}, currency)`,
-    [today, ...params, ...only.params],
+     ) AS item FROM bills WHERE ${test} GROUP BY ${KEYS[by]}, currency`,
+    [today, ...params],
   );
-  return JSON.parse(row?.list ?? '[]') as DueTotal[];
 }
 
 /** Answers any number of questions about dues inside `span`. Series and instalment plans are read once. */
@@ -89,9 +85,9 @@ export function dueReader(sql: Sql, span: DueQuery, today: Day): DueReader {
 
   return {
     async list(query, limit) {
-      const { where, params } = plainBills(query);
+      const { test, params } = plainBills(query);
       const [plain, [bills, series]] = await Promise.all([
-        selectBills(sql, `${where} ${IN_DUE_ORDER} LIMIT ?`, [...params, limit ?? -1]),
+        selectBills(sql, `WHERE ${test} ${IN_DUE_ORDER} LIMIT ?`, [...params, limit ?? -1]),
         loading,
       ]);
       return wanted(duesBetween({ bills: [...plain, ...bills], series }, query, today, limit), query)

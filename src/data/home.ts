@@ -1,15 +1,7 @@
-import type { Money } from '../domain/money/amounts';
 import type { Bill, Day } from '../domain/records';
-import { HAS_PLAN, IN_DUE_ORDER, IS_OPEN, selectBills } from './bills';
+import { IS_PAID, type CountedMoney } from './billQueries';
+import { IN_DUE_ORDER, IS_OPEN, selectBills } from './bills';
 import type { Sql } from './database';
-
-export interface CountedMoney extends Money {
-  count: number;
-}
-
-export function openPlans(sql: Sql): Promise<Bill[]> {
-  return selectBills(sql, `INDEXED BY bills_with_plan WHERE ${HAS_PLAN} AND ${IS_OPEN}`);
-}
 
 /** Years of daily arrears, and few enough to look through at once. */
 const ARREARS_READ = 2000;
@@ -29,7 +21,7 @@ export function sumUnseenPayments(sql: Sql): Promise<CountedMoney[]> {
   );
 }
 
-const PAID_ESTIMATES = `INDEXED BY estimates WHERE is_estimate AND status = 'paid'`;
+const PAID_ESTIMATES = `INDEXED BY estimates WHERE is_estimate AND ${IS_PAID}`;
 
 /** Oldest first. */
 export function paidEstimates(sql: Sql, limit: number): Promise<Bill[]> {

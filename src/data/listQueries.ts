@@ -4,6 +4,7 @@ import { allOf, term, type Selection } from './billQueries';
 import { HAS_PLAN, IN_DUE_ORDER, selectBills } from './bills';
 import type { Sql } from './database';
 import { selectSeries } from './series';
+import { selectItems } from './table';
 
 /** The sort key of the last row of a page. Going on from it costs the same however deep in the list it lies. */
 export type Cursor = readonly [first: string | number, title: string, id: string];
@@ -63,12 +64,12 @@ export interface SeriesPrice extends Pick<Series, 'amount' | 'currency' | 'recur
   isRunning: number;
 }
 
-export async function seriesPrices(sql: Sql, { test, params }: Selection, today: Day): Promise<SeriesPrice[]> {
-  const [row] = await sql.all<{ list: string }>(
-    `SELECT json_group_array(json_object(
+export function seriesPrices(sql: Sql, { test, params }: Selection, today: Day): Promise<SeriesPrice[]> {
+  return selectItems(
+    sql,
+    `SELECT json_object(
        'amount', amount, 'currency', currency, 'recurrence', recurrence, 'autopay', autopay, 'isRunning', NOT (${HAS_ENDED})
-     )) AS list FROM series WHERE ${test}`,
+     ) AS item FROM series WHERE ${test}`,
     [today, ...params],
   );
-  return JSON.parse(row?.list ?? '[]') as SeriesPrice[];
 }

@@ -6,24 +6,14 @@ import {
   type PaymentTotal,
 } from '../domain/search/paymentFilter';
 import { nameKey } from '../domain/text';
+import { allOf, term, type Selection } from './billQueries';
 import { HAS_PLAN } from './bills';
-import type { Sql, SqlValue } from './database';
-import { LISTED } from './table';
-
-export interface PaymentSelection {
-  where: string;
-  params: SqlValue[];
-}
+import type { Sql } from './database';
+import { LISTED, selectItems } from './table';
 
 const COMPANY = 'coalesce(b.company, b.title)';
 const KEYS: Record<PaymentGrouping, string> = { categoryId: 'b.category_id', company: COMPANY, method: 'p.method' };
 const JOINED = 'payments p JOIN bills b ON b.id = p.bill_id';
-
-/** Runs a query whose one column is a JSON `item`. One text crosses from SQLite several times faster than rows do. */
-export async function selectItems<Item>(sql: Sql, query: string, params: readonly SqlValue[] = []): Promise<Item[]> {
-  const [row] = await sql.all<{ list: string }>(`SELECT json_group_array(json(item)) AS list FROM (${query})`, params);
-  return JSON.parse(row?.list ?? '[]') as Item[];
-}
 
 /** SQLite ignores case only in ASCII, so the spellings are compared here. */
 async function spellingsOf(sql: Sql, company: string): Promise<string[]> {
@@ -32,39 +22,37 @@ async function spellingsOf(sql: Sql, company: string): Promise<string[]> {
   return names.filter((name) => nameKey(name) === wanted);
 }
 
-export async function paymentsMatching(sql: Sql, filter: PaymentFilter): Promise<PaymentSelection> {
+export async function paymentsMatching(sql: Sql, filter: PaymentFilter): Promise<Selection> {
   const { from, to, categoryId, company, method, currency } = filter;
-  const terms: [string, string | undefined][] = [
-    ['p.paid_on >= ?', from],
-    ['p.paid_on <= ?', to],
-    ['p.method = ?', method],
-    ['b.category_id = ?', categoryId],
-    ['b.currency = ?', currency],
+  return allOf(
+    term('p.paid_on >= ? AND p.paid_on <= ?', from, to),
+    method !== undefined && term('p.method = ?', method),
+    categoryId !== undefined && term('b.category_id = ?', categoryId),
+    currency !== undefined && term('b.currency = ?', currency),
     // As a subquery, so that SQLite starts from the company's few bills and not from every payment.
-    [
-      `p.bill_id IN (SELECT b.id FROM bills b WHERE ${COMPANY} IN (${LISTED}))`,
-      company === undefined ? undefined : JSON.stringify(await spellingsOf(sql, company)),
-    ],
-  ];
-  const used = terms.filter((term): term is [string, string] => term[1] !== undefined);
-  return { where: used.map(([term]) => term).join(' AND '), params: used.map(([, value]) => value) };
+    company !== undefined &&
+      term(
+        `p.bill_id IN (SELECT b.id FROM bills b WHERE ${COMPANY} IN (${LISTED}))`,
+        JSON.stringify(await spellingsOf(sql, company)),
+      ),
+  );
 }
 
-export function paymentsOfBills(billIds: readonly string[]): PaymentSelection {
-  return { where: `p.bill_id IN (${LISTED})`, params: [JSON.stringify(billIds)] };
+export function paymentsOfBills(billIds: readonly string[]): Selection {
+  return term(`p.bill_id IN (${LISTED})`, JSON.stringify(billIds));
 }
 
 /** One total for each currency, or for each key and currency. */
 export async function sumPayments(
   sql: Sql,
-  { where, params }: PaymentSelection,
+  { test, params }: Selection,
   by?: PaymentGrouping,
 ): Promise<PaymentTotal[]> {
   const key = by ? KEYS[by] : `''`;
   const totals = await selectItems<PaymentTotal>(
     sql,
     `SELECT json_object('key', ${key}, 'currency', b.currency, 'amount', sum(p.amount), 'count', count(*)) AS item
-     FROM ${JOINED} WHERE ${where} GROUP BY b.currency, ${key}`,
+     FROM ${JOINED} WHERE ${test} GROUP BY b.currency, ${key}`,
     params,
   );
   return by === 'company' ? mergeSpellings(totals) : totals;
@@ -84,7 +72,7 @@ const NEWEST_FIRST = 'ORDER BY p.paid_on DESC, p.created_at DESC, p.rowid DESC';
 /** Newest first. A page starts from the line that ended the one before, so a late page costs no more than the first. */
 export function paymentLines(
   sql: Sql,
-  { where, params }: PaymentSelection,
+  { test, params }: Selection,
   limit: number,
   after: PaymentLine | null = null,
 ): Promise<PaymentLine[]> {
@@ -93,7 +81,7 @@ export function paymentLines(
   return selectItems(
     sql,
     `SELECT ${LINE} AS item FROM ${JOINED} WHERE p.rowid IN (
-       SELECT p.rowid FROM ${JOINED} WHERE ${older} ${where} ${NEWEST_FIRST} LIMIT ?
+       SELECT p.rowid FROM ${JOINED} WHERE ${older} ${test} ${NEWEST_FIRST} LIMIT ?
      ) ${NEWEST_FIRST}`,
     [...place, ...params, limit],
   );

@@ -1,7 +1,7 @@
 import type { Day } from '../domain/records';
 import type { PriceSample } from '../domain/statistics/priceRises';
 import type { Sql } from './database';
-import { selectItems } from './paymentQueries';
+import { selectItems } from './table';
 
 /** A bill in another currency or on another schedule says nothing about today's price. */
 const COMPARABLE = `FROM bills INDEXED BY bills_by_period

@@ -34,6 +34,12 @@ export function selector<Row>(
   };
 }
 
+/** Runs a query whose one column is a JSON `item`. As with `selector`, they come back as one text. */
+export async function selectItems<Item>(sql: Sql, query: string, params: readonly SqlValue[] = []): Promise<Item[]> {
+  const [row] = await sql.all<{ list: string }>(`SELECT json_group_array(json(item)) AS list FROM (${query})`, params);
+  return JSON.parse(row?.list ?? '[]') as Item[];
+}
+
 /** For `IN (${LISTED})`, with the list bound as one JSON array. */
 export const LISTED = 'SELECT value FROM json_each(?)';
 

@@ -31,6 +31,10 @@ export interface ExpectedDue extends DueFigures {
 /** An amount that falls due on a day. Every total is a sum over these. */
 export type Due = BillDue | ExpectedDue;
 
+export function seriesIdOf(due: Due): string | null {
+  return due.isExpected ? due.source.id : due.source.seriesId;
+}
+
 /** Autopay has one turn at each due. */
 export function awaitsAutopay({ autopay, autopaid, instalments }: Bill, day: Day): boolean {
   return autopay && (instalments.length > 0 ? !autopaid.includes(day) : autopaid.length === 0);
@@ -92,6 +96,12 @@ export function overdueAmount(bill: Bill, today: Day): Cents {
 }
 
 /** What to pay now: the balance or, with instalments, the parts due by today and failing those the next one. */
+export function duesNow(bill: Bill, today: Day): BillDue[] {
+  return duesOfBill(bill, today).filter(
+    ({ day, remaining }) => remaining > 0 && (day <= today || day === bill.dueDate),
+  );
+}
+
 export function amountDueNow(bill: Bill, today: Day): Cents {
-  return sumOf(duesOfBill(bill, today), ({ day, remaining }) => (day <= today || day === bill.dueDate ? remaining : 0));
+  return sumOf(duesNow(bill, today), ({ remaining }) => remaining);
 }

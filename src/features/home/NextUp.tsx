@@ -11,8 +11,8 @@ import { Chip } from '../../components/StatusChip';
 import { Txt } from '../../components/Txt';
 import { usePalette } from '../../design/theme';
 import { balanceOf } from '../../domain/bill/balance';
+import { duesNow } from '../../domain/dues/dues';
 import type { Bill } from '../../domain/records';
-import { duesNow } from '../../services/homeSections/places';
 import { categoryOf } from '../calendar/ListedDue';
 import { sharedWords, type OpenRowsProps } from './rows';
 

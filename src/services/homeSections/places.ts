@@ -1,17 +1,8 @@
 import { groupBy } from '../../domain/collections';
-import { duesOfBill, type BillDue, type Due } from '../../domain/dues/dues';
+import { duesNow, seriesIdOf, type Due } from '../../domain/dues/dues';
 import type { Bill, Day } from '../../domain/records';
 
-export function seriesIdOf(due: Due): string | null {
-  return due.isExpected ? due.source.id : due.source.seriesId;
-}
-
-/** The parts that a bill's pay button pays. */
-export function duesNow(bill: Bill, today: Day): BillDue[] {
-  return duesOfBill(bill, today).filter(
-    ({ day, remaining }) => remaining > 0 && (day <= today || day === bill.dueDate),
-  );
-}
+export { seriesIdOf };
 
 /** Gives each bill one place on Home. Places are asked for from the most urgent down. */
 export class Places {

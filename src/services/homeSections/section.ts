@@ -1,4 +1,4 @@
-import { type CountedMoney } from '../../data/home';
+import { type CountedMoney } from '../../data/billQueries';
 import { sumOf } from '../../domain/collections';
 import { type Due } from '../../domain/dues/dues';
 import type { Money } from '../../domain/money/amounts';

@@ -4,9 +4,10 @@ import type { Sql } from '../../data/database';
 import { paidEstimates, sumPaidEstimates, sumUnseenPayments } from '../../data/home';
 import { unseenPayments } from '../../data/payments';
 import { daysBetween } from '../../domain/calendar/days';
+import { duesNow } from '../../domain/dues/dues';
 import type { Bill, Day, Payment } from '../../domain/records';
 import { RECENTLY_PAID_DAYS } from '../../domain/search/filters';
-import { duesNow, Places } from './places';
+import { Places } from './places';
 import { tally, type HomeSection, type Tally } from './section';
 
 const ROWS = 3;

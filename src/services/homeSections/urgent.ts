@@ -1,15 +1,17 @@
-import { openBillsDueFrom } from '../../data/bills';
+import { term } from '../../data/billQueries';
+import { IS_OPEN, openBillsDueFrom } from '../../data/bills';
 import type { Sql } from '../../data/database';
 import { dueReader } from '../../data/dues';
-import { oldestArrears, openPlans } from '../../data/home';
+import { oldestArrears } from '../../data/home';
+import { billsInInstalments } from '../../data/listQueries';
 import { addDays, daysBefore, FIRST_DAY, laterOf, type DayRange } from '../../domain/calendar/days';
 import { sumOf } from '../../domain/collections';
-import { duesOfBill, type Due } from '../../domain/dues/dues';
+import { duesNow, duesOfBill, seriesIdOf, type Due } from '../../domain/dues/dues';
 import type { DueTotal } from '../../domain/dues/totals';
 import { horizonOf, outlookOf, totalsUntil, type Outlook } from '../../domain/paydays/outlook';
 import type { Bill, Day, Payday } from '../../domain/records';
 import { type RowContext } from '../rowContext';
-import { bySeries, duesNow, Places, seriesIdOf } from './places';
+import { bySeries, Places } from './places';
 import { type HomeSection } from './section';
 
 const URGENT_ROWS = 6;
@@ -43,7 +45,7 @@ export async function readUrgent(
     reader.totals(coming, 'day'),
     reader.list(late, DUES_READ),
     reader.list(soon, DUES_READ),
-    openPlans(sql),
+    billsInInstalments(sql, term(IS_OPEN)),
     openBillsDueFrom(sql, FIRST_DAY, 1),
   ]);
 
