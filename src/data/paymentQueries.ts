@@ -62,7 +62,8 @@ const LINE = `json_object(
   'id', p.id, 'billId', p.bill_id, 'amount', p.amount, 'paidOn', p.paid_on, 'method', p.method,
   'reference', p.reference, 'automatic', json(iif(p.automatic, 'true', 'false')), 'createdAt', p.created_at,
   'sequence', p.rowid, 'title', b.title, 'company', b.company, 'currency', b.currency, 'categoryId', b.category_id,
-  'isEstimate', json(iif(b.is_estimate, 'true', 'false')), 'dueDate', iif(b.${HAS_PLAN}, NULL, b.due_date),
+  'isEstimate', json(iif(b.is_estimate AND (p.automatic OR p.amount_assumed), 'true', 'false')),
+  'dueDate', iif(b.${HAS_PLAN}, NULL, b.due_date),
   'balance', b.amount - (
     SELECT sum(amount) FROM payments INDEXED BY payments_by_bill
     WHERE bill_id = b.id AND (paid_on, created_at, rowid) <= (p.paid_on, p.created_at, p.rowid)

@@ -4,6 +4,7 @@ import { openWithRent } from '../../test/support/seriesSteps';
 import { planInstalments } from '../domain/bill/instalments';
 import { scheduleFrom } from '../domain/series/schedule';
 import { confirmAmount, setInstalments } from './bills';
+import { loadRecentPayments } from './paymentList';
 import { deletePayment, editPayment, payBills } from './payments';
 import { undo } from './undo';
 
@@ -91,6 +92,7 @@ describe('an amount that varies', () => {
     await home.pay(id, 2000);
     await home.payOff(id);
     await home.restore(await home.backUp());
+    expect((await loadRecentPayments(home.ports)).map(({ isEstimate }) => isEstimate)).toEqual([true, false, false]);
     await confirmAmount(home.ports, id, real);
     expect(await home.bill(id)).toMatchObject({ status: 'paid', amount: real });
     expect(await home.payments(id)).toMatchObject([{ amount: 2000 }, { amount: real - 2000 }]);

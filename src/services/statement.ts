@@ -2,7 +2,6 @@ import { groupBy } from '../domain/collections';
 import { problem, Refusal, type Problem } from '../domain/problems';
 import { PDF } from '../domain/receipts';
 import type { Attachment } from '../domain/records';
-import { isEstimatedPayment } from '../domain/search/paymentFilter';
 import { fold } from '../domain/text';
 import { billAccount } from '../formats/statement/billAccount';
 import type { Account, ShownReceipt, Statement, Wording } from '../formats/statement/document';
@@ -125,7 +124,7 @@ export async function writeStatement(
   }
   const notes = present([
     lines.some(({ automatic }) => automatic) && t('statement.notes.automatic'),
-    (bills.some(({ isEstimate }) => isEstimate) || lines.some(isEstimatedPayment)) && t('statement.notes.estimate'),
+    [...bills, ...lines].some(({ isEstimate }) => isEstimate) && t('statement.notes.estimate'),
     t('statement.notes.source'),
   ]);
   return statementHtml(

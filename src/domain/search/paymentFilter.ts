@@ -37,18 +37,15 @@ export interface PaymentTotal extends Money {
 export interface PaymentLine
   extends
     Pick<Payment, 'id' | 'billId' | 'amount' | 'paidOn' | 'method' | 'reference' | 'automatic' | 'createdAt'>,
-    Pick<Bill, 'title' | 'company' | 'currency' | 'categoryId' | 'isEstimate'> {
+    Pick<Bill, 'title' | 'company' | 'currency' | 'categoryId'> {
   /** Null for a bill in instalments, whose due date moves on as it is paid. */
   dueDate: Day | null;
+  /** The payment is the bill's estimate, so what was really paid is not known yet. */
+  isEstimate: boolean;
   /** The bill's amount less its payments up to this one. Negative once it is overpaid. */
   balance: Cents;
   /** Orders payments that were recorded in the same instant. */
   sequence: number;
-}
-
-/** Autopay recorded the estimate, so what the bank really took is not known yet. */
-export function isEstimatedPayment({ automatic, isEstimate }: PaymentLine): boolean {
-  return automatic && isEstimate;
 }
 
 export const ALL_TIME: DayRange = { from: FIRST_DAY, to: LAST_DAY };

@@ -5,7 +5,7 @@ import { paidFor } from '../../components/dueWords';
 import { Tile } from '../../components/Row';
 import { useServices } from '../../context/Services';
 import { usePalette } from '../../design/theme';
-import { isEstimatedPayment, type PaymentLine } from '../../domain/search/paymentFilter';
+import { type PaymentLine } from '../../domain/search/paymentFilter';
 import { excerpt } from '../../domain/text';
 import { formatAmount, formatDay } from '../../i18n/format';
 import { t } from '../../i18n/t';
@@ -14,7 +14,7 @@ import { METHOD_ICONS } from '../payments/methodIcons';
 export const PaymentRow = memo(function PaymentRow({ line }: { line: PaymentLine }): ReactElement {
   const navigation = useNavigation();
   const { today } = useServices();
-  const amount = formatAmount(line.amount, { currency: line.currency, isEstimate: isEstimatedPayment(line) });
+  const amount = formatAmount(line.amount, line);
   const details: string[] = [t(`method.${line.method}`)];
   if (line.automatic) details.push(t('paymentList.automatic'));
   if (line.reference) details.push(excerpt(line.reference));

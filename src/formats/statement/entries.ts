@@ -1,4 +1,4 @@
-import { isEstimatedPayment, type PaymentLine } from '../../domain/search/paymentFilter';
+import { type PaymentLine } from '../../domain/search/paymentFilter';
 import type { Cell, Table, Wording } from './document';
 
 /** A payment, with the numbers that its receipts have in this statement. */
@@ -31,7 +31,7 @@ export function present(texts: readonly (string | false | null | undefined)[]): 
 export function marksOf(entry: Entry, { say, money }: Wording): string[] {
   return present([
     entry.automatic && say('statement.automatic'),
-    isEstimatedPayment(entry) && say('statement.estimate'),
+    entry.isEstimate && say('statement.estimate'),
     entry.balance < 0 && say('statement.overpaid', { amount: money(-entry.balance, entry.currency) }),
   ]);
 }
