@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { themedStyles } from '../design/theme';
 import { TOUCH } from '../design/tokens';
+import { chunks } from '../domain/collections';
 import type { Option } from './fields/SelectField';
 import { layout } from './layout';
 import { pressOnSpace } from './pressOnSpace';
@@ -18,7 +19,7 @@ interface SegmentsProps<T> {
 /** Chooses one of a few views. Segments wrap in pairs, so four that do not fit become two rows of two. */
 export function Segments<T>({ label, options, value, onChange }: SegmentsProps<T>): ReactElement {
   const styles = useStyles();
-  const pairs = options.flatMap((_, index) => (index % 2 === 0 ? [options.slice(index, index + 2)] : []));
+  const pairs = chunks(options, 2);
   return (
     <View role="radiogroup" aria-label={label} style={[styles.wrap, styles.track]}>
       {pairs.map((pair, index) => (

@@ -51,6 +51,11 @@ export function letters(text: string): string {
   return fold(text).replace(/[^a-z0-9\u00c0-\u1fff\u3040-\ufdff]/g, '');
 }
 
+/** Folded, and only in the letters and digits that every file system keeps. */
+export function asciiWords(text: string): string[] {
+  return fold(text).match(/[a-z0-9]+/g) ?? [];
+}
+
 /** Short enough to quote in a message. */
 export function excerpt(text: string): string {
   const line = text.slice(0, 200).trim().replace(/\s+/g, ' ');

@@ -1,5 +1,6 @@
 import { paymentLines, paymentsMatching, sumPayments } from '../data/paymentQueries';
 import { readSettings } from '../data/settings';
+import { homeFirst } from '../domain/money/currencies';
 import {
   ALL_TIME,
   type PaymentFilter,
@@ -7,7 +8,6 @@ import {
   type PaymentLine,
   type PaymentTotal,
 } from '../domain/search/paymentFilter';
-import { homeFirst } from '../domain/statistics/byCurrency';
 import type { Ports } from './ports';
 
 const PAYMENTS_PER_PAGE = 40;

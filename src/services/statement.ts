@@ -2,7 +2,7 @@ import { groupBy } from '../domain/collections';
 import { problem, Refusal, type Problem } from '../domain/problems';
 import { PDF } from '../domain/receipts';
 import type { Attachment } from '../domain/records';
-import { fold } from '../domain/text';
+import { asciiWords } from '../domain/text';
 import { billAccount } from '../formats/statement/billAccount';
 import type { Account, ShownReceipt, Statement, Wording } from '../formats/statement/document';
 import { present } from '../formats/statement/entries';
@@ -135,6 +135,6 @@ export async function writeStatement(
 
 /** Only plain letters and digits of the title, so that it cannot become a path. */
 export function statementFileName(records: StatementRecords): string {
-  const words = fold(headingOf(records).title).match(/[a-z0-9]+/g) ?? [];
+  const words = asciiWords(headingOf(records).title);
   return `${['statement', ...words.slice(0, 5), records.today].join('-')}.pdf`;
 }

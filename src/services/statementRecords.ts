@@ -6,10 +6,10 @@ import { paymentLines, paymentsMatching, paymentsOfBills, sumPayments } from '..
 import { billsOfSeries, findSeries } from '../data/series';
 import { readSettings } from '../data/settings';
 import { groupBy, sumOf } from '../domain/collections';
+import { homeFirst } from '../domain/money/currencies';
 import { problem, type Problem } from '../domain/problems';
 import type { Attachment, Bill, Category, Day, Series } from '../domain/records';
 import type { PaymentFilter, PaymentLine } from '../domain/search/paymentFilter';
-import { homeFirst } from '../domain/statistics/byCurrency';
 import { yearOf } from '../domain/statistics/months';
 import { billedOn } from '../formats/statement/billAccount';
 import type { Ports } from './ports';

@@ -1,5 +1,5 @@
 import type { Recurrence } from '../records';
-import { fold } from '../text';
+import { asciiWords } from '../text';
 
 export const BILL_ICONS = [
   'home',
@@ -86,9 +86,7 @@ const BRANDS: Partial<Record<KindName, string[]>> = {
 const COMPOUND_LETTERS = 5;
 
 function spaced(text: string): string {
-  return fold(text)
-    .replace(/[^a-z0-9]+/g, ' ')
-    .trim();
+  return asciiWords(text).join(' ');
 }
 
 /** Makes a guesser from each kind's comma-separated words. The longest word found in a title decides. */

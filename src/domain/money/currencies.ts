@@ -1,3 +1,5 @@
+import { compareText } from '../collections';
+
 // Bundled because Hermes has no Intl.supportedValuesOf.
 export const CURRENCIES: readonly string[] = `
 AED AFN ALL AMD ANG AOA ARS AUD AWG AZN BAM BBD BDT BGN BHD BIF BMD BND BOB BRL BSD BTN BWP BYN BZD CAD CDF CHF CLP CNY
@@ -108,4 +110,9 @@ export function currenciesOfSign(typed: string): string[] {
   const sign = typed.normalize('NFKC').replace(/\.$/, '');
   if (isCurrency(sign.toUpperCase())) return [sign.toUpperCase()];
   return SIGNS.get(sign.toLowerCase())?.split(' ') ?? [];
+}
+
+/** Orders currencies by code, after the household's own. */
+export function homeFirst(home: string): (a: string, b: string) => number {
+  return (a, b) => Number(b === home) - Number(a === home) || compareText(a, b);
 }

@@ -1,5 +1,6 @@
 import { addDays, monthOf, monthSpan } from '../calendar/days';
 import { mergeTotals, type DueTotal } from '../dues/totals';
+import { homeFirst } from '../money/currencies';
 import type { Cents, Day, Payday } from '../records';
 import { UPCOMING_DAYS } from '../search/filters';
 import { nextPayday, payDatesBetween } from './payPeriods';
@@ -54,9 +55,14 @@ export interface Outlook extends Horizon {
   running: RunningTotal | null;
 }
 
-export function outlookOf(horizon: Horizon, overdue: DueTotal[], comingByDay: DueTotal[], ownCurrency: string): Outlook {
+export function outlookOf(
+  horizon: Horizon,
+  overdue: DueTotal[],
+  comingByDay: DueTotal[],
+  ownCurrency: string,
+): Outlook {
   const overdueIn = (currency: string): Cents => overdue.find((total) => total.currency === currency)?.remaining ?? 0;
-  const ownFirst = (a: DueTotal, b: DueTotal): number => Number(b.currency === ownCurrency) - Number(a.currency === ownCurrency);
+  const ownFirst = (a: DueTotal, b: DueTotal): number => homeFirst(ownCurrency)(a.currency, b.currency);
   const needed = mergeTotals([...overdue, ...totalsUntil(comingByDay, horizon.until)])
     .sort(ownFirst)
     .map((total) => ({ ...total, overdue: overdueIn(total.currency) }));

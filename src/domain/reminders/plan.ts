@@ -1,4 +1,5 @@
 import { addDays, atLocalTime, dayNumber, dayOf, type DayRange } from '../calendar/days';
+import { addUnder } from '../collections';
 import { inDueOrder, type Due } from '../dues/dues';
 import type { BillTemplate, Day, Settings } from '../records';
 
@@ -26,8 +27,8 @@ export function isReminded({ reminderMode }: BillTemplate, settings: Settings): 
   return reminderMode === 'custom' || (reminderMode === 'global' && settings.remindersEnabled);
 }
 
-/** Negative for a nudge. */
-function daysBefore({ source, remaining, byAutopay }: Due, settings: Settings): number[] {
+/** Days before the due day, and so negative for a nudge. */
+function offsetsOf({ source, remaining, byAutopay }: Due, settings: Settings): number[] {
   if (remaining === 0 || !isReminded(source, settings)) return [];
   const isCustom = source.reminderMode === 'custom';
   const offsets = isCustom ? source.reminderOffsets : settings.reminderOffsets;
@@ -51,13 +52,11 @@ export function planReminders(
   const [first, last] = [dayNumber(from), dayNumber(to)];
   const byDay = new Map<number, Due[]>();
   function mention(due: Due, on: number): void {
-    if (on < first || on > last) return;
-    if (!byDay.has(on)) byDay.set(on, []);
-    byDay.get(on)?.push(due);
+    if (on >= first && on <= last) addUnder(byDay, on, due);
   }
   for (const due of dues) {
     const dueOn = dayNumber(due.day);
-    for (const days of daysBefore(due, settings)) mention(due, dueOn - days);
+    for (const days of offsetsOf(due, settings)) mention(due, dueOn - days);
   }
   for (const { due, until } of postponed) {
     const on = dayNumber(until);

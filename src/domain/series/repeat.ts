@@ -63,3 +63,8 @@ export function timesPerYear(repeat: Repeat): { times: number; years: number } {
   const rule = ruleOf(repeat);
   return rule.unit === 'twiceMonthly' ? { times: 24, years: 1 } : { times: TIMES_A_YEAR[rule.unit], years: rule.every };
 }
+
+export function daysPerPeriod(repeat: Repeat): number {
+  const { times, years } = timesPerYear(repeat);
+  return (365 * years) / times;
+}

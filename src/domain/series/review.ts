@@ -1,12 +1,12 @@
 import { NOTHING_PAID, withBalance } from '../bill/balance';
 import { addDays, dayNumber, LAST_DAY } from '../calendar/days';
-import { compareText, groupBy, sumOf } from '../collections';
+import { addUnder, compareText, groupBy, sumOf } from '../collections';
 import { billForPeriod } from '../newRecords';
 import type { Bill, BillFields, Day, Series, Stamp } from '../records';
 import { fold } from '../text';
 import { answerPassed, passedOf, type Passed, type PassedAnswer } from './passed';
 import { byPeriod, expectedPeriods, periodOf, withLinks, withProgress } from './periods';
-import { timesPerYear } from './repeat';
+import { daysPerPeriod } from './repeat';
 import { daysUntil } from './schedule';
 
 /** Equal for bills that look like periods of one series. It only ever leads to a suggestion. */
@@ -42,8 +42,7 @@ const WIDEST_GAP = 12;
 
 /** How far from a scheduled date a bill may be due and still look like that period. */
 function leewayDays({ recurrence }: Series): number {
-  const { times, years } = timesPerYear(recurrence);
-  return Math.min(10, Math.floor((365 * years) / times / 3));
+  return Math.min(10, Math.floor(daysPerPeriod(recurrence) / 3));
 }
 
 /** Each series goes behind the look-alike that it would continue, preferring an equal amount and then the nearest day. */
@@ -72,9 +71,7 @@ function runsOf(alike: ReviewMember[]): ReviewMember[][] {
     if (run.push(member) === 1) runs.push(run);
     for (const period of daysUntil(expectedPeriods(member.series), horizon, WIDEST_GAP)) {
       for (const amount of [member.series.amount, 'any']) {
-        const key = `${amount} ${dayNumber(period)}`;
-        const queue = waiting.get(key) ?? [];
-        if (queue.push({ run, length: run.length }) === 1) waiting.set(key, queue);
+        addUnder(waiting, `${amount} ${dayNumber(period)}`, { run, length: run.length });
       }
     }
   }

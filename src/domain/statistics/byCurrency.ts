@@ -1,6 +1,7 @@
 import { addDays, daysBefore, type DayRange } from '../calendar/days';
-import { compareText, groupBy } from '../collections';
+import { groupBy } from '../collections';
 import { mergeTotals, type DueTotal } from '../dues/totals';
+import { homeFirst } from '../money/currencies';
 import type { Day, Month } from '../records';
 import { UPCOMING_DAYS } from '../search/filters';
 import { compareMonths, monthProgress, neighboursOf, yearOf, type MonthComparison, type MonthProgress } from './months';
@@ -47,11 +48,6 @@ export function overdueDues(today: Day): OpenDues {
 
 export function upcomingDues(today: Day): OpenDues {
   return { from: today, to: addDays(today, UPCOMING_DAYS), openOnly: true };
-}
-
-/** Orders currencies by code, after the household's own. */
-export function homeFirst(home: string): (a: string, b: string) => number {
-  return (a, b) => Number(b === home) - Number(a === home) || compareText(a, b);
 }
 
 /** One set of figures for each currency that has any, the home currency first. */

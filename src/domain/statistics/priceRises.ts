@@ -1,6 +1,6 @@
 import { compareText } from '../collections';
 import type { Cents, Day, Series } from '../records';
-import { timesPerYear } from '../series/repeat';
+import { costOf } from '../search/listing';
 import { averageOf } from './shares';
 
 export type PricedSeries = Pick<
@@ -55,9 +55,9 @@ export function priceRises(samples: readonly PriceSample[]): PriceRise[] {
       const [from, to] = pricesOf(sample) ?? [0, 0];
       if (to <= from) return [];
       const { series, since } = sample;
-      const { times, years } = timesPerYear(series.recurrence);
+      const { perYear } = costOf({ ...series, amount: to - from });
       const percent = Math.round((100 * (to - from)) / from);
-      return [{ series, from, to, since, percent, perYear: Math.round(((to - from) * times) / years) }];
+      return [{ series, from, to, since, percent, perYear }];
     })
     .sort((a, b) => b.perYear - a.perYear || compareText(a.series.title, b.series.title));
 }

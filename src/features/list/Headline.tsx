@@ -7,6 +7,7 @@ import { stylesByKey, usePalette } from '../../design/theme';
 import type { Palette } from '../../design/tokens';
 import { monthOf } from '../../domain/calendar/days';
 import type { Money } from '../../domain/money/amounts';
+import { homeFirst } from '../../domain/money/currencies';
 import type { Cents, Day } from '../../domain/records';
 import { formatMoney, formatMonthName } from '../../i18n/format';
 import { t } from '../../i18n/t';
@@ -108,7 +109,7 @@ export function Headline({ summary, count, isBrief, currency, today }: HeadlineP
   const { t } = useTranslation();
   const label =
     summary.kind === 'found' ? '' : t(`list.headline.${summary.kind}`, { month: formatMonthName(monthOf(today)) });
-  const given = figuresOf(summary).sort((a, b) => Number(b.currency === currency) - Number(a.currency === currency));
+  const given = figuresOf(summary).sort((a, b) => homeFirst(currency)(a.currency, b.currency));
   const figures = given.length > 0 || isBrief ? given : [{ amount: 0, currency, shares: {}, note: '' }];
   const amounts = figures.map((figure) => formatMoney(figure.amount, figure.currency));
   return (

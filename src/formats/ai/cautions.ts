@@ -3,7 +3,7 @@ import { amountDueNow } from '../../domain/dues/dues';
 import type { GroupingMark } from '../../domain/money/amounts';
 import { problem, type Problem } from '../../domain/problems';
 import type { Bill, Cents, Day, Payment, Repeat } from '../../domain/records';
-import { timesPerYear } from '../../domain/series/repeat';
+import { daysPerPeriod } from '../../domain/series/repeat';
 import { fold } from '../../domain/text';
 import type { DraftedBill, DraftedPayment } from './draft';
 import { asksForAutopay, figuresIn, otherCurrencyIn, saysInFull, yearsIn } from './sentence';
@@ -99,8 +99,7 @@ export function fitToBill(
 
 /** How near an earlier payment on a series must be to count as "just paid": half a period, and a month at most. */
 export function justPaidDays(recurrence: Repeat): number {
-  const { times, years } = timesPerYear(recurrence);
-  return Math.min(Math.floor((365 * years) / times / 2), 31);
+  return Math.min(Math.floor(daysPerPeriod(recurrence) / 2), 31);
 }
 
 /** A payment, with the bill of the series that it went to. */

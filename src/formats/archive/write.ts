@@ -4,7 +4,7 @@ import { LIMITS } from '../../domain/limits';
 import { Refusal } from '../../domain/problems';
 import { receiptFileName } from '../../domain/receipts';
 import type { Attachment, Household, Instant } from '../../domain/records';
-import { fold } from '../../domain/text';
+import { asciiWords } from '../../domain/text';
 import { backupJson } from '../backup/write';
 import { outgoingFile, type OutgoingFile, type Pace } from '../files';
 import { MOST_PARTS, partName, RECEIPT_LIST_NAME, type ListedReceipt } from './layout';
@@ -44,14 +44,14 @@ function backupParts(household: Household, at: Instant): Map<string, Uint8Array>
   }
 }
 
-/** Names that someone who opens the zip can find a receipt by, in letters that every file system keeps. */
+/** Names that someone who opens the zip can find a receipt by. */
 function receiptNamer({ bills, payments }: Household): (attachment: Attachment) => string {
   const titles = new Map(bills.map(({ id, title }) => [id, title]));
   const byId = new Map(payments.map((payment) => [payment.id, payment]));
   const counts = new Map<string, number>();
   return ({ paymentId, mimeType }) => {
     const { paidOn = '', billId = '' } = byId.get(paymentId) ?? {};
-    const words = fold(titles.get(billId) ?? '').match(/[a-z0-9]+/g) ?? [];
+    const words = asciiWords(titles.get(billId) ?? '');
     const stem = [paidOn, ...words].join('-').slice(0, 60);
     const count = (counts.get(stem) ?? 0) + 1;
     counts.set(stem, count);

@@ -1,9 +1,9 @@
 import { addDays, dayInMonth, dayOfMonth, FIRST_DAY, monthOf } from '../../domain/calendar/days';
+import { addUnder } from '../../domain/collections';
 import type { Bill, Day, Repeat, Schedule } from '../../domain/records';
-import { timesPerYear } from '../../domain/series/repeat';
 import { firstDateFrom } from '../../domain/series/schedule';
 import type { BillRow } from './billRows';
-import { addUnder, byDayInSteps, eachInSteps, mapInSteps, stretch, type Steps } from './steps';
+import { byDayInSteps, eachInSteps, mapInSteps, stretch, type Steps } from './steps';
 
 /** A recurring bill that is in no series yet. */
 export interface Link {
@@ -20,11 +20,6 @@ export interface Chain {
   last: Link;
   /** The schedules that its dates follow. There are several while it is open whether 30 April means the 30th or the 31st. */
   schedules: Schedule[];
-}
-
-export function daysPerPeriod(recurrence: Repeat): number {
-  const { times, years } = timesPerYear(recurrence);
-  return (365 * years) / times;
 }
 
 function chainFrom(link: Link, group: Chain['group']): Chain {

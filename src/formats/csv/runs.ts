@@ -1,8 +1,9 @@
 import { addDays, LAST_DAY } from '../../domain/calendar/days';
 import type { Bill, Day } from '../../domain/records';
 import { LEAD_DAYS } from '../../domain/series/periods';
+import { daysPerPeriod } from '../../domain/series/repeat';
 import { datesFrom, daysUntil } from '../../domain/series/schedule';
-import { daysPerPeriod, Waiting, type Chain } from './chains';
+import { Waiting, type Chain } from './chains';
 import { byDayInSteps, eachInSteps, mapInSteps, stretch, type Steps } from './steps';
 
 /** Chains that follow each other as one series, across skipped periods and moved dates. */

@@ -1,4 +1,4 @@
-import { compareText } from '../../domain/collections';
+import { addUnder, compareText } from '../../domain/collections';
 import type { Day } from '../../domain/records';
 
 /** Long work that stops now and then to say how much of it is done, from 0 to 1, so that a screen can paint or cancel. */
@@ -17,11 +17,6 @@ export function* groupInSteps<T>(items: readonly T[], keyOf: (item: T) => string
   const groups = new Map<string, T[]>();
   yield* eachInSteps(items, (item) => addUnder(groups, keyOf(item), item));
   return groups;
-}
-
-export function addUnder<T>(groups: Map<string, T[]>, key: string, item: T): void {
-  const group = groups.get(key) ?? [];
-  if (group.push(item) === 1) groups.set(key, group);
 }
 
 /** The items of each day, in date order. */
