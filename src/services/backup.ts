@@ -12,7 +12,8 @@ import { csvExports } from '../formats/csv/export';
 import { outgoingFile } from '../formats/files';
 import { bestEffort } from '../log/log';
 import type { Delivery, Destination } from '../native/contracts/documents';
-import { paced, stampNow, todayOf, transact, type OnProgress, type Ports } from './ports';
+import { stampNow, todayOf, transact, type Ports } from './ports';
+import { paced, type OnProgress } from './progress';
 
 export type DataStatus = DeviceState & RecordCounts;
 

@@ -17,11 +17,11 @@ import { checkFileSize, type PickedFile } from '../formats/files';
 import { categoryLabel } from '../i18n/categories';
 import { requireCaughtUp } from './act';
 import { ensureCaughtUp } from './catchUp';
-import { change, rowProgress, stampNow, yieldToScreen, type OnProgress, type Ports } from './ports';
+import { change, stampNow, type Ports } from './ports';
+import { rowProgress, TURN_MS, yieldToScreen, type OnProgress } from './progress';
 import { goBackTo } from './restore';
 
 const LAYOUTS_KEPT = 20;
-const LONGEST_TURN_MS = 40;
 
 export async function readCsvFiles(picked: readonly PickedFile[]): Promise<CsvFile[]> {
   picked.forEach(checkFileSize);
@@ -48,7 +48,7 @@ async function inTurns<T>(steps: Steps<T>, { onProgress, signal }: Watch): Promi
   for (let turnStart = performance.now(); !signal?.aborted;) {
     const step = steps.next();
     if (step.done) return step.value;
-    if (performance.now() - turnStart < LONGEST_TURN_MS) continue;
+    if (performance.now() - turnStart < TURN_MS) continue;
     onProgress?.(step.value);
     await yieldToScreen();
     turnStart = performance.now();

@@ -5,8 +5,6 @@ import { bestEffort } from '../log/log';
 import { type Ports } from './ports';
 import { noteReceiptOwners } from './receiptFiles';
 
-export { discardReceiptFiles } from './receiptFiles';
-
 export interface ReceiptChanges {
   added: PickedReceipt[];
   removedIds: string[];

@@ -18,7 +18,8 @@ import { backupFrom } from '../formats/backup/read';
 import { backupJson } from '../formats/backup/write';
 import { outgoingFile, type OutgoingFile } from '../formats/files';
 import { bestEffort, logFailure } from '../log/log';
-import { stampNow, type Device, type OnProgress, type Ports } from './ports';
+import { stampNow, type Device, type Ports } from './ports';
+import { type OnProgress } from './progress';
 import { notedReceipts } from './receiptFiles';
 import { restoreBackup, storeBackup, type Restorable } from './restoreFile';
 

@@ -13,7 +13,8 @@ import type { Attachment, Day, Settings } from '../domain/records';
 import { householdOf, readBackup } from '../formats/backup/read';
 import type { Records } from '../formats/backup/schema';
 import { catchUp, type CatchUp } from './catchUp';
-import { change, rowProgress, type OnProgress, type Ports } from './ports';
+import { change, type Ports } from './ports';
+import { rowProgress, type OnProgress } from './progress';
 import { sweepReceiptFiles } from './receiptFiles';
 
 export { POINTS_KEPT, type RecordCounts, type RestorePoint };

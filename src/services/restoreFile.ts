@@ -11,7 +11,8 @@ import { backupFrom } from '../formats/backup/read';
 import { checkFileSize, type SeekableFile } from '../formats/files';
 import { bestEffort } from '../log/log';
 import { catchUp, type CatchUp } from './catchUp';
-import { change, paced, type Device, type OnProgress, type Ports } from './ports';
+import { change, type Device, type Ports } from './ports';
+import { paced, type OnProgress } from './progress';
 import { sweepReceiptFiles } from './receiptFiles';
 import { receiptsOnDevice, replaceRecords } from './restore';
 

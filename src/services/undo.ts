@@ -5,7 +5,7 @@ import { Refusal } from '../domain/problems';
 import { bestEffort } from '../log/log';
 import { act, type Done } from './act';
 import { transact, type Ports } from './ports';
-import { discardReceiptFiles } from './receipts';
+import { discardReceiptFiles } from './receiptFiles';
 
 /** Reverses a whole action, provided that neither the date nor any of its records has changed since. */
 export async function undo(ports: Ports, { day, changes, newCategoryId }: Done): Promise<void> {

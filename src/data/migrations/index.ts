@@ -2,7 +2,7 @@ import type { SqlDriver } from '../database';
 import { createRecords } from './001-records';
 import { addSeries } from './002-series';
 import { addRestorePoints } from './003-restore-points';
-import { widenReminders } from './004-reminders';
+import { indexOwnReminders } from './004-reminders';
 import { widenSearch } from './005-search';
 
 export type Migration = (sql: SqlDriver) => Promise<void>;
@@ -12,6 +12,6 @@ export const MIGRATIONS: readonly Migration[] = [
   createRecords,
   addSeries,
   addRestorePoints,
-  widenReminders,
+  indexOwnReminders,
   widenSearch,
 ];

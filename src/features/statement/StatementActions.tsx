@@ -11,7 +11,7 @@ import { PDF } from '../../domain/receipts';
 import { outgoingFile } from '../../formats/files';
 import { describeProblem } from '../../i18n/problems';
 import { printer } from '../../native/printer';
-import { yieldToScreen } from '../../services/ports';
+import { yieldToScreen } from '../../services/progress';
 import { photosIn, statementFileName, writeStatement } from '../../services/statement';
 import type { StatementRecords } from '../../services/statementRecords';
 import { useHandOver } from '../data/useHandOver';
