@@ -8,10 +8,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useId, useState } from 'react';
-import type { Category, Day, Settings } from '../domain/records';
-import { loadBill, type BillDetails } from '../services/billDetail';
+import type { Day } from '../domain/records';
 import type { Ports } from '../services/ports';
-import { loadCategories, loadSettings } from '../services/settings';
 import { useServices } from './Services';
 
 type Load<T> = (ports: Ports, today: Day, signal: AbortSignal) => Promise<T>;
@@ -22,18 +20,18 @@ function useInSight(): (query: { state: { data: unknown } }) => boolean {
   return ({ state }) => state.data === undefined || navigation.isFocused();
 }
 
-function useCatchUpOnFocus(
+function useRefreshOnFocus(
   queryKey: readonly unknown[],
   refetch: (options: RefetchOptions) => unknown,
   enabled = true,
 ): void {
   const navigation = useNavigation();
   const client = useQueryClient();
-  const catchUp = useEffectEvent(() => {
+  const refresh = useEffectEvent(() => {
     const state = client.getQueryState(queryKey);
     if (enabled && (state?.status !== 'success' || state.isInvalidated)) void refetch({ cancelRefetch: false });
   });
-  useEffect(() => navigation.addListener('focus', () => catchUp()), [navigation]);
+  useEffect(() => navigation.addListener('focus', () => refresh()), [navigation]);
 }
 
 /** Loaded again after every change. A screen that is out of sight keeps what it has until it is shown. */
@@ -47,7 +45,7 @@ export function useRecords<T>(key: readonly unknown[], load: Load<T>, enabled = 
     placeholderData: keepPreviousData,
     enabled: (asked) => enabled && inSight(asked),
   });
-  useCatchUpOnFocus(queryKey, query.refetch, enabled);
+  useRefreshOnFocus(queryKey, query.refetch, enabled);
   return query;
 }
 
@@ -77,7 +75,7 @@ export function usePages<Page extends { next: unknown }>(
     gcTime,
   });
   const { data, isStale, fetchNextPage } = query;
-  useCatchUpOnFocus(queryKey, query.refetch);
+  useRefreshOnFocus(queryKey, query.refetch);
 
   // Unlike keepPreviousData, this also passes over cached pages that are out of date.
   const [shown, setShown] = useState({ data, queryKey });
@@ -100,16 +98,4 @@ export function useSnapshot<T>(load: Load<T>): UseQueryResult<T> {
     staleTime: 'static',
     gcTime: 0,
   });
-}
-
-export function useSettings(): UseQueryResult<Settings> {
-  return useRecords(['settings'], loadSettings);
-}
-
-export function useCategories(): UseQueryResult<Category[]> {
-  return useRecords(['categories'], loadCategories);
-}
-
-export function useBill(id: string): UseQueryResult<BillDetails | null> {
-  return useRecords(['bill', id], (ports) => loadBill(ports, id));
 }

@@ -1,20 +1,10 @@
-import { type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import type { Category, Month } from '../domain/records';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { Month } from '../domain/records';
 import type { PaymentFilter, PaymentGrouping, PaymentLine, PaymentTotal } from '../domain/search/paymentFilter';
 import type { PriceRise } from '../domain/statistics/priceRises';
 import { loadPaymentPage, loadPaymentTotals, loadRecentPayments, type PaymentPage } from '../services/paymentList';
 import { loadPriceRises, loadStatistics, type Statistics } from '../services/statistics';
-import { useCategories, usePages, useRecords, type Pages } from './queries';
-
-export type CategoriesById = ReadonlyMap<string, Category>;
-
-/** Undefined until they have loaded. */
-export function useCategoriesById(): CategoriesById | undefined {
-  const { data, error } = useCategories();
-  if (error) throw error;
-  return useMemo(() => data && new Map(data.map((category) => [category.id, category])), [data]);
-}
+import { usePages, useRecords, type Pages } from './queries';
 
 export function useStatistics(month: Month): UseQueryResult<Statistics> {
   return useRecords(['statistics', month], (ports, today) => loadStatistics(ports, month, today));

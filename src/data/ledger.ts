@@ -1,6 +1,6 @@
 import { earlierOf, FIRST_DAY } from '../domain/calendar/days';
 import type { Changes, LedgerRecords } from '../domain/ledger/ledger';
-import { type LastMethods } from '../domain/ledger/methods';
+import type { LastMethods } from '../domain/ledger/methods';
 import { removed, type Difference } from '../domain/ledger/tracked';
 import type { Day, Method } from '../domain/records';
 import { periodOf } from '../domain/series/periods';

@@ -1,4 +1,4 @@
-import { type DayRange } from '../domain/calendar/days';
+import type { DayRange } from '../domain/calendar/days';
 import { duesOfSeries, type BillDue } from '../domain/dues/dues';
 import { mergeTotals, totalDues, type DueTotal } from '../domain/dues/totals';
 import type { Day } from '../domain/records';

@@ -1,6 +1,6 @@
 import { bestEffort } from '../log/log';
 import { clearStaleApiKey } from './apiKey';
-import { type Ports } from './ports';
+import type { Ports } from './ports';
 import { sweepReceiptFiles } from './receiptFiles';
 
 /** Removes what an earlier run left behind: an unwanted key, spare receipt files and temporary exports. */

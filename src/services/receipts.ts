@@ -1,8 +1,8 @@
-import { type Ledger } from '../domain/ledger/ledger';
+import type { Ledger } from '../domain/ledger/ledger';
 import { checkReceipt, checkReceiptCount, receiptFileName, type PickedReceipt } from '../domain/receipts';
 import type { Attachment } from '../domain/records';
 import { bestEffort } from '../log/log';
-import { type Ports } from './ports';
+import type { Ports } from './ports';
 import { noteReceiptOwners } from './receiptFiles';
 
 export interface ReceiptChanges {

@@ -19,7 +19,7 @@ import { backupJson } from '../formats/backup/write';
 import { outgoingFile, type OutgoingFile } from '../formats/files';
 import { bestEffort, logFailure } from '../log/log';
 import { stampNow, type Device, type Ports } from './ports';
-import { type OnProgress } from './progress';
+import type { OnProgress } from './progress';
 import { notedReceipts } from './receiptFiles';
 import { restoreBackup, storeBackup, type Restorable } from './restoreFile';
 

@@ -4,7 +4,7 @@ import { differs } from '../collections';
 import { Refusal } from '../problems';
 import type { Attachment, Bill, BillFacts, Payment, Series, Stamp } from '../records';
 import { byPeriod, periodOf } from '../series/periods';
-import { type LastMethods } from './methods';
+import type { LastMethods } from './methods';
 import { Unanswered, type Answers, type Question } from './questions';
 import { Tracked, type Difference } from './tracked';
 

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
 import { toastProblem, useAction } from '../../components/useAction';
-import { useBill } from '../../context/queries';
+import { useBill } from '../../context/bills';
 import { useServices } from '../../context/Services';
 import type { RouteProps } from '../routes';
 import { BillGone } from './BillGone';

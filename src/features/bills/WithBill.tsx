@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Loaded } from '../../components/states';
-import { useBill, useSnapshot } from '../../context/queries';
+import { useBill } from '../../context/bills';
+import { useSnapshot } from '../../context/queries';
 import { loadBill, type BillDetails } from '../../services/billDetail';
 import { BillGone } from './BillGone';
 

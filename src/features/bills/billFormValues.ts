@@ -1,4 +1,4 @@
-import { type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import type { BillFormValues, BillInput } from '../../domain/bill/billForm';
 import { categoryNamed, fallbackCategoryName } from '../../domain/categories';
 import { entryOf, type BillEntry } from '../../domain/ledger/editing';

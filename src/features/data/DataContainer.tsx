@@ -2,10 +2,9 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/states';
-import { useRecords } from '../../context/queries';
+import { useDataStatus } from '../../context/data';
 import { useServices } from '../../context/Services';
 import type { PickedFile } from '../../formats/files';
-import { loadDataStatus } from '../../services/backup';
 import { ImportContainer } from '../import/ImportContainer';
 import { useShell } from '../recovery/shell';
 import type { RouteProps } from '../routes';
@@ -18,7 +17,7 @@ export function DataContainer({ route, navigation }: RouteProps<'Data'>): ReactE
   const { t } = useTranslation();
   const { ports } = useServices();
   const { openRecovery } = useShell();
-  const status = useRecords(['data'], loadDataStatus);
+  const status = useDataStatus();
   const job = useJob();
   const [importing, setImporting] = useState<PickedFile[]>([]);
 

@@ -3,7 +3,7 @@ import { hideToast } from '../../components/Toasts';
 import { useServices } from '../../context/Services';
 import { formatCounts } from '../../i18n/format';
 import type { CatchUp } from '../../services/catchUp';
-import { type OnProgress } from '../../services/progress';
+import type { OnProgress } from '../../services/progress';
 import { askToRemind } from '../../services/reminders';
 import type { RecordCounts } from '../../services/restore';
 import type { Job, Report } from './useJob';

@@ -5,7 +5,7 @@ import { RowGroup, Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { FactRow } from '../../components/Row';
 import { Txt } from '../../components/Txt';
-import { useCategories } from '../../context/queries';
+import { useCategories } from '../../context/settings';
 import type { Bill } from '../../domain/records';
 import { chosen, FOR_ALL } from '../../formats/csv/choices';
 import type { ImportReport } from '../../formats/csv/report';

@@ -5,7 +5,7 @@ import { Bar } from '../../components/Bar';
 import { FormToggle } from '../../components/fields/bound';
 import { Card } from '../../components/layout';
 import { Txt } from '../../components/Txt';
-import { useBill } from '../../context/queries';
+import { useBill } from '../../context/bills';
 import type { PaymentFormValues, PaymentInput } from '../../domain/bill/paymentForm';
 import type { Bill } from '../../domain/records';
 import { isRunning } from '../../domain/series/periods';

@@ -7,6 +7,7 @@ import { Inline, layout } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Pending } from '../../components/states';
 import { toastProblem, useAction } from '../../components/useAction';
+import { useReceiptUri } from '../../context/receipts';
 import { useServices } from '../../context/Services';
 import { GUTTER } from '../../design/tokens';
 import { PDF } from '../../domain/receipts';
@@ -14,7 +15,6 @@ import { deleteReceipt } from '../../services/payments';
 import { announce } from '../announce';
 import type { RouteProps } from '../routes';
 import { ReceiptPhoto } from './ReceiptPhoto';
-import { useReceiptUri } from './Thumbnail';
 
 export function ReceiptViewer({
   route: {

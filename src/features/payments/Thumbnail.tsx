@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
-import { useRecords } from '../../context/queries';
+import { usePhotoPreview, useReceiptUri } from '../../context/receipts';
 import { themedStyles, usePalette } from '../../design/theme';
 import { RADIUS } from '../../design/tokens';
 import { PDF } from '../../domain/receipts';
@@ -14,12 +14,6 @@ export interface ThumbnailPress {
   onPress: () => void;
   /** Marks it as one that a tap removes. */
   removes?: boolean;
-}
-
-/** Undefined while it loads, and null when the file is missing. */
-export function useReceiptUri({ localUri }: Attachment): string | null | undefined {
-  const query = useRecords(['receipt', localUri], (ports) => ports.receipts.uriOf(localUri));
-  return query.isError ? null : query.data;
 }
 
 export function Thumbnail({
@@ -34,8 +28,7 @@ export function Thumbnail({
   const styles = useStyles();
   const palette = usePalette();
   const [unreadable, setUnreadable] = useState(false);
-  const photo = mimeType !== PDF && uri;
-  const preview = useRecords(['preview', uri], async (ports) => (photo ? ports.receipts.previewOf(photo) : null)).data;
+  const preview = usePhotoPreview(mimeType === PDF ? null : uri);
   return (
     <Pressable
       role="button"

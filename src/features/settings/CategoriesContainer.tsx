@@ -5,7 +5,7 @@ import { RowGroup } from '../../components/layout';
 import { CategoryTile, LinkRow } from '../../components/Row';
 import { Screen, Scroll } from '../../components/Screen';
 import { Loaded } from '../../components/states';
-import { useCategories } from '../../context/queries';
+import { useCategories } from '../../context/settings';
 import { categoryLabel } from '../../i18n/categories';
 import type { RouteProps } from '../routes';
 

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup, Section } from '../../components/layout';
 import { useServices } from '../../context/Services';
-import type { CategoriesById } from '../../context/statistics';
+import type { CategoriesById } from '../../context/settings';
 import { monthSpan } from '../../domain/calendar/days';
 import type { CurrencyStatistics } from '../../domain/statistics/byCurrency';
 import { QuietLine } from './QuietLine';

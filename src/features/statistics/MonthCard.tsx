@@ -7,7 +7,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Card, Inline, layout, Stack } from '../../components/layout';
 import { Txt } from '../../components/Txt';
 import { useServices } from '../../context/Services';
-import type { CategoriesById } from '../../context/statistics';
+import type { CategoriesById } from '../../context/settings';
 import { usePalette } from '../../design/theme';
 import { RADIUS } from '../../design/tokens';
 import { monthSpan } from '../../domain/calendar/days';

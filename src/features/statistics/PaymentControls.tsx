@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { Inline, layout, Stack } from '../../components/layout';
 import { InBar, Txt } from '../../components/Txt';
-import type { CategoriesById } from '../../context/statistics';
+import type { CategoriesById } from '../../context/settings';
 import { stepRange, unitOf, type PaymentFilter } from '../../domain/search/paymentFilter';
 import { formatPeriod, narrowingsOf } from '../../i18n/paymentFilter';
 import { PaymentFilterSheet } from './PaymentFilterSheet';

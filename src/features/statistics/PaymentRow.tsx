@@ -5,7 +5,7 @@ import { paidFor } from '../../components/dueWords';
 import { Tile } from '../../components/Row';
 import { useServices } from '../../context/Services';
 import { usePalette } from '../../design/theme';
-import { type PaymentLine } from '../../domain/search/paymentFilter';
+import type { PaymentLine } from '../../domain/search/paymentFilter';
 import { excerpt } from '../../domain/text';
 import { formatAmount, formatDay } from '../../i18n/format';
 import { t } from '../../i18n/t';

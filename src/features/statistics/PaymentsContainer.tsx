@@ -9,7 +9,8 @@ import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { EmptyState } from '../../components/states';
 import { useServices } from '../../context/Services';
-import { useCategoriesById, usePayments, type CategoriesById } from '../../context/statistics';
+import { useCategoriesById, type CategoriesById } from '../../context/settings';
+import { usePayments } from '../../context/statistics';
 import {
   ALL_TIME,
   PAYMENT_GROUPINGS,

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Bar } from '../../components/Bar';
 import { Inline } from '../../components/layout';
 import { Txt } from '../../components/Txt';
-import type { CategoriesById } from '../../context/statistics';
+import type { CategoriesById } from '../../context/settings';
 import { usePalette } from '../../design/theme';
 import { GUTTER, TOUCH } from '../../design/tokens';
 import type { Cents, Method } from '../../domain/records';

@@ -6,7 +6,7 @@ import { Stack } from '../../components/layout';
 import { MonthStepper } from '../../components/MonthStepper';
 import { Scroll } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
-import type { CategoriesById } from '../../context/statistics';
+import type { CategoriesById } from '../../context/settings';
 import type { Month } from '../../domain/records';
 import type { CurrencyStatistics } from '../../domain/statistics/byCurrency';
 import { yearOf } from '../../domain/statistics/months';

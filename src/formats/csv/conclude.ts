@@ -8,7 +8,7 @@ import type { Bill, Household, Payment } from '../../domain/records';
 import type { BillRow } from './billRows';
 import type { Link } from './chains';
 import type { Draft } from './draft';
-import { type SeriesWithBills } from './formSeries';
+import type { SeriesWithBills } from './formSeries';
 import type { ImportReport } from './report';
 import { byDayInSteps, eachInSteps, groupInSteps, mapInSteps, stretch, type Steps } from './steps';
 

@@ -1,7 +1,7 @@
 import type { LabelOf } from '../../domain/categories';
 import { sumOf } from '../../domain/collections';
 import { BUILT_IN_CATEGORIES, defaultSettings } from '../../domain/defaults';
-import { type GroupingMark } from '../../domain/money/amounts';
+import type { GroupingMark } from '../../domain/money/amounts';
 import { problem } from '../../domain/problems';
 import type { Day, Stamp } from '../../domain/records';
 import { readBillRows } from './billRows';

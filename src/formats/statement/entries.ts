@@ -1,4 +1,4 @@
-import { type PaymentLine } from '../../domain/search/paymentFilter';
+import type { PaymentLine } from '../../domain/search/paymentFilter';
 import type { Cell, Table, Wording } from './document';
 
 /** A payment, with the numbers that its receipts have in this statement. */

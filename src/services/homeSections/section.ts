@@ -1,9 +1,9 @@
-import { type CountedMoney } from '../../data/billQueries';
+import type { CountedMoney } from '../../data/billQueries';
 import { sumOf } from '../../domain/collections';
-import { type Due } from '../../domain/dues/dues';
+import type { Due } from '../../domain/dues/dues';
 import type { Money } from '../../domain/money/amounts';
 import type { Bill } from '../../domain/records';
-import { type BillFilter } from '../../domain/search/filters';
+import type { BillFilter } from '../../domain/search/filters';
 
 export interface Tally {
   count: number;

@@ -10,9 +10,9 @@ import { duesNow, duesOfBill, seriesIdOf, type Due } from '../../domain/dues/due
 import type { DueTotal } from '../../domain/dues/totals';
 import { horizonOf, outlookOf, totalsUntil, type Outlook } from '../../domain/paydays/outlook';
 import type { Bill, Day, Payday } from '../../domain/records';
-import { type RowContext } from '../rowContext';
+import type { RowContext } from '../rowContext';
 import { bySeries, Places } from './places';
-import { type HomeSection } from './section';
+import type { HomeSection } from './section';
 
 const URGENT_ROWS = 6;
 /** Rows are chosen from this many dues, which leaves room for those that share one. */
