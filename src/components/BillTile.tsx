@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { stylesByKey, usePalette } from '../design/theme';
-import { RADIUS } from '../design/tokens';
+import { usePalette } from '../design/theme';
 import type { KindIcon } from '../domain/bill/kinds';
 import type { BillTemplate, Category } from '../domain/records';
 import { guessKind } from '../i18n/kinds';
 import { Icon, type IconName } from './Icon';
-import { CategoryTile, Tile } from './Row';
+import { CategoryTile, Tile, tileStyle } from './Row';
 
 /** A Feather icon or, where it has none, an outline drawn on its 24-point grid. */
 const DRAWINGS: Record<KindIcon, IconName | { path: string }> = {
@@ -66,14 +65,8 @@ export function BillTile({
   const drawing = DRAWINGS[icon];
   if (typeof drawing === 'string') return <Tile icon={drawing} color={color} />;
   return (
-    <View style={tileOf(color)}>
+    <View style={tileStyle(color)}>
       <KindDrawing icon={icon} color={color} />
     </View>
   );
 }
-
-const tileOf = stylesByKey((color: string) => ({
-  padding: 10,
-  borderRadius: RADIUS.control,
-  backgroundColor: `${color}29`,
-}));

@@ -9,7 +9,7 @@ import { Txt } from './Txt';
 
 /** An icon on a tint of its own colour, which is given as #RRGGBB. */
 export function Tile({ icon, color }: { icon: IconName; color: string }): ReactElement {
-  return <Icon name={icon} color={color} style={tileOf(color)} />;
+  return <Icon name={icon} color={color} style={tileStyle(color)} />;
 }
 
 const CATEGORY_ICONS = new Map<string, IconName>([
@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
   fact: { paddingHorizontal: GUTTER, paddingVertical: 12 },
 });
 
-const tileOf = stylesByKey((color: string) => ({
+export const tileStyle = stylesByKey((color: string) => ({
   width: 40,
   padding: 10,
   borderRadius: RADIUS.control,

@@ -1,5 +1,6 @@
 import { daysBetween } from '../domain/calendar/days';
 import type { Due } from '../domain/dues/dues';
+import type { DueTotal } from '../domain/dues/totals';
 import type { Day } from '../domain/records';
 import { formatAmount, formatBillTiming, formatDay, formatMoney, sentence } from '../i18n/format';
 import { t } from '../i18n/t';
@@ -44,4 +45,14 @@ export function dueWords(due: Due, today: Day, dueSoonDays: number): RowWords {
     details: detailsOf(due, today),
     ...stateOf(due, today, dueSoonDays),
   };
+}
+
+/** How much of a total is expected or estimated. Empty when all of it is certain. */
+export function uncertaintyWords({ expected, estimated, currency }: DueTotal): string {
+  return [
+    expected > 0 && t('dues.ofItExpected', { amount: formatMoney(expected, currency) }),
+    estimated > 0 && t('dues.ofItEstimated', { amount: formatMoney(estimated, currency) }),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

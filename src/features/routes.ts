@@ -1,10 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { DayRange } from '../domain/calendar/days';
 import type { Attachment, Day } from '../domain/records';
 import type { BillFilter } from '../domain/search/filters';
 import type { PaymentFilter } from '../domain/search/paymentFilter';
 import type { Draft } from '../formats/ai/draft';
+import type { DueQuery } from '../services/calendar';
+import type { StatementSubject } from '../services/statementRecords';
 
 export type TabRoutes = {
   Home: undefined;
@@ -23,16 +24,9 @@ export type Routes = {
   Instalments: { billId: string };
   Series: { id: string };
   /** The dues behind a total. */
-  Dues: DayRange & {
-    title: string;
-    openOnly?: boolean;
-    storedOnly?: boolean;
-    currency?: string;
-    categoryId?: string;
-    seriesId?: string;
-  };
+  Dues: DueQuery & { title: string };
   Payments: { filter: PaymentFilter } | undefined;
-  Statement: { billId: string } | { seriesId: string } | { filter: PaymentFilter };
+  Statement: StatementSubject;
   Paydays: undefined;
   PaydayForm: { id: string } | undefined;
   RestorePoints: undefined;

@@ -1,11 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { ICON_FONT } from '../components/Icon';
+import { useAppFonts } from '../components/useAppFonts';
 import { ServicesProvider } from '../context/Services';
-import { FONT_FILES } from '../design/typography';
 import { CrashBoundary } from '../features/recovery/CrashBoundary';
 import { RecoveryScreen } from '../features/recovery/RecoveryScreen';
 import { ShellContext } from '../features/recovery/shell';
@@ -16,7 +14,6 @@ import type { Launch } from '../services/open';
 import { later } from './later';
 import { Navigator } from './Navigator';
 
-const FONTS = { ...FONT_FILES, ...ICON_FONT };
 const RescueActions = later.component((screens) => screens.RescueActions);
 
 /** Opens the records, then shows the app or says why it cannot. */
@@ -25,9 +22,9 @@ export function Root(): ReactElement | null {
   const [opening, setOpening] = useState({ attempt: 0, open: takeLaunch });
   const [launched, setLaunched] = useState<Launch | null>(null);
   const [damage, setDamage] = useState<'none' | 'shown' | 'putOff'>('none');
-  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const fontsSettled = useAppFonts();
   // A browser swaps fonts in as they arrive; a phone must have them first.
-  const canDraw = fontsLoaded || fontError !== null || Platform.OS === 'web';
+  const canDraw = fontsSettled || Platform.OS === 'web';
   const ports = launched?.ports;
 
   useEffect(() => {

@@ -5,21 +5,20 @@ import type { FormFlow } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
 import { Loaded } from '../../components/states';
 import { useAnswering } from '../../components/useAnswering';
-import { useBill } from '../../context/bills';
 import { useSnapshot } from '../../context/queries';
 import { useServices } from '../../context/Services';
 import type { BillInput } from '../../domain/bill/billForm';
 import { formatMoney } from '../../i18n/format';
 import type { Done } from '../../services/act';
-import { loadBill, type BillDetails } from '../../services/billDetail';
+import { type BillDetails } from '../../services/billDetail';
 import { addBill, editBill } from '../../services/bills';
 import { askToRemind } from '../../services/reminders';
 import { announce } from '../announce';
 import type { RouteProps } from '../routes';
 import { BillForm } from './BillForm';
 import { billFormValues, loadBillFormContext, storedBillValues, type BillFormContext } from './billFormValues';
-import { BillGone } from './BillGone';
 import { useDeleteBill } from './useDeleteBill';
+import { WithBill } from './WithBill';
 
 type FormProps = Pick<RouteProps<'BillForm'>, 'navigation'> & { context: BillFormContext };
 
@@ -56,13 +55,16 @@ function AddBill({ navigation, context }: FormProps): ReactElement {
   );
 }
 
-function EditBill({ navigation, context, opened }: FormProps & { opened: BillDetails }): ReactElement {
+function EditBill({
+  navigation,
+  context,
+  details,
+  opened,
+}: FormProps & Record<'details' | 'opened', BillDetails>): ReactElement {
   const { t } = useTranslation();
   const { ports } = useServices();
   const answering = useAnswering();
   const deleteBill = useDeleteBill();
-  const live = useBill(opened.bill.id);
-  const details = (live.isFetchedAfterMount && live.data) || opened;
   const { bill } = details;
 
   async function save(input: BillInput, flow: FormFlow): Promise<void> {
@@ -101,19 +103,19 @@ function EditBill({ navigation, context, opened }: FormProps & { opened: BillDet
 }
 
 export function BillFormContainer({ route: { params }, navigation }: RouteProps<'BillForm'>): ReactElement {
-  const start = useSnapshot((ports, today) =>
-    Promise.all([loadBillFormContext(ports, today), params && loadBill(ports, params.id)]),
-  );
   return (
-    <Loaded query={start}>
-      {([context, opened]) => {
-        if (opened === null) return <BillGone />;
-        return opened ? (
-          <EditBill navigation={navigation} context={context} opened={opened} />
+    <Loaded query={useSnapshot(loadBillFormContext)}>
+      {(context) =>
+        params ? (
+          <WithBill id={params.id}>
+            {(details, opened) => (
+              <EditBill navigation={navigation} context={context} details={details} opened={opened} />
+            )}
+          </WithBill>
         ) : (
           <AddBill navigation={navigation} context={context} />
-        );
-      }}
+        )
+      }
     </Loaded>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { uncertaintyWords } from '../../components/dueWords';
 import { Icon } from '../../components/Icon';
 import { Inline, Stack } from '../../components/layout';
 import { Txt } from '../../components/Txt';
@@ -20,7 +21,7 @@ interface SharesProps {
 export function Shares({ total, overdue, paid = 0 }: SharesProps): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { remaining, byAutopay, expected, estimated } = total;
+  const { remaining, byAutopay } = total;
   const money = (cents: Cents): string => formatMoney(cents, total.currency);
   // That all of it is to be paid by hand goes without saying.
   const byHand = paid + overdue + byAutopay > 0 ? remaining - overdue - byAutopay : 0;
@@ -32,11 +33,8 @@ export function Shares({ total, overdue, paid = 0 }: SharesProps): ReactElement 
       ['byAutopay', 'refresh-cw', byAutopay],
     ] as const
   ).filter(([, , cents]) => cents > 0);
-  const doubts = [
-    expected > 0 && t('dues.ofItExpected', { amount: money(expected) }),
-    estimated > 0 && t('dues.ofItEstimated', { amount: money(estimated) }),
-  ].filter(Boolean);
-  if (shares.length + doubts.length === 0) return null;
+  const doubts = uncertaintyWords(total);
+  if (shares.length === 0 && !doubts) return null;
 
   return (
     <Stack gap={6}>
@@ -56,9 +54,9 @@ export function Shares({ total, overdue, paid = 0 }: SharesProps): ReactElement 
           );
         })}
       </Inline>
-      {doubts.length > 0 && (
+      {doubts !== '' && (
         <Txt variant="caption" color="muted">
-          {doubts.join(' ')}
+          {doubts}
         </Txt>
       )}
     </Stack>

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { OneOf } from '../../components/fields/choices';
 import { optionsOf } from '../../components/fields/SelectField';
 import { Card, Stack } from '../../components/layout';
+import { Paged } from '../../components/Paged';
 import { Heading, Txt } from '../../components/Txt';
 import type { Problem } from '../../domain/problems';
 import type { PassedAnswer } from '../../domain/series/passed';
@@ -12,7 +13,7 @@ import type { OptionsQuestion, PassedItem, Update } from '../../formats/csv/ques
 import { describeProblem } from '../../i18n/problems';
 import { PassedChoice, passedLabel } from '../series/PassedChoice';
 import type { OnAnswer } from './editing';
-import { Paged, PlainRow } from './Paged';
+import { PlainRow } from './PlainRow';
 import { changeLines, updateTitle } from './wording';
 
 export function OptionsStep({ question, onAnswer }: { question: OptionsQuestion; onAnswer: OnAnswer }): ReactElement {

@@ -18,7 +18,7 @@ import { formatAmount, formatDay, formatMoney } from '../../i18n/format';
 import { describeProblem } from '../../i18n/problems';
 import { formatRecurrence } from '../../i18n/recurrence';
 import type { Editing } from './editing';
-import { PlainRow } from './Paged';
+import { PlainRow } from './PlainRow';
 import { changeLines, updateTitle } from './wording';
 
 function Titled({ title, amount }: { title: string; amount: string }): ReactElement {

@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { Pending } from '../../components/states';
 import { useHasBills, useListing } from '../../context/billList';
 import { useServices } from '../../context/Services';
-import { useCategories, useSettings } from '../../context/settings';
+import { useCategoriesById, useSettings } from '../../context/settings';
 import { bestEffort } from '../../log/log';
 import { learnWords } from '../../services/respell';
 import { NoBills } from '../bills/NoBills';
@@ -26,11 +26,10 @@ export function BillListContainer({ route }: BottomTabScreenProps<TabRoutes, 'Bi
   const navigation = useNavigation();
   const { ports } = useServices();
   const settings = useSettings().data;
-  const categories = useCategories().data;
-  const categoriesById = useMemo(() => categories && new Map(categories.map((each) => [each.id, each])), [categories]);
+  const categories = useCategoriesById();
   const hasBills = useHasBills().data;
 
-  const choices = useListChoices(route.params?.filter, categoriesById);
+  const choices = useListChoices(route.params?.filter, categories);
   const { view, filter, words } = choices;
   const { listing, isStale } = useListing({ view, filter, words });
   const canSelect = hasBills === true && (view === 'open' || view === 'all');
@@ -65,11 +64,11 @@ export function BillListContainer({ route }: BottomTabScreenProps<TabRoutes, 'Bi
         onSearchFocus={() => void bestEffort('prepare search', () => learnWords(ports))}
         onFilters={openSheet}
       />
-      {listing && categoriesById && settings ? (
+      {listing && categories && settings ? (
         <View aria-hidden={!shown} style={[layout.fill, !shown && layout.covered]}>
           <BillList
             {...listing}
-            categories={categoriesById}
+            categories={categories}
             settings={settings}
             selected={selected}
             onToggle={toggle}
@@ -85,7 +84,7 @@ export function BillListContainer({ route }: BottomTabScreenProps<TabRoutes, 'Bi
       {sheetOpen && categories && (
         <FilterSheet
           initial={filter}
-          categories={categories}
+          categories={[...categories.values()]}
           onApply={choices.setFilter}
           onClose={() => setSheetOpen(false)}
         />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { uncertaintyWords } from '../../components/dueWords';
 import { Card, Inline, Stack } from '../../components/layout';
 import { Txt } from '../../components/Txt';
 import { stylesByKey, usePalette } from '../../design/theme';
@@ -38,17 +39,14 @@ function figuresOf(summary: ListSummary): Figure[] {
         note: t('list.yearlyCost', { amount: formatMoney(perYear, currency) }),
       }));
     default:
-      return summary.totals.map(({ currency, amount, remaining, overdue, byAutopay, expected, estimated }) => {
+      return summary.totals.map((total) => {
+        const { currency, amount, remaining, overdue, byAutopay } = total;
         const paid = summary.kind === 'total' || summary.kind === 'thisMonth' ? amount - remaining : 0;
-        const doubts = [
-          expected > 0 && t('dues.ofItExpected', { amount: formatMoney(expected, currency) }),
-          estimated > 0 && t('dues.ofItEstimated', { amount: formatMoney(estimated, currency) }),
-        ];
         return {
           currency,
           amount: paid + remaining,
           shares: { paid, overdue, byHand: remaining - overdue - byAutopay, byAutopay },
-          note: doubts.filter(Boolean).join(' '),
+          note: uncertaintyWords(total),
         };
       });
   }

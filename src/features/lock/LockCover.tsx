@@ -1,16 +1,13 @@
-import { useFonts } from 'expo-font';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Button } from '../../components/Button';
-import { Icon, ICON_FONT } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { Heading, Txt } from '../../components/Txt';
+import { useAppFonts } from '../../components/useAppFonts';
 import { themedStyles, usePalette } from '../../design/theme';
-import { FONT_FILES } from '../../design/typography';
-
-const FONTS = { ...FONT_FILES, ...ICON_FONT };
 
 /** Lies above the sheets, pickers and previews that have a window or controller of their own. */
 function Topmost({ children }: { children: ReactNode }): ReactElement {
@@ -28,8 +25,8 @@ export function LockCover({ onUnlock }: { onUnlock?: () => void }): ReactElement
   const styles = useStyles();
   const palette = usePalette();
   // At launch this is drawn before anything else, and a phone does not redraw text when its font arrives.
-  const [fontsLoaded, fontError] = useFonts(FONTS);
-  if (!onUnlock || !(fontsLoaded || fontError)) return <View style={[StyleSheet.absoluteFill, styles.cover]} />;
+  const fontsSettled = useAppFonts();
+  if (!onUnlock || !fontsSettled) return <View style={[StyleSheet.absoluteFill, styles.cover]} />;
 
   return (
     <Topmost>

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { PagedSection } from '../../components/Paged';
 import { useServices } from '../../context/Services';
 import { periodOf } from '../../domain/series/periods';
 import { formatAmount, formatDay } from '../../i18n/format';
 import { skipPeriod } from '../../services/series';
 import type { SeriesDetails } from '../../services/seriesDetail';
-import { DateRow, GrowingSection } from './DateRows';
+import { DateRow } from './DateRow';
 import { useSeriesAction } from './useSeriesAction';
 
 /** Every date that can still be skipped: unpaid bills from today on, and then the expected periods. */
@@ -25,11 +26,8 @@ export function ComingDates({ details: { series, bills, coming } }: { details: S
     })),
   ];
   return (
-    <GrowingSection
-      title={t('series.coming')}
-      items={dates}
-      atFirst={3}
-      row={({ period, caption, ...date }) => {
+    <PagedSection title={t('series.coming')} items={dates} atFirst={3}>
+      {({ period, caption, ...date }) => {
         const day = formatDay(date.day, today);
         const skip = (): void =>
           run(t('series.skippedDay', { title: series.title, day }), (ports) => skipPeriod(ports, series.id, period));
@@ -39,6 +37,6 @@ export function ComingDates({ details: { series, bills, coming } }: { details: S
           </DateRow>
         );
       }}
-    />
+    </PagedSection>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Inline, Stack } from '../../components/layout';
+import { PagedSection } from '../../components/Paged';
 import { PressRow } from '../../components/Row';
 import { StatusChip } from '../../components/StatusChip';
 import { Txt } from '../../components/Txt';
@@ -9,7 +10,6 @@ import { useServices } from '../../context/Services';
 import { balanceOf } from '../../domain/bill/balance';
 import type { Bill } from '../../domain/records';
 import { formatAmount, formatDay } from '../../i18n/format';
-import { GrowingSection } from './DateRows';
 
 /** Newest first, and by date, since they all have the series' title. */
 export function SeriesBills({ bills }: { bills: readonly Bill[] }): ReactElement {
@@ -17,11 +17,8 @@ export function SeriesBills({ bills }: { bills: readonly Bill[] }): ReactElement
   const { today } = useServices();
   const navigation = useNavigation();
   return (
-    <GrowingSection
-      title={t('series.bills')}
-      items={[...bills].reverse()}
-      atFirst={6}
-      row={(bill) => {
+    <PagedSection title={t('series.bills')} items={[...bills].reverse()} atFirst={6}>
+      {(bill) => {
         const { status } = balanceOf(bill, bill.paidAmount, today);
         const [day, amount] = [formatDay(bill.dueDate, today), formatAmount(bill.amount, bill)];
         const left =
@@ -50,6 +47,6 @@ export function SeriesBills({ bills }: { bills: readonly Bill[] }): ReactElement
           </PressRow>
         );
       }}
-    />
+    </PagedSection>
   );
 }

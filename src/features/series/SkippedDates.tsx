@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { PagedSection } from '../../components/Paged';
 import { useServices } from '../../context/Services';
 import type { Day, Series } from '../../domain/records';
 import { formatDay } from '../../i18n/format';
 import { bringBack } from '../../services/series';
-import { DateRow, GrowingSection } from './DateRows';
+import { DateRow } from './DateRow';
 import { useSeriesAction } from './useSeriesAction';
 
 export function SkippedDates({ series: { id, title, skips } }: { series: Series }): ReactElement {
@@ -19,11 +20,17 @@ export function SkippedDates({ series: { id, title, skips } }: { series: Series 
     );
 
   return (
-    <GrowingSection
+    <PagedSection
       title={t('series.skipped')}
       items={[...ahead, ...skips.filter((day) => day < today).reverse()]}
       atFirst={4}
-      row={(period) => {
+      footer={
+        ahead.length > 1 && (
+          <Button kind="tonal" icon="play" label={t('series.bringBackAll')} onPress={() => takeBack(ahead)} />
+        )
+      }
+    >
+      {(period) => {
         const day = formatDay(period, today);
         return (
           <DateRow key={period} day={day}>
@@ -36,10 +43,6 @@ export function SkippedDates({ series: { id, title, skips } }: { series: Series 
           </DateRow>
         );
       }}
-    >
-      {ahead.length > 1 && (
-        <Button kind="tonal" icon="play" label={t('series.bringBackAll')} onPress={() => takeBack(ahead)} />
-      )}
-    </GrowingSection>
+    </PagedSection>
   );
 }
