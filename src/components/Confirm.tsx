@@ -7,15 +7,13 @@ import { Button } from './Button';
 import { useIsCovered } from './covered';
 import { Heading, Txt } from './Txt';
 
-export interface Question {
+interface Confirmation {
   title: string;
   message: string;
   confirm: string;
   cancel?: string;
   destructive?: boolean;
 }
-
-export type Ask = (question: Question) => Promise<boolean>;
 
 /** A question with any number of answers besides Cancel. */
 export interface Choice<T> {
@@ -35,7 +33,7 @@ export function useChoice(): Choose {
 }
 
 /** Asks a yes-or-no question. */
-export function useConfirm(): Ask {
+export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
   const choose = useChoice();
   return async ({ confirm, destructive, ...question }) =>
     (await choose({ ...question, options: [{ label: confirm, value: true, destructive }] })) ?? false;

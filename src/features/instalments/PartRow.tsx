@@ -30,11 +30,11 @@ export function PartRow({ part, number, currency, today, onEdit }: PartRowProps)
   const [day, amount] = [formatDay(part.day, today), formatMoney(part.amount, currency)];
   const isPartPaid = part.remaining > 0 && part.remaining < part.amount;
   const title = t('plan.part', { number });
-  const standing = [
+  const details = [
     t(`plan.states.${state}`),
     ...(isPartPaid ? [t('bill.left', { amount: formatMoney(part.remaining, currency) })] : []),
   ];
-  const name = [title, day, amount, ...standing].join(', ');
+  const name = [title, day, amount, ...details].join(', ');
 
   const mark = <Icon name={icon} color={palette[tone]} />;
   const words = (
@@ -44,7 +44,7 @@ export function PartRow({ part, number, currency, today, onEdit }: PartRowProps)
         <Txt variant="money">{amount}</Txt>
       </Inline>
       <Txt variant="caption" color={tone}>
-        {[title, ...standing].join(' · ')}
+        {[title, ...details].join(' · ')}
       </Txt>
     </>
   );
