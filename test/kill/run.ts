@@ -51,10 +51,14 @@ async function check(allowed, more) {
   for (const [what, query] of Object.entries({ ...NEVER_FOUND, ...more }))
     assert.deepEqual(await rows(query), [], what);
   const named = await rows(
-    'SELECT local_uri, size_bytes FROM attachments UNION SELECT local_uri, size_bytes FROM kept_receipts',
+    'SELECT id, local_uri, size_bytes FROM attachments UNION SELECT id, local_uri, size_bytes FROM kept_receipts',
   );
-  for (const { local_uri: name, size_bytes: size } of named.filter((receipt) => receipt.size_bytes > 0))
-    assert.ok(Buffer.alloc(size, name).equals(await receiptFolder.read(name)), `${name} is whole`);
+  // A file is filled with its first name. An archive's receipt has that as its id, since a restore may rename it.
+  for (const { id, local_uri: name, size_bytes: size } of named.filter((receipt) => receipt.size_bytes > 0))
+    assert.ok(
+      Buffer.alloc(size, id.endsWith('.jpg') ? id : name).equals(await receiptFolder.read(name)),
+      `${name} is whole`,
+    );
   assert.equal(
     (await receiptFolder.list()).length,
     new Set(named.map((row) => row.local_uri)).size,
