@@ -2,11 +2,13 @@ import { readFileSync } from 'node:fs';
 import { de } from '../src/i18n/de';
 import { es } from '../src/i18n/es';
 import { i18n } from '../src/i18n/t';
+import { backupOf } from '../test/support/backups';
 import { GOOD_KEY, payTheNamedBill } from '../test/support/provider';
 import { tourHousehold } from './tourHousehold';
 
 /** For a placeholder in a button's name. */
 const ANY = '.*';
+const LAPSED = backupOf([{ title: 'Gas', amount: 60, dueDate: '2026-12-05', recurrence: 'monthly' }]);
 const SHEET = 'Name,Cost,Due Date,Paid,Category\nSauna,25,03/04/2027,no,Sport\nSwim club,free,04/05/2027,no,\n';
 
 /** The driver's actions by message key, so that one walk serves every language. */
@@ -35,16 +37,23 @@ function speaking(app, language) {
 }
 
 async function setUp({ app, provider, backup, visit, say, tap, ready, sees, tab, answer, fill, pick, back }) {
+  async function restore(file, screen) {
+    await tab('Settings');
+    await tap('data.title');
+    await pick('backup.restore', { 'backup.json': file });
+    await app.dialog().waitFor();
+    if (screen) await visit(screen);
+    await answer('backup.replaceConfirm');
+    await app.text(new RegExp(say('backup.restored', { bills: ANY, payments: ANY }))).waitFor();
+    await back();
+  }
   await sees('home.emptyTitle');
   await visit('empty');
-  await tab('Settings');
-  await tap('data.title');
-  await pick('backup.restore', { 'backup.json': backup });
-  await app.dialog().waitFor();
-  await visit('restore');
-  await answer('backup.replaceConfirm');
-  await ready('data.erase');
-  await back();
+  await restore(LAPSED);
+  await tab('Home');
+  await sees('series.review.title');
+  await visit('review');
+  await restore(backup, 'restore');
 
   provider.reply = payTheNamedBill;
   await tap('ai.title');
@@ -60,7 +69,10 @@ async function setUp({ app, provider, backup, visit, say, tap, ready, sees, tab,
 
 async function home({ app, visit, say, tap, ready, sees, tab, answer, fill, pick, back }) {
   await tab('Home');
-  await sees('home.nextUp');
+  await sees('home.autopaid');
+  await visit('autopaid');
+  await tap('home.dismissOf', { section: say('home.autopaid') });
+  await app.region(say('home.autopaid')).waitFor({ state: 'detached' });
   await visit('home');
 
   await tap('ai.title');
@@ -92,6 +104,7 @@ async function home({ app, visit, say, tap, ready, sees, tab, answer, fill, pick
   await tap('actions.save');
   await ready('actions.undo');
   await visit('toast');
+  await tap('actions.dismiss');
   await tap('receipts.open', { number: 1 });
   await ready('receipts.share');
   await visit('receipt');
@@ -139,9 +152,10 @@ async function bills({ visit, say, tap, ready, sees, tab, choose, answer, fill, 
   await choose('list.views.recurring');
   await sees('list.headline.cost');
   await visit('recurring');
-  await fill('list.search', say('billForm.titles.streaming'));
-  await tap('billForm.titles.streaming');
+  await tap('list.aYear', { amount: ANY });
   await sees('series.coming');
+  await tap('series.pause');
+  await sees('series.pauseHint');
   await visit('series');
   await back();
 

@@ -66,7 +66,7 @@ export function FormScreen({ labels, flow, onSave, children }: FormScreenProps):
   const bar = (
     <View style={styles.bar}>
       <Button kind="band" label={labels.cancel ?? t('actions.cancel')} onPress={navigation.goBack} />
-      <Heading level={1} variant="strong" color="onBand" numberOfLines={1} style={[layout.grow, layout.centered]}>
+      <Heading level={1} variant="strong" color="onBand" numberOfLines={2} style={[layout.grow, layout.centered]}>
         {labels.title}
       </Heading>
       <Button kind="band" label={labels.save ?? t('actions.save')} onPress={save} />

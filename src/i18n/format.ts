@@ -1,5 +1,5 @@
 import { dayNumber, dayOf, daysBetween } from '../domain/calendar/days';
-import { majorUnits, type Money } from '../domain/money/amounts';
+import { majorUnits } from '../domain/money/amounts';
 import type { Bill, Cents, Day, Instant, Month } from '../domain/records';
 import { currentLanguage, i18n, t } from './t';
 
@@ -51,13 +51,6 @@ export function formatMoney(cents: Cents, currency: string): string {
 export function formatAmount(cents: Cents, { currency, isEstimate }: Pick<Bill, 'currency' | 'isEstimate'>): string {
   const amount = formatMoney(cents, currency);
   return isEstimate ? t('about', { amount }) : amount;
-}
-
-/** Side by side, never added. With no totals, zero in `currency`. */
-export function formatTotals(totals: readonly Money[], currency: string): string[] {
-  return (totals.length > 0 ? totals : [{ amount: 0, currency }]).map((total) =>
-    formatMoney(total.amount, total.currency),
-  );
 }
 
 const DATE_STYLES = {

@@ -46,7 +46,7 @@ test('a chosen language reaches drawn rows, plurals, and scheduled reminders wit
   const reminder = system.pending.find(({ content }) => content.title === 'Flat');
   expect(reminder.content.body).toBe('$900.00 offen, in 3 Tagen fällig.');
   expect(system.buttonsOf(reminder).map(({ buttonTitle }) => buttonTitle)).toEqual([
-    'Als bezahlt markieren',
+    'Als ganz bezahlt erfassen',
     'Morgen erinnern',
   ]);
   expect(JSON.stringify(system.pending.map(({ content }) => content.body))).not.toMatch(/remaining/);

@@ -52,7 +52,7 @@ function AmountForm({ details: { bill, payments } }: { details: BillDetails }): 
         autoFocus
         selectTextOnFocus
       />
-      <Notice tone="muted" text={t(paymentFollows ? 'estimate.autopayFollows' : 'estimate.paysNothing')} />
+      <Notice tone="muted" text={t(paymentFollows ? 'estimate.paymentFollows' : 'estimate.paysNothing')} />
     </FormScreen>
   );
 }

@@ -96,7 +96,7 @@ function Entry({ details: { bill, attachments }, payment, after, isNew }: EntryP
       >
         <Inline spread gap={8}>
           <Txt variant="strong">{day}</Txt>
-          <Txt variant="money" color="primary">
+          <Txt variant="money" color="primary" style={layout.trailing}>
             {amount}
           </Txt>
         </Inline>

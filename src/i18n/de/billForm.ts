@@ -33,7 +33,7 @@ export const billForm: Translation<typeof english> = {
     icon: 'Symbol',
     changeIcon: 'Symbol ändern',
     common: 'Häufige Rechnungen',
-    addAnother: 'Speichern und noch eine',
+    addAnother: 'Speichern und nächste',
     added: '„{{title}}“ hinzugefügt.',
     saved: '„{{title}}“ gespeichert.',
     running: '„{{title}}“ wiederholt sich schon, mit {{amount}}.',

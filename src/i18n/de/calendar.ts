@@ -38,7 +38,7 @@ export const calendar: Translation<typeof english> = {
     emptyDay: 'An diesem Tag ist nichts fällig.',
     emptyPeriod: 'In diesen Tagen ist nichts fällig.',
     range: '{{from}} – {{to}}',
-    periodTotal: 'Summe im Zeitraum',
+    periodTotal: 'Summe',
     untilPayday: 'Bis zum ersten Zahltag',
     payLeft: 'Bleibt übrig',
     payShort: 'Es fehlen',

@@ -71,7 +71,7 @@ export const list: Translation<typeof english> = {
     atLeast: 'Ab {{amount}}',
     atMost: 'Bis {{amount}}',
     partialOnly: 'Nur teilweise bezahlte',
-    dueWindow: 'Fällig innerhalb von',
+    dueWindow: 'Fälligkeit',
     dueWithin_one: 'Fällig binnen {{count}} Tag',
     dueWithin_other: 'Fällig binnen {{count}} Tagen',
 
@@ -79,7 +79,7 @@ export const list: Translation<typeof english> = {
       start: 'Auswählen',
       region: 'Ausgewählte Rechnungen',
       named: 'Auswählen: {{which}}',
-      shortcuts: { overdue: 'Überfällig', month: 'Diesen Monat selbst', all: 'Alle' },
+      shortcuts: { overdue: 'Überfällig', month: 'Monat, manuell', all: 'Alle' },
       nothing: {
         overdue: 'In dieser Liste ist nichts überfällig.',
         month: 'Aus dieser Liste musst du diesen Monat nichts selbst zahlen.',

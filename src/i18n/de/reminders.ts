@@ -61,7 +61,7 @@ export const reminders: Translation<typeof english> = {
     more_one: 'Und 1 weitere.',
     more_other: 'Und {{count, number}} weitere.',
     discreet: 'Entsperre die App, um zu sehen, was fällig ist.',
-    buttons: { pay: 'Als bezahlt markieren', payPart: 'Rate als bezahlt markieren', postpone: 'Morgen erinnern' },
+    buttons: { pay: 'Als ganz bezahlt erfassen', payPart: 'Rate als bezahlt erfassen', postpone: 'Morgen erinnern' },
     postponed: 'Du wirst morgen um {{time}} erinnert.',
     notPaid: {
       settled: 'Zu dieser Erinnerung ist nichts mehr offen.',

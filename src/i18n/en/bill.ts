@@ -46,7 +46,7 @@ export const bill = {
     note: 'This amount is an estimate.',
     confirm: 'Confirm amount',
     hint: 'Estimated at {{amount}}. Enter the real amount.',
-    autopayFollows: 'The automatic payment changes to the real amount too.',
+    paymentFollows: 'The payment changes to the real amount too.',
     paysNothing: 'This sets the bill’s amount, and records no payment.',
     confirmed: '“{{title}}” confirmed at {{amount}}.',
     ask: 'This bill is an estimate. Enter the real amount that you paid.',

@@ -3,7 +3,7 @@ import type { Translation } from '../messages';
 
 export const ai: Translation<typeof english> = {
   ai: {
-    title: 'Entrada con IA',
+    title: 'Entrada IA',
     toggleHint: 'Escribe una frase en vez de rellenar un formulario. No se guarda nada hasta que lo confirmes.',
     consentTitle: '¿Activar la entrada con IA?',
     consent:
@@ -80,7 +80,7 @@ export const ai: Translation<typeof english> = {
         'El servidor funciona, pero rechaza las solicitudes de este origen. Permítelo en sus ajustes de CORS (en Ollama, OLLAMA_ORIGINS y OLLAMA_HOST).',
       connectionLost: 'La conexión se cortó antes de que llegara toda la respuesta. Vuelve a enviarlo.',
       tooLarge: 'La respuesta supera el límite de 256 KB.',
-      keyRejected: 'Clave de API rechazada. Revísala en Ajustes › Entrada con IA.',
+      keyRejected: 'Clave de API rechazada. Revísala en Ajustes › Entrada IA.',
       keyLimit: 'Esta clave de API ha alcanzado su límite de gasto. Auméntalo en tu proveedor.',
       keyNotAllowed:
         'Esta clave de API no tiene permiso para usar ese modelo. Revisa sus permisos o elige otro modelo.',

@@ -49,7 +49,7 @@ export const bill: Translation<typeof english> = {
     note: 'Este importe es una estimación.',
     confirm: 'Confirmar importe',
     hint: 'Estimado en {{amount}}. Escribe el importe real.',
-    autopayFollows: 'El pago automático también pasa al importe real.',
+    paymentFollows: 'El pago también pasa al importe real.',
     paysNothing: 'Esto fija el importe de la factura y no registra ningún pago.',
     confirmed: 'Importe de «{{title}}» confirmado: {{amount}}.',
     ask: 'Esta factura es una estimación. Escribe lo que pagaste realmente.',

@@ -49,7 +49,7 @@ export const home: Translation<typeof english> = {
     payNextName: 'Pagar la siguiente: {{title}}, {{amount}}, del {{day}}',
     paidOn: 'Pagada el {{day}}',
     autopaid: 'Pagos automáticos',
-    bouncedName: 'No se cobró: {{title}}, {{amount}}, {{day}}',
+    bouncedName: '¿No se cobró? {{title}}, {{amount}}, {{day}}',
     toConfirm: 'Por confirmar',
     estimates_one: '{{count}} estimación',
     estimates_other: '{{count, number}} estimaciones',

@@ -71,7 +71,7 @@ export const list: Translation<typeof english> = {
     atLeast: 'Desde {{amount}}',
     atMost: 'Hasta {{amount}}',
     partialOnly: 'Solo pagadas en parte',
-    dueWindow: 'Vence en un plazo de',
+    dueWindow: 'Vencimiento',
     dueWithin_one: 'Vence en {{count}} día o menos',
     dueWithin_other: 'Vence en {{count}} días o menos',
 

@@ -61,7 +61,7 @@ export const reminders: Translation<typeof english> = {
     more_one: 'Y 1 más.',
     more_other: 'Y {{count, number}} más.',
     discreet: 'Desbloquea la app para ver qué vence.',
-    buttons: { pay: 'Marcar como pagada', payPart: 'Marcar cuota pagada', postpone: 'Avisarme mañana' },
+    buttons: { pay: 'Marcar como saldada', payPart: 'Marcar cuota pagada', postpone: 'Avisarme mañana' },
     postponed: 'Recibirás otro aviso mañana ({{time}}).',
     notPaid: {
       settled: 'De ese aviso ya no queda nada por pagar.',
