@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { backupOf, SAMPLE_BILLS } from '../test/support/backups';
+import { graveViolations } from './axe';
 import { expect, test } from './fixtures';
 import { layoutFaults } from './layoutFaults';
 import { tour } from './tour';
@@ -18,14 +18,7 @@ for (const colorScheme of ['light', 'dark']) {
     await tour(app, provider, {}, async (screen) => {
       // Colours are judged once fades have ended.
       await page.waitForTimeout(300);
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-      expect
-        .soft(
-          grave.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
-          screen,
-        )
-        .toEqual([]);
+      expect.soft(await graveViolations(app), screen).toEqual([]);
     });
   });
 }

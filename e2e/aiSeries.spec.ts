@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { backupOf } from '../test/support/backups';
 import { GOOD_KEY, payTheNamedBill } from '../test/support/provider';
+import { expectAccessibleAtRest } from './axe';
 import { expect, test } from './fixtures';
 
 const PLAN = ['2027-01-10', '2027-02-10', '2027-03-10'].map((day) => ({ day, amount: 150 }));
@@ -67,9 +67,7 @@ test('a bill more than 60 days old is explained, and can be picked', async ({ ap
   await expect(app.text(/unclear/)).toBeHidden();
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
-    const grave = async () =>
-      (await new AxeBuilder({ page }).analyze()).violations.filter(({ impact }) => /serious|critical/.test(impact));
-    await expect.poll(grave, { timeout: 30_000 }).toEqual([]);
+    await expectAccessibleAtRest(app);
   }
   await app.tap('Choose this bill');
   await expect(app.text('Balance $200.00 before, $0.00 after')).toBeVisible();

@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from './fixtures';
 
 /** Adds a bill with some of the form's switches on, and ends on its page. */
@@ -17,15 +16,4 @@ export async function splitInto(app, count) {
   await app.page.keyboard.type(count);
   await app.tap('Save');
   await app.region('Instalments').waitFor();
-}
-
-export async function goToDay({ page }, day) {
-  await page.clock.setSystemTime(new Date(`${day}T10:00:00-08:00`));
-  await page.clock.fastForward('01:01');
-}
-
-export async function expectAccessible({ page }) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(grave.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`)).toEqual([]);
 }

@@ -1,9 +1,9 @@
 import { monthsBetween } from '../src/domain/calendar/days';
 import { ENTERED_ON } from '../test/support/household';
+import { morningOf, reopenOn } from './clock';
 import { expect, test } from './fixtures';
 
-const at = (day) => new Date(`${day}T10:00:00-08:00`);
-test.use({ now: at(ENTERED_ON) });
+test.use({ now: morningOf(ENTERED_ON) });
 test.describe.configure({ timeout: 300_000 });
 
 /** Counts taps as on a phone. Typing is free; a date costs one to open, one for each month on and one for the day. */
@@ -73,11 +73,6 @@ async function enterHousehold(app) {
   await app.choose('Every 2 weeks');
   await app.tap('Save');
   await app.region('Before payday').waitFor();
-}
-
-async function reopenOn(page, day) {
-  await page.clock.setSystemTime(at(day));
-  await page.reload();
 }
 
 test('the household is entered in 90 taps, and shows its figures then and after ten weeks away', async ({

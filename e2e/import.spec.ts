@@ -1,22 +1,16 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { expectAccessible } from './axe';
 import { expect, test } from './fixtures';
 
 test.beforeEach(({ app }) => app.tap('Restore or import'));
 
 const pick = (app, content) => app.pick(/^Import CSV/, { 'sheet.csv': content });
 
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(grave.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`)).toEqual([]);
-}
-
 test('columns and words are chosen once for a header', async ({ app, page }) => {
   await pick(app, 'Who,Ding,Knete,Due,Repeats\nSam,Window cleaner,18,2027-02-01,bimonthly\n');
   await app.field('Ding').selectOption({ label: 'Title' });
   await app.tap('Continue');
   await expect(app.text('Choose what it means.')).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(app);
   await app.field('“bimonthly” means').selectOption({ label: 'Every 2 months' });
   await app.tap('Continue');
   await expect(app.region('New series')).toContainText('Window cleaner$18.00Every 2 months');
@@ -49,7 +43,7 @@ test('questions are asked in turn, a skipped row is corrected, and Undo takes it
   await app.tap('Use this row');
   await expect(app.region('New bills')).toContainText('Powerabout $90.00Feb 2, 2027 · MonthlyMüll$9.00Feb 3, 2027');
   await expect(app.button('Import')).toBeEnabled();
-  await expectAccessible(page);
+  await expectAccessible(app);
   await app.tap('Import');
   await app.tap('Undo');
   await expect(app.text(/^0 bills and 0 payments/)).toBeVisible();
@@ -62,7 +56,7 @@ test('a corrected sheet offers an update, shows old and new, and leaves the rest
   await app.tap('Done');
   await pick(app, sheet(26));
   await app.choose('Update');
-  await expectAccessible(page);
+  await expectAccessible(app);
   await app.tap('Continue');
   await expect(app.region('Updates')).toContainText('Amount: $25.00 → $26.00');
   await expect(app.group('Rows unchanged: 1')).toBeVisible();

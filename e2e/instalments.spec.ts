@@ -1,4 +1,6 @@
-import { addBillWith, expectAccessible, goToDay, splitInto } from './billPage';
+import { expectAccessible } from './axe';
+import { addBillWith, splitInto } from './billPage';
+import { goToDay } from './clock';
 import { expect, test } from './fixtures';
 
 const DENTIST = { title: 'Dentist', amount: '1800', due: '2027-01-10' };

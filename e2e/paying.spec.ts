@@ -1,4 +1,6 @@
-import { addBillWith, expectAccessible, goToDay } from './billPage';
+import { expectAccessible } from './axe';
+import { addBillWith } from './billPage';
+import { goToDay } from './clock';
 import { expect, test } from './fixtures';
 
 const RENT = { title: 'Rent', amount: '900', due: '2027-01-10', recurrence: 'Monthly' };

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { backupOf } from '../test/support/backups';
 import { openMemory, rowsOf } from '../test/support/sqlite';
-import { expectAccessible } from './billPage';
+import { expectAccessible } from './axe';
 import { Driver } from './driver';
 import { expect, MORNING, test } from './fixtures';
 import { damageDatabase, quotaOf } from './storageTools';

@@ -1,9 +1,9 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { addDays } from '../src/domain/calendar/days';
 import { writeBackup } from '../src/formats/backup/write';
 import { backupOf } from '../test/support/backups';
 import { openHome } from '../test/support/home';
 import { ENTERED_ON, enterHousehold } from '../test/support/household';
+import { expectAccessibleAtRest } from './axe';
 import { expect, test } from './fixtures';
 
 test.use({ now: new Date('2027-01-07T10:00:00-08:00') });
@@ -12,15 +12,6 @@ async function openStatistics(app, backup) {
   await app.restore(backup);
   await app.tab('Statistics');
   await app.heading('Recent payments').waitFor();
-}
-
-async function expectAccessible(page) {
-  const grave = async () =>
-    (await new AxeBuilder({ page }).analyze()).violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
-  // Colours are right once fades have ended.
-  await expect.poll(grave, { timeout: 30_000 }).toEqual([]);
 }
 
 test('the sample household’s figures show, and each opens the bills that add up to it', async ({ app }) => {
@@ -82,7 +73,7 @@ test('a debt in another currency is not hidden, and a price rise opens its serie
   await expect(app.text('Also overdue: €45.00')).toBeVisible();
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
-    await expectAccessible(page);
+    await expectAccessibleAtRest(app);
   }
   await app.tap('Streaming, +$30.00 a year, Up 25%, $10.00 to $12.50, Jan 2027');
   await expect(app.button(/^Stop repeating/)).toBeVisible();
@@ -114,7 +105,7 @@ test('payments are narrowed by period, company and method, and page to the oldes
   await app.choose('Company');
   await app.tap('City: $230.00 · 100%');
   await expect(app.group(/^Total paid/)).toHaveText(['$230.00101 payments']);
-  await expectAccessible(page);
+  await expectAccessibleAtRest(app);
 
   await app.tap('Filters');
   await app.choose('Choose dates');
@@ -122,7 +113,7 @@ test('payments are narrowed by period, company and method, and page to the oldes
   await app.dialog().getByLabel('Method').selectOption('Card');
   await app.tap('Apply');
   await expect(app.text('Choose a day on or after the first one.')).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessibleAtRest(app);
   await app.fill({ To: '2026-06-30' });
   await app.tap('Apply');
   await expect(app.group('Total paid: $200.00, 100 payments')).toBeVisible();
@@ -151,7 +142,7 @@ test('a statement is printed with text as text, and with a photo that says nothi
   await app.tap('Statement');
   await expect(app.group('Paid: $900.00, 2 payments')).toBeVisible();
   await app.toggle('Include receipt photos').click();
-  await expectAccessible(page);
+  await expectAccessibleAtRest(app);
   await app.tap('Print or save as PDF');
   const printed = page.frameLocator('iframe').locator('body[data-printed]');
   await expect(printed.locator('h1')).toHaveText(title);

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { backupOf, SAMPLE_BILLS } from '../test/support/backups';
-import { expectAccessible } from './billPage';
+import { expectAccessible } from './axe';
 import { Driver } from './driver';
 import { expect, test } from './fixtures';
 
