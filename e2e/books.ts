@@ -118,10 +118,10 @@ export class Books {
     await shows('button', `Paid in 2027, ${total(this.lines.flatMap(({ payments }) => payments))}`);
 
     await app.tab('Home');
-    await holds(
-      payday ? 'Before payday' : 'Left to pay',
-      left(this.between('', payday ? daysOn(payday, -1) : monthEnd)),
-    );
+    const headline = payday ? 'Before payday' : 'Left to pay';
+    const needed = this.between('', payday ? daysOn(payday, -1) : monthEnd).filter(leftOf);
+    if (needed.length > 0) await shows('button', `${headline}: ${left(needed)}, ${needed.length} due`);
+    else await holds(headline, 'Nothing is due');
     await holds('Overdue', `· ${left(this.overdue())}`);
     await holds('Due in the next 7 days', `· ${left(coming(7))}`);
   }

@@ -41,6 +41,7 @@ test('a year of fifteen bills, opened once a month, with every usual mistake', a
   books.add('Streaming', 15.49, everyMonths(1, '01-27'), AUTOPAY);
   books.add('Music', 10.99, everyMonths(1, '02-03'), AUTOPAY);
   books.add('Cloud storage', 99.99, everyMonths(12, '03-14'), AUTOPAY);
+  expect(books.left(books.between('', '2027-12-31'))).toBe('$38,291.84');
   const tickOff = () => tickOffOverdue(app, books);
 
   await live(app, books, {
@@ -76,6 +77,7 @@ test('a year of fifteen bills, opened once a month, with every usual mistake', a
       await app.tap('Stop repeating');
       await app.fill({ 'No bills after': '2027-04-20' });
       await app.tap('Stop');
+      await expect(app.dialog()).toContainText('1 automatic payment will be removed too.');
       await app.answer('Remove');
       await app.button('Resume').waitFor();
       await app.back();
@@ -130,17 +132,26 @@ test('a year of fifteen bills, opened once a month, with every usual mistake', a
       await app.page.reload();
       await tickOff();
     },
-    '11-30': onlyLook,
+    '11-20': async function theSubscriptionResumed() {
+      await openSeries(app, 'Streaming');
+      await app.tap('Resume');
+      await app.answer('Start from the next due date');
+      await app.text('“Streaming” goes on.').waitFor();
+      await app.back();
+      await expect(app.text('14 recurring bills in all')).toBeVisible();
+      books.add('Streaming', 15.49, everyMonths(1, '11-27'), AUTOPAY);
+    },
     '12-31': tickOff,
   });
 });
 
-test('a year behind on the rent, paying each week what there is', async ({ app, page }) => {
+test('a year behind on the rent, paying what there is in weekly sums', async ({ app, page }) => {
   await app.tap('Add Bill');
   await app.tap('Rent');
   await app.fill({ Amount: '900', 'Due date': '2026-11-01' });
   await expect(app.text('Then Dec 1, 2026 · Jan 1 · Feb 1')).toBeVisible();
   await app.tap('Save');
+  await expect(app.dialog()).toContainText(/\$1,800.00.*The first bill, due Nov 1, 2026/);
   await app.answer('Still owed');
   await app.back();
   await addBillWith(app, ['Autopay'], { title: 'Phone', amount: '35', due: '2027-01-20', recurrence: 'Monthly' });
@@ -154,12 +165,13 @@ test('a year behind on the rent, paying each week what there is', async ({ app, 
     await app.fill({ Amount: String(amount) });
     await app.tap('Save');
     if (rents > 1) await app.answer('Go toward later bills');
-    await expect(app.region('Overdue'), books.today).toContainText(books.left(books.overdue()));
+    await app.text(`${books.money(amount * 100)} paid on “Rent”.`).waitFor();
   }
   async function pay(...amounts) {
     for (const amount of amounts) {
       await app.tap('Record Payment');
       await save(amount);
+      await expect(app.region('Overdue'), books.today).toContainText(books.left(books.overdue()));
     }
   }
 
@@ -167,12 +179,17 @@ test('a year behind on the rent, paying each week what there is', async ({ app, 
     '01-08': () => pay(250),
     '01-29': () => pay(300, 200, 280),
     '02-19': async function theWrongMonthPaid() {
-      await app.tap('Rent, $1,800.00 left, 2 overdue since Jan 1');
-      await app.tap('Pay Rent, $900.00, due Feb 1');
+      await app.tap('Pay next: Rent, $900.00, due Jan 1');
       await app.tap('Undo');
-      await app.text('Undone.').waitFor();
-      await app.back();
-      await pay(250, 180.5, 260);
+      await app.tap('Rent, $1,800.00 left, 2 overdue since Jan 1');
+      await app.tap('Rent, $900.00 left, 18 days overdue');
+      await app.tap('Record Payment');
+      await expect(app.text('$1,670.00 is still overdue on 2 earlier bills.')).toBeVisible();
+      await app.tap('Pay the bill due Dec 1, 2026 instead');
+      await app.text(/^\$770.00 left/).waitFor();
+      await save(250);
+      await page.reload();
+      await pay(180.5, 260);
     },
     '03-19': async function aLateFee() {
       await openSeries(app, 'Rent');
@@ -191,9 +208,9 @@ test('a year behind on the rent, paying each week what there is', async ({ app, 
       await expect(app.button('Rent, $199.50, Apr 23, Other, due Jan 1')).toBeVisible();
     },
     '05-28': () => pay(220, 220, 260, 200),
-    '06-26': async function aRentRise() {
+    '06-18': async function aRentRise() {
       await pay(250, 250, 310);
-      await app.tap('Rent, $900.00 left, Due in 5 days');
+      await openSeries(app, 'Rent');
       await edit(app, 'Rent', { Amount: '935' }, 'This and later bills');
       await app.back();
       books.reprice(books.of('Rent', '07-01'), 935);

@@ -8,7 +8,7 @@ function choiceFor(question: Question): Choice<Answers> {
     case 'scope':
       return {
         title: t('questions.scope.title'),
-        message: t('questions.scope.message'),
+        message: t('questions.scope.message', { title: question.title, day: formatDay(question.dueDate) }),
         options: (['this', 'later'] as const).map((scope) => ({
           label: t(`questions.scope.${scope}`),
           value: { scope },
@@ -28,21 +28,19 @@ function choiceFor(question: Question): Choice<Answers> {
     case 'removal':
       return {
         title: t('questions.removal.title'),
-        message: (['bills', 'skips'] as const)
+        message: (['bills', 'payments', 'skips'] as const)
           .filter((what) => question[what] > 0)
           .map((what) => t(`questions.removal.${what}`, { count: question[what] }))
           .join(' '),
         options: [{ label: t('questions.removal.confirm'), value: { removal: true }, destructive: true }],
       };
     case 'passed': {
-      const { count, total, nextDay } = question;
+      const { count, total, nextDay, firstDay } = question;
+      const words = { count, total: formatMoney(total.amount, total.currency), day: formatDay(nextDay) };
+      const first = firstDay === undefined ? [] : [t('questions.passed.first', { day: formatDay(firstDay) })];
       return {
         title: t('questions.passed.title', { count }),
-        message: t('questions.passed.message', {
-          count,
-          total: formatMoney(total.amount, total.currency),
-          day: formatDay(nextDay),
-        }),
+        message: [t('questions.passed.message', words), ...first].join(' '),
         options: (['owed', 'next'] as const).map((passed) => ({
           label: t(`questions.passed.${passed}`),
           value: { passed },

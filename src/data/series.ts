@@ -1,7 +1,7 @@
 import { pick } from '../domain/collections';
 import { SERIES_FIELDS } from '../domain/fieldTables';
 import type { Bill, Day, Series } from '../domain/records';
-import { selectBills } from './bills';
+import { IS_OPEN, selectBills } from './bills';
 import type { Sql } from './database';
 import { LISTED, selector, upserter } from './table';
 
@@ -47,6 +47,15 @@ export async function billBefore(sql: Sql, { seriesId, period }: Bill): Promise<
     (
       await selectBills(sql, 'WHERE series_id = ? AND period < ? ORDER BY period DESC LIMIT 1', [seriesId, period])
     )[0] ?? null
+  );
+}
+
+/** The earlier bills of its series that are overdue, oldest first. */
+export function overdueBefore(sql: Sql, { seriesId, period, currency }: Bill, today: Day): Promise<Bill[]> {
+  return selectBills(
+    sql,
+    `INDEXED BY bills_by_period WHERE series_id = ? AND period < ? AND ${IS_OPEN} AND due_date < ? AND currency = ? ORDER BY period`,
+    [seriesId, period, today, currency],
   );
 }
 

@@ -3,7 +3,7 @@ import { findBill } from '../data/bills';
 import { findCategory } from '../data/categories';
 import { lastMethods } from '../data/ledger';
 import { paymentsOf } from '../data/payments';
-import { billBefore, findSeries } from '../data/series';
+import { billBefore, findSeries, overdueBefore } from '../data/series';
 import { usualMethod } from '../domain/ledger/methods';
 import type { Attachment, Bill, Category, Day, Method, Payment, Series } from '../domain/records';
 import { todayOf, type Ports } from './ports';
@@ -19,6 +19,8 @@ export interface BillDetails {
   attachments: Attachment[];
   earlier: Bill | null;
   later: Bill | null;
+  /** The earlier bills of its series that are overdue, oldest first. */
+  arrears: Bill[];
   /** The likeliest method for its next payment. */
   usualMethod: Method;
 }
@@ -27,18 +29,20 @@ export function loadBill(ports: Ports, id: string): Promise<BillDetails | null> 
   return ports.db.read(async (sql) => {
     const bill = await findBill(sql, id);
     if (!bill) return null;
+    const today = todayOf(ports);
     const seriesIds = bill.seriesId === null ? [] : [bill.seriesId];
-    const [category, payments, attachments, [series = null], earlier, later, methods] = await Promise.all([
+    const [category, payments, attachments, [series = null], earlier, later, arrears, methods] = await Promise.all([
       findCategory(sql, bill.categoryId),
       paymentsOf(sql, id),
       attachmentsOfBills(sql, [id]),
       findSeries(sql, seriesIds),
       billBefore(sql, bill),
       bill.nextBillId === null ? null : findBill(sql, bill.nextBillId),
+      overdueBefore(sql, bill, today),
       lastMethods(sql, seriesIds),
     ]);
     return {
-      today: todayOf(ports),
+      today,
       bill,
       series,
       category,
@@ -46,6 +50,7 @@ export function loadBill(ports: Ports, id: string): Promise<BillDetails | null> 
       attachments,
       earlier,
       later,
+      arrears,
       usualMethod: usualMethod(bill, payments, methods).method,
     };
   });

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { BILL, enterZone, ZONES } from '../../test/support/home';
 import { openWithRent } from '../../test/support/seriesSteps';
 import { NO_END } from '../domain/series/periods';
+import { loadBill } from './billDetail';
 import { addBill, deleteBill } from './bills';
 import { deletePayment, editPayment } from './payments';
 import { bringBack, createNextBill, pauseUntil, setSeriesEnd, skipBills, skipPeriod } from './series';
@@ -95,7 +96,9 @@ describe('an edit', () => {
   it('asks how far it reaches, and stores nothing until it knows', async () => {
     const id = await home.rent();
     const before = home.dump();
-    expect(await home.edit(id, { amount: 95000, category: 'Housing' })).toEqual({ question: { kind: 'scope' } });
+    expect(await home.edit(id, { amount: 95000, category: 'Housing' })).toEqual({
+      question: { kind: 'scope', title: 'Rent', dueDate: (await home.bill(id)).dueDate },
+    });
     expect(home.dump()).toEqual(before);
   });
 
@@ -171,7 +174,12 @@ describe('an edit', () => {
     const id = await home.rent();
     await createNextBill(home.ports, id);
     await skipPeriod(home.ports, await seriesId(), '2027-04-01');
-    expect((await home.edit(id, { recurrence: 'weekly' })).question).toEqual({ kind: 'removal', bills: 1, skips: 1 });
+    expect((await home.edit(id, { recurrence: 'weekly' })).question).toEqual({
+      kind: 'removal',
+      bills: 1,
+      payments: 0,
+      skips: 1,
+    });
     const { payment } = await home.pay(await home.on('02-01'), 100);
     await expect(home.edit(id, { recurrence: 'weekly' }, { removal: true })).rejects.toRefuse(
       /“Rent” due Feb 1, 2027 has a payment/,
@@ -227,7 +235,7 @@ describe('stopping and deleting', () => {
     await home.rent({ autopay: true });
     await home.travelTo('2027-03-05');
     await home.pay(await home.on('04-01'), 100);
-    expect((await endOn('2027-01-20')).question).toEqual({ kind: 'removal', bills: 2, skips: 0 });
+    expect((await endOn('2027-01-20')).question).toEqual({ kind: 'removal', bills: 2, payments: 2, skips: 0 });
     await endOn('2027-01-20', { removal: true });
     await home.travelTo('2027-09-01');
     expect(await home.lines()).toEqual(['01-01 900 paid', '04-01 900 paid']);
@@ -267,6 +275,22 @@ describe('stopping and deleting', () => {
   });
 });
 
+describe('arrears', () => {
+  it('are what is left of the overdue bills, from any year, and for one bill only those before it', async () => {
+    const first = await home.rent({ dueDate: '2026-10-10' }, { passed: 'owed' });
+    await home.pay(first, 100000, { surplus: 'later' });
+    const { overdue } = await loadSeries(home.ports, await seriesId(), home.today());
+    expect(overdue).toMatchObject([
+      { day: '2026-11-10', remaining: 80000 },
+      { day: '2026-12-10', remaining: 90000 },
+    ]);
+    const before = async (id) => (await loadBill(home.ports, id)).arrears.map(({ dueDate }) => dueDate);
+    expect(await before(overdue[0].source.id)).toEqual([]);
+    await createNextBill(home.ports, overdue[1].source.id);
+    expect(await before(await home.on('01-10'))).toEqual(['2026-11-10', '2026-12-10']);
+  });
+});
+
 describe('starting in the past', () => {
   const SINCE_OCTOBER = { dueDate: '2026-10-12' };
 
@@ -277,6 +301,7 @@ describe('starting in the past', () => {
       count: 2,
       total: { amount: 24000, currency: 'USD' },
       nextDay: '2027-01-12',
+      firstDay: '2026-10-12',
     });
   });
 

@@ -35,7 +35,7 @@ export function addBill(ledger: Ledger, id: string, entry: BillEntry): void {
   ledger.addBill(newBill(id, entry, ledger.stamp));
   if (entry.recurrence === 'none') return;
   const seriesId = startSeries(ledger, id, entry.recurrence, entry);
-  if (!askAboutPassed(ledger, seriesId)) return;
+  if (!askAboutPassed(ledger, seriesId, entry.dueDate)) return;
   const series = ledger.seriesById(seriesId);
   if (!isRunning(series)) throw new Refusal('rules.nothingLeft');
   ledger.updateSeries(seriesId, { endCount: series.endCount === null ? null : series.endCount - 1 });
@@ -79,7 +79,8 @@ function reachesLater(ledger: Ledger, bill: Bill, series: Series, entry: BillEnt
   const hasLater = entry.recurrence !== 'none' && (resumes || isRunning(series) || bill.nextBillId !== null);
   // Estimates follow a varying amount by themselves.
   const handedOn = { ...templateOf(entry), dueDate: entry.dueDate, ...(entry.amountVaries && { amount: bill.amount }) };
-  return hasLater && differs<Bill>(bill, handedOn) && ledger.ask({ kind: 'scope' }) === 'later';
+  if (!hasLater || !differs<Bill>(bill, handedOn)) return false;
+  return ledger.ask({ kind: 'scope', title: bill.title, dueDate: bill.dueDate }) === 'later';
 }
 
 function editSchedule(

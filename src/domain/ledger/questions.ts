@@ -5,13 +5,13 @@ import type { Passed } from '../series/passed';
 /** What an action may have to ask the user before it can be stored. */
 export type Question =
   /** This bill only, or This and later bills. */
-  | { kind: 'scope' }
+  | { kind: 'scope'; title: string; dueDate: Day }
   /** The bill has payments, which would count in the new currency. */
   | { kind: 'currency'; paid: Money; currency: string }
-  /** Later bills and skips would be removed. */
-  | { kind: 'removal'; bills: number; skips: number }
-  /** Still owed, or Start from the next due date, which is `nextDay`. */
-  | ({ kind: 'passed'; nextDay: Day } & Passed)
+  /** Later bills, their automatic payments, and skips would be removed. */
+  | { kind: 'removal'; bills: number; payments: number; skips: number }
+  /** Still owed, or Start from the next due date, which is `nextDay`. A new bill's `firstDay` goes with them. */
+  | ({ kind: 'passed'; nextDay: Day; firstDay?: Day } & Passed)
   /** Dues on autopay are left in the past. They stay overdue unless they were paid. */
   | ({ kind: 'alreadyPaid' } & Passed)
   /** A payment is above the balance. `split` is how it would go toward later bills, or empty if there are none. */

@@ -10,14 +10,14 @@ import { hasOwnPayment } from './amounts';
 import type { Ledger } from './ledger';
 
 /** Asks once about periods that have passed without a bill. True when they are left out. */
-export function askAboutPassed(ledger: Ledger, seriesId: string): boolean {
+export function askAboutPassed(ledger: Ledger, seriesId: string, firstDay?: Day): boolean {
   const { today } = ledger.stamp;
   const stored = ledger.seriesById(seriesId);
   // After a stop, periods that the user paid ahead still have their bills.
   const series = { ...stored, skips: [...stored.skips, ...ledger.billsOf(seriesId).map(periodOf)] };
   const passed = passedOf(series, today);
   if (passed.count === 0) return false;
-  const answer = ledger.ask({ kind: 'passed', ...passed, nextDay: firstDateFrom(series, today) });
+  const answer = ledger.ask({ kind: 'passed', ...passed, nextDay: firstDateFrom(series, today), firstDay });
   ledger.series.put({ ...answerPassed(series, answer, today), skips: stored.skips });
   return answer === 'next';
 }
@@ -45,7 +45,7 @@ export function restartSchedule(ledger: Ledger, bill: Bill, seriesId: string, an
   const later = ledger.billsAfter(bill);
   const paid = later.find(({ paidAmount }) => paidAmount > 0);
   if (paid) throw new Refusal('rules.laterBillPaid', { title: paid.title, day: { day: paid.dueDate } });
-  const removal = { bills: later.length, skips: series.skips.length - skips.length };
+  const removal = { bills: later.length, payments: 0, skips: series.skips.length - skips.length };
   if (removal.bills + removal.skips > 0) ledger.ask({ kind: 'removal', ...removal });
   for (const { id } of later) ledger.removeBill(id);
 
@@ -65,7 +65,8 @@ export function setEnd(ledger: Ledger, seriesId: string, { endDate, endCount }: 
       (endDate !== null && periodOf(bill) > endDate) || (endCount !== null && earlierCount + index >= endCount);
     return isPastEnd && !hasOwnPayment(ledger, bill);
   });
-  if (unwanted.length > 0) ledger.ask({ kind: 'removal', bills: unwanted.length, skips: 0 });
+  const payments = unwanted.flatMap(({ id }) => ledger.payments.of(id)).length;
+  if (unwanted.length > 0) ledger.ask({ kind: 'removal', bills: unwanted.length, payments, skips: 0 });
   for (const { id } of unwanted) ledger.removeBill(id);
 
   const series = ledger.seriesById(seriesId);

@@ -48,11 +48,13 @@ export function OpenRow({ dues, overview, onPay }: OpenRowsProps & { dues: Due[]
   const { today } = overview;
   const { id, title, currency } = first.source;
   const seriesId = areInstalments(dues) ? null : seriesIdOf(first);
+  // The very oldest may be on the Next up card.
+  const which = overview.nextUp?.seriesId === seriesId ? 'payNext' : 'payOldest';
   const actionOn = (bill: Bill): RowAction => ({
     ...payAction(bill, today, onPay),
     ...(seriesId && {
-      label: t('home.payOldest'),
-      name: t('home.payOldestName', payWords(bill, today)),
+      label: t(`home.${which}`),
+      name: t(`home.${which}Name`, payWords(bill, today)),
     }),
   });
   return (

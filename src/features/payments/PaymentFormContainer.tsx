@@ -14,6 +14,7 @@ import { BillGone } from '../bills/BillGone';
 import { titleAndDay } from '../bills/useDeleteBill';
 import { WithBill } from '../bills/WithBill';
 import type { RouteProps } from '../routes';
+import { ArrearsNotice } from './ArrearsNotice';
 import { PaymentForm } from './PaymentForm';
 import { paymentFormValues } from './paymentFormValues';
 
@@ -38,7 +39,7 @@ export function PaymentFormContainer({ route, navigation }: RouteProps<'PaymentF
 
   return (
     <WithBill id={billId}>
-      {({ bill, payments, attachments }, opened) => {
+      {({ bill, payments, attachments, arrears }, opened) => {
         // Once it is deleted, the form goes on showing it while it slides away.
         const payment = [...payments, ...opened.payments].find(({ id }) => id === paymentId);
         if (paymentId !== undefined && !payment) return <BillGone text={t('payment.gone')} />;
@@ -53,6 +54,7 @@ export function PaymentFormContainer({ route, navigation }: RouteProps<'PaymentF
             header={() => (
               <>
                 <BillCaption bill={bill} />
+                {!payment && <ArrearsNotice arrears={arrears} />}
                 {inFull && (
                   <Notice
                     tone="muted"

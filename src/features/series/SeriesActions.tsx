@@ -14,6 +14,7 @@ import { formatDay } from '../../i18n/format';
 import { describeProblem } from '../../i18n/problems';
 import { pauseUntil, setSeriesEnd } from '../../services/series';
 import type { SeriesDetails } from '../../services/seriesDetail';
+import { EditSeries } from './EditSeries';
 import { useSeriesAction } from './useSeriesAction';
 
 type Step = 'pause' | 'stop';
@@ -83,7 +84,6 @@ export function SeriesActions({ details: { series, bills } }: { details: SeriesD
         onCancel={() => setStep(null)}
       />
     );
-  const next = bills.find(({ dueDate, remaining }) => dueDate >= today && remaining > 0) ?? bills.at(-1);
   return (
     <Stack gap={8}>
       {!isRunning(series) && <Notice tone="muted" text={t('series.hasEnded')} />}
@@ -108,15 +108,7 @@ export function SeriesActions({ details: { series, bills } }: { details: SeriesD
         ) : (
           <Button kind="outlined" icon="play" style={layout.share} label={t('series.resume')} onPress={resume} />
         )}
-        {next && (
-          <Button
-            kind="outlined"
-            icon="edit-2"
-            style={layout.share}
-            label={t('series.edit')}
-            onPress={() => navigation.navigate('BillForm', { id: next.id })}
-          />
-        )}
+        <EditSeries series={series} bills={bills} />
         <Button
           kind="outlined"
           icon="printer"
