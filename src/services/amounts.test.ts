@@ -207,6 +207,14 @@ describe('instalments', () => {
     ]);
   });
 
+  it('count as exactly paid on an estimate, so that a higher real amount is still owed', async () => {
+    await home.payOff(await home.rent({ amountVaries: true }));
+    const id = await split(await home.on('02-01'), { count: 2 });
+    for (let part = 0; part < 2; part += 1) await payBills(home.ports, [id], { extent: 'due' });
+    await confirmAmount(home.ports, id, 95000);
+    expect(await home.bill(id)).toMatchObject({ remaining: 5000 });
+  });
+
   it('take a new amount in their last parts, and are not copied to a successor', async () => {
     const id = await split(await home.rent({ recurrence: 'yearly' }), { count: 3 });
     await home.edit(id, { amount: 100000 }, { scope: 'this' });

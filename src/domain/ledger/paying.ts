@@ -94,7 +94,9 @@ function amountToPay(bill: Bill, extent: PayExtent, today: Day): Cents {
 export function payOff(ledger: Ledger, billId: string, extent: PayExtent, on: PayDating): void {
   const { today, newId } = ledger.stamp;
   const bill = ledger.bill(billId);
-  const how = { ...usualMethod(bill, ledger.payments.of(billId), ledger.methods), amountAssumed: bill.isEstimate };
+  // An instalment is a figure that the user chose.
+  const amountAssumed = bill.isEstimate && bill.instalments.length === 0;
+  const how = { ...usualMethod(bill, ledger.payments.of(billId), ledger.methods), amountAssumed };
   const late = on === 'dueDate' ? duesOfBill(bill, today).filter(({ day }) => day < today) : [];
   const rest = { day: today, remaining: amountToPay(bill, extent, today) - sumOf(late, (due) => due.remaining) };
   for (const { day, remaining } of [...late, rest]) {
