@@ -10,28 +10,13 @@ import {
   type SearchTerm,
 } from '../domain/search/filters';
 import { USUAL_RECURRENCES } from '../domain/series/repeat';
-import { IN_DUE_ORDER, IS_OPEN, selectBills } from './bills';
-import type { Sql, SqlValue } from './database';
+import { IN_DUE_ORDER, IS_OPEN, IS_PAID, selectBills } from './bills';
+import type { Sql } from './database';
+import { allOf, term, type Selection } from './selection';
 import { LISTED } from './table';
 
-export const IS_PAID = `status = 'paid'`;
 /** The + keeps SQLite on the index of due dates, where it would otherwise sort all paid history for each page. */
 export const IS_PAID_IN_ORDER = `+${IS_PAID}`;
-
-/** What a row must meet, as SQL. */
-export interface Selection {
-  test: string;
-  params: readonly SqlValue[];
-}
-
-export function term(test: string, ...params: SqlValue[]): Selection {
-  return { test, params };
-}
-
-export function allOf(...given: (Selection | false | undefined)[]): Selection {
-  const terms = given.filter((each) => each !== false && each !== undefined);
-  return { test: terms.map(({ test }) => test).join(' AND ') || 'true', params: terms.flatMap(({ params }) => params) };
-}
 
 /** By the date, since a stored status is out of date when catch-up could not write. */
 function inStatuses(statuses: readonly Status[], today: Day): Selection {
@@ -80,7 +65,7 @@ export function dueWithin(range: DayRange): Selection | false {
 }
 
 /** Goes by each bill's own due date. */
-export function selection(filter: BillFilter, today: Day, sought?: readonly SearchTerm[]): Selection {
+export function billsMatching(filter: BillFilter, today: Day, sought?: readonly SearchTerm[]): Selection {
   return allOf(billTerms(filter, today, sought), dueWithin(filterRange(filter, today)));
 }
 

@@ -6,6 +6,7 @@ import { LISTED, selector, upserter } from './table';
 
 /** Written exactly so, SQLite uses the small index of open bills instead of reading paid history. */
 export const IS_OPEN = `status <> 'paid'`;
+export const IS_PAID = `status = 'paid'`;
 export const HAS_PLAN = `instalments <> '[]'`;
 export const IN_DUE_ORDER = 'ORDER BY due_date, title, id';
 

@@ -2,8 +2,7 @@ import type { DayRange } from '../domain/calendar/days';
 import { BILL_FIELDS } from '../domain/fieldTables';
 import type { Bill, Day } from '../domain/records';
 import type { SeriesPayment } from '../formats/ai/cautions';
-import { IS_PAID } from './billQueries';
-import { IN_DUE_ORDER, IS_OPEN } from './bills';
+import { IN_DUE_ORDER, IS_OPEN, IS_PAID } from './bills';
 import type { Sql } from './database';
 import { LISTED, selector } from './table';
 

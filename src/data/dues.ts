@@ -2,9 +2,9 @@ import type { DayRange } from '../domain/calendar/days';
 import { duesBetween, inDueOrder, seriesIdOf, type Due } from '../domain/dues/dues';
 import { mergeTotals, totalDues, type DueGrouping, type DueTotal } from '../domain/dues/totals';
 import type { Day } from '../domain/records';
-import { allOf, term, type Selection } from './billQueries';
 import { HAS_PLAN, IN_DUE_ORDER, IS_OPEN, selectBills } from './bills';
 import type { Sql } from './database';
+import { allOf, term, type Selection } from './selection';
 import { seriesReaching } from './series';
 import { selectItems } from './table';
 

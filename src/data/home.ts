@@ -1,6 +1,6 @@
 import type { Bill, Day } from '../domain/records';
-import { IS_PAID, type CountedMoney } from './billQueries';
-import { IN_DUE_ORDER, IS_OPEN, selectBills } from './bills';
+import { type CountedMoney } from './billQueries';
+import { IN_DUE_ORDER, IS_OPEN, IS_PAID, selectBills } from './bills';
 import type { Sql } from './database';
 
 /** Years of daily arrears, and few enough to look through at once. */

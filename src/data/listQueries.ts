@@ -1,8 +1,8 @@
 import type { Bill, Day, Series } from '../domain/records';
 import { hasEnded } from '../domain/search/listing';
-import { allOf, term, type Selection } from './billQueries';
 import { HAS_PLAN, IN_DUE_ORDER, selectBills } from './bills';
 import type { Sql } from './database';
+import { allOf, term, type Selection } from './selection';
 import { selectSeries } from './series';
 import { selectItems } from './table';
 

@@ -4,20 +4,12 @@ import { mergeTotals, totalDues, type DueTotal } from '../domain/dues/totals';
 import type { Day } from '../domain/records';
 import { filterRange, hasEnd, isOpenOnly, overlapOf, type BillFilter, type SearchTerm } from '../domain/search/filters';
 import { listBill, type ListedBill, type ListView } from '../domain/search/listing';
-import {
-  allOf,
-  billTerms,
-  countBills,
-  dueWithin,
-  IS_PAID_IN_ORDER,
-  templateTerms,
-  term,
-  type Selection,
-} from './billQueries';
+import { billTerms, countBills, dueWithin, IS_PAID_IN_ORDER, templateTerms } from './billQueries';
 import { HAS_PLAN, IS_OPEN } from './bills';
 import type { Sql } from './database';
 import { sumPlainBills, type DueQuery } from './dues';
 import { billsInInstalments, seriesExpectedBy, seriesWithBills } from './listQueries';
+import { allOf, term, type Selection } from './selection';
 
 export interface ListScope {
   view: ListView;

@@ -6,9 +6,9 @@ import {
   type PaymentTotal,
 } from '../domain/search/paymentFilter';
 import { nameKey } from '../domain/text';
-import { allOf, term, type Selection } from './billQueries';
 import { HAS_PLAN } from './bills';
 import type { Sql } from './database';
+import { allOf, term, type Selection } from './selection';
 import { LISTED, selectItems } from './table';
 
 const COMPANY = 'coalesce(b.company, b.title)';

@@ -1,9 +1,10 @@
-import { allOf, dueWithin, selection } from '../data/billQueries';
+import { billsMatching, dueWithin } from '../data/billQueries';
 import { findBills } from '../data/bills';
 import type { Sql } from '../data/database';
 import { hasBills } from '../data/household';
 import { billCursor, plainBillPage, seriesCursor, seriesPage, seriesWithBills, type Cursor } from '../data/listQueries';
 import { listReader, type ListReader, type ListScope } from '../data/listReader';
+import { allOf } from '../data/selection';
 import { findSeries } from '../data/series';
 import { FIRST_DAY, LAST_DAY, monthOf, monthSpan } from '../domain/calendar/days';
 import { compareText } from '../domain/collections';
@@ -119,7 +120,7 @@ async function readSeries(
   limit: number,
   today: Day,
 ): Promise<ListPage> {
-  const chosen = allOf(isNarrowed(scope) && seriesWithBills(selection(scope.filter, today, scope.sought)));
+  const chosen = allOf(isNarrowed(scope) && seriesWithBills(billsMatching(scope.filter, today, scope.sought)));
   const [series, summary] = await Promise.all([
     seriesPage(sql, chosen, after, limit, today),
     after === null ? summariseSeries(sql, chosen, today) : undefined,

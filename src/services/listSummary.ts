@@ -1,13 +1,15 @@
-import { allOf, countBills, IS_PAID, selection, sumBills, term, type Selection } from '../data/billQueries';
+import { billsMatching, countBills, sumBills } from '../data/billQueries';
+import { IS_PAID } from '../data/bills';
 import type { Sql } from '../data/database';
 import { seriesPrices } from '../data/listQueries';
 import { listReader, type ListReader, type ListScope } from '../data/listReader';
+import { allOf, term, type Selection } from '../data/selection';
 import { monthOf } from '../domain/calendar/days';
 import { compareText, groupBy, sumOf } from '../domain/collections';
 import { mergeTotals, type DueTotal } from '../domain/dues/totals';
 import type { Money } from '../domain/money/amounts';
 import type { Cents, Day } from '../domain/records';
-import { activeFilters, filterRange, hasEnd, isOverdueOnly } from '../domain/search/filters';
+import { activeFilters, filterRange, hasEnd, isOverdueOnly, type BillFilter } from '../domain/search/filters';
 import { costOf, type Cost } from '../domain/search/listing';
 
 export interface DuesSummary {
@@ -56,6 +58,10 @@ async function withOverdue(reader: ListReader, months: DueTotal[], today: Day): 
   }));
 }
 
+async function summarisePaid(sql: Sql, filter: BillFilter, count: number, today: Day): Promise<ListSummary> {
+  return { kind: 'recentlyPaid', count, totals: await sumBills(sql, billsMatching(filter, today), 'paid_amount') };
+}
+
 /** `stored` and `expected` are by month, and `stored` covers the whole list. */
 export async function summariseBills(
   sql: Sql,
@@ -66,12 +72,7 @@ export async function summariseBills(
 ): Promise<ListSummary> {
   const { range, plans } = reader;
   const count = sumOf(stored, (total) => total.count) - sumOf(plans, ({ dues }) => dues.length - 1);
-  if (filter.recentlyPaid && count > 0)
-    return {
-      kind: 'recentlyPaid',
-      count,
-      totals: await sumBills(sql, selection(filter, today), 'paid_amount'),
-    };
+  if (filter.recentlyPaid && count > 0) return summarisePaid(sql, filter, count, today);
   const totals = await withOverdue(reader, hasEnd(range) ? [...stored, ...expected] : stored, today);
   if (view === 'paid') return { kind: 'paid', count, totals };
   const kind = isOverdueOnly(filter) ? 'overdue' : !range.openOnly ? 'total' : hasEnd(range) ? 'toPay' : 'open';
@@ -81,12 +82,7 @@ export async function summariseBills(
 /** Paid opens with the last 30 days, and All with this month. */
 export async function summariseHistory(sql: Sql, scope: ListScope, today: Day): Promise<ListSummary> {
   const count = await countBills(sql, allOf(scope.view === 'paid' && term(IS_PAID)));
-  if (scope.view === 'paid')
-    return {
-      kind: 'recentlyPaid',
-      count,
-      totals: await sumBills(sql, selection({ recentlyPaid: true }, today), 'paid_amount'),
-    };
+  if (scope.view === 'paid') return summarisePaid(sql, { recentlyPaid: true }, count, today);
   const month = await listReader(sql, { ...scope, filter: { month: monthOf(today) } }, today);
   const sums = await Promise.all([month.stored(month.range), month.expected([month.range])]);
   return { kind: 'thisMonth', count, totals: await withOverdue(month, sums.flat(), today) };

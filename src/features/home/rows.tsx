@@ -7,11 +7,11 @@ import { dueWords, paidFor } from '../../components/dueWords';
 import { daysBefore } from '../../domain/calendar/days';
 import { sumOf } from '../../domain/collections';
 import type { Due } from '../../domain/dues/dues';
+import { seriesIdOf } from '../../domain/dues/dues';
 import type { Bill, Payment } from '../../domain/records';
 import { formatAmount, formatDay } from '../../i18n/format';
 import { t } from '../../i18n/t';
 import type { HomeOverview } from '../../services/home';
-import { seriesIdOf } from '../../services/homeSections/places';
 import type { RowContext } from '../../services/rowContext';
 import { categoryOf, ListedDue } from '../calendar/ListedDue';
 

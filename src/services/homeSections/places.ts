@@ -2,8 +2,6 @@ import { groupBy } from '../../domain/collections';
 import { duesNow, seriesIdOf, type Due } from '../../domain/dues/dues';
 import type { Bill, Day } from '../../domain/records';
 
-export { seriesIdOf };
-
 /** Gives each bill one place on Home. Places are asked for from the most urgent down. */
 export class Places {
   private readonly taken = new Map<string, Bill>();

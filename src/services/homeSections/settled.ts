@@ -1,4 +1,4 @@
-import { firstBills, latestPaidBills, selection, sumBills } from '../../data/billQueries';
+import { billsMatching, firstBills, latestPaidBills, sumBills } from '../../data/billQueries';
 import { findBills } from '../../data/bills';
 import type { Sql } from '../../data/database';
 import { paidEstimates, sumPaidEstimates, sumUnseenPayments } from '../../data/home';
@@ -61,10 +61,10 @@ export async function readSettled(sql: Sql, today: Day, limits: HomeLimits, plac
       sumPaidEstimates(sql),
       readAutopaid(sql, limits.autopaid + limits.toConfirm),
       sumUnseenPayments(sql),
-      firstBills(sql, selection(partial, today), ROWS + places.count(isPartial) + limits.autopaid),
-      sumBills(sql, selection(partial, today), 'remaining'),
-      latestPaidBills(sql, selection(recent, today), ROWS + limits.autopaid + limits.toConfirm),
-      sumBills(sql, selection(recent, today), 'paid_amount'),
+      firstBills(sql, billsMatching(partial, today), ROWS + places.count(isPartial) + limits.autopaid),
+      sumBills(sql, billsMatching(partial, today), 'remaining'),
+      latestPaidBills(sql, billsMatching(recent, today), ROWS + limits.autopaid + limits.toConfirm),
+      sumBills(sql, billsMatching(recent, today), 'paid_amount'),
     ]);
 
   const toConfirm = places.takeBills(estimates, limits.toConfirm);

@@ -1,9 +1,9 @@
-import { term } from '../../data/billQueries';
 import { IS_OPEN, openBillsDueFrom } from '../../data/bills';
 import type { Sql } from '../../data/database';
 import { dueReader } from '../../data/dues';
 import { oldestArrears } from '../../data/home';
 import { billsInInstalments } from '../../data/listQueries';
+import { term } from '../../data/selection';
 import { addDays, daysBefore, FIRST_DAY, laterOf, type DayRange } from '../../domain/calendar/days';
 import { sumOf } from '../../domain/collections';
 import { duesNow, duesOfBill, seriesIdOf, type Due } from '../../domain/dues/dues';
