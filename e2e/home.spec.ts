@@ -1,15 +1,15 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { writeBackup } from '../src/formats/backup/write';
 import { savePayday } from '../src/services/paydays';
 import { backupOf } from '../test/support/backups';
 import { openHome } from '../test/support/home';
 import { ENTERED_ON, enterHousehold, PAYDAY } from '../test/support/household';
+import { graveViolations } from './axe';
+import { morningOf, reopenOn } from './clock';
 import { expect, test } from './fixtures';
 
-const at = (day) => new Date(`${day}T10:00:00-08:00`);
-test.use({ now: at(ENTERED_ON) });
+test.use({ now: morningOf(ENTERED_ON) });
 
-const backupFrom = async (home) => writeBackup(await home.household(), at(ENTERED_ON).toISOString());
+const backupFrom = async (home) => writeBackup(await home.household(), morningOf(ENTERED_ON).toISOString());
 
 async function householdBackup(...moreBills) {
   const home = await openHome({ today: ENTERED_ON });
@@ -17,11 +17,6 @@ async function householdBackup(...moreBills) {
   await savePayday(home.ports, PAYDAY);
   for (const bill of moreBills) await home.add(bill);
   return backupFrom(home);
-}
-
-async function reopenOn(page, day) {
-  await page.clock.setSystemTime(at(day));
-  await page.reload();
 }
 
 const dayOf = (page, name) => page.getByRole('radio', { name });
@@ -175,9 +170,7 @@ for (const colorScheme of ['light', 'dark']) {
   test(`Home, Calendar, dues and paydays pass the accessibility scan in ${colorScheme}`, async ({ app, page }) => {
     async function scan(landmark) {
       await landmark.waitFor();
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-      expect.soft(grave.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`)).toEqual([]);
+      expect.soft(await graveViolations(app)).toEqual([]);
     }
     await page.emulateMedia({ colorScheme });
     await app.restore(

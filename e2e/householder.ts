@@ -1,12 +1,12 @@
 import { fullDay } from './books';
+import { reopenOn } from './clock';
 import { expect } from './fixtures';
 
 /** Opens the app on each day in turn, does what that day holds, and compares the app with the books. */
 export async function live(app, books, visits) {
   for (const [day, visit] of Object.entries<() => Promise<void>>(visits).sort()) {
     books.turnTo(day);
-    await app.page.clock.setSystemTime(new Date(`${fullDay(day)}T18:00:00Z`));
-    await app.page.reload();
+    await reopenOn(app.page, fullDay(day));
     await visit();
     await books.compare(app);
   }

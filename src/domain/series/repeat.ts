@@ -6,7 +6,7 @@ import type { Repeat, RepeatUnit } from '../records';
 export type RepeatRule = { unit: RepeatUnit; every: number } | { unit: 'twiceMonthly'; first: number; second: number };
 
 /** February would bring two later days together on its last. */
-export const LATEST_FIRST_DAY = 27;
+const LATEST_FIRST_DAY = 27;
 
 /** The choices that have a name of their own. Any other is Custom. */
 export const USUAL_RECURRENCES = ['none', 'weekly', 'every 2 weeks', 'monthly', 'every 3 months', 'yearly'] as const;

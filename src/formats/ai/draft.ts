@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import type { BillInput } from '../../domain/bill/billForm';
+import { readBillCount, type BillInput } from '../../domain/bill/billForm';
 import {
   methodOf,
   readCategoryName,
@@ -9,10 +9,8 @@ import {
   readNotes,
   readPaymentDay,
   readTitle,
-  readWholeNumber,
   type Reader,
 } from '../../domain/fields';
-import { LIMITS } from '../../domain/limits';
 import { readAmount, readMajorUnits, splitAmount, type GroupingMark } from '../../domain/money/amounts';
 import { currenciesOfSign } from '../../domain/money/currencies';
 import { accepted, declined, type Reading } from '../../domain/problems';
@@ -112,7 +110,7 @@ function billDraft(json: unknown, { today, grouping, currency: usual }: DraftCon
     notes: omittable(field(readNotes)),
     recurrence: omittable(field(readRecurrence)),
     endDate: omittable(dayField(today, readEnteredDay)),
-    endCount: omittable(readWith(numberOrText, (count) => readWholeNumber(String(count), 1, LIMITS.seriesBills))),
+    endCount: omittable(readWith(numberOrText, (count) => readBillCount(String(count)))),
     autopay: omittable(flag),
     amountVaries: omittable(flag),
   });
