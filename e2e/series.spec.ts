@@ -59,7 +59,7 @@ test('a custom schedule shows its dates, names a bad number, and asks about what
   await app.tap('Save');
   await expect(app.text(/^Repeat every 1 to 999/)).toBeInViewport();
   await app.fill({ 'Repeat every': '10' });
-  await expect(app.text('Then Dec 11 · Dec 21 · Dec 31')).toBeVisible();
+  await expect(app.text('Then Dec 11, 2026 · Dec 21, 2026 · Dec 31, 2026')).toBeVisible();
   await app.tap('Save');
   await expect(app.dialog()).toContainText(/3 later due dates have already passed.*\$120.00/);
   await app.answer('Start from the next due date');
