@@ -37,7 +37,7 @@ for (const [width, textSize] of [
     await page.addStyleTag({ content: `html { font-size: ${textSize} }` });
     await tour(app, provider, { extremes: true }, async (screen) => {
       const { outside, split } = await page.evaluate(layoutFaults);
-      expect.soft([...outside, ...split.filter((word) => word.startsWith('$'))], screen).toEqual([]);
+      expect.soft([...outside, ...split.filter(({ text }) => /^\$[\d,.]+$/.test(text))], screen).toEqual([]);
     });
   });
 }

@@ -1,4 +1,5 @@
 import { backupOf } from '../test/support/backups';
+import { Driver } from './driver';
 import { expect, test } from './fixtures';
 
 const BACKUP = backupOf([{ title: 'Flat', categoryId: 'rent', amount: 1250, dueDate: '2027-01-09' }]);
@@ -55,13 +56,14 @@ test('a launch never shows English first, also when the database cannot open', a
   expect(await second.evaluate(() => window.drawn)).not.toMatch(/Home|Settings|another tab/);
 });
 
-test('a language that does not load leaves a working app, and can be chosen again', async ({ app, page }) => {
+test('a language that does not load leaves a working app, and can be chosen again', async ({ page }) => {
+  const app = new Driver(page);
   let requests = 0;
   await onGerman(page, (route) => {
     requests += 1;
     return route.abort();
   });
-  await page.reload();
+  await page.goto('/');
   await app.tab('Settings');
   await app.field('Language').waitFor();
   expect(requests).toBe(0);

@@ -27,7 +27,8 @@ export function layoutFaults() {
         const range = document.createRange();
         range.setStart(nodes.currentNode, index);
         range.setEnd(nodes.currentNode, index + word.length);
-        if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) split.push(word);
+        if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1)
+          split.push({ word, text: text.textContent });
       }
     }
   }

@@ -16,12 +16,12 @@ function speaking(app, language) {
   for (const [name, words] of Object.entries({ de, es })) i18n.addResourceBundle(name, 'translation', words);
   const say = i18n.getFixedT(language);
   const starting = (key, values) => new RegExp(`^${say(key, values)}(,|$)`);
-  const button = (key, values) => app.button(starting(key, values)).first();
+  const button = (key, values) => app.button(starting(key, values));
   return {
     say,
     button,
-    tap: (key, values) => button(key, values).click(),
-    ready: (key, values) => button(key, values).click({ trial: true }),
+    tap: (key, values) => button(key, values).first().click(),
+    ready: (key, values) => button(key, values).first().click({ trial: true }),
     sees: (key, values) => app.text(say(key, values)).first().waitFor(),
     tab: (name) => app.tab(say(`tabs.${name}`)),
     choose: (key) =>
@@ -116,7 +116,7 @@ async function home({ app, visit, say, tap, ready, sees, tab, answer, fill, pick
   await back();
 }
 
-async function bills({ visit, say, tap, ready, sees, tab, choose, answer, fill, back }) {
+async function bills({ visit, say, button, tap, ready, sees, tab, choose, answer, fill, back }) {
   await tab('Bills');
   await sees('list.select.start');
   await visit('bills');
@@ -152,7 +152,10 @@ async function bills({ visit, say, tap, ready, sees, tab, choose, answer, fill, 
   await choose('list.views.recurring');
   await sees('list.headline.cost');
   await visit('recurring');
-  await tap('list.aYear', { amount: ANY });
+  await button('list.aYear', { amount: ANY })
+    .filter({ hasNotText: new RegExp(say('series.endsOn', { day: ANY })) })
+    .first()
+    .click();
   await sees('series.coming');
   await tap('series.pause');
   await sees('series.pauseHint');

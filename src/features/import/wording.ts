@@ -1,7 +1,9 @@
+import { BUILT_IN_CATEGORIES } from '../../domain/defaults';
 import type { Method, Recurrence } from '../../domain/records';
 import { excerpt } from '../../domain/text';
 import type { Column } from '../../formats/csv/columns';
 import type { ShownValue, Update } from '../../formats/csv/questions';
+import { categoryLabel } from '../../i18n/categories';
 import { formatDay, formatMoney } from '../../i18n/format';
 import { formatRecurrence } from '../../i18n/recurrence';
 import { t } from '../../i18n/t';
@@ -27,6 +29,8 @@ function valueLabel(column: Column, value: ShownValue): string {
   if (typeof value === 'object') return formatMoney(value.amount, value.currency);
   if (column === 'dueDate' || column === 'endDate' || column === 'paidOn') return formatDay(String(value));
   if (column === 'recurrence') return formatRecurrence(value as Recurrence);
+  const builtIn = column === 'category' && BUILT_IN_CATEGORIES.find(({ name }) => name === value);
+  if (builtIn) return categoryLabel(builtIn);
   return column === 'method' ? t(`method.${value as Method}`) : String(value);
 }
 
