@@ -141,6 +141,7 @@ export const PAYMENT_FIELDS = {
   amountAssumed: FLAG,
   replacedAmount: { ...AMOUNT, absent: null },
   replacedEstimate: FLAG,
+  replacedInstalments: BILL_FIELDS.instalments,
   replacedSeriesAmount: { ...AMOUNT, absent: null },
   createdAt: INSTANT,
 } satisfies FieldTable<Payment>;

@@ -19,7 +19,12 @@ type At = Pick<Stamp, 'at'>;
 const TEMPLATE_KEYS = fieldNames<BillTemplate>(TEMPLATE_FIELDS);
 
 export const NO_TERMS: SeriesTerms = { endDate: null, endCount: null, amountVaries: false };
-export const NOTHING_REPLACED: Replaced = { replacedAmount: null, replacedEstimate: false, replacedSeriesAmount: null };
+export const NOTHING_REPLACED: Replaced = {
+  replacedAmount: null,
+  replacedEstimate: false,
+  replacedInstalments: [],
+  replacedSeriesAmount: null,
+};
 
 export function templateOf(source: BillTemplate): BillTemplate {
   return pick(source, TEMPLATE_KEYS);

@@ -124,6 +124,7 @@ export interface Replaced {
   /** Null on any other payment. */
   replacedAmount: Cents | null;
   replacedEstimate: boolean;
+  replacedInstalments: Instalment[];
   /** Set when it was also for later bills. */
   replacedSeriesAmount: Cents | null;
 }

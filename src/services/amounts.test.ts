@@ -215,6 +215,14 @@ describe('instalments', () => {
     expect(await home.bill(id)).toMatchObject({ remaining: 5000 });
   });
 
+  it('come back when a final amount that cut them off is deleted', async () => {
+    const id = await split(await home.add({ amount: 90000 }), { count: 3 });
+    const { payment } = await home.pay(id, 20000, FINAL);
+    expect(await parts(id)).toEqual(['01-10 200']);
+    await deletePayment(home.ports, payment.id);
+    expect(await parts(id)).toEqual(['01-10 300', '02-10 300', '03-10 300']);
+  });
+
   it('take a new amount in their last parts, and are not copied to a successor', async () => {
     const id = await split(await home.rent({ recurrence: 'yearly' }), { count: 3 });
     await home.edit(id, { amount: 100000 }, { scope: 'this' });

@@ -79,6 +79,7 @@ const TABLES = `
   ALTER TABLE payments ADD COLUMN ${flag('amount_assumed')};
   ALTER TABLE payments ADD COLUMN replaced_amount INTEGER;
   ALTER TABLE payments ADD COLUMN ${flag('replaced_estimate')};
+  ALTER TABLE payments ADD COLUMN replaced_instalments TEXT NOT NULL DEFAULT '[]';
   ALTER TABLE payments ADD COLUMN replaced_series_amount INTEGER;
   CREATE INDEX unseen_payments ON payments (paid_on) WHERE unseen;
 

@@ -1,5 +1,5 @@
 import { fitToTotal } from '../bill/instalments';
-import { compareText, sumOf } from '../collections';
+import { compareText, differs, sumOf } from '../collections';
 import { LIMITS } from '../limits';
 import { NOTHING_REPLACED } from '../newRecords';
 import { Refusal } from '../problems';
@@ -71,7 +71,7 @@ export function setAmount(ledger: Ledger, id: string, amount: Cents): void {
 
 /** Puts back what a final amount replaced. Later bills follow, unless the template has changed since. */
 export function releaseFinalAmount(ledger: Ledger, payment: Payment): void {
-  const { billId, replacedAmount, replacedEstimate, replacedSeriesAmount } = payment;
+  const { billId, replacedAmount, replacedEstimate, replacedInstalments, replacedSeriesAmount } = payment;
   if (replacedAmount === null) return;
   const bill = ledger.bill(billId);
   if (replacedSeriesAmount !== null && ledger.series.find(bill.seriesId)?.amount === bill.amount) {
@@ -80,17 +80,26 @@ export function releaseFinalAmount(ledger: Ledger, payment: Payment): void {
   // A later final payment replaced an amount that no longer stands.
   const payments = ledger.payments.of(billId);
   untie(ledger, payments.slice(payments.findIndex(({ id }) => id === payment.id)));
+  // The parts that it cut off come back, unless the plan has been changed since.
+  if (!differs(bill, { instalments: fitToTotal(replacedInstalments, bill.amount) }))
+    ledger.updateBill(billId, { instalments: replacedInstalments });
   followWithEstimates(ledger, storeAmount(ledger, billId, replacedAmount, replacedEstimate));
 }
 
 /** Makes the bill's amount what has been paid, and has the payment remember the amount that it replaced. */
 export function applyFinalAmount(ledger: Ledger, payment: Payment, alsoLater: boolean): void {
-  const { id, seriesId, currency, amount, isEstimate, paidAmount } = ledger.bill(payment.billId);
+  const { id, seriesId, currency, amount, isEstimate, instalments, paidAmount } = ledger.bill(payment.billId);
   if (paidAmount >= LIMITS.amountCents) throw new Refusal('input.amountTooLarge');
   const series = ledger.series.find(seriesId);
   const replacedSeriesAmount =
     alsoLater && series?.currency === currency && !series.amountVaries ? series.amount : null;
-  ledger.putPayment({ ...payment, replacedAmount: amount, replacedEstimate: isEstimate, replacedSeriesAmount });
+  ledger.putPayment({
+    ...payment,
+    replacedAmount: amount,
+    replacedEstimate: isEstimate,
+    replacedInstalments: instalments,
+    replacedSeriesAmount,
+  });
   const bill = storeAmount(ledger, id, paidAmount, false);
   if (replacedSeriesAmount !== null) repriceLater(ledger, bill, paidAmount);
   followWithEstimates(ledger, bill);
