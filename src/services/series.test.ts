@@ -33,7 +33,7 @@ describe.each(ZONES)('the next bill in %s', (zone) => {
     enterZone(zone);
     home = await openWithRent();
     await home.add({ recurrence, dueDate });
-    for (const _ of days) await home.payOff((await home.bills()).at(-1).id);
+    for (let paid = 0; paid < days.length; paid += 1) await home.payOff((await home.bills()).at(-1).id);
     expect((await home.bills()).map((bill) => bill.dueDate)).toEqual([dueDate, ...days]);
   });
 });
