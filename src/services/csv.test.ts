@@ -42,11 +42,9 @@ describe('export', () => {
 
   it('is split where one file would have too many rows', () => {
     const payments = Array(200_001).fill({ amount: 1 });
-    expect(csvExports({ bills: [], categories: [], payments }, '2027-01-07').map(({ name }) => name)).toEqual([
-      'bills-2027-01-07.csv',
-      'payments-2027-01-07-part-1.csv',
-      'payments-2027-01-07-part-2.csv',
-    ]);
+    expect(
+      csvExports({ series: [], bills: [], categories: [], payments }, '2027-01-07').map(({ name }) => name),
+    ).toEqual(['bills-2027-01-07.csv', 'payments-2027-01-07-part-1.csv', 'payments-2027-01-07-part-2.csv']);
   });
 
   it('imported as it is, or as a spreadsheet saves it, changes nothing', async () => {
@@ -119,6 +117,15 @@ describe('export, erase and import', () => {
       await editLatest({ endCount: 1 });
       await payLatest();
     },
+    'an end on its open last bill': async () => {
+      await payLatest();
+      await editLatest({ endDate: '2027-02-28' });
+    },
+    'an end after two open bills, the last one moved': async () => {
+      await editLatest({ endCount: 2 });
+      await home.travelTo('2027-02-25');
+      await editLatest({ dueDate: '2027-03-10', amount: 500 }, 'this');
+    },
     'the 31st seen last in February': payLatest,
     'a payment dated ahead': async () => {
       await home.travelTo('2027-01-20');
@@ -137,6 +144,7 @@ describe('export, erase and import', () => {
       ),
     });
     const before = await state();
+    expect(await home.importCsv(await home.exportCsv())).toMatchObject({ updates: [], newBills: [], nextBills: [] });
     for (const files of [await home.exportCsv(), before.files]) {
       await eraseAllData(home.ports);
       await home.importCsv(files);
@@ -146,7 +154,7 @@ describe('export, erase and import', () => {
 
   it('ends a weekly series whose next bill would have been made by the day in the file’s name', async () => {
     await home.add({ recurrence: 'weekly', dueDate: '2027-01-06', endCount: 1 });
-    const files = await home.exportCsv();
+    const files = await edited('none', 'weekly');
     await eraseAllData(home.ports);
     expect(await home.importCsv(files)).toMatchObject({ series: [{ goesOn: false }], nextBills: [] });
   });

@@ -8,6 +8,7 @@ import { periodOf } from '../../domain/series/periods';
 import type { BillRow } from './billRows';
 import type { Draft } from './draft';
 import { isSavedFormOf } from './escaping';
+import { exportedRecurrence } from './export';
 import type { Match } from './matching';
 import type { Update } from './questions';
 
@@ -31,12 +32,14 @@ export function compareRow(draft: Draft, row: BillRow, bill: Bill, by: Match['by
   const clears = by === 'id';
   const either = <T>(value: T | null | undefined, stored: T, empty: T): T =>
     value ?? (value === null && clears ? empty : stored);
+  const series = draft.ledger.series.find(bill.seriesId);
   const old: Editable = {
-    ...entryOf(bill, draft.ledger.series.find(bill.seriesId)),
+    ...entryOf(bill, series),
     recurrence: bill.recurrence,
     category: draft.categoryNames.get(bill.categoryId) ?? '',
   };
-  const recurrence = either(row.recurrence, old.recurrence, 'none');
+  const stated = either(row.recurrence, old.recurrence, 'none');
+  const recurrence = stated === exportedRecurrence(bill, series) ? old.recurrence : stated;
   // A count runs from the row's own period, so it can only be compared on a series' first bill.
   const setsEnd = recurrence !== 'none' && (row.endDate || (row.endCount && bill.seriesId === null));
   const edit = differences(old, {

@@ -1,7 +1,8 @@
 import { isDay } from '../../domain/calendar/days';
 import { LIMITS } from '../../domain/limits';
 import { decimalText } from '../../domain/money/amounts';
-import type { Bill, Category, Day, Household, Payment } from '../../domain/records';
+import type { Bill, Category, Day, Household, Payment, Recurrence, Series } from '../../domain/records';
+import { isRunning } from '../../domain/series/periods';
 import { outgoingFile, type OutgoingFile } from '../files';
 import { escaped } from './escaping';
 import { csvLine } from './syntax';
@@ -23,6 +24,11 @@ function cellOf(column: string, value: string | number | null | undefined): stri
 
 function fileText(kind: FileKind, rows: readonly string[][]): string {
   return `\ufeff${csvLine(EXPORTED_COLUMNS[kind])}${rows.map(csvLine).join('')}`;
+}
+
+/** No column holds a series' end, and an open bill that recurs would start it again wherever it is imported. */
+export function exportedRecurrence(bill: Bill, series: Series | undefined): Recurrence {
+  return series && !isRunning(series) && bill.status !== 'paid' ? 'none' : bill.recurrence;
 }
 
 export function billsCsv(bills: readonly Bill[], categories: readonly Category[]): string {
@@ -50,11 +56,16 @@ function inParts<T>(records: readonly T[], write: (part: readonly T[]) => string
 
 /** The bills file and the payments file, or more of each where one would be past a limit. */
 export function csvExports(
-  { bills, payments, categories }: Pick<Household, 'bills' | 'payments' | 'categories'>,
+  { series, bills, payments, categories }: Pick<Household, 'series' | 'bills' | 'payments' | 'categories'>,
   today: Day,
 ): OutgoingFile[] {
+  const seriesById = new Map<string | null, Series>(series.map((each) => [each.id, each]));
+  const written = bills.map((bill) => {
+    const recurrence = exportedRecurrence(bill, seriesById.get(bill.seriesId));
+    return recurrence === bill.recurrence ? bill : { ...bill, recurrence };
+  });
   const contents = {
-    bills: inParts(bills, (part) => billsCsv(part, categories)),
+    bills: inParts(written, (part) => billsCsv(part, categories)),
     payments: inParts(payments, paymentsCsv),
   };
   return Object.entries(contents).flatMap(([kind, parts]) =>
