@@ -69,6 +69,7 @@ describe('headings', () => {
     '名称;金额;到期日',
     'subscriptionName;subscription_cost;nextRenewalDate',
     'Provider;Bill;Payment Due Date',
+    'Counterparty;Amount;Due',
   ])('%s', async (header) => {
     expect((await read(`${header}\nGas;61.40;2027-02-15`)).bills).toEqual(['Gas 6140 USD 2027-02-15 none']);
   });
@@ -135,6 +136,33 @@ describe('values', () => {
   it('a date without a year is the nearest, and the preview says so', async () => {
     const { report } = await read(column('date', ['Dec 28']));
     expect(report.sheets[0].dates[0].yearless).toEqual({ typed: 'Dec 28', day: '2026-12-28' });
+  });
+
+  it('a row may fill either a column of dates or one of days', async () => {
+    const { bills } = await read('name,amount,dueDay,dueDate\nGas,5,15,\nVet,6,,2027-02-03\nTax,7,9,2027-03-09');
+    expect(bills).toEqual([
+      'Gas 500 USD 2027-01-15 monthly',
+      'Vet 600 USD 2027-02-03 none',
+      'Tax 700 USD 2027-03-09 none',
+    ]);
+  });
+
+  it('"recurring" is monthly beside a day alone, and is asked about beside a date', async () => {
+    const { bills, home } = await read('Name,Amount,Due,Recurring\nGas,5,15,TRUE\nVet,6,20,FALSE');
+    expect(bills).toEqual(['Gas 500 USD 2027-01-15 monthly', 'Vet 600 USD 2027-01-20 none']);
+    await expect(home.importCsv('Name,Amount,Due,Recurring\nTax,5,2027-01-15,TRUE')).rejects.toRefuse(/“TRUE”/);
+  });
+
+  it('a start date that is past makes no overdue bill, unless the user says that it is owed', async () => {
+    const file = 'Name,Price,Cycle,Start Date\nCloud,20,yearly,2026-03-05\nGym,30,monthly,2026-12-31';
+    const { bills, home, report } = await read(file);
+    expect(bills).toEqual(['Gym 3000 USD 2027-01-31 monthly', 'Cloud 2000 USD 2027-03-05 yearly']);
+    expect(report.maybePaid).toBe(0);
+    expect(await home.importCsv(file)).toMatchObject({ newBills: [], updates: [] });
+    expect((await read(file, { passed: 'owed' })).bills).toEqual([
+      'Cloud 2000 USD 2026-03-05 yearly',
+      'Gym 3000 USD 2026-12-31 monthly',
+    ]);
   });
 
   it('a day alone is monthly from today on, or this month’s where the row says paid or unpaid', async () => {

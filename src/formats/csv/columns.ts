@@ -22,6 +22,7 @@ export const COLUMNS = [
   'endDate',
   'endCount',
   'interval',
+  'dueDay',
   'month',
   'year',
   'type',

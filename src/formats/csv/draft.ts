@@ -74,6 +74,12 @@ export class Draft {
     return answer;
   }
 
+  /** A start date that is past is no debt, unless the user says that what has passed is owed. */
+  startsFromNext({ source, isStart }: BillRow): boolean {
+    const answer = chosen(this.choices, 'passed', source.key);
+    return answer ? answer === 'next' : isStart === true;
+  }
+
   /** For a row that equals a stored record without having its id. Updating that record changes nothing. */
   answerToDuplicate(): MatchAnswer {
     this.report.duplicates += 1;

@@ -50,9 +50,10 @@ function startFromNext({ series, bills }: SeriesWithBills, today: Day): SeriesWi
   const unpaid = bills.filter(({ paidAmount }) => paidAmount === 0);
   const [bill] = unpaid;
   if (!bill || bill !== bills.at(-1) || !isRunning(series)) return { series, bills };
-  const moved = withBalance({ ...bill, dueDate: series.anchor, period: series.anchor }, bill, today);
+  const anchor = series.nextPeriod;
+  const moved = withBalance({ ...bill, dueDate: anchor, period: anchor }, bill, today);
   return {
-    series: { ...series, endCount: series.endCount === null ? null : series.endCount - 1 },
+    series: { ...series, anchor, endCount: series.endCount === null ? null : series.endCount - 1 },
     bills: [...bills.slice(0, -1), moved],
   };
 }
@@ -71,7 +72,10 @@ function hadEnded(chain: Chain, stopped: () => Set<string>, today: Day): boolean
 function withPassedAnswered(draft: Draft, made: SeriesWithBills, { bill, row }: Link): SeriesWithBills {
   const { today } = draft.stamp;
   const passed = passedOf(made.series, today);
-  const answer = passed.count > 0 && draft.answerToPassed({ ...passed, key: row.source.key, title: bill.title });
+  const answer =
+    passed.count > 0
+      ? draft.answerToPassed({ ...passed, key: row.source.key, title: bill.title })
+      : row.isStart && bill.dueDate < today && draft.startsFromNext(row) && 'next';
   if (!answer) return made;
   const answered = { ...made, series: answerPassed(made.series, answer, today) };
   // A bill that was stored, here or where it was exported, never moves. Nor does one that the sheet calls unpaid.

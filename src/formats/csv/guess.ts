@@ -3,12 +3,13 @@ import { isAmount } from './amounts';
 import { missingColumns, type Column, type Layout } from './columns';
 import { writtenDate, type WrittenDate } from './dates';
 import { EXPORTED_COLUMNS } from './export';
-import { BILL_RULES, BY_VALUES_ALONE, PAYMENT_RULES, type Rule } from './guessRules';
+import { BILL_RULES, BY_VALUES_ALONE, isDayAlone, PAYMENT_RULES, type Rule } from './guessRules';
 import { essentialsNamed, sensesOf, signWithin, type HeadingSense } from './headings';
+import { unknownWordKey } from './meanings';
 import { periodNamedIn } from './recurrence';
 import type { CsvTable } from './syntax';
 import { holdsValues, MOST_COLUMNS_READ } from './table';
-import { isBlank, wordKey } from './words';
+import { answerOf, isBlank, wordKey } from './words';
 import type { Heading } from './words/language';
 
 interface Candidate {
@@ -79,6 +80,17 @@ function hasRivalAmounts(candidates: readonly Candidate[], columns: Layout['colu
   );
 }
 
+/** A day alone means monthly, so beside a column of those, "Recurring: yes" leaves nothing open. */
+function impliedWords(candidates: readonly Candidate[], columns: Layout['columns']): Layout['words'] {
+  const cellsIn = (column: Column): string[] => candidates[columns.indexOf(column)]?.cells ?? [];
+  const answers = [...new Set(cellsIn('recurrence').map(unknownWordKey))];
+  const days = columns.includes('month') ? [] : cellsIn('dueDate');
+  if (days.length === 0 || !days.every(isDayAlone) || !answers.every(answerOf)) return [];
+  return answers
+    .filter((key) => answerOf(key) === 'yes')
+    .map((key) => ({ column: 'recurrence', key, meaning: 'monthly' }));
+}
+
 /** The app's guess at how a file is read. It is sure of it when the headings name all that is needed, once each. */
 export function guessLayout({ rows }: CsvTable, today: Day): { layout: Layout; isSure: boolean } {
   const sample = rows.slice(0, SAMPLE_ROWS);
@@ -113,7 +125,11 @@ export function guessLayout({ rows }: CsvTable, today: Day): { layout: Layout; i
   );
   const isComplete = missingColumns({ columns }).length === 0;
   return {
-    layout: { hasHeader, columns: isComplete ? columns : assign(candidates, BY_VALUES_ALONE, columns), words: [] },
+    layout: {
+      hasHeader,
+      columns: isComplete ? columns : assign(candidates, BY_VALUES_ALONE, columns),
+      words: impliedWords(candidates, columns),
+    },
     isSure: isComplete && !isRepeated && !hasRivalAmounts(candidates, columns),
   };
 }

@@ -28,7 +28,8 @@ function most(test: (cell: string) => unknown): Fit {
   return (cells) => cells.length > 0 && 2 * cells.filter(test).length >= cells.length;
 }
 
-const isDue = (cell: string): boolean => isDate(cell) || daysOfMonthIn(cell).length > 0;
+export const isDayAlone = (cell: string): boolean => daysOfMonthIn(cell).length > 0;
+const isDue = (cell: string): boolean => isDate(cell) || isDayAlone(cell);
 const dates = most(isDate);
 const amounts = most(isAmount);
 const texts = most((cell) => !isAmount(cell) && !isDate(cell));
@@ -102,6 +103,7 @@ export const BILL_RULES: Rule[] = [
   { column: 'startDate', fitting: ['startDate'], wholeOnly: true, fits: dates },
   { column: 'endDate', named: ['endDate'] },
   { column: 'endCount', fitting: ['endCount'], wholeOnly: true, fits: counts },
+  { column: 'dueDay', fitting: ['dueDate'], wholeOnly: true, fits: most(isDayAlone) },
   { column: 'month', fitting: ['month', 'period'], fits: months },
   { column: 'year', fitting: ['year'], wholeOnly: true, fits: counts },
   { column: 'type', fitting: ['type'], fits: (cells) => cells.some(isIncome) },

@@ -45,7 +45,7 @@ export function meaningsIn<Column extends WordColumn>(
 }
 
 /** Unlike a known word's key, it keeps "1-2 months" apart from "1.2 months". */
-function unknownWordKey(cell: string): string {
+export function unknownWordKey(cell: string): string {
   return excerpt(cell).toLowerCase();
 }
 

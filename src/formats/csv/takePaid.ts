@@ -7,10 +7,11 @@ import { eachInSteps, groupInSteps, stretch, type Steps } from './steps';
 import { addPayment } from './takePayments';
 
 /** A list of past spending looks just like a list of overdue bills. */
-function mayBePaid({ choices, stamp, newBills }: Draft, id: string, { source, dueDate }: BillRow): boolean {
+function mayBePaid(draft: Draft, id: string, row: BillRow): boolean {
+  const { source, dueDate } = row;
   const { status, paidOn, amountPaid } = source.sheet.positions;
   const isSilent = !source.isExported && (status ?? paidOn ?? amountPaid) === undefined;
-  return isSilent && dueDate < stamp.today && newBills.has(id) && chosen(choices, 'passed', source.key) !== 'next';
+  return isSilent && dueDate < draft.stamp.today && draft.newBills.has(id) && !draft.startsFromNext(row);
 }
 
 function paidOnTime({ amount, isEstimate, dueDate }: BillRow): BillRow['paid'] {

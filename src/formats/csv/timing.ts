@@ -6,6 +6,7 @@ import type { Day, Recurrence, Repeat } from '../../domain/records';
 import { repeatOf, ruleOf } from '../../domain/series/repeat';
 import { excerpt } from '../../domain/text';
 import { dateColumn, type DateColumn } from './dateColumn';
+import { sensesOf } from './headings';
 import { daysOfMonthIn, periodNamedIn } from './recurrence';
 import { RowCells, skip, skipFor, valueOf, withFigures, wordReader } from './rows';
 import { headingOf, type Conventions, type Sheet, type SheetRow } from './sheet';
@@ -17,6 +18,8 @@ export interface Timing {
   dueDate: Day;
   /** Set when the row gives only a day of the month. */
   monthDay?: number;
+  /** The date is only when it first recurred, so the row does not say that it is still owed. */
+  isStart?: boolean;
   recurrence?: Recurrence | null;
   endDate?: Day | null;
   endCount?: number | null;
@@ -30,7 +33,8 @@ interface Hints {
 
 /** A date that is spread over day, month and year columns is put together again. */
 function dueText(source: RowCells): string {
-  const [cell, month] = [source.text('dueDate'), source.text('month').trim()];
+  const [date, month] = [source.text('dueDate'), source.text('month').trim()];
+  const cell = source.text('dueDay') && isBlank(date) ? source.text('dueDay') : date;
   const [day, ...others] = month && !isBlank(month) ? daysOfMonthIn(cell) : [];
   if (!day || others.length > 0) return cell;
   const year = source.text('year').trim();
@@ -62,6 +66,7 @@ export function* timingReader(
   const endDays = yield* stretch(0.9, 1, dateColumn(sheet, 'endDate', conventions));
   const readRecurrence = wordReader(sheet, 'recurrence');
   const perHeading = periodNamedIn(headingOf(sheet, 'amount'));
+  const holdsStarts = sensesOf(headingOf(sheet, 'dueDate'))[0]?.heading === 'startDate';
 
   function recurrenceOf(source: RowCells, per: Repeat | undefined): Timing['recurrence'] {
     const named = source.read('recurrence', readRecurrence);
@@ -81,7 +86,7 @@ export function* timingReader(
     const start = source.read('startDate', withFigures(startDays.read));
     const isEachMonth = /^(?:none|monthly)/.test(recurrence ?? '');
     if (!recurrence || !(isEachMonth || (start && /month|year/.test(recurrence)))) {
-      skipFor('dueDate', problem('csv.monthMissing', { typed: excerpt(source.text('dueDate')) }));
+      skipFor('dueDate', problem('csv.monthMissing', { typed: excerpt(dueText(source)) }));
     }
     const saysIfPaid = hasStatus || /[1-9]/.test(source.text('paidOn') + source.text('amountPaid'));
     const from = laterOf(
@@ -99,7 +104,8 @@ export function* timingReader(
     const recurrence = recurrenceOf(source, per);
     if (days.length > 0) return onDaysOfMonth(source, days, recurrence, hasStatus);
     const start = !reading.ok && isBlank(cell) && source.read('startDate', withFigures(startDays.read));
-    return { dueDate: start || valueOf(reading, 'dueDate'), recurrence };
+    const isStart = (holdsStarts || Boolean(start)) && (recurrence ?? 'none') !== 'none';
+    return { dueDate: start || valueOf(reading, 'dueDate'), recurrence, isStart };
   }
 
   function read(source: RowCells, hints: Hints): Timing {

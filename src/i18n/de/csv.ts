@@ -41,6 +41,7 @@ export const csv: Translation<typeof english> = {
       amount: 'Betrag',
       currency: 'Währung',
       dueDate: 'Fälligkeit',
+      dueDay: 'Fälligkeitstag, falls kein Datum',
       month: 'Fällig im Monat',
       year: 'Fällig im Jahr',
       category: 'Kategorie',

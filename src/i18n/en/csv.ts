@@ -39,6 +39,7 @@ export const csv = {
       amount: 'Amount',
       currency: 'Currency',
       dueDate: 'Due date',
+      dueDay: 'Day due, if no date',
       month: 'Month due',
       year: 'Year due',
       category: 'Category',

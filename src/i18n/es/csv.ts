@@ -42,6 +42,7 @@ export const csv: Translation<typeof english> = {
       amount: 'Importe',
       currency: 'Moneda',
       dueDate: 'Vencimiento',
+      dueDay: 'Día de vencimiento, si no hay fecha',
       month: 'Mes de vencimiento',
       year: 'Año de vencimiento',
       category: 'Categoría',
