@@ -138,6 +138,39 @@ describe('values', () => {
     expect(report.sheets[0].dates[0].yearless).toEqual({ typed: 'Dec 28', day: '2026-12-28' });
   });
 
+  it('the title is a column that most rows fill, and a frequency in months is a schedule', async () => {
+    const { bills } = await read(
+      'providerName,description,amount,frequencyMonths,nextDate\n,Flat,5,1,2027-02-01\n,Club,6,3,2027-02-02\nAlder,Gas,7,0,2027-02-03',
+    );
+    expect(bills).toEqual([
+      'Flat 500 USD 2027-02-01 monthly',
+      'Club 600 USD 2027-02-02 every 3 months',
+      'Gas 700 USD 2027-02-03 none',
+    ]);
+  });
+
+  it('an expiry beside a schedule is the end where only some rows have one, and otherwise asked about', async () => {
+    const file = 'Name,Cost,Cycle,Start Date,Expiry Date\nCar,5,yearly,2027-03-15,2031-03-15';
+    const { bills, home } = await read(`${file}\nTV,6,monthly,2027-02-01,`);
+    expect(bills).toEqual(['TV 600 USD 2027-02-01 monthly', 'Car 500 USD 2027-03-15 yearly']);
+    expect(await home.series()).toContainEqual(expect.objectContaining({ title: 'Car', endDate: '2031-03-15' }));
+    expect((await home.preview(file)).outcome.kind).toBe('layout');
+  });
+
+  it('a title that only mentions payday is no income', async () => {
+    const { bills, skipped } = await read(
+      'Name,Cost,Due\nFuel until payday,5,2027-02-01\nSalary after tax,6,2027-02-01',
+    );
+    expect([bills, skipped]).toEqual([['Fuel until payday 500 USD 2027-02-01 none'], ['3: Income, not a bill.']]);
+  });
+
+  it('an instalment is the amount, rather than the whole purchase or its discount', async () => {
+    const { home } = await read(
+      'Nome,Valor total,Valor desconto,Valor parcela,Vencimento,Quitado\nSofá,900,10,300,2027-02-01,S',
+    );
+    expect(await home.bills()).toMatchObject([{ amount: 30000, status: 'paid' }]);
+  });
+
   it('a row may fill either a column of dates or one of days', async () => {
     const { bills } = await read('name,amount,dueDay,dueDate\nGas,5,15,\nVet,6,,2027-02-03\nTax,7,9,2027-03-09');
     expect(bills).toEqual([

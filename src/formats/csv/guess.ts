@@ -43,12 +43,15 @@ function assign(
   start: Layout['columns'] = [],
 ): Layout['columns'] {
   const columns = candidates.map(({ position }) => start[position] ?? null);
-  for (const { column, unless = column, named = [], fitting = [], fits, wholeOnly = false } of rules) {
+  const rowCount = Math.max(...candidates.map(({ cells }) => cells.length));
+  for (const { column, unless = column, named = [], fitting = [], fits, wholeOnly = false, prefersFilled } of rules) {
     if (columns.includes(column) || columns.includes(unless)) continue;
     const free = candidates.filter(({ position }) => columns[position] === null);
+    const headed = fitting.flatMap((heading) => withHeading(free, heading, wholeOnly));
+    const filled = prefersFilled ? headed.filter(({ cells }) => 2 * cells.length >= rowCount) : [];
     const found =
       free.find(({ heading }) => EXPORTED.has(column) && heading === column) ??
-      fitting.flatMap((heading) => withHeading(free, heading, wholeOnly)).find(({ cells }) => fits?.(cells)) ??
+      [...filled, ...headed].find(({ cells }) => fits?.(cells)) ??
       named.flatMap((heading) => withHeading(free, heading, true))[0];
     if (found) columns[found.position] = column;
   }
@@ -64,6 +67,19 @@ function isHistory({ senses, cells }: Candidate, columns: Layout['columns'], tod
     !columns.some((column) => column === 'status' || column === 'paidOn' || column === 'recurrence') &&
     cells.every((cell) => isPast(writtenDate(cell, today)))
   );
+}
+
+/**
+ * Beside a schedule, an expiry may be the next renewal or the end. It is the end where rows with a start leave it
+ * empty. Returns false if it stays open.
+ */
+function settleExpiry(candidates: readonly Candidate[], columns: Layout['columns']): boolean {
+  const [due, start] = [candidates[columns.indexOf('dueDate')], candidates[columns.indexOf('startDate')]];
+  if (due?.senses[0]?.heading !== 'expiry' || !columns.includes('recurrence') || columns.includes('endDate'))
+    return true;
+  if (!start || due.cells.length >= start.cells.length) return false;
+  [columns[start.position], columns[due.position]] = ['dueDate', 'endDate'];
+  return true;
 }
 
 /** "Amount min" and "Amount max", or "Gas amount" and "Water amount": nothing says which one is meant. */
@@ -118,6 +134,7 @@ export function guessLayout({ rows }: CsvTable, today: Day): { layout: Layout; i
   const columns = missingColumns({ columns: payments }).length > 0 || namesBills ? bills : payments;
   const due = candidates[columns.indexOf('dueDate')];
   if (due && isHistory(due, columns, today)) columns[due.position] = 'paidOn';
+  const isSettled = settleExpiry(candidates, columns);
 
   const keys = candidates.map(({ heading }) => wordKey(heading) + (signWithin(heading) ?? ''));
   const isRepeated = columns.some(
@@ -130,6 +147,6 @@ export function guessLayout({ rows }: CsvTable, today: Day): { layout: Layout; i
       columns: isComplete ? columns : assign(candidates, BY_VALUES_ALONE, columns),
       words: impliedWords(candidates, columns),
     },
-    isSure: isComplete && !isRepeated && !hasRivalAmounts(candidates, columns),
+    isSure: isComplete && isSettled && !isRepeated && !hasRivalAmounts(candidates, columns),
   };
 }

@@ -18,6 +18,8 @@ export interface Rule {
   fits?(cells: string[]): boolean;
   /** A longer heading that merely holds one of those words means something else: "Planned pay date", "Paid count". */
   wholeOnly?: true;
+  /** A column that most rows leave empty comes last. */
+  prefersFilled?: true;
   /** Failing those, headings that mean it whatever the column holds. */
   named?: Heading[];
 }
@@ -65,7 +67,7 @@ export const BILL_RULES: Rule[] = [
   { column: 'amount', fitting: ['amount', 'sum', 'dueDate', 'title'], fits: amounts, named: ['amount'] },
   { column: 'type', fitting: ['type'], fits: inOrOut },
   { column: 'type', fitting: ['any'], fits: (cells) => inOrOut(cells) && cells.some(isMoneyOut) },
-  { column: 'title', fitting: ['title', 'description', 'company'], fits: texts },
+  { column: 'title', fitting: ['title', 'description', 'company'], fits: texts, prefersFilled: true },
   { column: 'title', fitting: ['type', 'category', 'account'], fits: (cells) => texts(cells) && !repeats(cells) },
   { column: 'title', fitting: ['title', 'description'], fits: (cells) => cells.length === 0 },
   {
@@ -74,6 +76,8 @@ export const BILL_RULES: Rule[] = [
     fits: repeats,
     named: ['recurrence'],
   },
+  // With no other column to multiply, a number is the schedule itself, as under "Frequency in months".
+  { column: 'recurrence', fitting: ['recurrence'], fits: counts },
   { column: 'interval', fitting: ['recurrence', 'period'], fits: most((cell) => /^[1-6]$/.test(cell)) },
   { column: 'paidOn', fitting: ['paidOn', 'paymentDate', 'paid'], wholeOnly: true, fits: dates, named: ['paidOn'] },
   { column: 'paidOn', unless: 'dueDate', fitting: ['lastPaid'], fits: dates },

@@ -8,6 +8,7 @@ import { answerOf, isIncome, isMoneyIn, isMoneyOut, isTotal, statusOf, wordKey, 
 import { monthNamed } from './words/calendar';
 
 const isFiller = wordTest(({ every, aroundDay, besideTotal = '' }) => `${every},${aroundDay},${besideTotal}`);
+const saysWhen = wordTest(({ beforeTime = '' }) => beforeTime);
 
 /** "Total", "Monthly total" and "Total bills for January", but not "Total Gym". */
 function namesOnlyTotal(words: readonly string[]): boolean {
@@ -24,9 +25,12 @@ function namesOnlyTotal(words: readonly string[]): boolean {
   );
 }
 
-/** "Salary", "Paycheck 2" and "Rental income", but not "Income tax". */
+/** "Salary", "Paycheck 2" and "Rental income", but not "Income tax" or "Food until payday". */
 function namesIncome(text: string): boolean {
-  return text !== '' && (isIncome(text) || isIncome(wordsIn(text.replace(/[:(].*|\d/g, '')).at(-1) ?? ''));
+  if (text === '') return false;
+  const words = wordsIn(text.replace(/[:(].*|\d/g, ''));
+  const timeAt = words.findIndex(saysWhen);
+  return isIncome(text) || isIncome(words.at(timeAt > 0 ? timeAt - 1 : -1) ?? '');
 }
 
 function isInactive(source: RowCells): boolean {

@@ -76,6 +76,7 @@ export const de: Language = {
   },
   automatic: 'automatisch, Lastschrift, Dauerauftrag',
   income: 'Einnahme, Einnahmen, Einkommen, Einzahlung, Eingang, Gehalt, Lohn, Gutschrift, Kindergeld',
+  beforeTime: 'bis, vor, nach',
   moneyIn: 'Haben',
   moneyOut: 'Ausgabe, Ausgaben, Soll',
   total: 'Summe, gesamt, Gesamtsumme, Gesamtbetrag, Gesamtkosten, Zwischensumme, insgesamt',

@@ -103,6 +103,7 @@ export const en: Language = {
   automatic: 'auto, automatic, autopay, auto debit, auto draft, direct debit, enabled',
   income: `income, incomes, salary, wage, wages, paycheck, paycheque, payday, payroll, earnings, revenue, inflow, money in,
     refund, dividend, dividends`,
+  beforeTime: 'until, till, before, after, due',
   moneyIn: 'credit, cr, deposit, in, receivable',
   moneyOut: 'expense, expenses, debit, dr, out, outflow, outgoing, bill',
   total: 'total, totals, subtotal, sub total, grand total, sum',

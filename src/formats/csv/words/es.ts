@@ -33,7 +33,7 @@ export const es: Language = {
     active: 'activo, activa',
     inactive: 'archivado',
   },
-  unrelated: 'creación, creado, registro, último, última, cliente, usuario',
+  unrelated: 'creación, creado, registro, último, última, cliente, usuario, descuento, intereses',
   recurrences: {
     none: 'único, única, una vez, pago único, ninguna, nunca',
     'every 1 days': 'diario, diaria',
@@ -67,6 +67,7 @@ export const es: Language = {
   },
   automatic: 'automático, domiciliado',
   income: 'ingreso, ingresos, sueldo, salario, nómina',
+  beforeTime: 'hasta, antes, después',
   moneyIn: 'abono',
   moneyOut: 'gasto, egreso',
   total: 'suma, totales, total general',

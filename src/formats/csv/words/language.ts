@@ -78,6 +78,8 @@ export interface Language {
   blank?: List;
   automatic: List;
   income: List;
+  /** What follows one of these in a title only says when: "until payday". */
+  beforeTime?: List;
   /** Income in a type column only: as a title or category, each could be a bill. */
   moneyIn?: List;
   /** The other side of such a column. */
