@@ -3,15 +3,7 @@ import { Driver } from './driver';
 import { expect, test } from './fixtures';
 
 const BACKUP = backupOf([{ title: 'Flat', categoryId: 'rent', amount: 1250, dueDate: '2027-01-09' }]);
-
-/** Hands the request for the German words to `handle`, and lets every other script through. */
-function onGerman(page, handle) {
-  return page.route('**/*.js', async (route) => {
-    const response = await route.fetch();
-    const deliver = () => route.fulfill({ response });
-    return (await response.text()).includes('Noch keine Rechnungen') ? handle(route, deliver) : deliver();
-  });
-}
+const GERMAN = '**/german-*.js';
 
 test('a chosen language shows at once on every tab, with the device’s figures', async ({ app, page }) => {
   await app.restore(BACKUP);
@@ -42,7 +34,7 @@ test('a launch never shows English first, also when the database cannot open', a
 
   const second = await context.newPage();
   const failed = () => second.waitForFunction(() => localStorage.getItem('bills.log')?.includes('open the database'));
-  await onGerman(second, (_, deliver) => failed().then(deliver));
+  await second.route(GERMAN, (route) => failed().then(() => route.continue()));
   await second.addInitScript(() => {
     window.drawn = '';
     new MutationObserver(() => (window.drawn += document.getElementById('root')?.textContent ?? '')).observe(document, {
@@ -59,7 +51,7 @@ test('a launch never shows English first, also when the database cannot open', a
 test('a language that does not load leaves a working app, and can be chosen again', async ({ page }) => {
   const app = new Driver(page);
   let requests = 0;
-  await onGerman(page, (route) => {
+  await page.route(GERMAN, (route) => {
     requests += 1;
     return route.abort();
   });
@@ -71,15 +63,14 @@ test('a language that does not load leaves a working app, and can be chosen agai
   await expect(app.text(/^That language could not be loaded/)).toBeVisible();
   await expect(app.field('Language')).toHaveValue('system');
 
-  await page.unrouteAll({ behavior: 'wait' });
+  await page.unroute(GERMAN);
   await app.fill({ Language: 'Deutsch' });
   await expect(app.field('Sprache')).toBeVisible();
 
-  await onGerman(page, (route) => route.fulfill({ contentType: 'text/html', body: '<!doctype html>' }));
+  await page.route(GERMAN, (route) => route.fulfill({ contentType: 'text/html', body: '<!doctype html>' }));
   await page.reload();
   await app.addBill({ title: 'Water', amount: '40' });
   await expect(app.text('Ein Teil der App')).toHaveCount(0);
-  await page.unrouteAll({ behavior: 'wait' });
 });
 
 test.describe('in a Spanish browser', () => {

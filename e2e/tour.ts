@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { de } from '../src/i18n/de';
-import { es } from '../src/i18n/es';
+import { de } from '../src/i18n/de/german';
+import { es } from '../src/i18n/es/spanish';
 import { i18n } from '../src/i18n/t';
 import { backupOf } from '../test/support/backups';
 import { GOOD_KEY, payTheNamedBill } from '../test/support/provider';

@@ -36,8 +36,8 @@ void i18n.use({ type: 'postProcessor', name: 'unmark', process: unmark }).init({
 
 const CATALOGUES: Record<Language, () => Promise<Translation<typeof en>>> = {
   en: async () => en,
-  de: async () => (await import('./de')).de,
-  es: async () => (await import('./es')).es,
+  de: async () => (await import('./de/german')).de,
+  es: async () => (await import('./es/spanish')).es,
 };
 
 export async function loadLanguage(language: Language): Promise<void> {

@@ -13,8 +13,6 @@ export const csv: Translation<typeof english> = {
     importing: 'Wird importiert…',
     undoing: 'Wird zurückgenommen…',
     continue: 'Weiter',
-    showMore: 'Mehr zeigen',
-    showMoreOf: 'Mehr zeigen: {{list}}',
     andMore: 'und {{count, number}} mehr',
 
     columnsTitle: 'Spalten',

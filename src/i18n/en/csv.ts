@@ -11,8 +11,6 @@ export const csv = {
     importing: 'Importing…',
     undoing: 'Undoing…',
     continue: 'Continue',
-    showMore: 'Show more',
-    showMoreOf: 'Show more: {{list}}',
     andMore: 'and {{count, number}} more',
 
     columnsTitle: 'Columns',

@@ -14,8 +14,6 @@ export const csv: Translation<typeof english> = {
     importing: 'Importando…',
     undoing: 'Deshaciendo…',
     continue: 'Continuar',
-    showMore: 'Ver más',
-    showMoreOf: 'Ver más: {{list}}',
     andMore: 'y {{count, number}} más',
 
     columnsTitle: 'Columnas',
