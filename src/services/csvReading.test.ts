@@ -171,6 +171,16 @@ describe('values', () => {
     expect(await home.bills()).toMatchObject([{ amount: 30000, status: 'paid' }]);
   });
 
+  it.each([
+    ['D', 'R', 1],
+    ['E', 'I', 1],
+    ['A', 'E', 1],
+    ['O', 'R', 0],
+  ])('beside the type %s, the type %s makes %i rows income', async (first, second, count) => {
+    const { skipped } = await read(`Type,Name,Cost,Due\n${first},Flat,5,2027-02-01\n${second},Lessons,6,2027-02-02`);
+    expect(skipped).toEqual(Array(count).fill('3: Income, not a bill.'));
+  });
+
   it('a row may fill either a column of dates or one of days', async () => {
     const { bills } = await read('name,amount,dueDay,dueDate\nGas,5,15,\nVet,6,,2027-02-03\nTax,7,9,2027-03-09');
     expect(bills).toEqual([

@@ -4,7 +4,17 @@ import type { Column } from './columns';
 import { isDate } from './dates';
 import { isMinted } from './export';
 import { daysOfMonthIn, recurrenceIn } from './recurrence';
-import { answerOf, isAutomatic, isIncome, isMoneyIn, isMoneyOut, methodNamed, statusOf, wordsIn } from './words';
+import {
+  answerOf,
+  incomeInitialAmong,
+  isAutomatic,
+  isIncome,
+  isMoneyIn,
+  isMoneyOut,
+  methodNamed,
+  statusOf,
+  wordsIn,
+} from './words';
 import { monthNamed } from './words/calendar';
 import type { Heading } from './words/language';
 
@@ -110,7 +120,11 @@ export const BILL_RULES: Rule[] = [
   { column: 'dueDay', fitting: ['dueDate'], wholeOnly: true, fits: most(isDayAlone) },
   { column: 'month', fitting: ['month', 'period'], fits: months },
   { column: 'year', fitting: ['year'], wholeOnly: true, fits: counts },
-  { column: 'type', fitting: ['type'], fits: (cells) => cells.some(isIncome) },
+  {
+    column: 'type',
+    fitting: ['type'],
+    fits: (cells) => cells.some(isIncome) || incomeInitialAmong(cells) !== undefined,
+  },
   { column: 'category', fitting: ['category'], fits: texts, named: ['category'] },
   { column: 'category', fitting: ['type'], wholeOnly: true, fits: texts },
   { column: 'type', named: ['type'] },

@@ -3,8 +3,19 @@ import type { Cents } from '../../domain/records';
 import { essentialsNamed, sensesOf } from './headings';
 import { recurrenceIn } from './recurrence';
 import type { RowCells } from './rows';
-import { headingOf, type Sheet } from './sheet';
-import { answerOf, isIncome, isMoneyIn, isMoneyOut, isTotal, statusOf, wordKey, wordsIn, wordTest } from './words';
+import { cellsOf, headingOf, type Sheet } from './sheet';
+import {
+  answerOf,
+  incomeInitialAmong,
+  isIncome,
+  isMoneyIn,
+  isMoneyOut,
+  isTotal,
+  statusOf,
+  wordKey,
+  wordsIn,
+  wordTest,
+} from './words';
 import { monthNamed } from './words/calendar';
 
 const isFiller = wordTest(({ every, aroundDay, besideTotal = '' }) => `${every},${aroundDay},${besideTotal}`);
@@ -49,6 +60,7 @@ export function notBillFinder(
 ): (source: RowCells, amount: Cents | null) => ProblemCode | undefined {
   const heading = sheet.titleRows.at(-1)?.cells.filter((cell) => cell.trim()) ?? [];
   let underIncome = namesIncome(headingOf(sheet, 'title')) || (heading.length === 1 && heading.some(isIncome));
+  const incomeInitial = incomeInitialAmong(cellsOf(sheet, 'type'));
   const sums = { all: 0, section: 0, rows: 0 };
 
   let sinceTotal: { source: RowCells; amount: Cents }[] = [];
@@ -97,7 +109,10 @@ export function notBillFinder(
     sums.rows += 1;
     const type = source.text('type');
     const seemsIncome =
-      underIncome || isMoneyIn(type) || [type, source.text('category'), source.text('title')].some(namesIncome);
+      underIncome ||
+      isMoneyIn(type) ||
+      type.trim().toUpperCase() === incomeInitial ||
+      [type, source.text('category'), source.text('title')].some(namesIncome);
     if (seemsIncome && !isMoneyOut(type)) return 'csv.incomeRow';
     return isInactive(source) ? 'csv.inactiveRow' : undefined;
   };

@@ -79,6 +79,7 @@ export const de: Language = {
   beforeTime: 'bis, vor, nach',
   moneyIn: 'Haben',
   moneyOut: 'Ausgabe, Ausgaben, Soll',
+  initials: { E: 'A', H: 'S' },
   total: 'Summe, gesamt, Gesamtsumme, Gesamtbetrag, Gesamtkosten, Zwischensumme, insgesamt',
   besideTotal: 'Fixkosten',
   estimate: 'variabel, variiert, ca, circa, etwa',

@@ -24,7 +24,8 @@ export const en: Language = {
       payment day, next`,
     paymentDate: 'payment date, pay date, date of payment',
     date: 'billing date, charge date, debit date, date, bill date, day, when, invoice date',
-    startDate: 'start date, first payment, first bill, start, started, starts, since, subscription date',
+    startDate: `start date, first payment, first payment date, first bill, first bill date, first billing date, start,
+      started, starts, since, subscription date, anchor date`,
     expiry: `expiry date, expiration date, expires, expiry, expiration, valid until, end of subscription,
       subscription end`,
     month: 'due month, month',
@@ -106,6 +107,7 @@ export const en: Language = {
   beforeTime: 'until, till, before, after, due',
   moneyIn: 'credit, cr, deposit, in, receivable',
   moneyOut: 'expense, expenses, debit, dr, out, outflow, outgoing, bill',
+  initials: { I: 'E', C: 'D' },
   total: 'total, totals, subtotal, sub total, grand total, sum',
   besideTotal:
     'all, for, my, our, this, in, and, to, grand, sub, overall, fixed, variable, outgoings, spent, spend, spending',

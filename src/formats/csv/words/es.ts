@@ -70,6 +70,7 @@ export const es: Language = {
   beforeTime: 'hasta, antes, después',
   moneyIn: 'abono',
   moneyOut: 'gasto, egreso',
+  initials: { I: 'G' },
   total: 'suma, totales, total general',
   besideTotal: 'general',
   estimate: 'varía, aprox',

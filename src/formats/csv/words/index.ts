@@ -71,6 +71,15 @@ export const isTotal = wordTest(({ total }) => total);
 export const isMoneyIn = wordTest(({ moneyIn = '' }) => moneyIn);
 export const isMoneyOut = wordTest(({ moneyOut = '' }) => moneyOut);
 
+/** Income, spending and one more, such as transfers. More letters than that are grades or groups. */
+const MOST_INITIALS = 3;
+
+export function incomeInitialAmong(cells: readonly string[]): string | undefined {
+  const types = new Set([...new Set(cells)].map((cell) => cell.trim().toUpperCase()).filter(Boolean));
+  const pairs = types.size > MOST_INITIALS ? [] : LANGUAGES.flatMap(({ initials = {} }) => Object.entries(initials));
+  return pairs.find((pair) => pair.every((letter) => types.has(letter)))?.[0];
+}
+
 const saysBlank = wordTest(({ blank = '' }) => blank);
 
 export function isBlank(cell: string): boolean {

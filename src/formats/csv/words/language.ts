@@ -84,6 +84,8 @@ export interface Language {
   moneyIn?: List;
   /** The other side of such a column. */
   moneyOut?: List;
+  /** The letter for income in a type column, which counts only beside its letter for spending. */
+  initials?: Record<string, string>;
   total: List;
   besideTotal?: List;
   estimate: List;

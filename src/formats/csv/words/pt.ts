@@ -56,6 +56,7 @@ export const pt: Language = {
   automatic: 'débito automático',
   income: 'receita, receitas, entrada, entradas, rendimento, ganho, ganhos, recebimento, renda',
   moneyOut: 'despesa, saída',
+  initials: { R: 'D' },
   total: 'soma, totais, total geral',
   besideTotal: 'geral',
   estimate: 'variável, cerca de',
