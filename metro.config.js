@@ -7,7 +7,7 @@ config.resolver.assetExts.push('wasm');
 
 // Modules run at first use instead of at launch.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
 // Paper looks for a 1.3 MB icon font that the app never shows: it draws Feather icons instead.
