@@ -14,8 +14,8 @@ function MissingCode({ onRetry }: { onRetry: () => void }): ReactElement {
 }
 
 export interface OnDemand<Module> {
-  /** Loads it ahead of use, so that it is there at once, and offline. */
-  preload(): void;
+  /** Loads it ahead of use, so that it is there at once, and offline. It never rejects. */
+  preload(): Promise<unknown>;
   component<Props extends object>(pick: (module: Module) => ComponentType<Props>): ComponentType<Props>;
 }
 
@@ -25,7 +25,7 @@ export function onDemand<Module>(importModule: () => Promise<Module>): OnDemand<
   const load = async (): Promise<Module> => (loaded ??= await importModule());
 
   return {
-    preload: () => void bestEffort('load code', load),
+    preload: () => bestEffort('load code', load),
     component: (pick) =>
       function OnDemandComponent(props): ReactElement {
         const [state, setState] = useState(() => ({ Inner: loaded && pick(loaded), failed: false }));

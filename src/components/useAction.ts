@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { describeError } from '../i18n/problems';
 import { showToast } from './Toasts';
 
@@ -25,10 +25,13 @@ export function useAction(onProblem?: (text: string) => void): Action {
     onSettled: (_result, _failure, { subject }) => running.current.delete(subject),
   });
 
-  function run(work: () => Promise<unknown>, subject = ''): void {
-    if (running.current.has(subject)) return;
-    running.current.add(subject);
-    mutate({ work, subject });
-  }
+  const run = useCallback<Action['run']>(
+    (work, subject = '') => {
+      if (running.current.has(subject)) return;
+      running.current.add(subject);
+      mutate({ work, subject });
+    },
+    [mutate],
+  );
   return { run, busy: isPending, problem: error && describeError(error) };
 }

@@ -1,9 +1,4 @@
-import {
-  openDatabaseAsync,
-  type SQLiteDatabase,
-  type SQLiteExecuteAsyncResult,
-  type SQLiteStatement,
-} from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 import { bestEffort } from '../log/log';
 import type { SqlDriver, SqlValue } from './contracts/database';
 
@@ -12,43 +7,31 @@ export const REPLACEMENT_NAME = 'replacement.db';
 
 const MOST_STATEMENTS = 100;
 
-interface Prepared {
-  statement: SQLiteStatement;
-  columns: string[];
-}
-
-/** Every call crosses to another thread, so statements are prepared once and their column names kept. */
+/** Every call crosses to another thread, so statements are prepared once. */
 export async function openSqlite(name: string, removeFiles: (name: string) => Promise<void>): Promise<SqlDriver> {
   const connect = (): Promise<SQLiteDatabase> => openDatabaseAsync(name, { useNewConnection: true });
   let db = await connect();
-  const prepared = new Map<string, Prepared>();
+  const prepared = new Map<string, SQLiteStatement>();
   const running = new Map<string, Promise<unknown>>();
 
   async function forget(source: string): Promise<void> {
     const known = prepared.get(source);
     prepared.delete(source);
     // Finalising repeats the statement's last error, which its caller has already seen.
-    await bestEffort('release a statement', async () => known?.statement.finalizeAsync());
+    await bestEffort('release a statement', async () => known?.finalizeAsync());
   }
 
-  async function prepare(source: string): Promise<Prepared> {
+  async function prepare(source: string): Promise<SQLiteStatement> {
     if (prepared.size >= MOST_STATEMENTS) await forget([...prepared.keys()].find((old) => !running.has(old)) ?? '');
     const statement = await db.prepareAsync(source);
-    const fresh = { statement, columns: await statement.getColumnNamesAsync() };
-    prepared.set(source, fresh);
-    return fresh;
+    prepared.set(source, statement);
+    return statement;
   }
 
   async function execute<Row>(source: string, params: readonly SqlValue[]): Promise<Row[]> {
-    const { statement, columns } = prepared.get(source) ?? (await prepare(source));
+    const statement = prepared.get(source) ?? (await prepare(source));
     try {
-      const result: SQLiteExecuteAsyncResult<unknown[]> = await statement.executeForRawResultAsync([...params]);
-      if (columns.length === 0) return [];
-      return (await result.getAllAsync()).map((values) => {
-        const row: Record<string, unknown> = {};
-        columns.forEach((column, index) => (row[column] = values[index]));
-        return row as Row;
-      });
+      return await (await statement.executeAsync<Row>([...params])).getAllAsync();
     } catch (error) {
       await forget(source);
       throw error;

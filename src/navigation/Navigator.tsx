@@ -25,7 +25,9 @@ const BROWSER_HISTORY: LinkingOptions<Routes> = {
   getPathFromState: () => window.location.pathname,
 };
 
-const PRELOAD_DELAY_MS = 250;
+const PRELOAD_DELAY_MS = 300;
+/** Lets a tap in between two steps of preloading. */
+const PRELOAD_GAP_MS = 100;
 
 /** `reminders` is undefined until the database is open. */
 export function Navigator({ reminders }: { reminders: ReminderScheduler | undefined }): ReactElement {
@@ -40,14 +42,20 @@ export function Navigator({ reminders }: { reminders: ReminderScheduler | undefi
 
   useEffect(() => {
     if (!reminders) return;
-    const timer = setTimeout(() => {
-      later.preload();
-      sheetCode.preload();
-      // These two are the slowest screens to build, so that is done while Home is being read.
-      if (navigation.getCurrentRoute()?.name === 'Home')
-        for (const tab of ['Bills', 'Statistics']) navigation.dispatch(CommonActions.preload(tab));
-    }, PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
+    // The slowest screens to build are built while Home is being read.
+    const tabs = ['Bills', 'Calendar', 'Statistics'].map((tab) => () => {
+      if (navigation.getCurrentRoute()?.name === 'Home') navigation.dispatch(CommonActions.preload(tab));
+    });
+    const steps = [later.preload, ...tabs, sheetCode.preload];
+    async function next(): Promise<void> {
+      await steps.shift()?.();
+      if (steps.length > 0) timer = setTimeout(next, PRELOAD_GAP_MS);
+    }
+    let timer = setTimeout(next, PRELOAD_DELAY_MS);
+    return () => {
+      steps.length = 0;
+      clearTimeout(timer);
+    };
   }, [reminders, navigation]);
 
   return (

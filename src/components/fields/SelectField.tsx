@@ -1,8 +1,9 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
 import { usePalette } from '../../design/theme';
 import { CURRENCIES } from '../../domain/money/currencies';
+import { useHasDrawn } from '../BelowFold';
 import { Icon } from '../Icon';
 import { layout } from '../layout';
 import { Disclosure } from './Disclosure';
@@ -31,6 +32,15 @@ export function SelectField<T extends string>({
   const palette = usePalette();
   const [expanded, setExpanded] = useState(false);
   const invalid = Boolean(field.error) && box.invalid;
+  // A browser builds an element for each option, though it shows only the chosen one until it is opened.
+  const listsAll = useHasDrawn() || Platform.OS !== 'web';
+  const items = useMemo(
+    () =>
+      options
+        .filter((option) => listsAll || option.value === value)
+        .map((option) => <Picker.Item key={option.value} {...option} />),
+    [options, listsAll, value],
+  );
 
   const picker = (
     <Picker
@@ -43,9 +53,7 @@ export function SelectField<T extends string>({
       itemStyle={{ color: palette.text }}
       style={Platform.select({ web: [box.box, box.text, WEB_SELECT, invalid], android: { color: palette.text } })}
     >
-      {options.map((option) => (
-        <Picker.Item key={option.value} {...option} />
-      ))}
+      {items}
     </Picker>
   );
 

@@ -9,7 +9,7 @@ import { Inline, layout } from '../layout';
 import { pressOnSpace } from '../pressOnSpace';
 import { Txt } from '../Txt';
 import { Field, type FieldProps, type ValueProps } from './Field';
-import { optionsOf, type Option } from './SelectField';
+import type { Option } from './SelectField';
 
 interface ChoiceProps {
   role: 'radio' | 'checkbox';
@@ -104,7 +104,7 @@ export function OffsetsField({
   ...props
 }: FieldProps & ValueProps<number[]> & { offered?: readonly number[] }): ReactElement {
   const days = [...new Set([...offered, ...props.value])].sort((a, b) => a - b);
-  return <ManyOf {...props} options={optionsOf(days, formatOffset)} />;
+  return <ManyOf {...props} options={days.map((value) => ({ value, label: formatOffset(value) }))} />;
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -1,4 +1,4 @@
-import Fuse from 'fuse.js';
+import Fuse from 'fuse.js/basic';
 
 /** Figures and punctuation end a word, so neither is ever guessed at. */
 const BETWEEN_WORDS = /[^a-z\u00c0-\u1fff\u3040-\ufdff]+/;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BelowFold } from '../../components/BelowFold';
 import { RowGroup, Section } from '../../components/layout';
 import { MonthStepper } from '../../components/MonthStepper';
 import { Loaded } from '../../components/states';
@@ -51,7 +52,9 @@ export function MonthView({ place, onMove }: { place: Place; onMove: (place: Pla
               )}
             </RowGroup>
           </View>
-          <ChosenDay overview={overview} />
+          <BelowFold>
+            <ChosenDay overview={overview} />
+          </BelowFold>
         </>
       )}
     </Loaded>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Bar } from '../../components/Bar';
+import { BelowFold } from '../../components/BelowFold';
 import { Button } from '../../components/Button';
 import { Inline, Section, Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
@@ -33,17 +34,20 @@ export function PeriodsView(): ReactElement {
         ) : (
           <>
             {overview.earlier.totals.length > 0 && <OwedFromEarlier {...overview.earlier} />}
-            {overview.periods.map((period) => (
-              <Period key={period.from} period={period} context={overview} />
-            ))}
-            {(overview.periods.length === count || query.isPlaceholderData) && (
-              <Button
-                kind="tonal"
-                icon="chevron-down"
-                label={t('calendar.later')}
-                onPress={() => setCount(count + AT_A_TIME)}
-              />
-            )}
+            {overview.periods[0] && <Period period={overview.periods[0]} context={overview} />}
+            <BelowFold>
+              {overview.periods.slice(1).map((period) => (
+                <Period key={period.from} period={period} context={overview} />
+              ))}
+              {(overview.periods.length === count || query.isPlaceholderData) && (
+                <Button
+                  kind="tonal"
+                  icon="chevron-down"
+                  label={t('calendar.later')}
+                  onPress={() => setCount(count + AT_A_TIME)}
+                />
+              )}
+            </BelowFold>
           </>
         )
       }

@@ -1,28 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BelowFold } from '../../components/BelowFold';
 import { Button } from '../../components/Button';
 import { Scroll } from '../../components/Screen';
-import type { HomeOverview } from '../../services/home';
 import type { HomeLimits } from '../../services/homeSections/settled';
 import { NoBills } from '../bills/NoBills';
-import { usePayBill } from '../payments/usePayBill';
 import { CatchUpQuestions } from '../series/CatchUpQuestions';
 import { Autopaid, ToConfirm } from './Autopaid';
 import { BillSection } from './BillSection';
 import { Headline } from './Headline';
 import { NextUp } from './NextUp';
 import { BackupPrompt, CatchUpFailed, PaydayOffer, PrematurePayments } from './notices';
+import type { OpenRowsProps } from './rows';
 
-interface HomeScreenProps {
-  overview: HomeOverview;
+interface HomeScreenProps extends OpenRowsProps {
   onMore: (list: keyof HomeLimits) => void;
 }
 
-export function HomeScreen({ overview, onMore }: HomeScreenProps): ReactElement {
+export const HomeScreen = memo(function HomeScreen({ overview, onPay, onMore }: HomeScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const pay = usePayBill();
   if (overview.isEmpty) {
     return (
       <NoBills onAddBill={() => navigation.navigate('BillForm')}>
@@ -40,11 +38,13 @@ export function HomeScreen({ overview, onMore }: HomeScreenProps): ReactElement 
       {overview.offersPaydays && <PaydayOffer />}
       {overview.autopaid.count > 0 && <Autopaid overview={overview} onMore={() => onMore('autopaid')} />}
       {overview.toConfirm.count > 0 && <ToConfirm overview={overview} onMore={() => onMore('toConfirm')} />}
-      {overview.nextUp && <NextUp key={overview.nextUp.id} overview={overview} bill={overview.nextUp} onPay={pay} />}
-      {overview.sections.map((section) => (
-        <BillSection key={section.name} overview={overview} section={section} onPay={pay} />
-      ))}
-      {overview.needsBackup && <BackupPrompt />}
+      {overview.nextUp && <NextUp key={overview.nextUp.id} overview={overview} bill={overview.nextUp} onPay={onPay} />}
+      <BelowFold>
+        {overview.sections.map((section) => (
+          <BillSection key={section.name} overview={overview} section={section} onPay={onPay} />
+        ))}
+        {overview.needsBackup && <BackupPrompt />}
+      </BelowFold>
     </Scroll>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { spendTap } from '../../components/taps/TapGuard';
 import { toastProblem, useAction } from '../../components/useAction';
 import { useServices } from '../../context/Services';
@@ -11,16 +12,16 @@ import { announcePayment } from './announcePayment';
 export function usePayBill(): (bill: Bill, extent: PayExtent) => void {
   const { ports } = useServices();
   const navigation = useNavigation();
-  const action = useAction(toastProblem);
+  const { run } = useAction(toastProblem);
 
-  return (bill, extent) => {
-    if (bill.isEstimate && (extent === 'balance' || bill.instalments.length === 0))
-      return navigation.navigate('PaymentForm', { billId: bill.id, inFull: true });
-    // The same button goes on to the next instalment or bill, perhaps while a second tap is still down.
-    spendTap();
-    action.run(
-      async () => announcePayment(ports, await payBills(ports, [bill.id], { extent, shown: [bill] })),
-      bill.id,
-    );
-  };
+  return useCallback(
+    (bill, extent) => {
+      if (bill.isEstimate && (extent === 'balance' || bill.instalments.length === 0))
+        return navigation.navigate('PaymentForm', { billId: bill.id, inFull: true });
+      // The same button goes on to the next instalment or bill, perhaps while a second tap is still down.
+      spendTap();
+      run(async () => announcePayment(ports, await payBills(ports, [bill.id], { extent, shown: [bill] })), bill.id);
+    },
+    [ports, navigation, run],
+  );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BelowFold } from '../../components/BelowFold';
 import { Screen, Scroll } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/states';
 import { useSeries } from '../../context/series';
@@ -23,9 +24,11 @@ export function SeriesContainer({ route }: RouteProps<'Series'>): ReactElement {
               <SeriesSummary details={details} />
               <AmountsChart details={details} />
               <ComingDates details={details} />
-              <SeriesActions details={details} />
-              <SkippedDates series={details.series} />
-              <SeriesBills bills={details.bills} />
+              <BelowFold>
+                <SeriesActions details={details} />
+                <SkippedDates series={details.series} />
+                <SeriesBills bills={details.bills} />
+              </BelowFold>
             </Scroll>
           ) : (
             <EmptyState icon="repeat" title={t('rules.seriesGone')} />

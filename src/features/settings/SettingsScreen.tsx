@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BelowFold } from '../../components/BelowFold';
 import { CURRENCY_OPTIONS, SelectField } from '../../components/fields/SelectField';
 import { Card, RowGroup, Section } from '../../components/layout';
 import { LinkRow } from '../../components/Row';
@@ -60,26 +61,28 @@ export function SettingsScreen({ settings, onChange, onOpen }: SettingsScreenPro
           onPress={() => onOpen('Privacy')}
         />
       </RowGroup>
-      <ReminderSettings settings={settings} onChange={onChange} />
-      <Section title={t('settings.general')}>
-        <Card gap={16}>
-          <DisplaySettings />
-          <SelectField
-            label={t('settings.dueSoon')}
-            hint={t('settings.dueSoonHint')}
-            options={windows.map((count) => ({ value: String(count), label: t('counts.days', { count }) }))}
-            value={String(settings.dueSoonDays)}
-            onChange={(days) => onChange({ dueSoonDays: Number(days) })}
-          />
-          <SelectField
-            label={t('settings.currency')}
-            hint={t('settings.currencyHint')}
-            options={CURRENCY_OPTIONS}
-            value={settings.currency}
-            onChange={(currency) => onChange({ currency })}
-          />
-        </Card>
-      </Section>
+      <BelowFold>
+        <ReminderSettings settings={settings} onChange={onChange} />
+        <Section title={t('settings.general')}>
+          <Card gap={16}>
+            <DisplaySettings />
+            <SelectField
+              label={t('settings.dueSoon')}
+              hint={t('settings.dueSoonHint')}
+              options={windows.map((count) => ({ value: String(count), label: t('counts.days', { count }) }))}
+              value={String(settings.dueSoonDays)}
+              onChange={(days) => onChange({ dueSoonDays: Number(days) })}
+            />
+            <SelectField
+              label={t('settings.currency')}
+              hint={t('settings.currencyHint')}
+              options={CURRENCY_OPTIONS}
+              value={settings.currency}
+              onChange={(currency) => onChange({ currency })}
+            />
+          </Card>
+        </Section>
+      </BelowFold>
     </Scroll>
   );
 }
