@@ -71,3 +71,16 @@ export function queuedDatabase(driver: SqlDriver, prepare: (transaction: Transac
     damaged: new Promise((resolve) => (reportDamage = resolve)),
   };
 }
+
+/** Does `work` while SQLite, on its own thread, is busy with `running`. Settles only once both have ended. */
+export async function alongside<T>(running: Promise<unknown>, work: () => T): Promise<T> {
+  // The statement has to be on its way first.
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  try {
+    await Promise.race([running, new Promise((resolve) => (timer = setTimeout(resolve, 0)))]);
+    return work();
+  } finally {
+    clearTimeout(timer);
+    await running;
+  }
+}

@@ -55,3 +55,14 @@ export async function putRecords(
   await putBills(sql, bills, onRows);
   await putPayments(sql, payments, onRows);
 }
+
+/** For work on most of the rows: an index is built afresh faster than it is kept up to date row by row. */
+export async function withoutIndexes(sql: Sql, work: () => Promise<void>): Promise<void> {
+  const indexes = await sql.all<{ name: string; definition: string }>(
+    `SELECT name, sql AS definition FROM sqlite_schema
+     WHERE type = 'index' AND tbl_name IN ('bills', 'payments') AND sql IS NOT NULL ORDER BY rowid`,
+  );
+  for (const { name } of indexes) await sql.run(`DROP INDEX ${name}`);
+  await work();
+  for (const { definition } of indexes) await sql.run(definition);
+}

@@ -1,6 +1,6 @@
 import { chunks } from '../domain/collections';
 import { fieldNames, type FieldRule, type FieldTable } from '../domain/fieldTables';
-import type { Sql, SqlValue } from './database';
+import { alongside, type Sql, type SqlValue } from './database';
 
 /** Called with the number of rows just stored. */
 export type OnRows = (count: number) => void;
@@ -57,7 +57,7 @@ export function upserter<Row>(
   const readers = [...fields.map((field) => (row: Row) => row[field]), ...Object.values(computed)];
   const updates = columns.filter((column) => column !== 'id').map((column) => `${column} = excluded.${column}`);
 
-  function store(sql: Sql, rows: readonly Row[]): Promise<void> {
+  function statementFor(rows: readonly Row[]): [source: string, params: string[]] {
     const varying: ((row: Row) => unknown)[] = [];
     const shared: unknown[] = [];
     // Among many rows, a value that all of them have travels once. A few rows keep to one statement, prepared once.
@@ -68,19 +68,21 @@ export function upserter<Row>(
     });
     const list = JSON.stringify(rows.map((row) => varying.map((read) => read(row))));
     // Materialised, or SQLite would write out and parse each row again for every column.
-    return sql.run(
+    return [
       `WITH given AS MATERIALIZED (SELECT jsonb(value) AS item FROM json_each(?1))
        INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM given WHERE true
        ON CONFLICT (id) DO UPDATE SET ${updates.join(', ')}`,
       shared.length > 0 ? [list, JSON.stringify(shared)] : [list],
-    );
+    ];
   }
 
   return async (sql, rows, onRows) => {
+    let storing = Promise.resolve();
     for (const chunk of chunks(rows, ROWS_PER_STATEMENT)) {
-      await store(sql, chunk);
-      onRows?.(chunk.length);
+      const statement = await alongside(storing, () => statementFor(chunk));
+      storing = sql.run(...statement).then(() => onRows?.(chunk.length));
     }
+    await storing;
   };
 }
 

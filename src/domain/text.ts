@@ -33,6 +33,7 @@ export function isVisible(text: string): boolean {
 
 /** The digits of any script as 0 to 9. Unicode lays out each script's in a run that starts at its zero. */
 export function westernDigits(text: string): string {
+  if (ASCII.test(text)) return text;
   return text.replace(/(?![0-9])\p{Nd}/gu, (digit) => {
     const code = digit.codePointAt(0) ?? 0;
     let zero = code;

@@ -1,5 +1,5 @@
 import type { Sql } from '../data/database';
-import { putRecords, readHousehold } from '../data/household';
+import { countRecords, putRecords, readHousehold, withoutIndexes } from '../data/household';
 import { billsFingerprint, rememberedLayouts } from '../data/imports';
 import { storeChanges } from '../data/ledger';
 import { takeRestorePoint } from '../data/restorePoints';
@@ -107,7 +107,9 @@ export function commitImport(ports: Ports, shown: ImportPreview, onProgress?: On
 
     const { report, additions, changes } = outcome;
     const pointId = await takeRestorePoint(sql, 'import', stamp.at);
-    await putRecords(sql, additions, rowProgress(onProgress, additions.bills.length + additions.payments.length));
+    const add = (): Promise<void> =>
+      putRecords(sql, additions, rowProgress(onProgress, additions.bills.length + additions.payments.length));
+    await (additions.bills.length > (await countRecords(sql)).bills ? withoutIndexes(sql, add) : add());
     await storeChanges(sql, changes);
     await rememberLayouts(sql, report, shown.choices);
     return { report, pointId, fingerprint: await billsFingerprint(sql) };

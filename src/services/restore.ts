@@ -1,6 +1,6 @@
 import { putAttachments } from '../data/attachments';
-import type { Sql } from '../data/database';
-import { putRecords, removeAllRecords, type RecordCounts } from '../data/household';
+import { alongside, type Sql } from '../data/database';
+import { putRecords, removeAllRecords, withoutIndexes, type RecordCounts } from '../data/household';
 import { markAttachedAsDisplaced, receiptsInUse, receiptsOfPoint } from '../data/keptReceipts';
 import { putPaydays } from '../data/paydays';
 import { listRestorePoints, POINTS_KEPT, takeRestorePoint, type RestorePoint } from '../data/restorePoints';
@@ -32,15 +32,16 @@ export async function replaceRecords(
   today: Day,
   onProgress?: OnProgress,
 ): Promise<void> {
-  const household = householdOf(records, today);
   await markAttachedAsDisplaced(sql, true);
-  await removeAllRecords(sql);
-  await putRecords(sql, household, rowProgress(onProgress, household.bills.length + household.payments.length, 0.2));
+  await withoutIndexes(sql, async () => {
+    const household = await alongside(removeAllRecords(sql), () => householdOf(records, today));
+    await putRecords(sql, household, rowProgress(onProgress, household.bills.length + household.payments.length, 0.2));
+  });
   await putAttachments(sql, receipts);
   await markAttachedAsDisplaced(sql, false);
-  await putPaydays(sql, household.paydays);
-  await noteCaughtUp(sql, household.caughtUpOn);
-  await putSettings(sql, settingsAfter(await readSettings(sql), household.settings));
+  await putPaydays(sql, records.paydays);
+  await noteCaughtUp(sql, records.caughtUpOn);
+  await putSettings(sql, settingsAfter(await readSettings(sql), records.settings));
 }
 
 /** A JSON backup holds no receipts, so its payments keep those that this device has for them. */
