@@ -30,15 +30,11 @@ export async function openDatabaseAsync(name) {
     closeAsync: async () => db.close(),
     async prepareAsync(source) {
       const statement = db.prepare(source);
-      // This build names the columns only with the rows, so the list is filled in then.
-      const columns = ['unknown'];
       return {
-        getColumnNamesAsync: async () => columns,
         finalizeAsync: async () => statement.finalize(),
-        async executeForRawResultAsync(params) {
+        async executeAsync(params) {
           const rows = statement.all(params);
-          if (rows.length > 0) columns.splice(0, Infinity, ...Object.keys(rows[0]));
-          return { getAllAsync: async () => rows.map(Object.values) };
+          return { getAllAsync: async () => rows };
         },
       };
     },

@@ -44,14 +44,13 @@ export async function openDatabaseAsync(name) {
     async prepareAsync(source) {
       const statement = db.prepare(source);
       return {
-        getColumnNamesAsync: async () => statement.getColumnNames(),
         finalizeAsync: async () => statement.free(),
-        async executeForRawResultAsync(params) {
+        async executeAsync(params) {
           disk.before(source);
           if (engine.failing?.test(source)) throw new Error('database or disk is full');
           statement.bind(params);
           const rows = [];
-          while (statement.step()) rows.push(statement.get());
+          while (statement.step()) rows.push(statement.getAsObject());
           return { getAllAsync: async () => rows };
         },
       };
