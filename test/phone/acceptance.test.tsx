@@ -28,7 +28,7 @@ import {
   wait,
 } from './phone';
 
-beforeEach(launch);
+beforeEach(() => launch());
 
 test('1. Empty start', () => {
   sees(/^Add your first bill to see/);
