@@ -79,6 +79,7 @@ test('an unusable reply opens an empty form with the text and a message', async 
   await app.tap('Confirm');
   await expect(app.text('Choose the bill that was paid.')).toBeVisible();
   await app.fill({ Bill: 'Electricity · Jan 9 · $34.20' });
+  await expect(app.text('Balance $34.20 before, $30.00 after')).toBeVisible();
   await app.tap('Confirm');
   await expect(app.region('Partially paid')).toContainText('1 bill · $30.00');
 });
