@@ -20,7 +20,7 @@ async function learnChanges({ db }: Ports, known?: Learnt): Promise<Learnt> {
   const isOfUse = known !== undefined && !(await db.read((sql) => allTextsChanged(sql, known.entry)));
   if (!isOfUse) await db.read(watchSearchTexts);
   let { vocabulary, entry } = isOfUse ? known : { vocabulary: new Vocabulary(), entry: 0 };
-  for (let limit = SLICE.leastBills; ; ) {
+  for (let limit = SLICE.leastBills; ;) {
     const { texts, lastEntry } = await db.read((sql) => textsChangedAfter(sql, entry, limit));
     if (lastEntry === null) break;
     vocabulary.learn(texts);
