@@ -3,6 +3,7 @@ import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { CardCell } from '../../components/CardCell';
+import { DRAW_DISTANCE, FIRST_PASS, FROM_THE_TOP } from '../../components/CardList';
 import { layout, Stack } from '../../components/layout';
 import { restoreReadingOrder } from '../../components/readingOrder';
 import type { Listing } from '../../context/billList';
@@ -21,12 +22,6 @@ import { NoRows } from './NoRows';
 import { SeriesRow } from './SeriesRow';
 import type { ListChoices } from './useListChoices';
 import { usePlace } from './usePlace';
-
-const DRAW_DISTANCE = 250;
-/** About a screenful at once, instead of two rows and a layout pass at a time. */
-const FIRST_PASS = { initialDrawBatchSize: 9 };
-/** FlashList would hold the old first row in place, and so hide a new one above it. */
-const NO_ANCHOR = { disabled: true };
 
 interface BillListProps extends Listing, Pick<ListChoices, 'setView' | 'setFilter' | 'clear'> {
   categories: ReadonlyMap<string, Category>;
@@ -118,7 +113,7 @@ export const BillList = memo(function BillList(props: BillListProps): ReactEleme
         ListEmptyComponent={
           isSearching ? null : <NoRows request={request} clear={props.clear} setView={props.setView} />
         }
-        maintainVisibleContentPosition={NO_ANCHOR}
+        maintainVisibleContentPosition={FROM_THE_TOP}
         drawDistance={browsed === name ? DRAW_DISTANCE : 0}
         maxItemsInRecyclePool={1}
         overrideProps={FIRST_PASS}
