@@ -1,10 +1,10 @@
 import { createContext, useCallback, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog } from 'react-native-paper';
 import { themedStyles } from '../design/theme';
 import { Button } from './Button';
 import { useIsCovered } from './covered';
+import { Dialog } from './paper';
 import { Heading, Txt } from './Txt';
 
 interface Confirmation {

@@ -1,8 +1,15 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
 import { loadHome, type HomeOverview } from '../services/home';
-import type { HomeLimits } from '../services/homeSections/settled';
+import { FIRST_LIMITS, type HomeLimits } from '../services/homeSections/settled';
+import { todayOf, type Ports } from '../services/ports';
 import { useRecords } from './queries';
 
 export function useHome(limits: HomeLimits): UseQueryResult<HomeOverview> {
   return useRecords(['home', limits], (ports, today) => loadHome(ports, today, limits));
+}
+
+/** Lets SQLite answer while Home's frame is being drawn. */
+export function prefetchHome(client: QueryClient, ports: Ports): void {
+  const today = todayOf(ports);
+  void client.prefetchQuery({ queryKey: ['home', FIRST_LIMITS, today], queryFn: () => loadHome(ports, today) });
 }

@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useAppFonts } from '../components/useAppFonts';
+import { prefetchHome } from '../context/home';
 import { ServicesProvider } from '../context/Services';
 import { CrashBoundary } from '../features/recovery/CrashBoundary';
 import { RecoveryScreen } from '../features/recovery/RecoveryScreen';
@@ -28,8 +29,11 @@ export function Root(): ReactElement | null {
   const ports = launched?.ports;
 
   useEffect(() => {
-    void opening.open().then(setLaunched);
-  }, [opening]);
+    void opening.open().then((result) => {
+      if (result.ports) prefetchHome(client, result.ports);
+      setLaunched(result);
+    });
+  }, [opening, client]);
 
   useEffect(() => {
     void ports?.db.damaged.then(() => setDamage('shown'));

@@ -2,7 +2,6 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, useWindowDimensions, View } from 'react-native';
-import { FAB } from 'react-native-paper';
 import { Icon, type IconName } from '../components/Icon';
 import { Inline, layout } from '../components/layout';
 import { themedStyles, usePalette } from '../design/theme';
@@ -62,15 +61,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             );
           })}
         </Inline>
-        <FAB
-          mode="flat"
-          animated={false}
-          customSize={isNarrow ? 44 : 50}
-          accessibilityLabel={t('bill.add')}
-          icon={({ size }) => <Icon name="plus" color={palette.onPrimary} size={size} />}
+        <Pressable
+          role="button"
+          aria-label={t('bill.add')}
           onPress={() => navigation.navigate('BillForm')}
-          style={styles.add}
-        />
+          style={({ pressed }) => [styles.add, isNarrow && styles.narrowAdd, pressed && layout.pressed]}
+        >
+          <Icon name="plus" color={palette.onPrimary} size={isNarrow ? 22 : 25} />
+        </Pressable>
       </Inline>
     </View>
   );
@@ -102,5 +100,13 @@ const useStyles = themedStyles((palette) => ({
   // As in the system's own tab bars, labels barely grow with the text size: five must fit.
   label: { ...TYPE.label, maxWidth: '100%', paddingHorizontal: 1, fontSize: 11, lineHeight: 16 },
   narrowLabel: { fontSize: 10, letterSpacing: -0.3 },
-  add: { borderRadius: RADIUS.card, backgroundColor: palette.primary },
+  add: {
+    width: 50,
+    height: 50,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.primary,
+  },
+  narrowAdd: { width: 44, height: 44 },
 }));

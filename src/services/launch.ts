@@ -1,4 +1,5 @@
 import { aiClient } from '../api/aiClient';
+import type { SqlDriver } from '../native/contracts/database';
 import { databaseFile } from '../native/databaseFile';
 import { documents } from '../native/documents';
 import { newId } from '../native/ids';
@@ -8,9 +9,10 @@ import { notes } from '../native/notes';
 import { receiptStore } from '../native/receiptStore';
 import { reminderScheduler } from '../native/reminderScheduler';
 import { openOn, type Launch } from './open';
+import type { Device } from './ports';
 
-export function launch(): Promise<Launch> {
-  return openOn({
+function thisDevice(): Device {
+  return {
     now: () => new Date(),
     newId,
     locale: readLocale(),
@@ -21,14 +23,25 @@ export function launch(): Promise<Launch> {
     keychain,
     reminders: reminderScheduler,
     ai: aiClient,
-  });
+  };
+}
+
+export function launch(): Promise<Launch> {
+  return openOn(thisDevice());
 }
 
 let early: Promise<Launch> | undefined;
 
 /** Lets SQLite start on its own thread while the screens' code is still loading. */
-export function launchEarly(): void {
-  early = launch();
+export function openFileEarly(): Promise<SqlDriver> {
+  const opening = databaseFile.open();
+  // A failure is the launch's to report.
+  void Promise.allSettled([opening]);
+  return opening;
+}
+
+export function launchEarly(opening?: Promise<SqlDriver>): void {
+  early = openOn(thisDevice(), opening);
 }
 
 /** The launch that is under way, or a new one. */

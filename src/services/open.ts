@@ -3,7 +3,7 @@ import { NewerDatabaseError, openDatabase } from '../data/open';
 import { isStorageFull } from '../domain/storageFaults';
 import { setFormatLocale } from '../i18n/format';
 import { keepLogIn, logFailure } from '../log/log';
-import type { Obstacle } from '../native/contracts/database';
+import type { Obstacle, SqlDriver } from '../native/contracts/database';
 import { catchUp } from './catchUp';
 import { applyDisplay } from './display';
 import { ChangeFeed, type Device, type Ports } from './ports';
@@ -19,11 +19,11 @@ async function problemOf(device: Device, error: unknown): Promise<LaunchProblem>
 }
 
 /** Opens the records and wires the services to the device. It never resets a database that will not open. */
-export async function openOn(device: Device): Promise<Launch> {
+export async function openOn(device: Device, opening?: Promise<SqlDriver>): Promise<Launch> {
   keepLogIn(device.notes);
   const displaying = applyDisplay(device);
   try {
-    const driver = await device.databaseFile.open();
+    const driver = await (opening ?? device.databaseFile.open());
     setFormatLocale(device.locale.tag);
     const db = await openDatabase(driver, device.locale.currency, MIGRATIONS, (sql) => keepNotedReceipts(device, sql));
     const ports: Ports = { ...device, db, changes: new ChangeFeed() };

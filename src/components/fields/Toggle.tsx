@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import { TOUCH } from '../../design/tokens';
 import { layout, Stack } from '../layout';
+import { Switch } from '../paper';
 import { Txt } from '../Txt';
 import { FieldNote, type FieldProps, type ValueProps } from './Field';
 import { useErrorSpot } from './FirstError';
