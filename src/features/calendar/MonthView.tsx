@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { BelowFold } from '../../components/BelowFold';
 import { RowGroup, Section } from '../../components/layout';
 import { MonthStepper } from '../../components/MonthStepper';
 import { Loaded } from '../../components/states';
@@ -52,9 +51,8 @@ export function MonthView({ place, onMove }: { place: Place; onMove: (place: Pla
               )}
             </RowGroup>
           </View>
-          <BelowFold>
-            <ChosenDay overview={overview} />
-          </BelowFold>
+
+          <ChosenDay overview={overview} />
         </>
       )}
     </Loaded>

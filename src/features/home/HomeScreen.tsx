@@ -29,6 +29,9 @@ export const HomeScreen = memo(function HomeScreen({ overview, onPay, onMore }: 
     );
   }
 
+  const [first, ...others] = overview.sections.map((section) => (
+    <BillSection key={section.name} overview={overview} section={section} onPay={onPay} />
+  ));
   return (
     <Scroll>
       <CatchUpQuestions />
@@ -39,10 +42,9 @@ export const HomeScreen = memo(function HomeScreen({ overview, onPay, onMore }: 
       {overview.autopaid.count > 0 && <Autopaid overview={overview} onMore={() => onMore('autopaid')} />}
       {overview.toConfirm.count > 0 && <ToConfirm overview={overview} onMore={() => onMore('toConfirm')} />}
       {overview.nextUp && <NextUp key={overview.nextUp.id} overview={overview} bill={overview.nextUp} onPay={onPay} />}
+      {first}
       <BelowFold>
-        {overview.sections.map((section) => (
-          <BillSection key={section.name} overview={overview} section={section} onPay={onPay} />
-        ))}
+        {others}
         {overview.needsBackup && <BackupPrompt />}
       </BelowFold>
     </Scroll>

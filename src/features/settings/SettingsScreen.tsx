@@ -61,8 +61,9 @@ export function SettingsScreen({ settings, onChange, onOpen }: SettingsScreenPro
           onPress={() => onOpen('Privacy')}
         />
       </RowGroup>
+
+      <ReminderSettings settings={settings} onChange={onChange} />
       <BelowFold>
-        <ReminderSettings settings={settings} onChange={onChange} />
         <Section title={t('settings.general')}>
           <Card gap={16}>
             <DisplaySettings />
