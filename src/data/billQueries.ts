@@ -26,13 +26,11 @@ function inStatuses(statuses: readonly Status[], today: Day): Selection {
   return term(`${status} IN (${LISTED})`, today, JSON.stringify(statuses));
 }
 
-function matching(sought: SearchTerm, openOnly: boolean): Selection {
+function matching(sought: SearchTerm): Selection {
   if (typeof sought !== 'string') return term(`id IN (${LISTED})`, JSON.stringify(sought.billIds));
   // instr, unlike LIKE, gives no character a special meaning.
   const inReferences = 'SELECT bill_id FROM payments WHERE search_text IS NOT NULL AND instr(search_text, ?)';
-  // Open bills are few, so each looks up its own references. For all bills, one pass over them is faster.
-  const byReference = openOnly ? `EXISTS (${inReferences} AND bill_id = bills.id)` : `id IN (${inReferences})`;
-  return term(`(instr(search_text, ?) OR ${byReference})`, sought, sought);
+  return term(`(instr(search_text, ?) OR id IN (${inReferences}))`, sought, sought);
 }
 
 /** The filters that read the same on a bill and on a series. */
@@ -49,21 +47,16 @@ export function templateTerms({ categoryId, currency, minAmount, maxAmount, recu
 }
 
 /** Everything but the filter's days, which a bill in instalments can meet with any of its parts. */
-export function billTerms(
-  filter: BillFilter,
-  today: Day,
-  sought: readonly SearchTerm[] = [],
-  openOnly = isOpenOnly(filter),
-): Selection {
+export function billTerms(filter: BillFilter, today: Day, sought: readonly SearchTerm[] = []): Selection {
   const { statuses = [], seriesId, partialOnly, recentlyPaid } = filter;
   return allOf(
-    openOnly && term(IS_OPEN),
+    isOpenOnly(filter) && term(IS_OPEN),
     statuses.length > 0 && inStatuses(statuses, today),
     templateTerms(filter),
     seriesId !== undefined && term('series_id = ?', seriesId),
     partialOnly && term('paid_amount > 0'),
     recentlyPaid && term(`${IS_PAID} AND last_paid_on >= ?`, addDays(today, -RECENTLY_PAID_DAYS)),
-    ...sought.map((each) => matching(each, openOnly)),
+    ...sought.map(matching),
   );
 }
 

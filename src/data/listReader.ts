@@ -5,7 +5,7 @@ import type { Day } from '../domain/records';
 import { filterRange, hasEnd, isOpenOnly, overlapOf, type BillFilter, type SearchTerm } from '../domain/search/filters';
 import { listBill, type ListedBill, type ListView } from '../domain/search/listing';
 import { billTerms, countBills, dueWithin, IS_PAID_IN_ORDER, templateTerms } from './billQueries';
-import { HAS_PLAN } from './bills';
+import { HAS_PLAN, IS_OPEN } from './bills';
 import type { Sql } from './database';
 import { sumPlainBills, type DueQuery } from './dues';
 import { billsInInstalments, seriesExpectedBy, seriesWithBills } from './listQueries';
@@ -40,7 +40,11 @@ export async function listReader(sql: Sql, scope: ListScope, today: Day): Promis
   const { view, filter, sought } = scope;
   const { seriesId, statuses = [] } = filter;
   const range = { ...filterRange(filter, today), openOnly: view === 'open' || isOpenOnly(filter) };
-  const chosen = allOf(view === 'paid' && term(IS_PAID_IN_ORDER), billTerms(filter, today, sought, range.openOnly));
+  const chosen = allOf(
+    view === 'open' && term(IS_OPEN),
+    view === 'paid' && term(IS_PAID_IN_ORDER),
+    billTerms(filter, today, sought),
+  );
   const plans = (await billsInInstalments(sql, chosen)).flatMap((bill) => listBill(bill, range, today) ?? []);
 
   return {
