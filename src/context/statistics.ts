@@ -1,8 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Month } from '../domain/records';
 import type { PaymentFilter, PaymentGrouping, PaymentLine, PaymentTotal } from '../domain/search/paymentFilter';
 import type { PriceRise } from '../domain/statistics/priceRises';
 import { loadPaymentPage, loadPaymentTotals, loadRecentPayments, type PaymentPage } from '../services/paymentList';
+import type { Ports } from '../services/ports';
 import { loadPriceRises, loadStatistics, type Statistics } from '../services/statistics';
 import { usePages, useRecords, type Pages } from './queries';
 
@@ -25,14 +26,30 @@ export interface PaymentTotals {
   totals: PaymentTotal[];
 }
 
+async function loadTotals(ports: Ports, filter: PaymentFilter, by?: PaymentGrouping): Promise<PaymentTotals> {
+  return { filter, by, totals: await loadPaymentTotals(ports, filter, by) };
+}
+
+const totalsKey = (filter: PaymentFilter, by?: PaymentGrouping): unknown[] => ['paymentTotals', filter, by];
+
 export function usePaymentTotals(filter: PaymentFilter, by?: PaymentGrouping): UseQueryResult<PaymentTotals> {
-  return useRecords(['paymentTotals', filter, by], async (ports) => ({
-    filter,
-    by,
-    totals: await loadPaymentTotals(ports, filter, by),
-  }));
+  return useRecords(totalsKey(filter, by), (ports) => loadTotals(ports, filter, by));
 }
 
 export function usePayments(filter: PaymentFilter): Pages<PaymentPage> {
-  return usePages<PaymentPage>(['payments', filter], (ports, _, after) => loadPaymentPage(ports, filter, after), 0);
+  const client = useQueryClient();
+  return usePages<PaymentPage>(
+    ['payments', filter],
+    (ports, today, after) => {
+      const page = loadPaymentPage(ports, filter, after);
+      // Next in the queue, so that SQLite adds up while the first rows are drawn.
+      if (!after)
+        void client.prefetchQuery({
+          queryKey: [...totalsKey(filter), today],
+          queryFn: () => loadTotals(ports, filter),
+        });
+      return page;
+    },
+    0,
+  );
 }
