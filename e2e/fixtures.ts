@@ -5,6 +5,9 @@ import { Driver } from './driver';
 /** 6 January 2027, 08:00 in Los Angeles. */
 export const MORNING = new Date('2027-01-06T08:00:00-08:00');
 
+/** A reload that cuts the very first launch short makes the app start once more by itself, which would lose a tap. */
+export const launched = (page) => page.getByRole('main').waitFor();
+
 export const test = base.extend({
   now: [MORNING, { option: true }],
   /** The built app on a fresh install. Any uncaught error or console error fails the test. */
@@ -20,6 +23,7 @@ export const test = base.extend({
     );
     await page.clock.install({ time: now });
     await page.goto('/');
+    await launched(page);
     await use(new Driver(page));
     expect(errors).toEqual([]);
   },

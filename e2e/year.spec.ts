@@ -6,7 +6,7 @@ import { ENTERED_ON, enterHousehold, PAYDAY } from '../test/support/household';
 import { addBillWith } from './billPage';
 import { Books, everyMonths, everyWeeks } from './books';
 import { Driver } from './driver';
-import { expect, test } from './fixtures';
+import { expect, launched, test } from './fixtures';
 import { edit, live, onlyLook, openSeries, tickOffOverdue } from './householder';
 
 const NOW = new Date(`${ENTERED_ON}T18:00:00Z`);
@@ -302,6 +302,7 @@ test.describe('in Germany', () => {
     const moved = new Driver(await browser.newPage(device));
     await moved.page.clock.install({ time: NOW });
     await moved.page.goto('/');
+    await launched(moved.page);
     const tickOff = () => tickOffOverdue(moved, books);
 
     await live(moved, books, {
