@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -5,9 +7,14 @@ const config = getDefaultConfig(__dirname);
 // SQLite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 
+// These run for every cell of a file, where looking an import up at each use would be a tenth of the work.
+const perCell = ['src/domain', 'src/formats']
+  .map((folder) => join(__dirname, folder))
+  .flatMap((folder) => readdirSync(folder, { recursive: true }).map((file) => [join(folder, file), true]));
+
 // React Native's own defaults: modules run at first use instead of at launch, and an export needs no getter.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: false, inlineRequires: true },
+  transform: { experimentalImportSupport: false, inlineRequires: { blockList: Object.fromEntries(perCell) } },
 });
 
 // Paper looks for a 1.3 MB icon font that the app never shows: it draws Feather icons instead.

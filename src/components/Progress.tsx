@@ -21,8 +21,6 @@ export function useStepper(): Stepper {
     async during(label, work) {
       setStep({ label, fraction: 0.02 });
       try {
-        // Lets the bar paint before the work takes the thread.
-        await new Promise((resolve) => setTimeout(resolve, 20));
         return await work((fraction) => setStep({ label, fraction }));
       } finally {
         setStep(null);

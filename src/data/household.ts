@@ -27,10 +27,9 @@ export async function hasBills(sql: Sql): Promise<boolean> {
 }
 
 /** Children first, so that no cascade has to look for them row by row. */
-export async function removeAllRecords(sql: Sql): Promise<void> {
-  for (const table of ['attachments', 'scheduled_reminders', 'payments', 'bills', 'series', 'paydays', 'categories']) {
-    await sql.run(`DELETE FROM ${table}`);
-  }
+export function removeAllRecords(sql: Sql): Promise<void> {
+  const tables = ['attachments', 'scheduled_reminders', 'payments', 'bills', 'series', 'paydays', 'categories'];
+  return sql.exec(tables.map((table) => `DELETE FROM ${table}`).join(';'));
 }
 
 export async function readHousehold(sql: Sql): Promise<Household> {
@@ -62,7 +61,7 @@ export async function withoutIndexes(sql: Sql, work: () => Promise<void>): Promi
     `SELECT name, sql AS definition FROM sqlite_schema
      WHERE type = 'index' AND tbl_name IN ('bills', 'payments') AND sql IS NOT NULL ORDER BY rowid`,
   );
-  for (const { name } of indexes) await sql.run(`DROP INDEX ${name}`);
+  await sql.exec(indexes.map(({ name }) => `DROP INDEX ${name}`).join(';'));
   await work();
-  for (const { definition } of indexes) await sql.run(definition);
+  await sql.exec(indexes.map(({ definition }) => definition).join(';'));
 }

@@ -4,6 +4,7 @@ import { searchableReference } from '../domain/search/filters';
 import type { Sql } from './database';
 import { selector, upserter } from './table';
 
+export const AS_ENTERED = 'ORDER BY rowid';
 const NEWEST_FIRST = 'ORDER BY paid_on DESC, created_at DESC, rowid DESC';
 
 export const selectPayments = selector<Payment>('payments', PAYMENT_FIELDS);
@@ -14,9 +15,8 @@ export function paymentsOf(sql: Sql, billId: string): Promise<Payment[]> {
   return selectPayments(sql, 'WHERE bill_id = ? ORDER BY paid_on, created_at, rowid', [billId]);
 }
 
-/** In the order they were entered. */
 export function allPayments(sql: Sql): Promise<Payment[]> {
-  return selectPayments(sql, 'ORDER BY rowid');
+  return selectPayments(sql, AS_ENTERED);
 }
 
 /** What autopay recorded since Home's list was last dismissed, newest first. */

@@ -34,7 +34,6 @@ export function templateOf(source: BillTemplate): BillTemplate {
 export function newBill(id: string, fields: BillFields, { at }: At): BillFacts {
   return {
     id,
-    ...templateOf(fields),
     dueDate: fields.dueDate,
     recurrence: fields.recurrence,
     seriesId: null,
@@ -45,6 +44,7 @@ export function newBill(id: string, fields: BillFields, { at }: At): BillFacts {
     autopaid: [],
     createdAt: at,
     updatedAt: at,
+    ...templateOf(fields),
   };
 }
 
@@ -88,7 +88,7 @@ export function newPayment(id: string, billId: string, fields: PaymentFields, { 
     unseen: false,
     methodAssumed: false,
     amountAssumed: false,
-    ...NOTHING_REPLACED,
     createdAt: at,
+    ...NOTHING_REPLACED,
   };
 }

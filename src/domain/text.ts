@@ -17,8 +17,11 @@ export function nameKey(name: string): string {
   return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toUpperCase().toLowerCase();
 }
 
+const NUL_OR_SURROGATE = /[\0\ud800-\udfff]/;
+
 /** Trims, and drops what SQLite cannot store as text: NUL and unpaired surrogates. */
 export function cleanText(text: string): string {
+  if (!NUL_OR_SURROGATE.test(text)) return text.trim();
   return text
     .replace(/[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g, (hit) => (hit.length === 2 ? hit : ''))
     .trim();

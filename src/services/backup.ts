@@ -1,5 +1,6 @@
 import { allAttachments } from '../data/attachments';
 import { noteBackup, readDeviceState, type DeviceState } from '../data/deviceState';
+import { readExported } from '../data/exported';
 import { countRecords, readHousehold, type RecordCounts } from '../data/household';
 import { LIMITS } from '../domain/limits';
 import { Refusal } from '../domain/problems';
@@ -75,7 +76,7 @@ export async function createArchive(
 }
 
 export async function exportSpreadsheets(ports: Ports, to: Destination = 'folder'): Promise<Delivery> {
-  return ports.documents.send(csvExports(await ports.db.read(readHousehold), todayOf(ports)), to);
+  return ports.documents.send(csvExports(await ports.db.read(readExported), todayOf(ports)), to);
 }
 
 /** Never rejects: the backup is saved even when a full disk keeps its date from being noted. */

@@ -15,7 +15,7 @@ export function yieldToScreen(): Promise<void> {
 }
 
 /** How long work may keep the thread before the screen gets a turn. */
-export const TURN_MS = 40;
+export const TURN_MS = 60;
 
 export function paced(onProgress?: OnProgress): Pace {
   let since = performance.now();

@@ -21,7 +21,7 @@ export function badValue(path: Path, cause: Problem): Refusal {
 }
 
 const INVALID = declined('input.invalid');
-const PART_FIELDS: FieldTable<Instalment> = { day: { kind: 'text', read: readStoredDay }, amount: { kind: 'amount' } };
+const readPart = recordReader<Instalment>({ day: { kind: 'text', read: readStoredDay }, amount: { kind: 'amount' } });
 
 function readItems(kind: 'offsets' | 'days' | 'instalments', items: unknown[], path: Path): Reading<unknown> {
   if (kind === 'days')
@@ -31,11 +31,10 @@ function readItems(kind: 'offsets' | 'days' | 'instalments', items: unknown[], p
     return days ? accepted(days) : INVALID;
   }
   if (items.length > LIMITS.instalments) return declined('rules.tooManyParts', { limit: LIMITS.instalments });
-  return accepted(inDateOrder(items.map((part, index) => readRecord(part, [...path, index], PART_FIELDS))));
+  return accepted(inDateOrder(items.map((part, index) => readPart(part, [...path, index]))));
 }
 
 function readValue(rule: FieldRule<unknown>, value: unknown, path: Path, key: string): Reading<unknown> {
-  if (value === undefined || value === null) return rule.absent === undefined ? INVALID : accepted(rule.absent);
   switch (rule.kind) {
     case 'text':
       if (typeof value !== 'string') return INVALID;
@@ -56,19 +55,31 @@ function readValue(rule: FieldRule<unknown>, value: unknown, path: Path, key: st
   }
 }
 
-function storedFields<Row>(table: FieldTable<Row>): (keyof Row & string)[] {
-  return fieldNames(table).filter((key) => !table[key].derived);
+function valueOf(rule: FieldRule<unknown>, value: unknown, path: Path, key: string): unknown {
+  const reading = readValue(rule, value, path, key);
+  if (!reading.ok) throw badValue([...path, key], reading.problem);
+  return reading.value;
 }
 
 /** Reads the table's fields and drops any other. Derived ones are left out, to be worked out again. */
-export function readRecord<Row>(given: unknown, path: Path, table: FieldTable<Row>, keys = storedFields(table)): Row {
-  const record: Record<string, unknown> = {};
-  for (const key of keys) {
-    const reading = readValue(table[key], (given as Record<string, unknown> | null | undefined)?.[key], path, key);
-    if (!reading.ok) throw badValue([...path, key], reading.problem);
-    record[key] = reading.value;
-  }
-  return record as Row;
+function recordReader<Row>(table: FieldTable<Row>): (given: unknown, path: Path) => Row {
+  const fields = fieldNames(table)
+    .map((key) => ({ key, rule: table[key] }))
+    .filter(({ rule }) => !rule.derived);
+  // Built up key by key, a record would become a hash table, which is several times slower to fill and to copy.
+  const blank: Record<string, unknown> = Object.fromEntries(fields.map(({ key }) => [key, null]));
+  return (given, path) => {
+    const record = { ...blank };
+    for (const { key, rule } of fields) {
+      const value = (given as Record<string, unknown> | null | undefined)?.[key] ?? null;
+      record[key] = value === null && rule.absent !== undefined ? rule.absent : valueOf(rule, value, path, key);
+    }
+    return record as Row;
+  };
+}
+
+export function readRecord<Row>(given: unknown, path: Path, table: FieldTable<Row>): Row {
+  return recordReader(table)(given, path);
 }
 
 export function listIn(file: unknown, name: string): unknown[] {
@@ -78,6 +89,6 @@ export function listIn(file: unknown, name: string): unknown[] {
 }
 
 export function readList<Row extends Facts, Facts = Row>(file: unknown, name: string, table: FieldTable<Row>): Facts[] {
-  const keys = storedFields(table);
-  return listIn(file, name).map((given, index) => readRecord(given, [name, index], table, keys));
+  const read = recordReader(table);
+  return listIn(file, name).map((given, index) => read(given, [name, index]));
 }

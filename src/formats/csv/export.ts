@@ -12,14 +12,30 @@ export const EXPORTED_COLUMNS = {
   payments: ['id', 'billId', 'amount', 'paidOn', 'method', 'reference', 'notes'],
 } as const;
 
+export const EXPORTED_BILL_FIELDS = [
+  ...EXPORTED_COLUMNS.bills.filter((column) => column !== 'category'),
+  'categoryId',
+  'seriesId',
+  'status',
+] as const;
+
 export type FileKind = keyof typeof EXPORTED_COLUMNS;
+
+type ExportedBill = Pick<Bill, (typeof EXPORTED_BILL_FIELDS)[number]>;
+type ExportedPayment = Pick<Payment, (typeof EXPORTED_COLUMNS.payments)[number]>;
+
+/** As much of a household as an export reads. */
+export interface Exported extends Pick<Household, 'series' | 'categories'> {
+  bills: readonly ExportedBill[];
+  payments: readonly ExportedPayment[];
+}
 
 /** These are the app's own spellings, which import reads in whatever form a spreadsheet gives them. */
 const UNESCAPED = new Set(['currency', 'dueDate', 'recurrence', 'paidOn', 'method']);
 
 function cellOf(column: string, value: string | number | null | undefined): string {
   if (typeof value === 'number') return decimalText(value);
-  return !value || UNESCAPED.has(column) ? (value ?? '') : escaped(value);
+  return !value || UNESCAPED.has(column) || isMinted(value) ? (value ?? '') : escaped(value);
 }
 
 function fileText(kind: FileKind, rows: readonly string[][]): string {
@@ -27,11 +43,11 @@ function fileText(kind: FileKind, rows: readonly string[][]): string {
 }
 
 /** No column holds a series' end, and an open bill that recurs would start it again wherever it is imported. */
-export function exportedRecurrence(bill: Bill, series: Series | undefined): Recurrence {
+export function exportedRecurrence(bill: ExportedBill, series: Series | undefined): Recurrence {
   return series && !isRunning(series) && bill.status !== 'paid' ? 'none' : bill.recurrence;
 }
 
-export function billsCsv(bills: readonly Bill[], categories: readonly Category[]): string {
+export function billsCsv(bills: readonly ExportedBill[], categories: readonly Category[]): string {
   const names = new Map(categories.map(({ id, name }) => [id, name]));
   const rows = bills.map((bill) =>
     EXPORTED_COLUMNS.bills.map((column) =>
@@ -41,7 +57,7 @@ export function billsCsv(bills: readonly Bill[], categories: readonly Category[]
   return fileText('bills', rows);
 }
 
-export function paymentsCsv(payments: readonly Payment[]): string {
+export function paymentsCsv(payments: readonly ExportedPayment[]): string {
   const rows = payments.map((payment) => EXPORTED_COLUMNS.payments.map((column) => cellOf(column, payment[column])));
   return fileText('payments', rows);
 }
@@ -55,10 +71,7 @@ function inParts<T>(records: readonly T[], write: (part: readonly T[]) => string
 }
 
 /** The bills file and the payments file, or more of each where one would be past a limit. */
-export function csvExports(
-  { series, bills, payments, categories }: Pick<Household, 'series' | 'bills' | 'payments' | 'categories'>,
-  today: Day,
-): OutgoingFile[] {
+export function csvExports({ series, bills, payments, categories }: Exported, today: Day): OutgoingFile[] {
   const seriesById = new Map<string | null, Series>(series.map((each) => [each.id, each]));
   const written = bills.map((bill) => {
     const recurrence = exportedRecurrence(bill, seriesById.get(bill.seriesId));

@@ -4,12 +4,12 @@ export type SqlValue = string | number | null;
 export interface Sql {
   run(statement: string, params?: readonly SqlValue[]): Promise<void>;
   all<Row>(statement: string, params?: readonly SqlValue[]): Promise<Row[]>;
+  /** Runs several statements that take no values. */
+  exec(script: string): Promise<void>;
 }
 
 /** One connection to SQLite. */
 export interface SqlDriver extends Sql {
-  /** Runs several statements that take no values. */
-  exec(script: string): Promise<void>;
   close(): Promise<void>;
   /** Deletes the database's files and starts an empty one. */
   wipe(): Promise<void>;

@@ -21,10 +21,13 @@ const months = lazily(() =>
 );
 const weekdays = lazily(() => byBeginning(LANGUAGES.map(({ calendar }) => calendar.weekdays)));
 /** "Mo", and each half of "segunda-feira". */
-const weekdayWords = lazily(() =>
-  LANGUAGES.flatMap(({ calendar: { weekdays = [], weekdaysMin = [] } }) => [...weekdays, ...weekdaysMin]).flatMap(
-    wordsIn,
-  ),
+const weekdayWords = lazily(
+  () =>
+    new Set(
+      LANGUAGES.flatMap(({ calendar: { weekdays = [], weekdaysMin = [] } }) => [...weekdays, ...weekdaysMin]).flatMap(
+        wordsIn,
+      ),
+    ),
 );
 
 /** From 1 to 12 for a month's folded name, and 0 for any other word. */
@@ -33,5 +36,5 @@ export function monthNamed(word: string): number {
 }
 
 export function isWeekday(word: string): boolean {
-  return weekdays().has(word) || weekdayWords().includes(word);
+  return weekdays().has(word) || weekdayWords().has(word);
 }
