@@ -45,7 +45,7 @@ const NOT_ON_HERMES = [
 ].map((builtIn) => ({ ...builtIn, message: HERMES }));
 const OPTIONS_NOT_ON_HERMES = { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message: HERMES };
 
-const SOURCE = ['App.tsx', 'index.ts', 'src/**/*.{ts,tsx}'];
+const SOURCE = ['App.tsx', 'index*.ts', 'src/**/*.{ts,tsx}'];
 const TESTS = ['**/*.test.{ts,tsx}'];
 
 function layerRules([layer, allowed]) {

@@ -79,6 +79,7 @@ test('an update waits until the app is closed, and a damaged one is not taken', 
 
 for (const [name, pattern] of Object.entries({
   script: /js.web.index-/,
+  'script of screens': /js.web.App-/,
   worker: /js.web.worker-/,
   'wasm file': /\.wasm$/,
   chunk: /laterScreens/,

@@ -26,6 +26,15 @@
       #root {
         display: flex;
       }
+      /* A press on a control selects no text, and leaves no caret there. */
+      button,
+      [role='tab'],
+      [role='radio'],
+      [role='checkbox'],
+      [role='switch'] {
+        -webkit-user-select: none;
+        user-select: none;
+      }
       .missing {
         box-sizing: border-box;
         height: 100%;
@@ -80,6 +89,9 @@
     </main>
     <div id="root"></div>
     <script>
+      // The browser loads its locale data at their first use, which is best spent while the app's code is on its way.
+      setTimeout(() => [(0).toLocaleString(), new Date().toLocaleDateString()]);
+
       function chosenLanguage() {
         try {
           return JSON.parse(localStorage.getItem('bills.display')).language;

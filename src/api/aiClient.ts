@@ -11,15 +11,20 @@ export interface AiRequest {
 }
 
 export interface AiClient {
+  /** Loads what a request needs. It contacts no provider. */
+  prepare(): Promise<unknown>;
   /** Resolves with any HTTP reply. Rejects with an AiFailure when there is none, or as soon as `signal` aborts. */
   complete(request: AiRequest, signal: AbortSignal): Promise<HttpReply>;
 }
 
-/** Loads axios at the first request, so that an app with AI Entry off never runs it. */
+const loadHttp = (): Promise<typeof import('./postChat')> => import('./postChat');
+
+/** Loads axios only when asked, so that an app with AI Entry off never runs it. */
 export const aiClient: AiClient = {
+  prepare: loadHttp,
   async complete(request, signal) {
     // In a browser that is itself a download.
-    const { postChat } = await import('./postChat').catch(() => Promise.reject(new AiFailure('offline')));
+    const { postChat } = await loadHttp().catch(() => Promise.reject(new AiFailure('offline')));
     return postChat(request, signal);
   },
 };

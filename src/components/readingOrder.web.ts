@@ -30,3 +30,8 @@ function sortRows(list: HTMLElement): void {
   sorted[anchor]?.before(...sorted.slice(0, anchor));
   sorted[anchor]?.after(...sorted.slice(anchor + 1));
 }
+
+/** The focus came by keyboard or screen reader, and not with a press. */
+export function isSteppingThrough(): boolean {
+  return document.activeElement?.matches(':focus-visible') ?? false;
+}

@@ -2,7 +2,7 @@ import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
 import { loadHome, type HomeOverview } from '../services/home';
 import { FIRST_LIMITS, type HomeLimits } from '../services/homeSections/settled';
 import { todayOf, type Ports } from '../services/ports';
-import { useRecords } from './queries';
+import { prefetchRecords, useRecords } from './queries';
 
 export function useHome(limits: HomeLimits): UseQueryResult<HomeOverview> {
   return useRecords(['home', limits], (ports, today) => loadHome(ports, today, limits));
@@ -10,6 +10,5 @@ export function useHome(limits: HomeLimits): UseQueryResult<HomeOverview> {
 
 /** Lets SQLite answer while Home's frame is being drawn. */
 export function prefetchHome(client: QueryClient, ports: Ports): void {
-  const today = todayOf(ports);
-  void client.prefetchQuery({ queryKey: ['home', FIRST_LIMITS, today], queryFn: () => loadHome(ports, today) });
+  prefetchRecords(client, ['home', FIRST_LIMITS], (_, today) => loadHome(ports, today), ports, todayOf(ports));
 }

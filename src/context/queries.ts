@@ -4,6 +4,8 @@ import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
+  type QueryClient,
+  type QueryFunction,
   type RefetchOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -34,18 +36,31 @@ function useRefreshOnFocus(
   useEffect(() => navigation.addListener('focus', () => refresh()), [navigation]);
 }
 
+function recordOptions<T>(
+  key: readonly unknown[],
+  load: Load<T>,
+  ports: Ports,
+  today: Day,
+): { queryKey: unknown[]; queryFn: QueryFunction<T> } {
+  return { queryKey: [...key, today], queryFn: ({ signal }) => load(ports, today, signal) };
+}
+
+/** Starts what a `useRecords` with the same key is about to ask for. */
+export function prefetchRecords<T>(client: QueryClient, ...query: Parameters<typeof recordOptions<T>>): void {
+  void client.prefetchQuery(recordOptions(...query));
+}
+
 /** Loaded again after every change. A screen that is out of sight keeps what it has until it is shown. */
 export function useRecords<T>(key: readonly unknown[], load: Load<T>, enabled = true): UseQueryResult<T> {
   const { ports, today } = useServices();
   const inSight = useInSight();
-  const queryKey = [...key, today];
+  const options = recordOptions(key, load, ports, today);
   const query = useQuery({
-    queryKey,
-    queryFn: ({ signal }) => load(ports, today, signal),
+    ...options,
     placeholderData: keepPreviousData,
     enabled: (asked) => enabled && inSight(asked),
   });
-  useRefreshOnFocus(queryKey, query.refetch, enabled);
+  useRefreshOnFocus(options.queryKey, query.refetch, enabled);
   return query;
 }
 

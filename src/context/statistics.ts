@@ -5,7 +5,7 @@ import type { PriceRise } from '../domain/statistics/priceRises';
 import { loadPaymentPage, loadPaymentTotals, loadRecentPayments, type PaymentPage } from '../services/paymentList';
 import type { Ports } from '../services/ports';
 import { loadPriceRises, loadStatistics, type Statistics } from '../services/statistics';
-import { usePages, useRecords, type Pages } from './queries';
+import { prefetchRecords, usePages, useRecords, type Pages } from './queries';
 
 export function useStatistics(month: Month): UseQueryResult<Statistics> {
   return useRecords(['statistics', month], (ports, today) => loadStatistics(ports, month, today));
@@ -43,11 +43,7 @@ export function usePayments(filter: PaymentFilter): Pages<PaymentPage> {
     (ports, today, after) => {
       const page = loadPaymentPage(ports, filter, after);
       // Next in the queue, so that SQLite adds up while the first rows are drawn.
-      if (!after)
-        void client.prefetchQuery({
-          queryKey: [...totalsKey(filter), today],
-          queryFn: () => loadTotals(ports, filter),
-        });
+      if (!after) prefetchRecords(client, totalsKey(filter), () => loadTotals(ports, filter), ports, today);
       return page;
     },
     0,

@@ -1,3 +1,4 @@
+import { addDays } from '../domain/calendar/days';
 import { PAYMENT_FIELDS } from '../domain/fieldTables';
 import type { Day, Payment } from '../domain/records';
 import { searchableReference } from '../domain/search/filters';
@@ -28,6 +29,7 @@ export function markPaymentsSeen(sql: Sql): Promise<void> {
   return sql.run('UPDATE payments SET unseen = 0 WHERE unseen');
 }
 
-export function automaticPaymentsAfter(sql: Sql, day: Day): Promise<Payment[]> {
-  return selectPayments(sql, 'WHERE paid_on > ? AND automatic', [day]);
+/** Automatic payments dated after tomorrow, which only a clock that was set back can leave. */
+export function prematurePayments(sql: Sql, today: Day): Promise<Payment[]> {
+  return selectPayments(sql, 'WHERE paid_on > ? AND automatic', [addDays(today, 1)]);
 }

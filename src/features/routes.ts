@@ -4,6 +4,7 @@ import type { Attachment, Day } from '../domain/records';
 import type { BillFilter } from '../domain/search/filters';
 import type { PaymentFilter } from '../domain/search/paymentFilter';
 import type { Draft } from '../formats/ai/draft';
+import type { UnsentBill } from '../services/aiChecks';
 import type { DueQuery } from '../services/calendar';
 import type { StatementSubject } from '../services/statementRecords';
 
@@ -33,7 +34,7 @@ export type Routes = {
   Log: undefined;
   Lock: undefined;
   Receipt: { attachment: Attachment };
-  Draft: { text: string; draft: Draft };
+  Draft: { text: string; draft: Draft; unsent: UnsentBill | null };
   AiSettings: undefined;
   Categories: undefined;
   CategoryForm: { id: string } | undefined;

@@ -75,15 +75,10 @@ async function send(ports: Ports, body: (model: string) => ChatBody, signal: Abo
 
 /** The bills that a request tells the provider about. */
 export function loadContext(ports: Ports, today: Day): Promise<Bill[]> {
-  return ports.db.read(async (sql) =>
-    contextBills(
-      [
-        ...(await openBillsDueBefore(sql, today, MOST_CONTEXT_BILLS)),
-        ...(await openBillsDueFrom(sql, today, MOST_CONTEXT_BILLS)),
-      ],
-      today,
-    ),
-  );
+  return ports.db.read(async (sql) => {
+    const sides = [openBillsDueBefore, openBillsDueFrom].map((read) => read(sql, today, MOST_CONTEXT_BILLS));
+    return contextBills((await Promise.all(sides)).flat(), today);
+  });
 }
 
 /** The address and body that Send would use, built by the same code. */

@@ -3,13 +3,7 @@ import { openHome } from '../../test/support/home';
 import { ENTERED_ON, enterHousehold } from '../../test/support/household';
 import { openWithRent } from '../../test/support/seriesSteps';
 import { catchUp } from './catchUp';
-import {
-  deletePayment,
-  dismissAutopayList,
-  editPayment,
-  loadPrematurePayments,
-  takeBackPrematurePayments,
-} from './payments';
+import { deletePayment, dismissAutopayList, editPayment, takeBackPrematurePayments } from './payments';
 import { bringBack, skipBills } from './series';
 
 let home;
@@ -143,7 +137,7 @@ describe('autopay', () => {
     await subscribe();
     await home.travelTo('2027-03-20');
     await home.travelTo('2027-01-20');
-    expect(await loadPrematurePayments(home.ports)).toHaveLength(2);
+    expect((await home.overview()).prematureCount).toBe(2);
     await takeBackPrematurePayments(home.ports);
     expect(await paidDays()).toEqual(['01-15 39.9']);
     await home.travelTo('2027-02-16');

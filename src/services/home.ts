@@ -1,13 +1,13 @@
 import { readDeviceState } from '../data/deviceState';
 import { hasBills } from '../data/household';
 import { listPaydays, paydayOfferAnswered } from '../data/paydays';
+import { prematurePayments } from '../data/payments';
 import { dayOf, daysBetween } from '../domain/calendar/days';
 import type { Day } from '../domain/records';
 import { latestCatchUp } from './catchUp';
 import { Places } from './homeSections/places';
 import { FIRST_LIMITS, readSettled, type Settled } from './homeSections/settled';
 import { readUrgent, type Urgent } from './homeSections/urgent';
-import { loadPrematurePayments } from './payments';
 import type { Ports } from './ports';
 import { readRowContext, type RowContext } from './rowContext';
 
@@ -24,20 +24,28 @@ export interface HomeOverview extends RowContext, Urgent, Settled {
   prematureCount: number;
 }
 
-export async function loadHome(ports: Ports, today: Day, limits = FIRST_LIMITS): Promise<HomeOverview> {
-  const premature = await loadPrematurePayments(ports);
+export function loadHome(ports: Ports, today: Day, limits = FIRST_LIMITS): Promise<HomeOverview> {
   return ports.db.read(async (sql) => {
     // Asked all at once, since each answer is a trip to another thread.
-    const [context, paydays, offerAnswered, { changedSince }, any] = await Promise.all([
+    const [context, paydays, offerAnswered, { changedSince }, any, premature] = await Promise.all([
       readRowContext(sql, today),
       listPaydays(sql),
       paydayOfferAnswered.read(sql),
       readDeviceState(sql),
       hasBills(sql),
+      prematurePayments(sql, today),
     ]);
     const places = new Places(today);
-    const urgent = await readUrgent(sql, context, paydays, places);
-    const settled = await readSettled(sql, today, limits, places);
+    const placing = readUrgent(sql, context, paydays, places);
+    const [urgent, settled] = await Promise.all([
+      placing,
+      readSettled(
+        sql,
+        today,
+        limits,
+        placing.then(() => places),
+      ),
+    ]);
     const caughtUp = latestCatchUp(ports);
     return {
       ...context,

@@ -1,11 +1,11 @@
-import { automaticPaymentsAfter, markPaymentsSeen } from '../data/payments';
+import { markPaymentsSeen, prematurePayments } from '../data/payments';
 import { addDays } from '../domain/calendar/days';
 import { takeBackAutomatic } from '../domain/ledger/autopay';
 import * as paying from '../domain/ledger/paying';
 import type { Answers } from '../domain/ledger/questions';
 import { requireAsShown, type ShownFigures } from '../domain/ledger/shown';
 import { Refusal } from '../domain/problems';
-import type { Attachment, Payment } from '../domain/records';
+import type { Attachment } from '../domain/records';
 import { act, actOrAsk, type Done, type Outcome } from './act';
 import { todayOf, transact, type Ports } from './ports';
 import { withReceiptChanges, type ReceiptChanges } from './receipts';
@@ -81,12 +81,7 @@ export function dismissAutopayList(ports: Ports): Promise<void> {
   return transact(ports, markPaymentsSeen);
 }
 
-/** Automatic payments dated after tomorrow, which only a clock that was set back can leave. */
-export function loadPrematurePayments(ports: Ports): Promise<Payment[]> {
-  return ports.db.read((sql) => automaticPaymentsAfter(sql, addDays(todayOf(ports), 1)));
-}
-
 export async function takeBackPrematurePayments(ports: Ports): Promise<Done> {
-  const paymentIds = (await loadPrematurePayments(ports)).map(({ id }) => id);
+  const paymentIds = (await ports.db.read((sql) => prematurePayments(sql, todayOf(ports)))).map(({ id }) => id);
   return act(ports, { paymentIds }, (ledger) => takeBackAutomatic(ledger, addDays(ledger.stamp.today, 1)));
 }

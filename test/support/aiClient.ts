@@ -7,6 +7,7 @@ export function stubAiClient() {
     requests: [],
     /** A function from the user's data to the model's answer, or one of 401, 'timeout' and 'offline'. */
     reply: () => 'OK',
+    prepare: async () => undefined,
     async complete(request) {
       stub.requests.push(request);
       if (stub.reply === 401) return { status: 401, body: '{"error":{"message":"Unauthorized"}}' };

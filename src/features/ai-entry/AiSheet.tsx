@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/fields/TextField';
@@ -13,6 +13,8 @@ import { useAiSetup, useRequestPreview } from '../../context/ai';
 import { useServices } from '../../context/Services';
 import { usePalette } from '../../design/theme';
 import { describeProblem } from '../../i18n/problems';
+import { bestEffort } from '../../log/log';
+import { findUnsentBill } from '../../services/aiChecks';
 import { requestDraft, setupProblem } from '../../services/aiEntry';
 import { useRequest } from './useRequest';
 import { useSentence } from './useSentence';
@@ -29,12 +31,14 @@ export function AiSheet({ onClose }: { onClose: () => void }): ReactElement {
   const setup = useAiSetup().data;
   const obstacle = setup && setupProblem(setup);
   const notReady = obstacle && describeProblem(obstacle);
+  useEffect(() => void bestEffort('prepare AI Entry', () => ports.ai.prepare()), [ports]);
 
   async function send(signal: AbortSignal): Promise<void> {
     const draft = await requestDraft(ports, text, signal);
+    const unsent = await findUnsentBill(ports, text, draft);
     if (signal.aborted) return;
     onClose();
-    navigation.navigate('Draft', { text, draft });
+    navigation.navigate('Draft', { text, draft, unsent });
   }
 
   function onText(typed: string): void {

@@ -4,15 +4,12 @@ import { optionsOf } from '../../components/fields/SelectField';
 import { Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Segments } from '../../components/Segments';
-import { Loaded } from '../../components/states';
-import { useSnapshot } from '../../context/queries';
 import { useServices } from '../../context/Services';
 import type { BillFormValues } from '../../domain/bill/billForm';
 import { decimalText } from '../../domain/money/amounts';
-import type { Draft } from '../../formats/ai/draft';
 import { figuresIn } from '../../formats/ai/sentence';
 import { formatDay } from '../../i18n/format';
-import { findUnsentBill, type UnsentBill } from '../../services/aiChecks';
+import { type UnsentBill } from '../../services/aiChecks';
 import type { RouteProps } from '../routes';
 import { BillDraft } from './BillDraft';
 import { PaymentDraft, type TypedPayment } from './PaymentDraft';
@@ -20,17 +17,13 @@ import { PaymentDraft, type TypedPayment } from './PaymentDraft';
 const KINDS = ['bill', 'payment'] as const;
 type Kind = (typeof KINDS)[number];
 
-export function DraftContainer({ route: { params } }: RouteProps<'Draft'>): ReactElement {
-  const start = useSnapshot(async (ports) => ({ unsent: await findUnsentBill(ports, params.text, params.draft) }));
-  return <Loaded query={start}>{({ unsent }) => <DraftForms {...params} unsent={unsent} />}</Loaded>;
-}
-
 interface Typed {
   bill?: BillFormValues;
   payment?: TypedPayment;
 }
 
-function DraftForms({ text, draft, unsent }: { text: string; draft: Draft; unsent: UnsentBill | null }): ReactElement {
+export function DraftContainer({ route }: RouteProps<'Draft'>): ReactElement {
+  const { text, draft, unsent } = route.params;
   const { t } = useTranslation();
   const { ports, today } = useServices();
   const { grouping, decimalMark } = ports.locale;

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BelowFold } from '../../components/BelowFold';
 import { Button } from '../../components/Button';
 import { Scroll } from '../../components/Screen';
+import { type HomeOverview } from '../../services/home';
 import type { HomeLimits } from '../../services/homeSections/settled';
 import { NoBills } from '../bills/NoBills';
 import { CatchUpQuestions } from '../series/CatchUpQuestions';
@@ -18,9 +18,22 @@ interface HomeScreenProps extends OpenRowsProps {
   onMore: (list: keyof HomeLimits) => void;
 }
 
+const LowerSections = memo(function LowerSections({ overview, onPay }: OpenRowsProps): ReactElement {
+  return (
+    <>
+      {overview.sections.slice(1).map((section) => (
+        <BillSection key={section.name} overview={overview} section={section} onPay={onPay} />
+      ))}
+      {overview.needsBackup && <BackupPrompt />}
+    </>
+  );
+});
+
 export const HomeScreen = memo(function HomeScreen({ overview, onPay, onMore }: HomeScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // What lies past the first screenful follows it, at launch and after each change.
+  const below = useDeferredValue<HomeOverview | null>(overview, null);
   if (overview.isEmpty) {
     return (
       <NoBills onAddBill={() => navigation.navigate('BillForm')}>
@@ -29,9 +42,7 @@ export const HomeScreen = memo(function HomeScreen({ overview, onPay, onMore }: 
     );
   }
 
-  const [first, ...others] = overview.sections.map((section) => (
-    <BillSection key={section.name} overview={overview} section={section} onPay={onPay} />
-  ));
+  const [first] = overview.sections;
   return (
     <Scroll>
       <CatchUpQuestions />
@@ -42,11 +53,8 @@ export const HomeScreen = memo(function HomeScreen({ overview, onPay, onMore }: 
       {overview.autopaid.count > 0 && <Autopaid overview={overview} onMore={() => onMore('autopaid')} />}
       {overview.toConfirm.count > 0 && <ToConfirm overview={overview} onMore={() => onMore('toConfirm')} />}
       {overview.nextUp && <NextUp key={overview.nextUp.id} overview={overview} bill={overview.nextUp} onPay={onPay} />}
-      {first}
-      <BelowFold>
-        {others}
-        {overview.needsBackup && <BackupPrompt />}
-      </BelowFold>
+      {first && <BillSection overview={overview} section={first} onPay={onPay} />}
+      {below && <LowerSections overview={below} onPay={onPay} />}
     </Scroll>
   );
 });

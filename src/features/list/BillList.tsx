@@ -5,7 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { CardCell } from '../../components/CardCell';
 import { DRAW_DISTANCE, FIRST_PASS, FROM_THE_TOP } from '../../components/CardList';
 import { layout, Stack } from '../../components/layout';
-import { restoreReadingOrder } from '../../components/readingOrder';
+import { isSteppingThrough, restoreReadingOrder } from '../../components/readingOrder';
 import type { Listing } from '../../context/billList';
 import { useServices } from '../../context/Services';
 import { GUTTER } from '../../design/tokens';
@@ -102,7 +102,7 @@ export const BillList = memo(function BillList(props: BillListProps): ReactEleme
   );
 
   return (
-    <View ref={frame} onFocus={() => setBrowsed(name)} style={[layout.fill, layout.capped]}>
+    <View ref={frame} onFocus={() => isSteppingThrough() && setBrowsed(name)} style={[layout.fill, layout.capped]}>
       <FlashList
         ref={list}
         data={items}

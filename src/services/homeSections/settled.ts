@@ -7,7 +7,7 @@ import { daysBetween } from '../../domain/calendar/days';
 import { duesNow } from '../../domain/dues/dues';
 import type { Bill, Day, Payment } from '../../domain/records';
 import { RECENTLY_PAID_DAYS } from '../../domain/search/filters';
-import { Places } from './places';
+import type { Places } from './places';
 import { tally, type HomeSection, type Tally } from './section';
 
 const ROWS = 3;
@@ -47,24 +47,32 @@ async function readAutopaid(sql: Sql, limit: number): Promise<AutomaticPayment[]
   });
 }
 
-/** What has been paid, in full or in part. */
-export async function readSettled(sql: Sql, today: Day, limits: HomeLimits, places: Places): Promise<Settled> {
+/** What has been paid, in full or in part. It is read while the more urgent bills are still being placed. */
+export async function readSettled(
+  sql: Sql,
+  today: Day,
+  limits: HomeLimits,
+  placing: Promise<Places>,
+): Promise<Settled> {
   const isPartial = (bill: Bill): boolean => bill.paidAmount > 0 && bill.remaining > 0;
   const isRecent = ({ remaining, lastPaidOn }: Bill): boolean =>
     remaining === 0 && lastPaidOn !== null && daysBetween(lastPaidOn, today) <= RECENTLY_PAID_DAYS;
   const partial = { partialOnly: true };
   const recent = { recentlyPaid: true };
   // Each list is read with room for those of its bills that may have a place already.
-  const [estimates, estimateTotals, payments, paymentTotals, partials, partialTotals, paid, paidTotals] =
+  const [estimates, estimateTotals, payments, paymentTotals, partials, partialTotals, paid, paidTotals, places] =
     await Promise.all([
       paidEstimates(sql, limits.toConfirm),
       sumPaidEstimates(sql),
       readAutopaid(sql, limits.autopaid + limits.toConfirm),
       sumUnseenPayments(sql),
-      firstBills(sql, billsMatching(partial, today), ROWS + places.count(isPartial) + limits.autopaid),
+      placing.then((above) =>
+        firstBills(sql, billsMatching(partial, today), ROWS + above.count(isPartial) + limits.autopaid),
+      ),
       sumBills(sql, billsMatching(partial, today), 'remaining'),
       latestPaidBills(sql, billsMatching(recent, today), ROWS + limits.autopaid + limits.toConfirm),
       sumBills(sql, billsMatching(recent, today), 'paid_amount'),
+      placing,
     ]);
 
   const toConfirm = places.takeBills(estimates, limits.toConfirm);
