@@ -12,6 +12,7 @@ import {
 import { USUAL_RECURRENCES } from '../domain/series/repeat';
 import { IN_DUE_ORDER, IS_OPEN, IS_PAID, selectBills } from './bills';
 import type { Sql } from './database';
+import { billsHolding } from './search';
 import { allOf, term, type Selection } from './selection';
 import { LISTED } from './table';
 
@@ -24,13 +25,6 @@ function inStatuses(statuses: readonly Status[], today: Day): Selection {
   const status = `CASE WHEN ${IS_PAID} THEN 'paid' WHEN due_date < ? THEN 'overdue'
     WHEN paid_amount > 0 THEN 'partial' ELSE 'unpaid' END`;
   return term(`${status} IN (${LISTED})`, today, JSON.stringify(statuses));
-}
-
-function matching(sought: SearchTerm): Selection {
-  if (typeof sought !== 'string') return term(`id IN (${LISTED})`, JSON.stringify(sought.billIds));
-  // instr, unlike LIKE, gives no character a special meaning.
-  const inReferences = 'SELECT bill_id FROM payments WHERE search_text IS NOT NULL AND instr(search_text, ?)';
-  return term(`(instr(search_text, ?) OR id IN (${inReferences}))`, sought, sought);
 }
 
 /** The filters that read the same on a bill and on a series. */
@@ -56,7 +50,7 @@ export function billTerms(filter: BillFilter, today: Day, sought: readonly Searc
     seriesId !== undefined && term('series_id = ?', seriesId),
     partialOnly && term('paid_amount > 0'),
     recentlyPaid && term(`${IS_PAID} AND last_paid_on >= ?`, addDays(today, -RECENTLY_PAID_DAYS)),
-    ...sought.map(matching),
+    billsHolding(sought),
   );
 }
 

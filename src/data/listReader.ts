@@ -4,11 +4,12 @@ import { mergeTotals, totalDues, type DueTotal } from '../domain/dues/totals';
 import type { Day } from '../domain/records';
 import { filterRange, hasEnd, isOpenOnly, overlapOf, type BillFilter, type SearchTerm } from '../domain/search/filters';
 import { listBill, type ListedBill, type ListView } from '../domain/search/listing';
-import { billTerms, countBills, dueWithin, IS_PAID_IN_ORDER, templateTerms } from './billQueries';
+import { billTerms, dueWithin, IS_PAID_IN_ORDER, templateTerms } from './billQueries';
 import { HAS_PLAN, IS_OPEN } from './bills';
 import type { Sql } from './database';
 import { sumPlainBills, type DueQuery } from './dues';
 import { billsInInstalments, seriesExpectedBy, seriesWithBills } from './listQueries';
+import { searchBills } from './search';
 import { allOf, term, type Selection } from './selection';
 
 export interface ListScope {
@@ -23,7 +24,8 @@ export interface ListReader {
   range: DueQuery;
   /** The bills in instalments. Their rows' days are in no index, so they are placed apart from the rest. */
   plans: ListedBill[];
-  count(): Promise<number>;
+  /** How many rows a search finds. Undefined without one. */
+  found: number | undefined;
   /** By month: the dues of stored bills on those days. */
   stored(days: DayRange, openOnly?: boolean): Promise<DueTotal[]>;
   /** By month: the periods that have no bill yet. `spans` are in order. */
@@ -40,18 +42,21 @@ export async function listReader(sql: Sql, scope: ListScope, today: Day): Promis
   const { view, filter, sought } = scope;
   const { seriesId, statuses = [] } = filter;
   const range = { ...filterRange(filter, today), openOnly: view === 'open' || isOpenOnly(filter) };
-  const chosen = allOf(
+  const inView = allOf(
     view === 'open' && term(IS_OPEN),
     view === 'paid' && term(IS_PAID_IN_ORDER),
-    billTerms(filter, today, sought),
+    billTerms(filter, today),
   );
+  const plainInRange = allOf(dueWithin(range), term(`NOT ${HAS_PLAN}`));
+  const found = sought.length > 0 ? await searchBills(sql, sought, inView, plainInRange) : undefined;
+  const chosen = allOf(inView, found?.bills);
   const plans = (await billsInInstalments(sql, chosen)).flatMap((bill) => listBill(bill, range, today) ?? []);
 
   return {
     chosen,
     range,
     plans,
-    count: async () => plans.length + (await countBills(sql, allOf(dueWithin(range), chosen, term(`NOT ${HAS_PLAN}`)))),
+    found: found && found.count + plans.length,
     async stored(days, openOnly = range.openOnly) {
       const { from, to } = overlapOf(days, range);
       const counts = ({ day, remaining }: BillDue): boolean => day >= from && day <= to && (!openOnly || remaining > 0);

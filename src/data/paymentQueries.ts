@@ -52,7 +52,7 @@ export async function sumPayments(
   const totals = await selectItems<PaymentTotal>(
     sql,
     `SELECT json_object('key', ${key}, 'currency', b.currency, 'amount', sum(p.amount), 'count', count(*)) AS item
-     FROM ${JOINED} WHERE ${test} GROUP BY b.currency, ${key}`,
+     FROM ${JOINED} WHERE ${test} GROUP BY ${by ? `${key}, ` : ''}b.currency`,
     params,
   );
   return by === 'company' ? mergeSpellings(totals) : totals;

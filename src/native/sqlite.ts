@@ -5,7 +5,8 @@ import type { SqlDriver, SqlValue } from './contracts/database';
 export const DATABASE_NAME = 'bills.db';
 export const REPLACEMENT_NAME = 'replacement.db';
 
-const MOST_STATEMENTS = 100;
+/** A visit to every screen prepares about 120. */
+const MOST_STATEMENTS = 300;
 
 /** Every call crosses to another thread, so statements are prepared once. */
 export async function openSqlite(name: string, removeFiles: (name: string) => Promise<void>): Promise<SqlDriver> {

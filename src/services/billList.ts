@@ -67,11 +67,6 @@ async function readRows(
   return { rows: newestFirst ? rows.reverse() : rows, next };
 }
 
-/** Of a list that fits on one page. Adding them up here spares a search a second pass over every note. */
-function allDues(rows: BillDue[], { plans }: ListReader): BillDue[] {
-  return [...rows.filter(({ source }) => source.instalments.length === 0), ...plans.flatMap(({ dues }) => dues)];
-}
-
 async function readBills(
   sql: Sql,
   scope: ListScope,
@@ -87,9 +82,7 @@ async function readBills(
   // Where the headline or a date filter needs every month's sum, the first page takes its own from those.
   const addsAll = after === null && (addsUpList(scope) || hasEnd(reader.range));
   const [stored, expected] = await Promise.all([
-    after === null && next === null
-      ? totalDues(allDues(rows, reader), 'month')
-      : reader.stored(addsAll ? reader.range : ofRows),
+    reader.stored(addsAll ? reader.range : ofRows),
     // Expected periods never end, so without a date filter they add no month of their own.
     reader.expected(hasEnd(reader.range) ? [reader.range] : spans),
   ]);
@@ -105,8 +98,7 @@ async function readBills(
     ).filter(isShown),
   };
   if (after !== null) return page;
-  if (scope.sought.length > 0)
-    return { ...page, summary: { kind: 'found', totals: [], count: next ? await reader.count() : rows.length } };
+  if (reader.found !== undefined) return { ...page, summary: { kind: 'found', totals: [], count: reader.found } };
   const summary = addsAll
     ? summariseBills(sql, scope, reader, { stored, expected }, today)
     : summariseHistory(sql, scope, today);

@@ -27,24 +27,18 @@ export interface HomeOverview extends RowContext, Urgent, Settled {
 export function loadHome(ports: Ports, today: Day, limits = FIRST_LIMITS): Promise<HomeOverview> {
   return ports.db.read(async (sql) => {
     // Asked all at once, since each answer is a trip to another thread.
-    const [context, paydays, offerAnswered, { changedSince }, any, premature] = await Promise.all([
-      readRowContext(sql, today),
-      listPaydays(sql),
+    const places = new Places(today);
+    const around = Promise.all([readRowContext(sql, today), listPaydays(sql)]);
+    const placing = around.then((found) => readUrgent(sql, ...found, places));
+    const placed = placing.then(() => places);
+    const [[context, paydays], urgent, settled, offerAnswered, { changedSince }, any, premature] = await Promise.all([
+      around,
+      placing,
+      readSettled(sql, today, limits, placed),
       paydayOfferAnswered.read(sql),
       readDeviceState(sql),
       hasBills(sql),
       prematurePayments(sql, today),
-    ]);
-    const places = new Places(today);
-    const placing = readUrgent(sql, context, paydays, places);
-    const [urgent, settled] = await Promise.all([
-      placing,
-      readSettled(
-        sql,
-        today,
-        limits,
-        placing.then(() => places),
-      ),
     ]);
     const caughtUp = latestCatchUp(ports);
     return {

@@ -5,6 +5,8 @@ import { openHome } from '../../test/support/home';
 import { wholeList } from '../../test/support/listShortcuts';
 import { driverOf, openMemory } from '../../test/support/sqlite';
 import { MIGRATIONS } from '../data/migrations';
+import { addDays } from '../domain/calendar/days';
+import { sumOf } from '../domain/collections';
 import { Vocabulary } from '../domain/search/vocabulary';
 import { deletePayment, editPayment } from './payments';
 import { undo } from './undo';
@@ -143,4 +145,39 @@ it('agrees with trying every single mistake', () => {
     }),
     { numRuns: 300 },
   );
+});
+
+describe('among more bills than a search lists by number', () => {
+  const bills = Array.from({ length: 1500 }, (_, index) => ({
+    title: `${['Water', 'Gas'][index % 2]} ${index}`,
+    amount: 10,
+    dueDate: addDays('2023-01-01', index),
+    paid: [[index % 5 ? 10 : 4, '2023-01-01', { reference: index % 3 ? `Giro ${index}` : 'For the water too' }]],
+  }));
+  let home;
+  beforeAll(async () => {
+    home = await openHome();
+    await home.restore(backupOf(bills));
+  });
+
+  it.each([
+    ['gas', 'all', 750],
+    ['water', 'all', 1000],
+    ['giro', 'all', 1000],
+    ['giro 1', 'all', 514],
+    ['gas giro', 'all', 500],
+    ['gas water', 'all', 250],
+    ['water', 'paid', 800],
+    ['water', 'open', 200],
+  ])('finds, counts and adds up "%s" in %s', async (typed, view, count) => {
+    const wanted = bills
+      .filter(({ paid: [[amount]] }) => view === 'all' || (amount === 10) === (view === 'paid'))
+      .filter(({ title, paid: [[, , { reference }]] }) =>
+        typed.split(' ').every((word) => `${title} ${reference}`.toLowerCase().includes(word)),
+      );
+    const { titles, summary, pages } = await wholeList(home, { typed, view });
+    const months = new Map(pages.flatMap((page) => page.months).map(({ key, amount }) => [key, amount]));
+    expect(view === 'paid' ? titles.reverse() : titles).toEqual(wanted.map(({ title }) => title));
+    expect([summary.count, sumOf([...months.values()], (amount) => amount)]).toEqual([count, count * 1000]);
+  });
 });

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BelowFold } from '../../components/BelowFold';
 import { Button } from '../../components/Button';
 import { FormCalendar, FormSelect, FormText } from '../../components/fields/bound';
 import { CURRENCY_OPTIONS } from '../../components/fields/SelectField';
@@ -107,18 +108,19 @@ export function BillForm({
         hint={stored?.bill.instalments.length ? t('billForm.instalmentHint') : undefined}
       />
       <ScheduleFields control={control} stored={stored} />
-
       <FormCategory control={control} name="category" categories={categories} onChosen={guesses.onCategoryChosen} />
-      <RareFields control={control} initial={initial} />
-      {isQuick && (
-        <Button
-          kind="tonal"
-          icon="plus"
-          label={t('billForm.addAnother')}
-          onPress={() => flow.run(handleSubmit(onAddAnother))}
-        />
-      )}
-      {footer?.(flow)}
+      <BelowFold>
+        <RareFields control={control} initial={initial} />
+        {isQuick && (
+          <Button
+            kind="tonal"
+            icon="plus"
+            label={t('billForm.addAnother')}
+            onPress={() => flow.run(handleSubmit(onAddAnother))}
+          />
+        )}
+        {footer?.(flow)}
+      </BelowFold>
     </FormScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BelowFold } from '../../components/BelowFold';
 import { BillTile } from '../../components/BillTile';
 import { Button } from '../../components/Button';
 import { Inline, layout, RowGroup, Section, Stack } from '../../components/layout';
@@ -60,9 +61,11 @@ export function BillScreen({ details, onSkip, onDelete }: BillScreenProps): Reac
           onPress={() => navigation.navigate('Statement', { billId: bill.id })}
         />
       </RowGroup>
-      <SeriesSection details={details} onSkip={onSkip} />
-      <Facts details={details} />
-      <Button kind="danger" icon="trash-2" label={t('actions.delete')} onPress={onDelete} />
+      <BelowFold>
+        <SeriesSection details={details} onSkip={onSkip} />
+        <Facts details={details} />
+        <Button kind="danger" icon="trash-2" label={t('actions.delete')} onPress={onDelete} />
+      </BelowFold>
     </Scroll>
   );
 }

@@ -3,12 +3,12 @@ import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Scroll } from '../../components/Screen';
-import { type HomeOverview } from '../../services/home';
+import type { HomeOverview } from '../../services/home';
 import type { HomeLimits } from '../../services/homeSections/settled';
 import { NoBills } from '../bills/NoBills';
 import { CatchUpQuestions } from '../series/CatchUpQuestions';
 import { Autopaid, ToConfirm } from './Autopaid';
-import { BillSection } from './BillSection';
+import { BillSection, SectionRows } from './BillSection';
 import { Headline } from './Headline';
 import { NextUp } from './NextUp';
 import { BackupPrompt, CatchUpFailed, PaydayOffer, PrematurePayments } from './notices';
@@ -22,7 +22,9 @@ const LowerSections = memo(function LowerSections({ overview, onPay }: OpenRowsP
   return (
     <>
       {overview.sections.slice(1).map((section) => (
-        <BillSection key={section.name} overview={overview} section={section} onPay={onPay} />
+        <BillSection key={section.name} overview={overview} section={section}>
+          <SectionRows overview={overview} section={section} onPay={onPay} />
+        </BillSection>
       ))}
       {overview.needsBackup && <BackupPrompt />}
     </>
@@ -53,7 +55,11 @@ export const HomeScreen = memo(function HomeScreen({ overview, onPay, onMore }: 
       {overview.autopaid.count > 0 && <Autopaid overview={overview} onMore={() => onMore('autopaid')} />}
       {overview.toConfirm.count > 0 && <ToConfirm overview={overview} onMore={() => onMore('toConfirm')} />}
       {overview.nextUp && <NextUp key={overview.nextUp.id} overview={overview} bill={overview.nextUp} onPay={onPay} />}
-      {first && <BillSection overview={overview} section={first} onPay={onPay} />}
+      {first && (
+        <BillSection overview={overview} section={first}>
+          {below?.sections[0] && <SectionRows overview={below} section={below.sections[0]} onPay={onPay} />}
+        </BillSection>
+      )}
       {below && <LowerSections overview={below} onPay={onPay} />}
     </Scroll>
   );

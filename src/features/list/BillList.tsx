@@ -1,11 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { CardCell } from '../../components/CardCell';
-import { DRAW_DISTANCE, FIRST_PASS, FROM_THE_TOP } from '../../components/CardList';
 import { layout, Stack } from '../../components/layout';
-import { isSteppingThrough, restoreReadingOrder } from '../../components/readingOrder';
+import { useRowsInSight } from '../../components/useRowsInSight';
 import type { Listing } from '../../context/billList';
 import { useServices } from '../../context/Services';
 import { GUTTER } from '../../design/tokens';
@@ -23,7 +22,7 @@ import { SeriesRow } from './SeriesRow';
 import type { ListChoices } from './useListChoices';
 import { usePlace } from './usePlace';
 
-interface BillListProps extends Listing, Pick<ListChoices, 'setView' | 'setFilter' | 'clear'> {
+interface BillListProps extends Listing, Pick<ListChoices, 'browse' | 'narrow' | 'setFilter' | 'clear'> {
   categories: ReadonlyMap<string, Category>;
   settings: Settings;
   /** Null unless bills are being selected. */
@@ -50,11 +49,9 @@ export const BillList = memo(function BillList(props: BillListProps): ReactEleme
   const { t } = useTranslation();
   const { today } = useServices();
   const list = useRef<FlashListRef<ListItem>>(null);
-  const frame = useRef<View>(null);
   const items = useMemo(() => listItems(pages, request, today), [pages, request, today]);
   const name = JSON.stringify(request);
-  // Until it is scrolled or tabbed into, only the rows in sight are drawn, which keeps a keystroke cheap.
-  const [browsed, setBrowsed] = useState<string>();
+  const inSight = useRowsInSight(name);
   const notePlace = usePlace(list, name, request.words.length > 0, items);
 
   function cellOf(item: CellItem): ReactElement {
@@ -102,8 +99,9 @@ export const BillList = memo(function BillList(props: BillListProps): ReactEleme
   );
 
   return (
-    <View ref={frame} onFocus={() => isSteppingThrough() && setBrowsed(name)} style={[layout.fill, layout.capped]}>
+    <View {...inSight.frame} style={[layout.fill, layout.capped]}>
       <FlashList
+        {...inSight.list}
         ref={list}
         data={items}
         keyExtractor={({ key }) => key}
@@ -111,23 +109,21 @@ export const BillList = memo(function BillList(props: BillListProps): ReactEleme
         renderItem={renderItem}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          isSearching ? null : <NoRows request={request} clear={props.clear} setView={props.setView} />
+          isSearching ? null : (
+            <NoRows request={request} clear={props.clear} browse={props.browse} narrow={props.narrow} />
+          )
         }
-        maintainVisibleContentPosition={FROM_THE_TOP}
-        drawDistance={browsed === name ? DRAW_DISTANCE : 0}
         maxItemsInRecyclePool={1}
-        overrideProps={FIRST_PASS}
         keyboardShouldPersistTaps="handled"
         // A browser takes every scroll for a drag, even the one that a new search causes.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         contentContainerStyle={styles.content}
-        onScroll={({ nativeEvent }) => {
+        onScroll={(event) => {
           notePlace();
-          if (nativeEvent.contentOffset.y > 0) setBrowsed(name);
+          inSight.list.onScroll(event);
         }}
         onEndReached={props.loadMore}
         onEndReachedThreshold={0.5}
-        onCommitLayoutEffect={() => restoreReadingOrder(frame.current)}
       />
     </View>
   );

@@ -72,7 +72,8 @@ export function BillListContainer({ route }: BottomTabScreenProps<TabRoutes, 'Bi
             settings={settings}
             selected={selected}
             onToggle={toggle}
-            setView={choices.setView}
+            browse={choices.browse}
+            narrow={choices.narrow}
             setFilter={choices.setFilter}
             clear={choices.clear}
           />

@@ -13,15 +13,16 @@ const ICONS = { open: 'check-circle', paid: 'clock', recurring: 'repeat' } as co
 export function NoRows({
   request,
   clear,
-  setView,
-}: { request: ListRequest } & Pick<ListChoices, 'clear' | 'setView'>): ReactElement {
+  browse,
+  narrow,
+}: { request: ListRequest } & Pick<ListChoices, 'clear' | 'browse' | 'narrow'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { view, filter, words } = request;
   if (view === 'all' || activeFilters(filter).length + words.length > 0) {
     return (
       <EmptyState icon="search" title={t('list.noMatchTitle')} text={t('list.noMatch')}>
-        {view !== 'all' && <Button kind="tonal" label={t('list.lookInAll')} onPress={() => setView('all')} />}
+        {view !== 'all' && <Button kind="tonal" label={t('list.lookInAll')} onPress={() => narrow('all')} />}
         <Button kind={view === 'all' ? 'tonal' : 'text'} label={t('list.clearAll')} onPress={clear} />
       </EmptyState>
     );
@@ -29,7 +30,7 @@ export function NoRows({
   return (
     <EmptyState icon={ICONS[view]} title={t(`list.none.${view}`)} text={t(`list.noneHint.${view}`)}>
       {view === 'paid' ? (
-        <Button kind="tonal" label={t('list.showOpen')} onPress={() => setView('open')} />
+        <Button kind="tonal" label={t('list.showOpen')} onPress={() => browse('open')} />
       ) : (
         <Button kind="tonal" label={t('list.addAnother')} onPress={() => navigation.navigate('BillForm')} />
       )}

@@ -10,6 +10,9 @@ export interface ListChoices {
   words: string[];
   filter: BillFilter;
   setView: (view: ListView) => void;
+  /** What `setView` does without a search or filter, and with one. Unlike it, these two never change. */
+  browse: (view: ListView) => void;
+  narrow: (view: ListView) => void;
   setText: (text: string) => void;
   setFilter: (filter: BillFilter) => void;
   clear: () => void;
@@ -57,5 +60,16 @@ export function useListChoices(
   const isNarrowed = words.length + activeFilters(filter).length > 0;
   if (!isNarrowed && narrowed) setNarrowed(undefined);
   const view = isNarrowed ? (narrowed ?? (filter.recentlyPaid ? 'paid' : 'all')) : browsed;
-  return { view, text, words, filter, setView: isNarrowed ? setNarrowed : setBrowsed, setText, setFilter, clear };
+  return {
+    view,
+    text,
+    words,
+    filter,
+    setView: isNarrowed ? setNarrowed : setBrowsed,
+    browse: setBrowsed,
+    narrow: setNarrowed,
+    setText,
+    setFilter,
+    clear,
+  };
 }

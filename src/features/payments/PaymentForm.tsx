@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { BelowFold } from '../../components/BelowFold';
 import { FormCalendar, FormSelect, FormText } from '../../components/fields/bound';
 import { optionsOf } from '../../components/fields/SelectField';
 import { useValidatedForm } from '../../components/fields/useValidatedForm';
@@ -120,17 +121,19 @@ export function PaymentForm({
         label={t('payment.method')}
         options={optionsOf(METHODS, (method) => t(`method.${method}`))}
       />
-      <FormText
-        control={control}
-        name="reference"
-        optional
-        label={t('payment.reference')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <FormText control={control} name="notes" optional multiline label={t('payment.notes')} />
-      <ReceiptsField stored={editing?.attachments ?? []} value={receipts} onChange={changeReceipts} />
-      {footer?.(flow)}
+      <BelowFold>
+        <FormText
+          control={control}
+          name="reference"
+          optional
+          label={t('payment.reference')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <FormText control={control} name="notes" optional multiline label={t('payment.notes')} />
+        <ReceiptsField stored={editing?.attachments ?? []} value={receipts} onChange={changeReceipts} />
+        {footer?.(flow)}
+      </BelowFold>
     </FormScreen>
   );
 }

@@ -40,12 +40,13 @@ export async function readUrgent(
   const soon = { from: today, to: addDays(today, settings.dueSoonDays), openOnly: true };
   const coming = { ...soon, to: [horizon.until, horizon.chartUntil].reduce(laterOf, soon.to) };
   const reader = dueReader(sql, { ...coming, from: FIRST_DAY }, today);
-  const [lateTotals, comingByDay, lateDues, soonDues, plans, [firstOpen]] = await Promise.all([
+  const [lateTotals, comingByDay, lateDues, soonDues, plans, oldest, [firstOpen]] = await Promise.all([
     reader.totals(late),
     reader.totals(coming, 'day'),
     reader.list(late, DUES_READ),
     reader.list(soon, DUES_READ),
     billsInInstalments(sql, term(IS_OPEN)),
+    oldestArrears(sql, today, URGENT_ROWS + 1),
     openBillsDueFrom(sql, FIRST_DAY, 1),
   ]);
 
@@ -63,7 +64,6 @@ export async function readUrgent(
   async function overdueGroups(): Promise<Due[][]> {
     const firstGroups = (dues: Due[]): Due[][] => bySeries(places.free(dues)).slice(0, URGENT_ROWS);
     if (lateDues.length < DUES_READ) return firstGroups(lateDues);
-    const oldest = await oldestArrears(sql, today, URGENT_ROWS + 1);
     return Promise.all(
       firstGroups([...lateDues, ...oldest.flatMap((bill) => duesNow(bill, today))]).map((dues) => {
         const seriesId = dues[0] && seriesIdOf(dues[0]);
