@@ -30,6 +30,11 @@ export function noteBackup(sql: Sql, begunAt: Instant, at: Instant): Promise<voi
   );
 }
 
+/** The records are now those of a backup that was made then. */
+export function noteRestored(sql: Sql, madeAt: Instant): Promise<void> {
+  return sql.run('UPDATE device_state SET last_backup_at = ?, changed_since = NULL', [madeAt]);
+}
+
 export function noteApiKey(sql: Sql, stored: boolean): Promise<void> {
   return sql.run('UPDATE device_state SET has_api_key = ?', [Number(stored)]);
 }

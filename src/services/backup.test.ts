@@ -73,6 +73,20 @@ it('does not count a change made while it was being written as backed up', async
   expect((await loadDataStatus(home.ports)).changedSince).not.toBeNull();
 });
 
+it('counts as the last backup on the device that restores it, until something changes there', async () => {
+  const id = await home.add();
+  const moved = await openHome({ today: '2027-04-02' });
+  await moved.add();
+  await moved.restore(await home.backUp());
+  const lastBackupAt = home.ports.now().toISOString();
+  expect(await loadDataStatus(moved.ports)).toMatchObject({ lastBackupAt, changedSince: null });
+  await moved.pay(id, 100);
+  expect(await loadDataStatus(moved.ports)).toMatchObject({
+    lastBackupAt,
+    changedSince: moved.ports.now().toISOString(),
+  });
+});
+
 it('is made when the database cannot be written', async () => {
   await home.add();
   home.sqlite.exec('PRAGMA query_only = ON');

@@ -77,7 +77,15 @@ describe('a household of 15 bills', () => {
         count: 14,
         totals: [{ count: 16, remaining: 546225, overdue: 546225 }],
       });
-      expect(await lines(home, { filter })).toContain('Dentist 45000');
+      expect(await lines(home, { filter, typed: 'dentist' })).toEqual([
+        '2027-01 15000',
+        'Dentist 15000',
+        '2027-02 15000',
+        '1 instalments 15000',
+        '2027-03 15000',
+        '1 instalments 15000',
+      ]);
+      expect((await wholeList(home, { filter, typed: 'dentist' })).rows).toMatchObject([{ overdue: 45000 }]);
       const open = await wholeList(home, { view: 'open' });
       expect(open.summary.totals[0].overdue).toBe(546225);
       expect(await loadOpenUntil(home.ports, open.request, '2027-03-19', home.today())).toHaveLength(14);
@@ -289,6 +297,13 @@ describe('against a naive reference', () => {
                 sumOf(parts, ({ amount }) => amount),
                 sumOf(parts, ({ left }) => left),
               ]);
+              const isOwn = (month, currency) => month === total.key && currency === total.currency;
+              const under = [
+                ...rows.filter(({ day, source }) => isOwn(day.slice(0, 7), source.currency)),
+                pages.flatMap(({ otherParts }) => otherParts).find(({ key, currency }) => isOwn(key, currency)),
+              ];
+              expect(sumOf(under, (line) => line?.amount ?? 0)).toBe(total.amount);
+              expect(sumOf(under, (line) => line?.remaining ?? 0)).toBe(total.remaining);
             }
           }
           for (const total of (await wholeList(home, { pageSize: 3 })).pages.flatMap(({ months }) => months)) {

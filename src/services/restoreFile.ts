@@ -1,5 +1,6 @@
 import { allAttachments } from '../data/attachments';
 import type { Sql } from '../data/database';
+import { noteRestored } from '../data/deviceState';
 import { countRecords, type RecordCounts } from '../data/household';
 import { takeRestorePoint } from '../data/restorePoints';
 import { receiptFileName } from '../domain/receipts';
@@ -11,7 +12,7 @@ import { backupFrom } from '../formats/backup/read';
 import { checkFileSize, type SeekableFile } from '../formats/files';
 import { bestEffort } from '../log/log';
 import { catchUp, type CatchUp } from './catchUp';
-import { change, type Device, type Ports } from './ports';
+import { transact, type Device, type Ports } from './ports';
 import { paced, type OnProgress } from './progress';
 import { sweepReceiptFiles } from './receiptFiles';
 import { receiptsOnDevice, replaceRecords } from './restore';
@@ -86,9 +87,10 @@ export async function storeBackup(
 
 /** Takes a restore point and replaces everything, in one transaction. Resolves to what catch-up then added. */
 export async function restoreBackup(ports: Ports, backup: Restorable, onProgress?: OnProgress): Promise<CatchUp> {
-  await change(ports, async (sql, { at, today }) => {
+  await transact(ports, async (sql, { at, today }) => {
     await takeRestorePoint(sql, 'restore', at);
     await storeBackup(ports, sql, backup, today, onProgress);
+    await noteRestored(sql, backup.exportedAt);
   }).finally(() => sweepReceiptFiles(ports));
   // The picker's copy of an archive can be gigabytes.
   await bestEffort('clear temporary files', () => ports.documents.clearTemporary('picked'));

@@ -1,6 +1,6 @@
 import { monthOf, type DayRange } from '../calendar/days';
 import { sumOf } from '../collections';
-import { duesOfBill, type BillDue } from '../dues/dues';
+import { duesOfBill, overdueAmount, type BillDue } from '../dues/dues';
 import type { Bill, Cents, Day, Series } from '../records';
 import { timesPerYear } from '../series/repeat';
 
@@ -10,6 +10,8 @@ export type ListView = (typeof LIST_VIEWS)[number];
 /** What a bill's row says. For several instalments, their sum. */
 export interface ListedRow extends BillDue {
   dueCount: number;
+  /** What is late on the whole bill, in this month and others. */
+  overdue: Cents;
 }
 
 export interface ListedBill {
@@ -21,8 +23,8 @@ export interface ListedBill {
 }
 
 /**
- * A bill has one row, however many instalments it has: those that are late, or else the next, or else all that were paid.
- * Null when none of its dues is in the range.
+ * A bill has one row, however many instalments it has: those that are late, or else the next, or else those paid.
+ * It holds one month's only, so that a month's rows add up to its heading. Null when none of its dues is in the range.
  */
 export function listBill(bill: Bill, range: DayRange & { openOnly?: boolean }, today: Day): ListedBill | null {
   const inRange = duesOfBill(bill, today).filter(({ day }) => day >= range.from && day <= range.to);
@@ -31,7 +33,8 @@ export function listBill(bill: Bill, range: DayRange & { openOnly?: boolean }, t
   const dues = range.openOnly ? open : inRange;
   const lead = open[0] ?? dues.at(-1);
   if (!lead) return null;
-  const shown = late.length > 0 ? late : open.length > 0 ? open.filter(({ day }) => day === lead.day) : dues;
+  const urgent = late.length > 0 ? late : open.length > 0 ? open.filter(({ day }) => day === lead.day) : dues;
+  const shown = urgent.filter(({ day }) => monthOf(day) === monthOf(lead.day));
   return {
     row: {
       ...lead,
@@ -39,9 +42,10 @@ export function listBill(bill: Bill, range: DayRange & { openOnly?: boolean }, t
       remaining: sumOf(shown, ({ remaining }) => remaining),
       part: shown.length === 1 ? lead.part : null,
       dueCount: shown.length,
+      overdue: overdueAmount(bill, today),
     },
     dues,
-    others: dues.filter((due) => monthOf(due.day) !== monthOf(lead.day) || !shown.includes(due)),
+    others: dues.filter((due) => !shown.includes(due)),
   };
 }
 

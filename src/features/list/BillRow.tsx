@@ -26,11 +26,14 @@ interface BillRowProps {
 }
 
 function billWords(row: ListedRow, today: Day, dueSoonDays: number): RowWords {
-  const { company, remaining, currency, autopay } = row.source;
+  const { company, amount, remaining, currency, autopay } = row.source;
   const words = dueWords(row, today, dueSoonDays);
   const more = [
     row.dueCount > 1 && t('home.instalments', { count: row.dueCount }),
-    row.remaining < remaining && t('list.leftInAll', { amount: formatMoney(remaining, currency) }),
+    row.remaining < row.overdue && t('list.overdueInAll', { amount: formatMoney(row.overdue, currency) }),
+    Math.max(row.remaining, row.overdue) < remaining &&
+      t('list.leftInAll', { amount: formatMoney(remaining, currency) }),
+    remaining === 0 && row.amount < amount && t('list.wholeBill', { amount: formatMoney(amount, currency) }),
     row.remaining === 0 && autopay && t('dues.autopay'),
     company ?? false,
   ];

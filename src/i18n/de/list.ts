@@ -23,6 +23,8 @@ export const list: Translation<typeof english> = {
     aMonth: '{{amount}} im Monat',
     aYear: '{{amount}} im Jahr',
     priced: '{{schedule}}, {{amount}}',
+    overdueInAll: 'insgesamt {{amount}} überfällig',
+    wholeBill: 'insgesamt {{amount}}',
     leftInAll: 'insgesamt {{amount}} offen',
     rest: {
       instalments_one: '{{count}} weitere Rate',

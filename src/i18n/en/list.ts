@@ -20,6 +20,8 @@ export const list = {
     aMonth: '{{amount}} a month',
     aYear: '{{amount}} a year',
     priced: '{{schedule}}, {{amount}}',
+    overdueInAll: '{{amount}} overdue in all',
+    wholeBill: '{{amount}} in all',
     leftInAll: '{{amount}} left in all',
     rest: {
       instalments_one: '{{count}} other instalment',

@@ -23,6 +23,8 @@ export const list: Translation<typeof english> = {
     aMonth: '{{amount}} al mes',
     aYear: '{{amount}} al año',
     priced: '{{schedule}}, {{amount}}',
+    overdueInAll: '{{amount}} vencidos en total',
+    wholeBill: '{{amount}} en total',
     leftInAll: 'faltan {{amount}} en total',
     rest: {
       instalments_one: '{{count}} cuota más',
