@@ -42,6 +42,18 @@ for (const [width, textSize] of [
   });
 }
 
+test('no tab breaks an amount of any length at 320 wide', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 720 });
+  for (const amount of [8888.88, 88_888.88, 888_888.88]) {
+    await app.restore(backupOf([{ title: 'Roof', amount, dueDate: TOUR_DAY }]));
+    for (const tab of ['Home', 'Bills', 'Calendar', 'Statistics']) {
+      await app.tab(tab);
+      await expect(app.button(new RegExp(amount.toLocaleString('en-US'))).first()).toBeVisible();
+      expect.soft((await page.evaluate(layoutFaults)).split, `${amount} on ${tab}`).toEqual([]);
+    }
+  }
+});
+
 for (const locale of ['de-DE', 'es-ES']) {
   test.describe(locale, () => {
     test.use({ locale, viewport: { width: 320, height: 720 } });

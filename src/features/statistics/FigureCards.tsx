@@ -96,8 +96,8 @@ function Figure({ tone, icon, label, value, caption, opens }: FigureProps): Reac
   const navigation = useNavigation();
   const palette = usePalette();
   const { card } = useCardStyles();
-  // A long amount takes the whole row instead of breaking in two.
-  const flexBasis = scaled((value.length > 10 ? 240 : 136) * PixelRatio.getFontScale());
+  // Room for each character, so that a long amount takes the whole row instead of breaking in two.
+  const flexBasis = scaled(Math.max(136, 30 + 12 * value.length) * PixelRatio.getFontScale());
   return (
     <Pressable
       role="button"
