@@ -11,6 +11,8 @@ export type Transaction = <T>(work: (sql: SqlDriver) => Promise<T>) => Promise<T
 export interface Database {
   read<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
   write: Transaction;
+  /** A write that replaces whole tables. See `withoutCascades`. */
+  rewrite: Transaction;
   /** Deletes the file, which unlike a transaction needs no free space. The next access finds a new one. */
   wipe(): Promise<void>;
   close(): Promise<void>;
@@ -18,7 +20,22 @@ export interface Database {
   damaged: Promise<void>;
 }
 
-/** `prepare` runs before the first access to a file. */
+/**
+ * Checks links once, before the commit, and leaves foreign keys off. With them on, SQLite empties a table row by row,
+ * and dropping one in order to rebuild it would delete every row that refers to it.
+ */
+export function withoutCascades(driver: SqlDriver, transaction: Transaction): Transaction {
+  return async (work) => {
+    await driver.exec('PRAGMA foreign_keys = OFF');
+    return transaction(async (sql) => {
+      const result = await work(sql);
+      if ((await sql.all('PRAGMA foreign_key_check')).length > 0) throw new Error('A write broke a link');
+      return result;
+    });
+  };
+}
+
+/** `prepare` turns foreign keys on. It runs before the first access to a file, and before the first after a rewrite. */
 export function queuedDatabase(driver: SqlDriver, prepare: (transaction: Transaction) => Promise<void>): Database {
   let tail: Promise<unknown> = Promise.resolve();
   let rollbackOwed = false;
@@ -62,6 +79,11 @@ export function queuedDatabase(driver: SqlDriver, prepare: (transaction: Transac
   return {
     read: (work) => access(() => work(driver)),
     write: (work) => access(() => transaction(work)),
+    rewrite: (work) =>
+      access(() => {
+        prepared = false;
+        return withoutCascades(driver, transaction)(work);
+      }),
     wipe: () =>
       enqueue(() => {
         prepared = false;

@@ -26,7 +26,7 @@ export async function hasBills(sql: Sql): Promise<boolean> {
   return (await sql.all('SELECT 1 FROM bills LIMIT 1')).length > 0;
 }
 
-/** Children first, so that no cascade has to look for them row by row. */
+/** Children first, so that it works with foreign keys on too. */
 export function removeAllRecords(sql: Sql): Promise<void> {
   const tables = ['attachments', 'scheduled_reminders', 'payments', 'bills', 'series', 'paydays', 'categories'];
   return sql.exec(tables.map((table) => `DELETE FROM ${table}`).join(';'));

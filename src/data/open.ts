@@ -1,7 +1,7 @@
 import { BUILT_IN_CATEGORIES, defaultSettings } from '../domain/defaults';
 import { bestEffort } from '../log/log';
 import { putCategories } from './categories';
-import { queuedDatabase, type Database, type Sql, type SqlDriver, type Transaction } from './database';
+import { queuedDatabase, withoutCascades, type Database, type Sql, type SqlDriver, type Transaction } from './database';
 import { MIGRATIONS } from './migrations';
 import { addRestorePoints } from './migrations/003-restore-points';
 import { takeRestorePoint } from './restorePoints';
@@ -26,7 +26,6 @@ export async function openDatabase(
       await takeRestorePoint(sql, 'migration', new Date().toISOString());
     }
     for (const migrate of migrations.slice(version)) await migrate(sql);
-    if ((await sql.all('PRAGMA foreign_key_check')).length > 0) throw new Error('A migration broke a link');
     await sql.exec(`PRAGMA user_version = ${migrations.length}`);
     if (version > 0) return;
     await putCategories(sql, BUILT_IN_CATEGORIES);
@@ -41,11 +40,7 @@ export async function openDatabase(
     await driver.exec(`
       PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
       PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32000;`);
-    if (version < migrations.length) {
-      // With foreign keys on, dropping a table in order to rebuild it would delete every row that refers to it.
-      await driver.exec('PRAGMA foreign_keys = OFF');
-      await transaction((sql) => migrateFrom(version, sql));
-    }
+    if (version < migrations.length) await withoutCascades(driver, transaction)((sql) => migrateFrom(version, sql));
     await driver.exec('PRAGMA foreign_keys = ON');
   }
 

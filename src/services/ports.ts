@@ -56,18 +56,21 @@ export function stampNow(ports: Device): Stamp {
   return { today: dayOf(now), at: now.toISOString(), newId: ports.newId };
 }
 
+type Work<T> = (sql: Sql, stamp: Stamp) => Promise<T>;
+
 /** One transaction, announced after its commit. */
-export async function transact<T>(ports: Ports, work: (sql: Sql, stamp: Stamp) => Promise<T>): Promise<T> {
-  const result = await ports.db.write((sql) => work(sql, stampNow(ports)));
+export async function transact<T>(ports: Ports, work: Work<T>, transaction = ports.db.write): Promise<T> {
+  const result = await transaction((sql) => work(sql, stampNow(ports)));
   ports.changes.announce();
   return result;
 }
 
 /** A transaction that changes what a backup would hold. */
-export function change<T>(ports: Ports, work: (sql: Sql, stamp: Stamp) => Promise<T>): Promise<T> {
-  return transact(ports, async (sql, stamp) => {
+export function change<T>(ports: Ports, work: Work<T>, transaction = ports.db.write): Promise<T> {
+  const noted: Work<T> = async (sql, stamp) => {
     const result = await work(sql, stamp);
     await noteChange(sql, stamp.at);
     return result;
-  });
+  };
+  return transact(ports, noted, transaction);
 }

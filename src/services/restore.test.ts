@@ -132,3 +132,17 @@ it('brings back exactly what was there from every listed point, whatever came be
     ),
     { numRuns: 25 },
   ));
+
+it('keeps links in force after a restore, and after one that was stopped', async () => {
+  const backup = await home.backUp();
+  const breakLink = (write) => write((sql) => sql.run(`UPDATE payments SET bill_id = 'none'`));
+  const stop = () => {
+    throw new Error('Stopped');
+  };
+  await home.restore(backup);
+  await expect(breakLink(home.ports.db.write)).rejects.toThrow(/FOREIGN KEY/);
+  await expect(home.restore(backup, stop)).rejects.toThrow('Stopped');
+  await expect(breakLink(home.ports.db.write)).rejects.toThrow(/FOREIGN KEY/);
+  await expect(breakLink(home.ports.db.rewrite)).rejects.toThrow(/broke a link/);
+  expect(await home.everything()).toEqual(original);
+});

@@ -57,15 +57,21 @@ export function loadRestorePoints(ports: Ports): Promise<RestorePoint[]> {
 
 /** Brings back what a point holds, after taking one of the present records. Resolves to what catch-up then added. */
 export async function goBackTo(ports: Ports, pointId: number, onProgress?: OnProgress): Promise<CatchUp> {
-  await change(ports, async (sql, { at, today }) => {
-    const held = await readSnapshot(sql, pointId);
-    if (held === undefined) throw new Refusal('points.gone');
-    const records = typeof held === 'string' ? readBackup(held, '') : held;
-    const receipts = await (typeof held === 'string' ? receiptsOnDevice(sql, records) : receiptsOfPoint(sql, pointId));
-    // Its records are about to be the present ones, so looking through the points pushes none of the others out.
-    await takeRestorePoint(sql, 'goBack', at, pointId);
-    await replaceRecords(sql, records, receipts, today, onProgress);
-  });
+  await change(
+    ports,
+    async (sql, { at, today }) => {
+      const held = await readSnapshot(sql, pointId);
+      if (held === undefined) throw new Refusal('points.gone');
+      const records = typeof held === 'string' ? readBackup(held, '') : held;
+      const receipts = await (typeof held === 'string'
+        ? receiptsOnDevice(sql, records)
+        : receiptsOfPoint(sql, pointId));
+      // Its records are about to be the present ones, so looking through the points pushes none of the others out.
+      await takeRestorePoint(sql, 'goBack', at, pointId);
+      await replaceRecords(sql, records, receipts, today, onProgress);
+    },
+    ports.db.rewrite,
+  );
   await sweepReceiptFiles(ports);
   return catchUp(ports);
 }

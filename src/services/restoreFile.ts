@@ -87,11 +87,15 @@ export async function storeBackup(
 
 /** Takes a restore point and replaces everything, in one transaction. Resolves to what catch-up then added. */
 export async function restoreBackup(ports: Ports, backup: Restorable, onProgress?: OnProgress): Promise<CatchUp> {
-  await transact(ports, async (sql, { at, today }) => {
-    await takeRestorePoint(sql, 'restore', at);
-    await storeBackup(ports, sql, backup, today, onProgress);
-    await noteRestored(sql, backup.exportedAt);
-  }).finally(() => sweepReceiptFiles(ports));
+  await transact(
+    ports,
+    async (sql, { at, today }) => {
+      await takeRestorePoint(sql, 'restore', at);
+      await storeBackup(ports, sql, backup, today, onProgress);
+      await noteRestored(sql, backup.exportedAt);
+    },
+    ports.db.rewrite,
+  ).finally(() => sweepReceiptFiles(ports));
   // The picker's copy of an archive can be gigabytes.
   await bestEffort('clear temporary files', () => ports.documents.clearTemporary('picked'));
   return catchUp(ports);

@@ -107,6 +107,7 @@ const SIGNS = new Map(
 
 /** The currencies that a sign or code can stand for, the most widely used first. */
 export function currenciesOfSign(typed: string): string[] {
+  if (isCurrency(typed)) return [typed];
   const sign = typed.normalize('NFKC').replace(/\.$/, '');
   if (isCurrency(sign.toUpperCase())) return [sign.toUpperCase()];
   return SIGNS.get(sign.toLowerCase())?.split(' ') ?? [];

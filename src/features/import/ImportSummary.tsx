@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BelowFold } from '../../components/BelowFold';
 import { Toggle } from '../../components/fields/Toggle';
 import { RowGroup, Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
@@ -98,31 +99,36 @@ export function ImportSummary({ report, notice, editing, children }: ImportSumma
         )}
         {children}
       </Stack>
-      <PagedSection title={t('csv.updatesTitle')} items={report.updates}>
-        {(update) => <UpdateLine key={update.key} update={update} editing={editing} />}
-      </PagedSection>
-      <PagedSection title={t('csv.removedBillsTitle')} items={report.removedBills}>
-        {billLine}
-      </PagedSection>
-      <PagedSection title={t('csv.skippedTitle')} items={report.skipped}>
-        {(skipped) => <SkippedLine key={skipped.source.key} skipped={skipped} editing={editing} />}
-      </PagedSection>
-      <PagedSection title={t('csv.newBillsTitle')} items={report.newBills}>
-        {billLine}
-      </PagedSection>
-      <PagedSection title={t('csv.laterPaymentsTitle')} items={report.laterPayments}>
-        {(line) => <PaymentLine key={line.payment.id} {...line} />}
-      </PagedSection>
-      <PagedSection title={t('csv.seriesTitle')} items={report.series}>
-        {(formed) => <SeriesLine key={formed.key} formed={formed} editing={editing} />}
-      </PagedSection>
-      <PagedSection title={t('csv.nextBillsTitle')} items={report.nextBills}>
-        {billLine}
-      </PagedSection>
-      {newCategories.length > 0 && (
-        <Notice tone="muted" text={t('csv.newCategories', { names: listed(newCategories.map(({ name }) => name)) })} />
-      )}
-      {editing && report.sheets.map((read) => <SheetNotes key={read.sheet.key} {...read} editing={editing} />)}
+      <BelowFold>
+        <PagedSection title={t('csv.updatesTitle')} items={report.updates}>
+          {(update) => <UpdateLine key={update.key} update={update} editing={editing} />}
+        </PagedSection>
+        <PagedSection title={t('csv.removedBillsTitle')} items={report.removedBills}>
+          {billLine}
+        </PagedSection>
+        <PagedSection title={t('csv.skippedTitle')} items={report.skipped}>
+          {(skipped) => <SkippedLine key={skipped.source.key} skipped={skipped} editing={editing} />}
+        </PagedSection>
+        <PagedSection title={t('csv.newBillsTitle')} items={report.newBills}>
+          {billLine}
+        </PagedSection>
+        <PagedSection title={t('csv.laterPaymentsTitle')} items={report.laterPayments}>
+          {(line) => <PaymentLine key={line.payment.id} {...line} />}
+        </PagedSection>
+        <PagedSection title={t('csv.seriesTitle')} items={report.series}>
+          {(formed) => <SeriesLine key={formed.key} formed={formed} editing={editing} />}
+        </PagedSection>
+        <PagedSection title={t('csv.nextBillsTitle')} items={report.nextBills}>
+          {billLine}
+        </PagedSection>
+        {newCategories.length > 0 && (
+          <Notice
+            tone="muted"
+            text={t('csv.newCategories', { names: listed(newCategories.map(({ name }) => name)) })}
+          />
+        )}
+        {editing && report.sheets.map((read) => <SheetNotes key={read.sheet.key} {...read} editing={editing} />)}
+      </BelowFold>
     </>
   );
 }
