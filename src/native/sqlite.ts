@@ -5,7 +5,7 @@ import type { SqlDriver, SqlValue } from './contracts/database';
 export const DATABASE_NAME = 'bills.db';
 export const REPLACEMENT_NAME = 'replacement.db';
 
-/** A visit to every screen prepares about 120. */
+/** A visit to every screen prepares more than 100. */
 const MOST_STATEMENTS = 300;
 
 /** Every call crosses to another thread, so statements are prepared once. */

@@ -205,6 +205,8 @@ test('an archive saved to a folder never replaces an earlier one, and restores o
 test('no export claims success or leaves a file when it is cancelled or runs out of space', async () => {
   await launch();
   await restore(backupOf(SAMPLE_BILLS));
+  await addBill(WATER);
+  await tap('Back');
   await settingsPage('Data');
   const { folder } = disk;
   for (const name of ['Create archive', /^Create JSON Backup/, /^Export CSV/]) {
@@ -221,7 +223,7 @@ test('no export claims success or leaves a file when it is cancelled or runs out
       expect([savedFiles(), filesIn('cache'), user.shared]).toEqual([[], [], []]);
     }
   }
-  sees('No backup made yet');
+  sees('Your latest changes are not in it.');
 
   disk.room = Infinity;
   await tap(/^Export CSV/);
