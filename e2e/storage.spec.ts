@@ -141,6 +141,7 @@ test('an archive brings receipts back byte for byte after an erase, which leaves
 
 test('Home’s backup prompt makes an archive, and then goes', async ({ app, page }) => {
   await app.restore(backupOf(SAMPLE_BILLS));
+  await app.addBill({ title: 'Ferry', amount: '12' });
   await page.clock.setSystemTime(new Date('2027-03-12T10:00:00-08:00'));
   await page.reload();
   expect(Object.keys(await app.download('Create archive'))).toEqual(['bills-archive-2027-03-12.zip']);
