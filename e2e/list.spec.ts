@@ -219,7 +219,9 @@ test.describe('a household that was left alone until 20 March', () => {
   test('pays all that is overdue in four taps, each on its due date, with one Undo', async ({ app }) => {
     await expect(app.group('Overdue: $5,462.25')).toBeVisible();
     await expect(
-      app.button(/^Dentist, \$150.00 left, Overdue since Jan 10, .*\$450.00 overdue in all, \$1,800.00 left in all/),
+      app.button(
+        /^Dentist, \$150.00 left, Overdue since Jan 10, Instalment 1 of 12, \$450.00 overdue in all, \$1,800.00 left in all/,
+      ),
     ).toBeVisible();
     await app.tap('Select');
     await app.tap('Select: Overdue');

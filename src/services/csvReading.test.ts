@@ -338,7 +338,7 @@ Paper,Yearly,2026-05-01,Manual,News,Cash,Sam,€30,,,Disabled,Enabled,,No`,
     expect([bills, report.paymentTally.created]).toEqual([['Radio 450 EUR 2027-01-19 every 2 weeks'], 0]);
   });
 
-  it('BillManager', async () => {
+  it('a bills file with deposits and archived rows, beside its payments file', async () => {
     const { bills, home } = await read([
       `Name,Type,Amount,Next Due,Frequency,Account,Category,Notes,Auto-pay,Archived
 Flat,Expense,"$1,200.00","Jan 15, 2027","Monthly (1, 15)",Checking,Housing,,Yes,No
